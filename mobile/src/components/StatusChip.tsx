@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Icon, type IconName } from '@/components/Icon'
+import { Text } from '@/components/Text'
+import { radii, spacing, type Tone } from '@/config/theme'
+import { useTheme } from '@/hooks/useTheme'
+
+interface StatusChipProps {
+  label: string
+  tone: Tone
+  icon?: IconName
+}
+
+export const StatusChip = ({ label, tone, icon }: StatusChipProps): ReactElement => {
+  const { color, tint } = useTheme().tones[tone]
+
+  return (
+    <View style={[styles.chip, { backgroundColor: tint }]}>
+      {icon && <Icon name={icon} color={color} size={14} />}
+      <Text variant="chip" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  label: { flexShrink: 1 },
+})

@@ -1,0 +1,33 @@
+import { account } from './account'
+import { activity } from './activity'
+import { auth } from './auth'
+import { common } from './common'
+import { deadlines } from './deadlines'
+import { documents } from './documents'
+import { legal } from './legal'
+import { members } from './members'
+import { notifications } from './notifications'
+import { propertyQueries } from './propertyQueries'
+import { settlements } from './settlements'
+import { stages } from './stages'
+import { sync } from './sync'
+import { tasks } from './tasks'
+import { time } from './time'
+
+export const en = {
+  account,
+  activity,
+  auth,
+  common,
+  deadlines,
+  documents,
+  legal,
+  members,
+  notifications,
+  propertyQueries,
+  settlements,
+  stages,
+  sync,
+  tasks,
+  time,
+}

@@ -1,0 +1,71 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack'
+
+export type LegalTextKey = 'terms' | 'privacy' | 'cookies'
+
+/** Every route inside a settlement names it, so that losing access can close those routes. */
+interface SettlementParams {
+  settlementId: string
+}
+
+export type SettlementTabParamList = {
+  SettlementHome: SettlementParams
+  Stages: SettlementParams
+  Tasks: SettlementParams
+  Documents: SettlementParams
+  PropertyQueries: SettlementParams
+  Activity: SettlementParams
+}
+
+export type RootStackParamList = {
+  SignIn: undefined
+  Register: undefined
+  ForgotPassword: { email?: string } | undefined
+  ResetPassword: { token?: string } | undefined
+
+  LegalHub: undefined
+  LegalText: { textKey: LegalTextKey }
+
+  Home: { tab?: 'settlements' | 'deadlines' } | undefined
+  Notifications: undefined
+  Account: undefined
+  ChangePassword: undefined
+  NotificationSettings: undefined
+  PrivacyCentre: undefined
+  DeleteAccount: undefined
+
+  CreateSettlement: undefined
+  JoinSettlement: { code?: string } | undefined
+  Settlement: SettlementParams & Partial<NavigatorScreenParams<SettlementTabParamList>>
+  EditSettlement: SettlementParams
+  MoveSettlementDate: SettlementParams
+  Members: SettlementParams
+  InviteMember: SettlementParams
+  StageDetail: SettlementParams & { stageId: string }
+  TaskDetail: SettlementParams & { taskId: string }
+  /** Edits `taskId`, or creates a task when it is omitted. */
+  TaskForm: SettlementParams & { taskId?: string }
+  DocumentDetail: SettlementParams & { documentId: string }
+  EditDocument: SettlementParams & { documentId: string }
+  /** `documentId` uploads a new version; `requestId` is the document request to complete. */
+  UploadDocument: SettlementParams & { documentId?: string; requestId?: string }
+  RequestDocument: SettlementParams
+  NewPropertyQuery: SettlementParams
+  PropertyQueryThread: SettlementParams & { queryId: string }
+}
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>
+
+export type SettlementTabProps<Name extends keyof SettlementTabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<SettlementTabParamList, Name>,
+  RootScreenProps<'Settlement'>
+>
