@@ -3,6 +3,7 @@ import { activity } from './activity'
 import { auth } from './auth'
 import { common } from './common'
 import { deadlines } from './deadlines'
+import { device } from './device'
 import { documents } from './documents'
 import { legal } from './legal'
 import { members } from './members'
@@ -20,6 +21,7 @@ export const en = {
   auth,
   common,
   deadlines,
+  device,
   documents,
   legal,
   members,

@@ -1,0 +1,205 @@
+import type { AxiosRequestConfig } from 'axios'
+import type { ComponentType, Ref } from 'react'
+import type { StyleProp, ViewStyle } from 'react-native'
+
+import type { LiveMessage } from '@/types/api'
+
+export type Unsubscribe = () => void
+
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined'
+
+/** The screen that a tap on an alert opens. */
+export type AlertTarget =
+  | {
+      kind: 'Record'
+      settlementId: string
+      refKind: 'Stage' | 'Task' | 'Document' | 'Query' | 'Member' | 'Settlement'
+      refId: string
+    }
+  | { kind: 'MyDeadlines' }
+  | { kind: 'Notifications' }
+
+export interface DeviceAlert {
+  id: string
+  title: string
+  body: string
+  /** `null` presents the alert immediately. */
+  sendAt: Date | null
+  target: AlertTarget
+}
+
+export interface PushEvent {
+  alert: DeviceAlert
+  /** `delivered`: it arrived while the app was in the foreground. `opened`: the user tapped it. */
+  interaction: 'delivered' | 'opened'
+}
+
+export interface PushGateway {
+  /** Prompts for permission. Resolves with an installation token, or `null` when it is denied. */
+  register(): Promise<string | null>
+  /** Never prompts. */
+  getPermission(): Promise<PermissionStatus>
+  /** The tap that cold-started the app is delivered once, to the first subscriber. */
+  onReceive(handler: (event: PushEvent) => void): Unsubscribe
+  /** Replaces a scheduled alert that has the same `id`. */
+  schedule(alert: DeviceAlert): Promise<void>
+  listScheduledIds(): Promise<string[]>
+  cancel(id: string): Promise<void>
+  /** Also dismisses the alerts that were already delivered. */
+  cancelAll(): Promise<void>
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>
+  setItem(key: string, value: string): Promise<void>
+  removeItem(key: string): Promise<void>
+}
+
+export interface StorageGateway extends KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>
+  multiRemove(keys: readonly string[]): Promise<void>
+}
+
+export interface CryptoGateway {
+  /** Returns a random UUID. */
+  createId(): string
+  /** Resolves with a base64 AES-256 key. */
+  generateKey(): Promise<string>
+  /** Resolves with the base64 of the AES-GCM nonce, ciphertext and tag. */
+  encrypt(key: string, plaintext: string): Promise<string>
+  /** Rejects when `ciphertext` was modified or was encrypted under another key. */
+  decrypt(key: string, ciphertext: string): Promise<string>
+}
+
+export interface LocalFile {
+  uri: string
+  name: string
+  sizeBytes: number
+  mimeType: string
+}
+
+export type PickFileResult =
+  { status: 'picked'; file: LocalFile } | { status: 'cancelled' } | { status: 'denied' }
+
+export interface SharedFile {
+  name: string
+  mimeType: string
+  bytes: Uint8Array
+}
+
+export interface FilesGateway {
+  pickFile(): Promise<PickFileResult>
+  /** Resolves with fewer than `byteCount` bytes when the file is shorter. */
+  readLeadingBytes(file: LocalFile, byteCount: number): Promise<Uint8Array>
+  /** React Native percent-encodes the part's file name, so send `file.name` in a text field too. */
+  appendToForm(formData: FormData, fieldName: string, file: LocalFile): void
+  /** Writes a local copy and opens the share sheet. `file.name` may contain any character. */
+  saveAndShare(file: SharedFile): Promise<void>
+  /** Deletes downloads, picker copies and camera photos. */
+  clearLocalCopies(): Promise<void>
+}
+
+export interface Photo {
+  uri: string
+  width: number
+  height: number
+}
+
+export interface ViewfinderHandle {
+  takePhoto(): Promise<Photo>
+}
+
+export interface ViewfinderProps {
+  ref?: Ref<ViewfinderHandle>
+  style?: StyleProp<ViewStyle>
+  /** `takePhoto` rejects until this is called. */
+  onReady?: () => void
+  /** Called when the camera cannot start. */
+  onError?: () => void
+}
+
+export interface CameraGateway {
+  requestPermission(): Promise<'granted' | 'denied'>
+  Viewfinder: ComponentType<ViewfinderProps>
+  /** Re-encodes `photo` as a JPEG of at most `maxBytes`, without its location data. */
+  preparePhoto(photo: Photo, maxBytes: number): Promise<LocalFile>
+}
+
+export interface DatePickerProps {
+  /** `date` keeps the time of `value`, and `time` keeps its date. */
+  mode: 'date' | 'time'
+  value: Date
+  /** Applies in `date` mode only. */
+  minimumDate?: Date
+  label: string
+  onConfirm: (date: Date) => void
+  onDismiss: () => void
+}
+
+export interface DatePickerGateway {
+  /** Open while it is mounted. Unmount it from `onConfirm` and `onDismiss`. */
+  Picker: ComponentType<DatePickerProps>
+}
+
+export interface ConnectivityGateway {
+  /** Calls `listener` with the current state, then on every change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe
+}
+
+export interface DeviceGateway {
+  appVersion: string
+  playCompletionHaptic(): Promise<void>
+  copyText(text: string): Promise<void>
+  shareText(text: string): Promise<void>
+  openSettings(): Promise<void>
+  /** Returns an IANA name, such as `Europe/Dublin`. */
+  getTimeZone(): string
+  /** Returns the ISO 4217 code of the device's region. */
+  getCurrencyCode(): string
+}
+
+export interface LiveConnectionOptions {
+  /** Called before every handshake. */
+  getAccessToken: () => Promise<string>
+  onConnect: () => void
+  /** The transport dropped or could not be opened. The connection retries by itself. */
+  onDisconnect: () => void
+  /** The server refused the token or ended the session. Nothing is retried until `reconnect`. */
+  onUnauthorized: () => void
+  onMessage: (message: LiveMessage) => void
+}
+
+export interface LiveConnection {
+  /** Starts a new handshake immediately. Does nothing while connected, or after `close`. */
+  reconnect(): void
+  /** No callback is called afterwards. */
+  close(): void
+}
+
+export interface ServerGateway {
+  apiUrl: string
+  httpAdapter: AxiosRequestConfig['adapter']
+  connectLive(options: LiveConnectionOptions): LiveConnection
+}
+
+/** The organisation that runs the server, as named in the legal texts. */
+export interface Operator {
+  name: string
+  email: string
+}
+
+/** Everything that touches the device or the network. An entry point passes it to `<App>`. */
+export interface Gateways {
+  push: PushGateway
+  /** Keys may contain only letters, digits, `.`, `-` and `_`. */
+  secureStorage: KeyValueStorage
+  storage: StorageGateway
+  crypto: CryptoGateway
+  files: FilesGateway
+  camera: CameraGateway
+  datePicker: DatePickerGateway
+  connectivity: ConnectivityGateway
+  device: DeviceGateway
+  server: ServerGateway
+  operator: Operator
+}
