@@ -1,0 +1,35 @@
+import type { DeviceGateway } from '@/gateways/types'
+
+export class FakeDeviceGateway implements DeviceGateway {
+  appVersion = '1.0.0'
+  timeZone = 'Europe/Dublin'
+  currencyCode = 'EUR'
+  hapticCount = 0
+  openSettingsCount = 0
+  readonly copiedTexts: string[] = []
+  readonly sharedTexts: string[] = []
+
+  async playCompletionHaptic(): Promise<void> {
+    this.hapticCount += 1
+  }
+
+  async copyText(text: string): Promise<void> {
+    this.copiedTexts.push(text)
+  }
+
+  async shareText(text: string): Promise<void> {
+    this.sharedTexts.push(text)
+  }
+
+  async openSettings(): Promise<void> {
+    this.openSettingsCount += 1
+  }
+
+  getTimeZone(): string {
+    return this.timeZone
+  }
+
+  getCurrencyCode(): string {
+    return this.currencyCode
+  }
+}
