@@ -1,0 +1,23 @@
+/** Text lengths count Unicode code points, as PostgreSQL's `char_length` does. */
+export const MAX_TITLE_LENGTH = 200
+export const MAX_DISPLAY_NAME_LENGTH = 80
+export const MAX_ADDRESS_LENGTH = 300
+export const MAX_NOTE_LENGTH = 2000
+export const MAX_FILE_NAME_LENGTH = 255
+export const MIN_BLOCKED_REASON_LENGTH = 5
+export const MIN_PASSWORD_LENGTH = 8
+export const MAX_PASSWORD_LENGTH = 128
+
+export const MAX_JSON_BYTES = 100 * 1024
+export const MAX_FILE_BYTES = 20 * 1024 * 1024
+export const MAX_PRICE_CENTS = 10 ** 15
+
+export const DEFAULT_PAGE_SIZE = 50
+export const MAX_PAGE_SIZE = 100
+export const MAX_UNREAD_COUNT = 1000
+/** iOS holds 64 pending local notifications. */
+export const MAX_SCHEDULED_SEND_TIMES = 60
+
+export const MAX_OPEN_TASK_COUNT = 500
+export const MAX_DOCUMENT_COUNT = 500
+export const MAX_MEMBER_COUNT = 20

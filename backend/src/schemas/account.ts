@@ -1,0 +1,65 @@
+import validator from 'validator'
+import { z } from 'zod'
+
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from '../config/limits.js'
+import { createLineSchema, idSchema, limitLength, timestampSchema } from './common.js'
+
+export const emailSchema = limitLength(z.string().trim().toLowerCase(), 1, 254).refine(
+  (email) => validator.isEmail(email),
+  // `isEmail` throws on an unpaired surrogate, which an earlier check reports.
+  { message: 'must be an email address', when: ({ issues }) => issues.length === 0 },
+)
+export const displayNameSchema = createLineSchema(MAX_DISPLAY_NAME_LENGTH)
+
+/** NFC makes a password with accents match whichever keyboard typed it. */
+const normalizedPassword = z.string().normalize('NFC')
+export const newPasswordSchema = limitLength(
+  normalizedPassword,
+  MIN_PASSWORD_LENGTH,
+  MAX_PASSWORD_LENGTH,
+)
+export const currentPasswordSchema = limitLength(normalizedPassword, 1, MAX_PASSWORD_LENGTH)
+
+export const notificationPreferencesSchema = z
+  .object({
+    Deadline: z.boolean(),
+    TaskUpdate: z.boolean(),
+    DocumentRequest: z.boolean(),
+    Approval: z.boolean(),
+    StageChange: z.boolean(),
+    Query: z.boolean(),
+  })
+  .meta({ id: 'NotificationPreferences' })
+
+export const userSchema = z
+  .object({
+    id: idSchema,
+    displayName: z.string(),
+    email: z.string(),
+    createdAt: timestampSchema,
+    pushOptIn: z.boolean(),
+    emailOptIn: z.boolean(),
+    notifPrefs: notificationPreferencesSchema,
+  })
+  .meta({ id: 'User' })
+export type User = z.output<typeof userSchema>
+
+export const updateUserSchema = z
+  .strictObject({
+    displayName: displayNameSchema,
+    pushOptIn: z.boolean().describe('Gives or withdraws the consent to device alerts.'),
+    emailOptIn: z.boolean(),
+    notifPrefs: z.strictObject(notificationPreferencesSchema.shape).partial(),
+  })
+  .partial()
+  .meta({ id: 'UpdateUserBody' })
+export type UpdateUserBody = z.output<typeof updateUserSchema>
+
+export const changePasswordSchema = z
+  .object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema })
+  .meta({ id: 'ChangePasswordBody' })
+export type ChangePasswordBody = z.output<typeof changePasswordSchema>

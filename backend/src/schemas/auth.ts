@@ -1,0 +1,44 @@
+import { z } from 'zod'
+
+import { CURRENT_LEGAL_VERSION } from '../config/legal.js'
+import {
+  currentPasswordSchema,
+  displayNameSchema,
+  emailSchema,
+  newPasswordSchema,
+  userSchema,
+} from './account.js'
+import { createTextSchema, dateInputSchema } from './common.js'
+
+const tokenSchema = createTextSchema(200)
+
+export const registerSchema = z
+  .object({
+    email: emailSchema,
+    password: newPasswordSchema,
+    displayName: displayNameSchema,
+    legalVersion: dateInputSchema
+      .default(CURRENT_LEGAL_VERSION)
+      .describe('The version of the terms and privacy notice that the user accepted.'),
+  })
+  .meta({ id: 'RegisterBody' })
+export type RegisterBody = z.output<typeof registerSchema>
+
+export const loginSchema = z
+  .object({ email: emailSchema, password: currentPasswordSchema })
+  .meta({ id: 'LoginBody' })
+export type LoginBody = z.output<typeof loginSchema>
+
+export const refreshSchema = z.object({ refreshToken: tokenSchema }).meta({ id: 'RefreshBody' })
+
+export const resetRequestSchema = z.object({ email: emailSchema }).meta({ id: 'ResetRequestBody' })
+
+export const resetConfirmSchema = z
+  .object({ token: tokenSchema, password: newPasswordSchema })
+  .meta({ id: 'ResetConfirmBody' })
+export type ResetConfirmBody = z.output<typeof resetConfirmSchema>
+
+export const sessionSchema = z
+  .object({ user: userSchema, accessToken: z.string(), refreshToken: z.string() })
+  .meta({ id: 'Session' })
+export type Session = z.output<typeof sessionSchema>

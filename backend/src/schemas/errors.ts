@@ -1,0 +1,54 @@
+import { z } from 'zod'
+
+import { stageSchema } from './stages.js'
+import { taskSchema } from './tasks.js'
+
+export const ERROR_STATUSES = {
+  INVALID_INPUT: 400,
+  RESET_TOKEN_INVALID: 400,
+  FILE_EMPTY: 400,
+  UNAUTHENTICATED: 401,
+  INVALID_CREDENTIALS: 401,
+  RECORD_UNAVAILABLE: 403,
+  ACTION_FORBIDDEN: 403,
+  WRONG_PASSWORD: 403,
+  INVITE_NOT_FOUND: 403,
+  ROUTE_NOT_FOUND: 404,
+  EMAIL_TAKEN: 409,
+  EDIT_CONFLICT: 409,
+  SETTLEMENT_CANCELLED: 409,
+  STAGE_ORDER_VIOLATION: 409,
+  INVITE_USED: 409,
+  INVITE_EXPIRED: 409,
+  ALREADY_MEMBER: 409,
+  BUYER_EXISTS: 409,
+  BUYER_CHANGE_FORBIDDEN: 409,
+  OWNER_CANNOT_LEAVE: 409,
+  MEMBER_INACTIVE: 409,
+  MEMBER_LIMIT_REACHED: 409,
+  TASK_LIMIT_REACHED: 409,
+  DOCUMENT_LIMIT_REACHED: 409,
+  DOCUMENT_VERSION_OUTDATED: 409,
+  BODY_TOO_LARGE: 413,
+  FILE_TOO_LARGE: 413,
+  FILE_TYPE_UNSUPPORTED: 415,
+  RATE_LIMITED: 429,
+  INTERNAL_ERROR: 500,
+  FILE_CORRUPT: 500,
+  SERVICE_UNAVAILABLE: 503,
+} as const
+export type ErrorCode = keyof typeof ERROR_STATUSES
+
+export const errorBodySchema = z
+  .object({
+    code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]).meta({ id: 'ErrorCode' }),
+    message: z.string().describe('Suitable for display.'),
+    detail: z.string().optional().describe('A second line for display.'),
+    fieldErrors: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
+    currentRecord: z
+      .union([taskSchema, stageSchema])
+      .optional()
+      .describe("The server's record, with EDIT_CONFLICT on a task or stage."),
+  })
+  .meta({ id: 'ErrorBody' })
+export type ErrorBody = z.output<typeof errorBodySchema>

@@ -1,0 +1,52 @@
+import { z } from 'zod'
+
+import { MAX_NOTE_LENGTH, MAX_OPEN_TASK_COUNT } from '../config/limits.js'
+import {
+  createTextSchema,
+  dateInputSchema,
+  dateSchema,
+  idInputSchema,
+  idSchema,
+  timestampSchema,
+} from './common.js'
+import { STAGE_KEYS } from './stages.js'
+
+export const reschedulePreviewQuerySchema = z.object({ targetDate: dateInputSchema })
+
+const rescheduleItemSchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(['Task', 'Stage']),
+    title: z.string(),
+    dueAt: timestampSchema,
+    newDueAt: timestampSchema,
+    dueDate: dateSchema.describe("In the settlement's time zone, as are newDueDate and isWeekend."),
+    newDueDate: dateSchema,
+    isWeekend: z.boolean().describe('Whether newDueDate is a Saturday or Sunday.'),
+  })
+  .meta({ id: 'RescheduleItem' })
+export type RescheduleItem = z.output<typeof rescheduleItemSchema>
+
+export const reschedulePreviewSchema = z
+  .object({
+    dayOffset: z.int().describe('Calendar days from the current date to the new one.'),
+    items: z.array(rescheduleItemSchema),
+  })
+  .meta({ id: 'ReschedulePreview' })
+export type ReschedulePreview = z.output<typeof reschedulePreviewSchema>
+
+export const rescheduleSchema = z
+  .strictObject({
+    targetDate: dateInputSchema,
+    reason: createTextSchema(MAX_NOTE_LENGTH),
+    deadlineIds: z
+      .array(idInputSchema)
+      .max(MAX_OPEN_TASK_COUNT + STAGE_KEYS.length)
+      .default([])
+      .describe('The open tasks and stages that move by the same number of days.'),
+    expectedTargetDate: dateInputSchema
+      .optional()
+      .describe('The date that the preview was based on. A different current date is a conflict.'),
+  })
+  .meta({ id: 'RescheduleBody' })
+export type RescheduleBody = z.output<typeof rescheduleSchema>
