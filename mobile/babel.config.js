@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] }
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Rewrites imports of Paper's index, so that unused components stay out of the bundle.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+}

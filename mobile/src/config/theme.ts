@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native'
 
+import type { Role } from '@/types/api'
+
 /** A semantic colour. Each has a foreground (`color`) and a background (`tint`). */
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'danger' | 'violet'
 
@@ -18,7 +20,9 @@ export interface Theme {
     text: string
     onPrimary: string
     scrim: string
+    shadow: string
   }
+  illustration: { paper: string; detail: string; foliage: string }
   tones: Record<Tone, { color: string; tint: string }>
 }
 
@@ -37,7 +41,9 @@ export const lightTheme: Theme = {
     text: '#121B2E',
     onPrimary: '#FFFFFF',
     scrim: '#0B122080',
+    shadow: '#121B2E3D',
   },
+  illustration: { paper: '#FFFFFF', detail: '#B9CDF8', foliage: '#5BBF92' },
   tones: {
     neutral: { color: '#566178', tint: '#EBEEF4' },
     primary: { color: '#1652D0', tint: '#E6EEFD' },
@@ -63,7 +69,9 @@ export const darkTheme: Theme = {
     text: '#EDF1F8',
     onPrimary: '#0B1220',
     scrim: '#000000A6',
+    shadow: '#00000099',
   },
+  illustration: { paper: '#2F4272', detail: '#5A78BA', foliage: '#4BAE83' },
   tones: {
     neutral: { color: '#A2AEC4', tint: '#222D44' },
     primary: { color: '#8DB3FF', tint: '#1B2C52' },
@@ -72,6 +80,13 @@ export const darkTheme: Theme = {
     danger: { color: '#FF9A9F', tint: '#421A20' },
     violet: { color: '#C3A9FF', tint: '#2B2150' },
   },
+}
+
+export const roleTones: Record<Role, Tone> = {
+  Buyer: 'primary',
+  Adviser: 'success',
+  Lawyer: 'violet',
+  Agent: 'warning',
 }
 
 export const fontFamilies = {
@@ -87,15 +102,20 @@ export const typography = {
   button: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 21 },
+  label: { fontFamily: fontFamilies.semiBold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
+  micro: { fontFamily: fontFamilies.semiBold, fontSize: 11, lineHeight: 14 },
 } as const satisfies Record<string, TextStyle>
 
 export type TextVariant = keyof typeof typography
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const
 
-export const radii = { control: 10, card: 14, pill: 999 } as const
+export const radii = { control: 10, card: 14, overlay: 22, pill: 999 } as const
 
-export const sizes = { button: 52, touchTarget: 44 } as const
+export const sizes = { button: 52, touchTarget: 44, header: 52, marker: 24 } as const
+
+/** The largest text scale inside bars and badges, whose size is fixed. */
+export const MAX_COMPACT_FONT_SCALE = 1.2

@@ -1,1 +1,60 @@
-export const common = {}
+export const common = {
+  appName: 'Keyday',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  edit: 'Edit',
+  loading: 'Loading',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  view: 'View',
+  you: 'You',
+  list: '%{leadingItems} and %{lastItem}',
+  percent: '%{percent}%',
+  roles: { Buyer: 'Buyer', Adviser: 'Adviser', Lawyer: 'Lawyer', Agent: 'Agent' },
+  header: {
+    account: 'Account',
+    legal: 'Legal hub',
+    notifications: 'Notifications',
+    unreadNotifications: 'Notifications, %{unreadCount} unread',
+  },
+  offlineBanner: {
+    message: 'Offline – showing saved data',
+    pending: '%{pendingCount} to sync',
+  },
+  form: {
+    characterCount: '%{characterCount} / %{limit}',
+    clearSearch: 'Clear search',
+    hidePassword: 'Hide password',
+    showPassword: 'Show password',
+    tooLong: 'Use %{limit} characters or fewer',
+    tooShort: 'Use at least %{limit} characters',
+    textRequired: 'Write a few words to continue',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    body: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  states: {
+    error: {
+      title: 'We couldn’t load this',
+      body: 'Check your connection and try again.',
+    },
+    offline: {
+      title: 'Not saved on this phone yet',
+      body: 'This will load as soon as you’re back online.',
+    },
+    unavailable: {
+      title: 'No longer available',
+      body: 'It was removed, or you no longer have access to it.',
+    },
+    noResults: {
+      title: 'Nothing matches',
+      body: 'Try a different search or filter.',
+    },
+  },
+}

@@ -1,1 +1,15 @@
-export const time = {}
+export const time = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  dayAndTime: '%{day}, %{time}',
+  minutes: { one: '1 minute', other: '%{count} minutes' },
+  hours: { one: '1 hour', other: '%{count} hours' },
+  days: { one: '1 day', other: '%{count} days' },
+  dueIn: 'Due in %{duration}',
+  remaining: 'In %{duration}',
+  overdueBy: 'Overdue by %{duration}',
+  ago: '%{duration} ago',
+  justNow: 'Just now',
+  urgency: { overdue: 'Overdue', dueSoon: 'Due soon', later: 'Later' },
+}

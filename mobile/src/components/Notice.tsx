@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { TextButton } from '@/components/buttons/TextButton'
+import { Touchable } from '@/components/buttons/Touchable'
+import { Icon, type IconName } from '@/components/Icon'
+import { Text } from '@/components/Text'
+import type { Action } from '@/components/types'
+import { radii, spacing, type Tone } from '@/config/theme'
+import { useTheme } from '@/hooks/useTheme'
+import { joinLabels } from '@/utils/text'
+
+interface NoticeProps {
+  tone: Tone
+  icon?: IconName
+  title?: string
+  body?: string
+  action?: Action
+  actionPosition?: 'end' | 'below'
+  /** Makes the whole notice a button. Do not combine it with `action`. */
+  onPress?: () => void
+}
+
+export const Notice = ({
+  tone,
+  icon,
+  title,
+  body,
+  action,
+  actionPosition = 'end',
+  onPress,
+}: NoticeProps): ReactElement => {
+  const { color, tint } = useTheme().tones[tone]
+  const style = [styles.notice, { backgroundColor: tint }]
+
+  const content = (
+    <>
+      <View style={styles.message}>
+        {icon && <Icon name={icon} color={color} size={21} />}
+        <View style={styles.text}>
+          {title ? (
+            <Text variant="bodyStrong" tone={tone}>
+              {title}
+            </Text>
+          ) : null}
+          {body ? (
+            <Text variant="caption" tone={title ? 'neutral' : undefined}>
+              {body}
+            </Text>
+          ) : null}
+          {action && actionPosition === 'below' && (
+            <TextButton {...action} style={styles.actionBelow} />
+          )}
+        </View>
+      </View>
+      {action && actionPosition === 'end' && <TextButton {...action} style={styles.actionAtEnd} />}
+      {onPress && <Icon name="chevron-right" color={color} size={22} />}
+    </>
+  )
+
+  if (!onPress) return <View style={style}>{content}</View>
+
+  return (
+    <Touchable aria-label={joinLabels(title, body)} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  message: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, justifyContent: 'center' },
+  actionBelow: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+  actionAtEnd: { maxWidth: '40%', marginVertical: -spacing.sm, marginRight: spacing.xs },
+})

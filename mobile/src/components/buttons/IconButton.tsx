@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react'
+import { ActivityIndicator, StyleSheet } from 'react-native'
+
+import { Touchable } from '@/components/buttons/Touchable'
+import { Icon, type IconName } from '@/components/Icon'
+import { squareTouchTarget } from '@/components/styles'
+import type { Action } from '@/components/types'
+import { radii, type Tone } from '@/config/theme'
+import { useTheme } from '@/hooks/useTheme'
+
+interface IconButtonProps extends Action {
+  icon: IconName
+  tone?: Tone
+  /** Overrides `tone`, for a button on the header or the camera view. */
+  color?: string
+  isFilled?: boolean
+  isLoading?: boolean
+}
+
+export const IconButton = ({
+  icon,
+  label,
+  onPress,
+  tone = 'primary',
+  color,
+  isFilled = false,
+  isLoading = false,
+  disabled = false,
+}: IconButtonProps): ReactElement => {
+  const { colors, tones } = useTheme()
+  const baseColor = color ?? tones[tone].color
+  const iconColor = isFilled ? colors.onPrimary : baseColor
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={onPress}
+      style={[styles.button, isFilled && { backgroundColor: baseColor }]}
+    >
+      {isLoading ? (
+        <ActivityIndicator color={iconColor} aria-hidden />
+      ) : (
+        <Icon name={icon} color={iconColor} />
+      )}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { ...squareTouchTarget, borderRadius: radii.pill },
+})

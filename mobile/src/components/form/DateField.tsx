@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react'
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form'
+
+import { DateTimeInput } from '@/components/form/DateTimeInput'
+import type { FieldProps } from '@/components/form/types'
+import { useNow } from '@/context/ClockContext'
+import { formatDate } from '@/utils/dateFormat'
+import { parseDate, toDateOnly } from '@/utils/dates'
+
+interface DateFieldProps<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+> extends FieldProps<Values, Name> {
+  minimumDate?: Date
+}
+
+/** The field's value is `YYYY-MM-DD`, or an empty string until a date is chosen. */
+export const DateField = <Values extends FieldValues, Name extends FieldPath<Values>>({
+  control,
+  name,
+  rules,
+  ...inputProps
+}: DateFieldProps<Values, Name>): ReactElement => {
+  const now = useNow()
+  const { field, fieldState } = useController({ control, name, rules })
+
+  return (
+    <DateTimeInput
+      {...inputProps}
+      mode="date"
+      value={parseDate(field.value || toDateOnly(now))}
+      valueText={field.value ? formatDate(field.value, now) : ''}
+      error={fieldState.error?.message}
+      onConfirm={(date) => field.onChange(toDateOnly(date))}
+    />
+  )
+}

@@ -1,0 +1,24 @@
+import { Children, type PropsWithChildren, type ReactElement } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { spacing } from '@/config/theme'
+
+const MIN_COLUMN_WIDTH = 120
+
+/** Gives each child an equal width, and stacks them when large text leaves too little room. */
+export const Columns = ({ children }: PropsWithChildren): ReactElement => {
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale
+
+  return (
+    <View style={styles.columns}>
+      {Children.map(children, (child) =>
+        child ? <View style={[styles.column, { flexBasis }]}>{child}</View> : null,
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  column: { flexGrow: 1, flexShrink: 1 },
+})

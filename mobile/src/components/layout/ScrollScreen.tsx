@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { Screen } from '@/components/layout/Screen'
+import { ScreenFooter } from '@/components/layout/ScreenFooter'
+import { spacing } from '@/config/theme'
+import { useBottomInset } from '@/hooks/useBottomInset'
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll'
+import { useRefreshControl } from '@/hooks/useRefreshControl'
+
+export interface ScrollScreenProps {
+  children: ReactNode
+  /** Scrolls with the content, above it and without its padding. */
+  hero?: ReactNode
+  /** Pinned below the content. */
+  footer?: ReactNode
+  onRefresh?: () => unknown
+}
+
+export const ScrollScreen = ({
+  children,
+  hero,
+  footer,
+  onRefresh,
+}: ScrollScreenProps): ReactElement => {
+  const bottomInset = useBottomInset()
+  const refreshControl = useRefreshControl(onRefresh)
+  const scrollProps = useFocusedInputScroll()
+
+  return (
+    <Screen>
+      <ScrollView
+        {...scrollProps}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.container, !footer && { paddingBottom: bottomInset }]}
+      >
+        {hero}
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+})

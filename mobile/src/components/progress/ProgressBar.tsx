@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { ProgressView, type ProgressProps } from '@/components/progress/ProgressView'
+import { Text } from '@/components/Text'
+import { radii, spacing } from '@/config/theme'
+import { useTheme } from '@/hooks/useTheme'
+import { translate } from '@/lang/i18n'
+
+export const ProgressBar = ({ percent, label, tone = 'primary' }: ProgressProps): ReactElement => {
+  const { tones } = useTheme()
+
+  return (
+    <ProgressView percent={percent} label={label} style={styles.row}>
+      <View style={[styles.track, { backgroundColor: tones.neutral.tint }]}>
+        <View style={[styles.fill, { width: `${percent}%`, backgroundColor: tones[tone].color }]} />
+      </View>
+      <Text variant="bodyStrong">{translate('common.percent', { percent })}</Text>
+    </ProgressView>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  track: { flex: 1, borderRadius: radii.pill, overflow: 'hidden' },
+  fill: { height: 8, borderRadius: radii.pill },
+})

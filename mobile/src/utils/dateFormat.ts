@@ -1,0 +1,71 @@
+import { translate, type TranslationKey } from '@/lang/i18n'
+import { countDaysUntil, parseDate, type DateInput } from '@/utils/dates'
+import { getLocaleTag } from '@/utils/locale'
+
+const formatOptions = {
+  time: { timeStyle: 'short' },
+  weekday: { weekday: 'long' },
+  date: { weekday: 'short', day: 'numeric', month: 'short' },
+  dateWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  shortDate: { day: 'numeric', month: 'short' },
+  shortDateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>
+
+type FormatName = keyof typeof formatOptions
+
+const DAYS_PER_WEEK = 7
+
+const adjacentDayKeys = new Map<number, TranslationKey>([
+  [-1, 'time.yesterday'],
+  [0, 'time.today'],
+  [1, 'time.tomorrow'],
+])
+
+// Constructing an Intl formatter is slow on Hermes, and a list formats several dates in each row.
+const formatters = new Map<FormatName, Intl.DateTimeFormat>()
+
+const applyFormat = (formatName: FormatName, value: DateInput): string => {
+  const formatter =
+    formatters.get(formatName) ?? new Intl.DateTimeFormat(getLocaleTag(), formatOptions[formatName])
+  formatters.set(formatName, formatter)
+
+  return formatter.format(parseDate(value))
+}
+
+const isCurrentYear = (value: DateInput, now: Date): boolean =>
+  parseDate(value).getFullYear() === now.getFullYear()
+
+/** "14:00" */
+export const formatTime = (value: DateInput): string => applyFormat('time', value)
+
+/** "Wed 20 Jan", with the year when it differs from that of `now`. */
+export const formatDate = (value: DateInput, now: Date): string =>
+  applyFormat(isCurrentYear(value, now) ? 'date' : 'dateWithYear', value)
+
+/** "20 Jan", with the year when it differs from that of `now`. */
+export const formatShortDate = (value: DateInput, now: Date): string =>
+  applyFormat(isCurrentYear(value, now) ? 'shortDate' : 'shortDateWithYear', value)
+
+/** "Yesterday", "Today", "Tomorrow" or "Wed 20 Jan". */
+export const formatDayTitle = (value: DateInput, now: Date): string => {
+  const key = adjacentDayKeys.get(countDaysUntil(value, now))
+
+  return key ? translate(key) : formatDate(value, now)
+}
+
+/** Like `formatDayTitle`, but a later day of the coming week is its weekday: "Sunday". */
+export const formatDay = (value: DateInput, now: Date): string => {
+  const dayCount = countDaysUntil(value, now)
+
+  return dayCount > 1 && dayCount < DAYS_PER_WEEK
+    ? applyFormat('weekday', value)
+    : formatDayTitle(value, now)
+}
+
+/** "Tomorrow, 09:00", "Sunday, 08:30" or "Wed 20 Jan, 17:00". */
+export const formatDayAndTime = (value: DateInput, now: Date): string =>
+  translate('time.dayAndTime', { day: formatDay(value, now), time: formatTime(value) })
+
+/** "Sat 9 Jan, 09:00", however near the day is. */
+export const formatDateAndTime = (value: DateInput, now: Date): string =>
+  translate('time.dayAndTime', { day: formatDate(value, now), time: formatTime(value) })

@@ -1,0 +1,21 @@
+import { translate } from '@/lang/i18n'
+
+/** Counts Unicode code points, as the server does. `text.length` counts most emoji twice. */
+export const countCharacters = (text: string): number => [...text].length
+
+/** "A, B and C". Hermes has no `Intl.ListFormat`. */
+export const joinList = (items: readonly string[]): string => {
+  if (items.length < 2) return items.join('')
+
+  return translate('common.list', {
+    leadingItems: items.slice(0, -1).join(', '),
+    lastItem: items[items.length - 1],
+  })
+}
+
+/** A string, or the falsy result of a condition that omits it. */
+export type OptionalText = string | false | null | undefined
+
+/** Joins the non-empty `parts` into one accessibility label. */
+export const joinLabels = (...parts: (OptionalText | OptionalText[])[]): string =>
+  parts.flat().filter(Boolean).join(', ')

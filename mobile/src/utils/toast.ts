@@ -1,0 +1,37 @@
+import { AccessibilityInfo } from 'react-native'
+import Toast from 'react-native-toast-message'
+
+import type { IconName } from '@/components/Icon'
+import type { Action } from '@/components/types'
+import type { Tone } from '@/config/theme'
+import { joinLabels } from '@/utils/text'
+
+export interface ToastContent {
+  title: string
+  body?: string
+  caption?: string
+  tone: Tone
+  icon: IconName
+  action?: Action
+  /** Called when the message itself is tapped. */
+  onPress?: () => void
+}
+
+export const TOAST_TYPE = 'card'
+
+const DURATION_MS = 4000
+const DURATION_WITH_ACTION_MS = 7000
+
+/** Shows `content` in place of the current toast, and announces it to screen readers. */
+export const showToast = (content: ToastContent): void => {
+  Toast.show({
+    type: TOAST_TYPE,
+    props: content,
+    visibilityTime: content.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  })
+  AccessibilityInfo.announceForAccessibility(
+    joinLabels(content.title, content.body, content.caption),
+  )
+}
+
+export const hideToast = (): void => Toast.hide()
