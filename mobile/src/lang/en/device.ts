@@ -3,7 +3,7 @@ export const device = {
     name: 'Deadlines and updates',
     description: 'Reminders before a deadline, and changes to your settlements',
   },
-  datePicker: { cancel: 'Cancel', confirm: 'Done' },
+  confirmDate: 'Done',
   photoName: 'Photo %{takenAt}',
   unnamedFile: 'Document',
 }

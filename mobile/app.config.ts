@@ -1,0 +1,70 @@
+import type { ExpoConfig } from 'expo/config'
+
+import { version } from './package.json'
+
+const APPLICATION_ID = 'app.keyday.mobile'
+
+// The theme's header colours. Expo compiles this file alone, so it cannot import the theme.
+const LIGHT_HEADER_COLOR = '#1247B5'
+const DARK_HEADER_COLOR = '#12264F'
+
+const config: ExpoConfig = {
+  name: 'Keyday',
+  slug: 'keyday',
+  scheme: 'keyday',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: LIGHT_HEADER_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      // Debug builds reach Metro over the local network. The API address must be https.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: LIGHT_HEADER_COLOR,
+    },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Keyday uses the camera to photograph documents for your settlement.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    'expo-localization',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: LIGHT_HEADER_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 128,
+        backgroundColor: LIGHT_HEADER_COLOR,
+        dark: { image: './assets/splash-icon.png', backgroundColor: DARK_HEADER_COLOR },
+      },
+    ],
+  ],
+}
+
+export default config

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react'
+
+import { Button } from '@/components/buttons/Button'
+import { BottomSheet } from '@/components/overlays/BottomSheet'
+import { translate } from '@/lang/i18n'
+
+interface DatePickerSheetProps {
+  label: string
+  onConfirm: () => void
+  onDismiss: () => void
+  children: ReactNode
+}
+
+/** Full-bleed, since the iOS calendar needs the whole width of a 320-point screen. */
+export const DatePickerSheet = ({
+  label,
+  onConfirm,
+  onDismiss,
+  children,
+}: DatePickerSheetProps): ReactElement => (
+  <BottomSheet
+    isVisible
+    isFullBleed
+    title={label}
+    onClose={onDismiss}
+    footer={<Button label={translate('device.confirmDate')} onPress={onConfirm} />}
+  >
+    {children}
+  </BottomSheet>
+)

@@ -1,0 +1,47 @@
+import DateTimePicker from '@react-native-community/datetimepicker'
+import { startOfDay } from 'date-fns/startOfDay'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { DatePickerSheet } from '@/gateways/DatePickerSheet'
+import type { DatePickerProps } from '@/gateways/types'
+import { useTheme } from '@/hooks/useTheme'
+
+/** UIDatePicker highlights `firstDay` in place of an earlier value, but reports no change. */
+const clampToFirstDay = (date: Date, firstDay: Date | undefined): Date => {
+  if (!firstDay || date >= firstDay) return date
+  return new Date(new Date(firstDay).setHours(date.getHours(), date.getMinutes()))
+}
+
+export const IosDatePicker = ({
+  mode,
+  value,
+  minimumDate,
+  label,
+  onConfirm,
+  onDismiss,
+}: DatePickerProps): ReactElement => {
+  const { isDark, tones } = useTheme()
+  const firstDay = mode === 'date' && minimumDate ? startOfDay(minimumDate) : undefined
+  const [selectedDate, setSelectedDate] = useState(() => clampToFirstDay(value, firstDay))
+
+  return (
+    <DatePickerSheet label={label} onConfirm={() => onConfirm(selectedDate)} onDismiss={onDismiss}>
+      <DateTimePicker
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        value={selectedDate}
+        minimumDate={firstDay}
+        accentColor={tones.primary.color}
+        themeVariant={isDark ? 'dark' : 'light'}
+        onValueChange={(_event, date) => setSelectedDate(date)}
+        style={styles.picker}
+        testID="date-time-picker"
+      />
+    </DatePickerSheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+})
