@@ -1,0 +1,16 @@
+import type { PermissionStatus } from '@/gateways/types'
+
+import type { FakePushGateway } from './FakePushGateway'
+
+export interface PreviewOptions {
+  apiUrl: string
+  /** By default `push` is undetermined, and `camera` and `files` are granted. */
+  permissions: { push?: PermissionStatus; camera?: 'denied'; files?: 'denied' }
+}
+
+declare global {
+  /** The running app's `FakePushGateway`, for acceptance checks and the debugger console. */
+  var keydayPush: FakePushGateway
+  /** Set by acceptance checks before the preview loads, so that one export serves every test. */
+  var keydayPreview: PreviewOptions | undefined
+}

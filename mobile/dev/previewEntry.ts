@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { cryptoGateway } from '@/gateways/cryptoGateway'
+import { registerApp } from '@/gateways/registerApp'
+import { createServerGateway } from '@/gateways/serverGateway'
+
+import { devOperator } from './devOperator'
+import { FakePushGateway } from './FakePushGateway'
+import { getDevApiUrl } from './getDevApiUrl'
+import { previewCameraGateway } from './preview/previewCameraGateway'
+import { previewConnectivityGateway } from './preview/previewConnectivityGateway'
+import { PreviewDatePicker } from './preview/PreviewDatePicker'
+import { previewDeviceGateway } from './preview/previewDeviceGateway'
+import { previewFilesGateway } from './preview/previewFilesGateway'
+import { previewSecureStorageGateway } from './preview/previewSecureStorageGateway'
+
+globalThis.keydayPush = new FakePushGateway()
+globalThis.keydayPush.permission = globalThis.keydayPreview?.permissions.push ?? 'undetermined'
+
+registerApp({
+  push: globalThis.keydayPush,
+  secureStorage: previewSecureStorageGateway,
+  // In a browser, AsyncStorage runs on localStorage and expo-crypto on WebCrypto.
+  storage: AsyncStorage,
+  crypto: cryptoGateway,
+  files: previewFilesGateway,
+  camera: previewCameraGateway,
+  datePicker: { Picker: PreviewDatePicker },
+  connectivity: previewConnectivityGateway,
+  device: previewDeviceGateway,
+  server: createServerGateway(globalThis.keydayPreview?.apiUrl ?? getDevApiUrl(location.hostname)),
+  operator: devOperator,
+})
