@@ -16,17 +16,22 @@ export const StatusChip = ({ label, tone, icon }: StatusChipProps): ReactElement
   const { color, tint } = useTheme().tones[tone]
 
   return (
-    <View style={[styles.chip, { backgroundColor: tint }]}>
-      {icon && <Icon name={icon} color={color} size={14} />}
-      <Text variant="chip" tone={tone} style={styles.label}>
-        {label}
-      </Text>
+    <View style={styles.container}>
+      <View style={[styles.chip, { backgroundColor: tint }]}>
+        {icon && <Icon name={icon} color={color} size={14} />}
+        <Text variant="chip" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
+  // Keeps the chip as narrow as its label inside a column.
+  container: { flexDirection: 'row', flexShrink: 1 },
   chip: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

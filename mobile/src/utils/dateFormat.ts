@@ -22,12 +22,14 @@ const adjacentDayKeys = new Map<number, TranslationKey>([
 ])
 
 // Constructing an Intl formatter is slow on Hermes, and a list formats several dates in each row.
-const formatters = new Map<FormatName, Intl.DateTimeFormat>()
+const formatters = new Map<string, Intl.DateTimeFormat>()
 
 const applyFormat = (formatName: FormatName, value: DateInput): string => {
+  // A formatter keeps the time zone of its construction, and the device's zone can change.
+  const cacheKey = `${formatName}:${new Date().getTimezoneOffset()}`
   const formatter =
-    formatters.get(formatName) ?? new Intl.DateTimeFormat(getLocaleTag(), formatOptions[formatName])
-  formatters.set(formatName, formatter)
+    formatters.get(cacheKey) ?? new Intl.DateTimeFormat(getLocaleTag(), formatOptions[formatName])
+  formatters.set(cacheKey, formatter)
 
   return formatter.format(parseDate(value))
 }
@@ -40,7 +42,8 @@ export const formatTime = (value: DateInput): string => applyFormat('time', valu
 
 /** "Wed 20 Jan", with the year when it differs from that of `now`. */
 export const formatDate = (value: DateInput, now: Date): string =>
-  applyFormat(isCurrentYear(value, now) ? 'date' : 'dateWithYear', value)
+  // Some locales put a comma after the weekday, which reads badly before ", 17:00".
+  applyFormat(isCurrentYear(value, now) ? 'date' : 'dateWithYear', value).replace(',', '')
 
 /** "20 Jan", with the year when it differs from that of `now`. */
 export const formatShortDate = (value: DateInput, now: Date): string =>

@@ -14,6 +14,8 @@ interface IconButtonProps extends Action {
   /** Overrides `tone`, for a button on the header or the camera view. */
   color?: string
   isFilled?: boolean
+  /** Aligns the glyph, and not the touch target, with the parent's end padding. */
+  isEndAligned?: boolean
   isLoading?: boolean
 }
 
@@ -24,6 +26,7 @@ export const IconButton = ({
   tone = 'primary',
   color,
   isFilled = false,
+  isEndAligned = false,
   isLoading = false,
   disabled = false,
 }: IconButtonProps): ReactElement => {
@@ -37,7 +40,11 @@ export const IconButton = ({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
-      style={[styles.button, isFilled && { backgroundColor: baseColor }]}
+      style={[
+        styles.button,
+        isFilled && { backgroundColor: baseColor },
+        isEndAligned && styles.endAligned,
+      ]}
     >
       {isLoading ? (
         <ActivityIndicator color={iconColor} aria-hidden />
@@ -50,4 +57,5 @@ export const IconButton = ({
 
 const styles = StyleSheet.create({
   button: { ...squareTouchTarget, borderRadius: radii.pill },
+  endAligned: { marginRight: -10 },
 })

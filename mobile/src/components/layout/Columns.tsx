@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { spacing } from '@/config/theme'
 
-const MIN_COLUMN_WIDTH = 120
+const MIN_COLUMN_WIDTH = 140
 
-/** Gives each child an equal width, and stacks them when large text leaves too little room. */
+/** Gives each child an equal width, and stacks them on a narrow screen or with large text. */
 export const Columns = ({ children }: PropsWithChildren): ReactElement => {
   const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale
 

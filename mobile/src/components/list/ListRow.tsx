@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   // Aligns a 24-point glyph, centred in its touch target, with the row's padding and gap.
   leadingControl: { marginLeft: 6, marginRight: 2 },
   trailing: { maxWidth: '42%' },
-  trailingControl: { marginLeft: spacing.sm, marginRight: spacing.md },
+  trailingControl: { marginLeft: spacing.sm, marginRight: spacing.lg },
 })

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Avatar } from '@/components/Avatar'
@@ -28,6 +28,9 @@ interface HeaderProps {
   account?: { name: string; onPress: () => void }
 }
 
+/** Below this window width, the title is smaller and may wrap. */
+const NARROW_WINDOW_WIDTH = 360
+
 // The header is dark in both themes, so its avatar always has the light theme's colours.
 const avatarColors = lightTheme.tones.primary
 
@@ -41,6 +44,8 @@ export const Header = ({
 }: HeaderProps): ReactElement => {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH
+  const titleVariant = isNarrow ? 'label' : 'heading'
   const heading = hasBrand ? translate('common.appName') : title
 
   return (
@@ -59,8 +64,8 @@ export const Header = ({
           {heading ? (
             <Text
               role="heading"
-              variant={hasBrand ? 'title' : 'heading'}
-              numberOfLines={1}
+              variant={hasBrand ? 'title' : titleVariant}
+              numberOfLines={isNarrow ? 2 : 1}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={[styles.title, { color: colors.onHeader }]}
             >

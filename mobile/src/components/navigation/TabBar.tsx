@@ -63,6 +63,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 48,
     height: 28,
+    // Leaves the spare width to the gaps between labels.
+    marginHorizontal: -spacing.xs,
     borderRadius: radii.pill,
   },
 })

@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '@/components/buttons/IconButton'
 import { Overlay } from '@/components/overlays/Overlay'
+import { Underlay } from '@/components/overlays/Underlay'
 import { getSurfaceStyle } from '@/components/styles'
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/config/theme'
 import { useSheetRegistration } from '@/context/SheetContext'
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll'
+import { useScreenBlur } from '@/hooks/useScreenBlur'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
 
@@ -39,41 +41,46 @@ export const BottomSheet = ({
   const theme = useTheme()
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg
   const scrollProps = useFocusedInputScroll()
-  useSheetRegistration(isVisible)
+  const isCovered = useSheetRegistration(isVisible)
+  useScreenBlur(() => {
+    if (isVisible) onClose()
+  })
 
   if (!isVisible) return null
 
   return (
     <Portal>
-      <Overlay onDismiss={onClose} style={styles.overlay}>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.sheet, getSurfaceStyle(theme), { paddingBottom }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              tone="neutral"
-              label={translate('common.close')}
-              onPress={onClose}
-            />
-          </View>
-          <ScrollView
-            {...scrollProps}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={!isFullBleed && styles.content}
+      <Underlay isCovered={isCovered}>
+        <Overlay onDismiss={onClose} style={styles.overlay}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={[styles.sheet, getSurfaceStyle(theme), { paddingBottom }]}
           >
-            {children}
-          </ScrollView>
-          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
-        </View>
-      </Overlay>
+            <View style={styles.header}>
+              <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                tone="neutral"
+                label={translate('common.close')}
+                onPress={onClose}
+              />
+            </View>
+            <ScrollView
+              {...scrollProps}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={!isFullBleed && styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+          </View>
+        </Overlay>
+      </Underlay>
     </Portal>
   )
 }

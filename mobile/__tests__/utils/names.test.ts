@@ -1,0 +1,16 @@
+import { getFirstName, getInitials } from '@/utils/names'
+
+it.each([
+  ['Erin Byrne', 'EB'],
+  ['  erin   mary byrne ', 'EB'],
+  ['Erin', 'E'],
+  ['E\u0301ilis Ó Sé', 'ÉS'],
+  ['𠮷田 太郎', '𠮷太'],
+  ['', ''],
+])('abbreviates "%s" as "%s"', (name, expected) => {
+  expect(getInitials(name)).toBe(expected)
+})
+
+it('takes the first word as the first name', () => {
+  expect(getFirstName(' Tom Keane')).toBe('Tom')
+})
