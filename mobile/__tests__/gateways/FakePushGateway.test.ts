@@ -1,14 +1,5 @@
-import type { DeviceAlert } from '@/gateways/types'
-
 import { FakePushGateway } from '../../dev/FakePushGateway'
-
-const alert: DeviceAlert = {
-  id: 'alert-1',
-  title: 'Check your deadline',
-  body: 'Arrange home insurance',
-  sendAt: new Date('2027-02-10T09:00:00Z'),
-  target: { kind: 'MyDeadlines' },
-}
+import { alert } from './alertFixture'
 
 it('delivers a scheduled alert only when it is fired', async () => {
   const push = new FakePushGateway()

@@ -1,0 +1,26 @@
+import { darkTheme, lightTheme } from '@/config/theme'
+
+import config from '../../app.config'
+
+const getPluginOptions = (name) => config.plugins.find((plugin) => plugin[0] === name)[1]
+
+it("uses the theme's header colours for the splash screen", () => {
+  expect(getPluginOptions('expo-splash-screen')).toMatchObject({
+    backgroundColor: lightTheme.colors.header,
+    dark: { backgroundColor: darkTheme.colors.header },
+  })
+})
+
+it('requests no microphone permission', () => {
+  expect(getPluginOptions('expo-camera').microphonePermission).toBe(false)
+  expect(config.android.blockedPermissions).toContain('android.permission.RECORD_AUDIO')
+})
+
+it('allows no cleartext traffic to the internet', () => {
+  expect(getPluginOptions('expo-build-properties').android.usesCleartextTraffic).toBe(false)
+  expect(config.ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false)
+})
+
+it('excludes app data from Android backups', () => {
+  expect(config.android.allowBackup).toBe(false)
+})
