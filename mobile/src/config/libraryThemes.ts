@@ -1,37 +1,27 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native'
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper'
+import type { MD3Theme, useTheme as usePaperTheme } from 'react-native-paper'
 
 import { fontFamilies, radii, type Theme } from '@/config/theme'
 
-type PaperTheme = typeof MD3LightTheme
+type PaperOverrides = Parameters<typeof usePaperTheme<MD3Theme>>[0]
 
-export const buildPaperTheme = ({ isDark, colors, tones }: Theme): PaperTheme => {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme
-
-  return {
-    ...baseTheme,
-    roundness: radii.control,
-    fonts: {
-      ...baseTheme.fonts,
-      bodyLarge: {
-        ...baseTheme.fonts.bodyLarge,
-        fontFamily: fontFamilies.regular,
-        letterSpacing: 0,
-      },
-    },
-    colors: {
-      ...baseTheme.colors,
-      primary: tones.primary.color,
-      onPrimary: colors.onPrimary,
-      background: colors.background,
-      surface: colors.surface,
-      onSurface: colors.text,
-      onSurfaceVariant: tones.neutral.color,
-      outline: colors.outline,
-      error: tones.danger.color,
-    },
-  }
-}
+/** Covers every value that Paper's `TextInput` reads. */
+export const buildPaperOverrides = ({ isDark, colors, tones }: Theme): PaperOverrides => ({
+  dark: isDark,
+  roundness: radii.control,
+  fonts: { bodyLarge: { fontFamily: fontFamilies.regular, letterSpacing: 0 } },
+  colors: {
+    primary: tones.primary.color,
+    background: colors.background,
+    surfaceVariant: tones.neutral.tint,
+    surfaceDisabled: colors.border,
+    onSurface: colors.text,
+    onSurfaceVariant: tones.neutral.color,
+    onSurfaceDisabled: colors.outline,
+    outline: colors.outline,
+    error: tones.danger.color,
+  },
+})
 
 export const buildNavigationTheme = ({ isDark, colors, tones }: Theme): NavigationTheme => ({
   dark: isDark,

@@ -5,10 +5,10 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import { useFonts } from 'expo-font'
 import { StatusBar } from 'expo-status-bar'
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react'
-import { PaperProvider } from 'react-native-paper'
+import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper'
 
 import type { IconName } from '@/components/Icon'
-import { buildPaperTheme } from '@/config/libraryThemes'
+import { buildPaperOverrides } from '@/config/libraryThemes'
 import { fontFamilies } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 
@@ -28,7 +28,9 @@ const paperSettings = {
 /** Renders `children` once the fonts have loaded, or with system fonts if loading fails. */
 export const ThemeProvider = ({ children }: PropsWithChildren): ReactElement | null => {
   const theme = useTheme()
-  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme])
+  const paperOverrides = useMemo(() => buildPaperOverrides(theme), [theme])
+  // Merges with Paper's default theme. Importing `MD3LightTheme` would bundle all of Paper.
+  const paperTheme = usePaperTheme(paperOverrides)
   const [areFontsLoaded, fontError] = useFonts(fonts)
 
   if (!areFontsLoaded && !fontError) return null
