@@ -1,5 +1,9 @@
 /* global jest */
 const { configure } = require('@testing-library/react-native')
+const { Platform } = require('react-native')
+
+// Animations then finish synchronously, instead of on a timer that fires outside `act`.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true })
 
 // The default of 1 s is too short for a full-screen render on a busy 2-core machine.
 configure({ asyncUtilTimeout: 10_000 })

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { ActionSheet } from '@/components/overlays/ActionSheet'
 import { BottomSheet } from '@/components/overlays/BottomSheet'
@@ -34,6 +36,27 @@ it('closes an action sheet before running the action', async () => {
   await pressButton('Make owner')
 
   expect(calls).toEqual(['close', 'action'])
+})
+
+it('closes a sheet when another screen opens', async () => {
+  const Stack = createNativeStackNavigator()
+  const navigationRef = createNavigationContainerRef<{ Task: undefined }>()
+  const onClose = jest.fn()
+  renderComponent(
+    <NavigationContainer ref={navigationRef}>
+      <Stack.Navigator>
+        <Stack.Screen name="Members">
+          {() => <ActionSheet isVisible title="Tom" actions={[]} onClose={onClose} />}
+        </Stack.Screen>
+        <Stack.Screen name="Task">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  )
+  await screen.findByText('Tom')
+
+  act(() => navigationRef.navigate('Task'))
+
+  expect(onClose).toHaveBeenCalledTimes(1)
 })
 
 describe('ReasonSheet', () => {
