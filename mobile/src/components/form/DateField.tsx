@@ -1,3 +1,4 @@
+import { max } from 'date-fns/max'
 import type { ReactElement } from 'react'
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form'
 
@@ -23,12 +24,13 @@ export const DateField = <Values extends FieldValues, Name extends FieldPath<Val
 }: DateFieldProps<Values, Name>): ReactElement => {
   const now = useNow()
   const { field, fieldState } = useController({ control, name, rules })
+  const firstAllowedDate = toDateOnly(max([now, inputProps.minimumDate ?? now]))
 
   return (
     <DateTimeInput
       {...inputProps}
       mode="date"
-      value={parseDate(field.value || toDateOnly(now))}
+      value={parseDate(field.value || firstAllowedDate)}
       valueText={field.value ? formatDate(field.value, now) : ''}
       error={fieldState.error?.message}
       onConfirm={(date) => field.onChange(toDateOnly(date))}
