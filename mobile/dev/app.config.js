@@ -14,4 +14,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/icon.png' },
 }
