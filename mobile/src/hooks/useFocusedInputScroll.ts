@@ -1,11 +1,5 @@
-import { useRef, type RefObject } from 'react'
-import {
-  Keyboard,
-  TextInput,
-  type LayoutChangeEvent,
-  type ScrollView,
-  type ScrollViewProps,
-} from 'react-native'
+import { useCallback, useEffect, useRef, type RefObject } from 'react'
+import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native'
 
 import { spacing } from '@/config/theme'
 
@@ -23,11 +17,9 @@ const INPUT_MARGIN = spacing.xxl
 export const useFocusedInputScroll = (): FocusedInputScrollProps => {
   const scrollViewRef = useRef<ScrollView>(null)
   const scrollOffsetRef = useRef(0)
+  const viewportHeightRef = useRef(Infinity)
 
-  const revealFocusedInput = (event: LayoutChangeEvent): void => {
-    if (!Keyboard.isVisible()) return
-
-    const viewportHeight = event.nativeEvent.layout.height
+  const revealFocusedInput = useCallback((): void => {
     const nativeScrollView = scrollViewRef.current?.getNativeScrollRef()
     if (!nativeScrollView) return
 
@@ -35,15 +27,24 @@ export const useFocusedInputScroll = (): FocusedInputScrollProps => {
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       nativeScrollView,
       (_left, top, _width, height) => {
-        const minOffset = top + height + INPUT_MARGIN - viewportHeight
+        const minOffset = top + height + INPUT_MARGIN - viewportHeightRef.current
         if (minOffset > scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y: minOffset })
       },
     )
-  }
+  }, [])
+
+  // iOS shrinks the view before `keyboardDidShow`, while `Keyboard.isVisible()` is still false.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput)
+    return () => subscription.remove()
+  }, [revealFocusedInput])
 
   return {
     ref: scrollViewRef,
-    onLayout: revealFocusedInput,
+    onLayout: (event) => {
+      viewportHeightRef.current = event.nativeEvent.layout.height
+      if (Keyboard.isVisible()) revealFocusedInput()
+    },
     onScroll: (event) => {
       scrollOffsetRef.current = event.nativeEvent.contentOffset.y
     },
