@@ -24,6 +24,12 @@ it("checks reachability against the server's /health", async () => {
   expect(await reachabilityTest({ ok: false, status: 503 })).toBe(false)
 })
 
+it("ignores Android's own internet check", () => {
+  const [{ useNativeReachability }] = jest.mocked(NetInfo.configure).mock.lastCall
+
+  expect(useNativeReachability).toBe(false)
+})
+
 it.each([
   [{ isConnected: true, isInternetReachable: true }, true],
   [{ isConnected: null, isInternetReachable: null }, true],

@@ -7,6 +7,8 @@ export const createConnectivityGateway = (apiUrl: string): ConnectivityGateway =
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async (response) => response.ok,
+    // Android otherwise ignores `reachabilityUrl` and reports the system's own internet check.
+    useNativeReachability: false,
   })
 
   return {
