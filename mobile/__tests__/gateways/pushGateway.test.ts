@@ -47,7 +47,7 @@ const createNotification = async () => ({
 beforeEach(() => {
   jest.resetAllMocks()
   jest.spyOn(Date, 'now').mockReturnValue(now)
-  library.requestPermissionsAsync.mockResolvedValue({ granted: true })
+  library.requestPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true })
   library.addNotificationReceivedListener.mockReturnValue({ remove: removeSubscription })
   library.addNotificationResponseReceivedListener.mockReturnValue({ remove: removeSubscription })
   library.clearLastNotificationResponse.mockImplementation(() => {
@@ -63,8 +63,11 @@ describe('permission', () => {
     expect(await createPushGateway().register()).toBe(firstToken)
   })
 
-  it('returns null when the prompt is denied', async () => {
-    library.requestPermissionsAsync.mockResolvedValue({ granted: false })
+  it.each([
+    ['the prompt is denied', { status: 'denied', granted: false }],
+    ['Android has notifications disabled', { status: 'denied', granted: true }],
+  ])('returns null when %s', async (_description, response) => {
+    library.requestPermissionsAsync.mockResolvedValue(response)
 
     expect(await createPushGateway().register()).toBeNull()
   })
@@ -75,7 +78,7 @@ describe('permission', () => {
       channelsAtPrompt = library.setNotificationChannelAsync.mock.calls.map(
         ([, channel]) => channel,
       )
-      return { granted: true }
+      return { status: 'granted', granted: true }
     })
 
     await createPushGateway().register()
@@ -92,6 +95,7 @@ describe('permission', () => {
     [{ status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
     [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
     [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+    [{ status: 'denied', granted: true, canAskAgain: true }, 'denied'],
   ])('reads %j as %s without prompting', async (response, expected) => {
     library.getPermissionsAsync.mockResolvedValue(response)
 

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 
 import { secureStorageGateway } from '@/gateways/secureStorageGateway'
-import type { AlertTarget, DeviceAlert, PushGateway } from '@/gateways/types'
+import type { AlertTarget, DeviceAlert, PermissionStatus, PushGateway } from '@/gateways/types'
 import { translate } from '@/lang/i18n'
 
 const CHANNEL_ID = 'alerts'
@@ -32,6 +32,19 @@ const getInstallationToken = async (): Promise<string> => {
   const token = randomUUID()
   await secureStorageGateway.setItem(INSTALLATION_TOKEN_KEY, token)
   return token
+}
+
+/**
+ * On Android 13 and later, `status` is `denied` before the first prompt too, and `granted` ignores
+ * whether the app's notifications are enabled.
+ */
+const parsePermission = ({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionStatus => {
+  if (status === 'granted') return 'granted'
+  return !granted && canAskAgain ? 'undetermined' : 'denied'
 }
 
 const createTrigger = (sendAt: Date | null): Notifications.NotificationTriggerInput => {
@@ -74,16 +87,11 @@ export const createPushGateway = (): PushGateway => {
     register: async () => {
       // Android 13 shows its permission prompt only once a channel exists.
       await createAndroidChannel()
-      const { granted } = await Notifications.requestPermissionsAsync()
-      return granted ? getInstallationToken() : null
+      const permission = parsePermission(await Notifications.requestPermissionsAsync())
+      return permission === 'granted' ? getInstallationToken() : null
     },
 
-    getPermission: async () => {
-      // `status` is unusable here: Android 13 reports `denied` before the first prompt.
-      const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
-      if (granted) return 'granted'
-      return canAskAgain ? 'undetermined' : 'denied'
-    },
+    getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
 
     onReceive: (handler) => {
       const handleResponse = ({ notification }: Notifications.NotificationResponse): void => {
