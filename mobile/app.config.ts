@@ -52,7 +52,8 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
-    'expo-localization',
+    // The text is English only. By default, Android mirrors the layout in a right-to-left locale.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: LIGHT_HEADER_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

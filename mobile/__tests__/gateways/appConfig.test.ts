@@ -24,3 +24,11 @@ it('allows no cleartext traffic to the internet', () => {
 it('excludes app data from Android backups', () => {
   expect(config.android.allowBackup).toBe(false)
 })
+
+it('declares the permission for exact alarms', () => {
+  expect(config.android.permissions).toContain('android.permission.SCHEDULE_EXACT_ALARM')
+})
+
+it('keeps a left-to-right layout in every device language', () => {
+  expect(getPluginOptions('expo-localization').supportsRTL).toBe(false)
+})
