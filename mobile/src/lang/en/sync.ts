@@ -1,1 +1,80 @@
-export const sync = {}
+export const sync = {
+  settlementTitle: 'Settlement',
+  accountDeleted: 'Your account has been deleted',
+  tabs: {
+    settlements: 'Settlements',
+    deadlines: 'My deadlines',
+    SettlementHome: 'Home',
+    Stages: 'Stages',
+    Tasks: 'Tasks',
+    Documents: 'Documents',
+    PropertyQueries: 'Queries',
+    Activity: 'Activity',
+  },
+  errors: {
+    timeout: 'This is taking too long',
+    network: 'We couldn’t reach Keyday',
+    checkConnection: 'Check your connection and try again.',
+    unexpected: 'Something went wrong',
+    tryAgain: 'Please try again.',
+  },
+  offline: {
+    title: 'You’re offline',
+    reason: 'You can do this when you’re back online.',
+  },
+  accessEnded: {
+    title: 'You no longer have access to this settlement',
+    leftTitle: 'You left this settlement',
+    discardedEdits: {
+      one: '1 change that hadn’t synced was discarded.',
+      other: '%{count} changes that hadn’t synced were discarded.',
+    },
+  },
+  sessionExpired: {
+    title: 'Please sign in again',
+    body: 'Your session has ended.',
+    bodyWithEdits: 'Your changes are saved on this phone and will sync when you do.',
+  },
+  signOut: {
+    title: 'Sign out and lose your changes?',
+    body: {
+      one: '1 change hasn’t synced yet. It will be lost if you sign out now.',
+      other: '%{count} changes haven’t synced yet. They will be lost if you sign out now.',
+    },
+    confirm: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
+  failedEdit: {
+    message: 'Couldn’t sync “%{title}”',
+    retryLabel: 'Retry syncing',
+    discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardBody: 'Your change to “%{title}” hasn’t synced and will be lost.',
+    discardConfirm: 'Discard change',
+  },
+  storageFailed: {
+    title: 'We couldn’t save this change on your phone',
+    body: 'Keep Keyday open until it has synced.',
+  },
+  refusedEdit: 'Your change to “%{title}” wasn’t saved.',
+  conflict: {
+    title: 'Someone else changed “%{title}”',
+    caption: 'Your change wasn’t saved.',
+    status: {
+      Pending: 'It is now Pending.',
+      InProgress: 'It is now In Progress.',
+      Complete: 'It is now Complete.',
+      Blocked: 'It is now Blocked: %{reason}',
+    },
+    done: 'It is now done.',
+    open: 'It is now open.',
+    renamed: 'It is now called “%{title}”.',
+    assignee: 'It is now assigned to %{name}.',
+    due: 'It is now due %{due}.',
+    noDueDate: 'It now has no due date.',
+    location: 'The location is now “%{location}”.',
+    noLocation: 'It now has no location.',
+    note: 'The note now says “%{note}”.',
+    noNote: 'It now has no note.',
+  },
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+
+import { OfflineBanner } from '@/components/navigation/OfflineBanner'
+import { FailedEditBanner } from '@/components/sync/FailedEditBanner'
+import { useSyncEngine } from '@/context/SessionContext'
+import { usePendingEdits } from '@/hooks/useEdits'
+import { useIsOnline } from '@/hooks/useIsOnline'
+import { useStore } from '@/hooks/useStore'
+
+const MIN_FAILURE_COUNT_TO_DISCARD = 3
+
+export const SyncBanners = (): ReactElement => {
+  const isOnline = useIsOnline()
+  const edits = usePendingEdits()
+  const failureCount = useStore(useSyncEngine().queue.failureCount)
+  const failedEdit = failureCount > 0 ? edits[0] : undefined
+
+  return (
+    <>
+      {!isOnline && <OfflineBanner pendingCount={edits.length} />}
+      {failedEdit && (
+        <FailedEditBanner
+          edit={failedEdit}
+          canDiscard={failureCount >= MIN_FAILURE_COUNT_TO_DISCARD}
+        />
+      )}
+    </>
+  )
+}

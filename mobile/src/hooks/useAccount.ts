@@ -1,0 +1,120 @@
+import { useMutationState, useQuery } from '@tanstack/react-query'
+
+import { useGateways } from '@/context/GatewaysContext'
+import { useHttp, useSessionManager, useSyncEngine, useUser } from '@/context/SessionContext'
+import { toQueryState, type QueryState } from '@/hooks/queryState'
+import {
+  useServerMutation,
+  type MutationCallbacks,
+  type ServerMutation,
+} from '@/hooks/useServerMutation'
+import { translate } from '@/lang/i18n'
+import { transientQueryOptions } from '@/offline/cache/createQueryClient'
+import { queryKeys } from '@/offline/cache/queryKeys'
+import {
+  changePassword,
+  deleteAccount,
+  exportUserData,
+  listConsents,
+  previewAccountDeletion,
+  updateUser,
+} from '@/services/accountService'
+import type {
+  ChangePasswordBody,
+  Consent,
+  DeleteAccountBody,
+  DeletionPreview,
+  UpdateUserBody,
+  User,
+} from '@/types/api'
+import { showToast } from '@/utils/toast'
+
+const EXPORT_FILE_NAME = 'keyday-data.json'
+
+/** The scope sends updates one at a time, so that the last response holds all of them. */
+const updateUserOptions = { mutationKey: ['updateUser'], scope: { id: 'updateUser' } }
+
+export const useUpdateUser = (
+  callbacks?: MutationCallbacks<UpdateUserBody>,
+): ServerMutation<UpdateUserBody> => {
+  const manager = useSessionManager()
+  const engine = useSyncEngine()
+
+  const saveChanges = async (body: UpdateUserBody): Promise<void> => {
+    await manager.saveUser(await updateUser(manager.http, body))
+    engine.scheduler.schedule([queryKeys.consents(), queryKeys.scheduledAlerts()])
+    // Cached records of every kind repeat the name.
+    if (body.displayName) engine.scheduler.scheduleAll()
+  }
+  return useServerMutation(saveChanges, callbacks, updateUserOptions)
+}
+
+/** Returns the user with the updates in flight applied, so that a switch moves when it is tapped. */
+export const useOptimisticUser = (): User => {
+  const savedUser = useUser()
+  const pendingUpdates = useMutationState({
+    filters: { mutationKey: updateUserOptions.mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables as UpdateUserBody,
+  })
+
+  return pendingUpdates.reduce<User>(
+    (user, update) => ({
+      ...user,
+      ...update,
+      notifPrefs: { ...user.notifPrefs, ...update.notifPrefs },
+    }),
+    savedUser,
+  )
+}
+
+export const useChangePassword = (
+  callbacks?: MutationCallbacks<ChangePasswordBody>,
+): ServerMutation<ChangePasswordBody> => {
+  const http = useHttp()
+  return useServerMutation((body) => changePassword(http, body), callbacks)
+}
+
+export const useConsents = (): QueryState<Consent[]> => {
+  const http = useHttp()
+  return toQueryState(
+    useQuery({ queryKey: queryKeys.consents(), queryFn: () => listConsents(http) }),
+  )
+}
+
+/** Saves the export as a JSON file and opens the share sheet. */
+export const useExportData = (callbacks?: MutationCallbacks<void>): ServerMutation<void> => {
+  const http = useHttp()
+  const { files } = useGateways()
+
+  return useServerMutation(async () => {
+    const bytes = new TextEncoder().encode(JSON.stringify(await exportUserData(http), null, 2))
+    await files.saveAndShare({ name: EXPORT_FILE_NAME, mimeType: 'application/json', bytes })
+  }, callbacks)
+}
+
+export const useDeletionPreview = (): QueryState<DeletionPreview> => {
+  const http = useHttp()
+  return toQueryState(
+    useQuery({
+      ...transientQueryOptions,
+      queryKey: queryKeys.deletionPreview(),
+      queryFn: () => previewAccountDeletion(http),
+    }),
+  )
+}
+
+/** On success it also erases the device's data, returns to Sign in and confirms with a toast. */
+export const useDeleteAccount = (
+  callbacks?: MutationCallbacks<DeleteAccountBody>,
+): ServerMutation<DeleteAccountBody> => {
+  const manager = useSessionManager()
+  const { storage } = useSyncEngine()
+
+  return useServerMutation(async (body) => {
+    await deleteAccount(manager.http, body)
+    await manager.signOut()
+    // The closed socket can expire the session first, and an expired session keeps its queue.
+    await storage.erase()
+    showToast({ title: translate('sync.accountDeleted'), tone: 'success', icon: 'check-circle' })
+  }, callbacks)
+}

@@ -1,0 +1,104 @@
+import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query'
+import type { AxiosInstance } from 'axios'
+import { useCallback } from 'react'
+
+import { useNow } from '@/context/ClockContext'
+import { useHttp } from '@/context/SessionContext'
+import {
+  cursorPaging,
+  toPagedQueryState,
+  toQueryState,
+  type PagedQueryState,
+  type QueryState,
+} from '@/hooks/queryState'
+import { usePendingEdits } from '@/hooks/useEdits'
+import { queryKeys } from '@/offline/cache/queryKeys'
+import { listUniqueRows } from '@/offline/cache/rows'
+import type { Syncable } from '@/offline/edits/types'
+import {
+  applyEditsToAlerts,
+  applyEditsToDeadlinePages,
+  applyEditsToDeadlines,
+  countDeadlines,
+  type CountedDeadlinePage,
+  type DeadlinePages,
+} from '@/offline/overlays/deadlineOverlay'
+import { markWaitingRows } from '@/offline/overlays/markWaitingRows'
+import {
+  getDeadlineCounts,
+  listDeadlines,
+  listScheduledAlerts,
+  type Involvement,
+} from '@/services/deadlineService'
+import { MAX_PAGE_SIZE } from '@/services/http/requests'
+import type { Deadline, DeadlineCounts, ScheduledAlert } from '@/types/api'
+
+const fetchDeadlinePage = async (
+  http: AxiosInstance,
+  involvement: Involvement,
+  cursor?: string,
+): Promise<CountedDeadlinePage> => {
+  const page = await listDeadlines(http, { involvement, cursor, limit: MAX_PAGE_SIZE })
+  const isFirstOfSeveral = !cursor && page.nextCursor !== null
+
+  return isFirstOfSeveral ? { ...page, counts: await getDeadlineCounts(http, involvement) } : page
+}
+
+const useDeadlinePages = <Data>(
+  involvement: Involvement,
+  select: (list: DeadlinePages) => Data,
+): UseInfiniteQueryResult<Data> => {
+  const http = useHttp()
+
+  return useInfiniteQuery({
+    queryKey: queryKeys.deadlines(involvement),
+    queryFn: ({ pageParam }) => fetchDeadlinePage(http, involvement, pageParam),
+    ...cursorPaging,
+    select,
+  })
+}
+
+/** Returns open deadlines across settlements, earliest first. */
+export const useDeadlines = (involvement: Involvement): PagedQueryState<Syncable<Deadline>> => {
+  const edits = usePendingEdits()
+  const select = useCallback(
+    (list: DeadlinePages) =>
+      markWaitingRows(applyEditsToDeadlines(listUniqueRows(list), edits, involvement), edits),
+    [edits, involvement],
+  )
+
+  return toPagedQueryState(useDeadlinePages(involvement, select))
+}
+
+/** Counts the whole list of `useDeadlines`, including pages that are not loaded. */
+export const useDeadlineCounts = (involvement: Involvement): DeadlineCounts | undefined => {
+  const edits = usePendingEdits()
+  const now = useNow()
+  const select = useCallback(
+    (savedList: DeadlinePages) => {
+      const list = applyEditsToDeadlinePages(savedList, edits, involvement, now)
+      return list.pages[0]?.counts ?? countDeadlines(listUniqueRows(list), now)
+    },
+    [edits, involvement, now],
+  )
+
+  return useDeadlinePages(involvement, select).data
+}
+
+/** Returns the server's upcoming alerts, without those that a queued edit makes obsolete. */
+export const useScheduledAlerts = (): QueryState<ScheduledAlert[]> => {
+  const http = useHttp()
+  const edits = usePendingEdits()
+  const select = useCallback(
+    (alerts: ScheduledAlert[]) => applyEditsToAlerts(alerts, edits),
+    [edits],
+  )
+
+  return toQueryState(
+    useQuery({
+      queryKey: queryKeys.scheduledAlerts(),
+      queryFn: () => listScheduledAlerts(http),
+      select,
+    }),
+  )
+}

@@ -1,0 +1,117 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import type { AxiosInstance } from 'axios'
+
+import { useHttp, useSyncEngine } from '@/context/SessionContext'
+import { toQueryState, type QueryState } from '@/hooks/queryState'
+import {
+  useServerMutation,
+  type MutationCallbacks,
+  type ServerMutation,
+} from '@/hooks/useServerMutation'
+import { queryKeys } from '@/offline/cache/queryKeys'
+import { findCachedRow, updateCachedRows, upsertRow } from '@/offline/cache/rows'
+import {
+  deleteDocument,
+  getDocument,
+  listDocuments,
+  listDocumentTypes,
+  reviewDocument,
+  updateDocument,
+} from '@/services/documentService'
+import { readAllPages } from '@/services/http/requests'
+import type {
+  Document,
+  DocumentDetail,
+  DocumentTypeRule,
+  ReviewDocumentBody,
+  UpdateDocumentBody,
+} from '@/types/api'
+
+export type DocumentView = Document & Partial<Pick<DocumentDetail, 'versions' | 'reviews'>>
+export type DocumentCallbacks<Variables> = MutationCallbacks<Variables, DocumentDetail>
+
+export const useDocumentTypes = (): QueryState<DocumentTypeRule[]> => {
+  const http = useHttp()
+  return toQueryState(
+    useQuery({ queryKey: queryKeys.documentTypes(), queryFn: () => listDocumentTypes(http) }),
+  )
+}
+
+/** Returns every document that the user can see, newest first. */
+export const useDocuments = (settlementId: string): QueryState<Document[]> => {
+  const http = useHttp()
+
+  return toQueryState(
+    useQuery({
+      queryKey: queryKeys.documents(settlementId),
+      queryFn: () => readAllPages((paging) => listDocuments(http, { settlementId, ...paging })),
+    }),
+  )
+}
+
+/** Until the server responds, and offline, it comes from the list: no `versions` or `reviews`. */
+export const useDocument = (settlementId: string, documentId: string): QueryState<DocumentView> => {
+  const http = useHttp()
+  const queryClient = useQueryClient()
+
+  return toQueryState(
+    useQuery({
+      queryKey: queryKeys.document(settlementId, documentId),
+      queryFn: (): Promise<DocumentView> => getDocument(http, documentId),
+      placeholderData: () =>
+        findCachedRow<Document>(queryClient, queryKeys.documents(settlementId), documentId),
+    }),
+  )
+}
+
+/** A write whose response is the whole document, which replaces the cached one. */
+export const useDocumentMutation = <Variables>(
+  sendRequest: (http: AxiosInstance, variables: Variables) => Promise<DocumentDetail>,
+  callbacks?: DocumentCallbacks<Variables>,
+): ServerMutation<Variables> => {
+  const http = useHttp()
+  const engine = useSyncEngine()
+  const queryClient = useQueryClient()
+
+  return useServerMutation(async (variables) => {
+    const document = await sendRequest(http, variables)
+    const { settlementId, id } = document
+    engine.applyChange(settlementId, 'Document', () => {
+      queryClient.setQueryData(queryKeys.document(settlementId, id), document)
+      updateCachedRows<Document>(queryClient, queryKeys.documents(settlementId), (rows) =>
+        upsertRow(rows, document),
+      )
+    })
+    return document
+  }, callbacks)
+}
+
+export const useUpdateDocument = (
+  documentId: string,
+  callbacks?: DocumentCallbacks<UpdateDocumentBody>,
+): ServerMutation<UpdateDocumentBody> =>
+  useDocumentMutation((http, body) => updateDocument(http, documentId, body), callbacks)
+
+export const useReviewDocument = (
+  documentId: string,
+  callbacks?: DocumentCallbacks<ReviewDocumentBody>,
+): ServerMutation<ReviewDocumentBody> =>
+  useDocumentMutation((http, body) => reviewDocument(http, documentId, body), callbacks)
+
+export const useDeleteDocument = (
+  callbacks?: MutationCallbacks<Document>,
+): ServerMutation<Document> => {
+  const http = useHttp()
+  const engine = useSyncEngine()
+  const queryClient = useQueryClient()
+
+  return useServerMutation(async ({ settlementId, id }) => {
+    await deleteDocument(http, id)
+    engine.applyChange(settlementId, 'Document', () => {
+      queryClient.removeQueries({ queryKey: queryKeys.document(settlementId, id) })
+      updateCachedRows<Document>(queryClient, queryKeys.documents(settlementId), (rows) =>
+        rows.filter((row) => row.id !== id),
+      )
+    })
+  }, callbacks)
+}

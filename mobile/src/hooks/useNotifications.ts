@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native'
+import { noop, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useCallback, useEffect } from 'react'
+
+import { useHttp, useSyncEngine } from '@/context/SessionContext'
+import { cursorPaging, toPagedQueryState, type PagedQueryState } from '@/hooks/queryState'
+import { useIsOnline } from '@/hooks/useIsOnline'
+import { useServerMutation, type ServerMutation } from '@/hooks/useServerMutation'
+import { useStore } from '@/hooks/useStore'
+import { queryKeys } from '@/offline/cache/queryKeys'
+import { listUniqueRows } from '@/offline/cache/rows'
+import { getCachedSettlementIds } from '@/offline/cache/settlementCache'
+import { MAX_PAGE_SIZE } from '@/services/http/requests'
+import {
+  getUnreadCount,
+  listNotifications,
+  markNotificationsRead,
+} from '@/services/notificationService'
+import type { MarkReadBody, Notification, NotificationKind } from '@/types/api'
+
+interface NotificationFilter {
+  kind?: NotificationKind
+  isUnread?: boolean
+}
+
+/** Returns notifications, newest first. */
+export const useNotifications = ({
+  kind,
+  isUnread,
+}: NotificationFilter = {}): PagedQueryState<Notification> => {
+  const http = useHttp()
+  // Notifications that arrive together are counted in the first page of the unread list.
+  const params = isUnread ? ({ kind, unread: 'true', limit: MAX_PAGE_SIZE } as const) : { kind }
+
+  return toPagedQueryState(
+    useInfiniteQuery({
+      queryKey: queryKeys.notifications(params),
+      queryFn: ({ pageParam }) => listNotifications(http, { ...params, cursor: pageParam }),
+      ...cursorPaging,
+      select: listUniqueRows<Notification>,
+    }),
+  )
+}
+
+/** Returns 0 until the count has loaded. */
+export const useUnreadCount = (): number => {
+  const http = useHttp()
+  const { data } = useQuery({
+    queryKey: queryKeys.unreadCount(),
+    queryFn: () => getUnreadCount(http),
+  })
+  return data?.count ?? 0
+}
+
+/** The server sends no live message for this write, so the app refetches each unread marker. */
+const useMarkReadRequest = (): ((body: MarkReadBody) => Promise<void>) => {
+  const http = useHttp()
+  const { scheduler } = useSyncEngine()
+  const queryClient = useQueryClient()
+
+  return useCallback(
+    async (body) => {
+      await markNotificationsRead(http, body)
+      scheduler.schedule([
+        queryKeys.notifications(),
+        queryKeys.unreadCount(),
+        queryKeys.settlements(),
+        ...[...getCachedSettlementIds(queryClient)].map((id) => queryKeys.propertyQueries(id)),
+      ])
+    },
+    [http, scheduler, queryClient],
+  )
+}
+
+export const useMarkNotificationsRead = (): ServerMutation<MarkReadBody> =>
+  useServerMutation(useMarkReadRequest())
+
+/** Marks the notifications about `refId` read while its screen is visible, new ones included. */
+export const useMarkReadOnOpen = (refId: string): void => {
+  const markRead = useMarkReadRequest()
+  const isFocused = useIsFocused()
+  const isForeground = useStore(useSyncEngine().connection.isForeground)
+  const isOnline = useIsOnline()
+  const { data: unreadNotifications = [], hasMore } = useNotifications({ isUnread: true })
+  const newestUnreadId = unreadNotifications.find(
+    (notification) => notification.refId === refId,
+  )?.id
+  const shouldMark =
+    isFocused && isForeground && isOnline && (newestUnreadId !== undefined || hasMore)
+
+  useEffect(() => {
+    // After a failure they stay unread, and the next visit marks them.
+    if (shouldMark) markRead({ refId }).catch(noop)
+  }, [shouldMark, markRead, refId, newestUnreadId])
+}

@@ -1,0 +1,158 @@
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query'
+import type { AxiosInstance } from 'axios'
+
+import { useHttp, useSyncEngine } from '@/context/SessionContext'
+import {
+  cursorPaging,
+  toPagedQueryState,
+  toQueryState,
+  type PagedQueryState,
+  type QueryState,
+} from '@/hooks/queryState'
+import { useRecordIdFactory } from '@/hooks/useRecordIdFactory'
+import {
+  useServerMutation,
+  type MutationCallbacks,
+  type ServerMutation,
+} from '@/hooks/useServerMutation'
+import { queryKeys } from '@/offline/cache/queryKeys'
+import { findCachedRow, listUniqueRows, updateCachedRows, upsertRow } from '@/offline/cache/rows'
+import {
+  createPropertyQuery,
+  createQueryMessage,
+  getPropertyQuery,
+  listPropertyQueries,
+  listQueryMessages,
+  setPropertyQueryResolved,
+} from '@/services/propertyQueryService'
+import type {
+  CreatePropertyQueryBody,
+  CreateQueryMessageBody,
+  PropertyQuery,
+  QueryMessage,
+} from '@/types/api'
+
+/** The caller keeps `id` across retries, so that a lost response cannot duplicate the message. */
+export type OutgoingMessage = Required<CreateQueryMessageBody>
+
+/** Returns open or resolved queries, latest message first. */
+export const usePropertyQueries = (
+  settlementId: string,
+  { resolved }: Pick<PropertyQuery, 'resolved'>,
+): PagedQueryState<PropertyQuery> => {
+  const http = useHttp()
+
+  return toPagedQueryState(
+    useInfiniteQuery({
+      queryKey: queryKeys.propertyQueries(settlementId, resolved),
+      queryFn: ({ pageParam }) =>
+        listPropertyQueries(http, { settlementId, resolved: `${resolved}`, cursor: pageParam }),
+      ...cursorPaging,
+      select: listUniqueRows<PropertyQuery>,
+    }),
+  )
+}
+
+export const usePropertyQuery = (
+  settlementId: string,
+  queryId: string,
+): QueryState<PropertyQuery> => {
+  const http = useHttp()
+  const queryClient = useQueryClient()
+
+  return toQueryState(
+    useQuery({
+      queryKey: queryKeys.propertyQuery(settlementId, queryId),
+      queryFn: () => getPropertyQuery(http, queryId),
+      placeholderData: () =>
+        findCachedRow<PropertyQuery>(queryClient, queryKeys.propertyQueries(settlementId), queryId),
+    }),
+  )
+}
+
+/** Returns a query's messages, newest first. */
+export const useQueryMessages = (
+  settlementId: string,
+  queryId: string,
+): PagedQueryState<QueryMessage> => {
+  const http = useHttp()
+
+  return toPagedQueryState(
+    useInfiniteQuery({
+      queryKey: queryKeys.queryMessages(settlementId, queryId),
+      queryFn: ({ pageParam }) => listQueryMessages(http, queryId, { cursor: pageParam }),
+      ...cursorPaging,
+      select: listUniqueRows<QueryMessage>,
+    }),
+  )
+}
+
+/** A write whose response is the whole query, which replaces the cached one. */
+const usePropertyQueryMutation = <Variables>(
+  sendRequest: (http: AxiosInstance, variables: Variables) => Promise<PropertyQuery>,
+  callbacks?: MutationCallbacks<Variables, PropertyQuery>,
+): ServerMutation<Variables> => {
+  const http = useHttp()
+  const engine = useSyncEngine()
+  const queryClient = useQueryClient()
+
+  return useServerMutation(async (variables) => {
+    const propertyQuery = await sendRequest(http, variables)
+    const { settlementId, id, resolved } = propertyQuery
+    engine.applyChange(settlementId, 'Query', () => {
+      queryClient.setQueryData(queryKeys.propertyQuery(settlementId, id), propertyQuery)
+      updateCachedRows<PropertyQuery>(
+        queryClient,
+        queryKeys.propertyQueries(settlementId, resolved),
+        (rows) => upsertRow(rows, propertyQuery),
+      )
+      updateCachedRows<PropertyQuery>(
+        queryClient,
+        queryKeys.propertyQueries(settlementId, !resolved),
+        (rows) => rows.filter((row) => row.id !== id),
+      )
+    })
+    return propertyQuery
+  }, callbacks)
+}
+
+export const useCreatePropertyQuery = (
+  callbacks?: MutationCallbacks<CreatePropertyQueryBody, PropertyQuery>,
+): ServerMutation<CreatePropertyQueryBody> => {
+  const getRecordId = useRecordIdFactory()
+  return usePropertyQueryMutation(
+    (http, body) => createPropertyQuery(http, { id: getRecordId(body), ...body }),
+    callbacks,
+  )
+}
+
+export const useSetPropertyQueryResolved = (
+  queryId: string,
+  callbacks?: MutationCallbacks<boolean, PropertyQuery>,
+): ServerMutation<boolean> =>
+  usePropertyQueryMutation(
+    (http, resolved) => setPropertyQueryResolved(http, queryId, resolved),
+    callbacks,
+  )
+
+export const useSendQueryMessage = (
+  settlementId: string,
+  queryId: string,
+  callbacks?: MutationCallbacks<OutgoingMessage, QueryMessage>,
+): ServerMutation<OutgoingMessage> => {
+  const http = useHttp()
+  const engine = useSyncEngine()
+  const queryClient = useQueryClient()
+
+  return useServerMutation(async (body) => {
+    const message = await createQueryMessage(http, queryId, body)
+    engine.applyChange(settlementId, 'Query', () =>
+      updateCachedRows<QueryMessage>(
+        queryClient,
+        queryKeys.queryMessages(settlementId, queryId),
+        (rows) => upsertRow(rows, message),
+      ),
+    )
+    return message
+  }, callbacks)
+}

@@ -1,0 +1,50 @@
+import { useMutation, type UseMutationOptions } from '@tanstack/react-query'
+import { useEffect, useRef } from 'react'
+
+import { showErrorToast } from '@/utils/errorToast'
+
+/** Neither callback runs once the component has unmounted. */
+export interface MutationCallbacks<Variables, Result = void> {
+  /** Also runs when the toast's Retry succeeds, so navigate here and not after `submit`. */
+  onSuccess?: (result: Result, variables: Variables) => void
+  /** Return `true` when the screen has shown `error` itself, which suppresses the toast. */
+  onError?: (error: unknown, variables: Variables) => boolean
+}
+
+export interface ServerMutation<Variables> {
+  /** Resolves with whether the request succeeded. It never rejects. */
+  submit: (variables: Variables) => Promise<boolean>
+  isPending: boolean
+}
+
+/** A write that needs the server. A failure shows a toast, with Retry unless it was a refusal. */
+export const useServerMutation = <Variables, Result>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+  callbacks: MutationCallbacks<Variables, Result> = {},
+  options?: Pick<UseMutationOptions, 'mutationKey' | 'scope'>,
+): ServerMutation<Variables> => {
+  const { mutateAsync, isPending } = useMutation({ ...options, mutationFn })
+  const callbacksRef = useRef(callbacks)
+
+  useEffect(() => {
+    callbacksRef.current = callbacks
+    return () => {
+      callbacksRef.current = {}
+    }
+  })
+
+  const submit = (variables: Variables): Promise<boolean> =>
+    mutateAsync(variables).then(
+      (result) => {
+        callbacksRef.current.onSuccess?.(result, variables)
+        return true
+      },
+      (error: unknown) => {
+        const isShown = callbacksRef.current.onError?.(error, variables)
+        if (!isShown) showErrorToast(error, () => void submit(variables))
+        return false
+      },
+    )
+
+  return { submit, isPending }
+}

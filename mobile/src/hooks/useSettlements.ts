@@ -1,0 +1,122 @@
+import { useInfiniteQuery, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query'
+import { useCallback } from 'react'
+
+import { useHttp } from '@/context/SessionContext'
+import {
+  cursorPaging,
+  toPagedQueryState,
+  toQueryState,
+  type PagedQueryState,
+  type QueryState,
+} from '@/hooks/queryState'
+import { useDebouncedValue } from '@/hooks/useDebouncedValue'
+import { usePendingEdits } from '@/hooks/useEdits'
+import { useIsOnline } from '@/hooks/useIsOnline'
+import { transientQueryOptions } from '@/offline/cache/createQueryClient'
+import { queryKeys } from '@/offline/cache/queryKeys'
+import { listCachedRows, listUniqueRows, type PagedRows } from '@/offline/cache/rows'
+import type { Syncable } from '@/offline/edits/types'
+import { markWaitingRows } from '@/offline/overlays/markWaitingRows'
+import { applyEditsToCards, applyEditsToSettlement } from '@/offline/overlays/settlementOverlay'
+import { MAX_PAGE_SIZE } from '@/services/http/requests'
+import {
+  getSettlement,
+  listSettlements,
+  previewReschedule,
+  type SettlementListStatus,
+} from '@/services/settlementService'
+import type { Deadline, ReschedulePreview, Settlement, SettlementSummary, Stage } from '@/types/api'
+import { matchesSearch } from '@/utils/search'
+
+export type SettlementView = Omit<Settlement, 'stages'> & { stages: Syncable<Stage>[] }
+
+const SEARCH_DEBOUNCE_MS = 200
+
+/** Returns `undefined` when no saved card matches but the server may yet find one. */
+const searchCachedCards = (
+  queryClient: QueryClient,
+  status: SettlementListStatus,
+  search: string,
+  isOnline: boolean,
+): PagedRows<SettlementSummary> | undefined => {
+  const list = queryClient.getQueryData<PagedRows<SettlementSummary>>(
+    queryKeys.settlements(status, ''),
+  )
+  if (!list) return undefined
+
+  const items = listUniqueRows(list).filter(({ address }) => matchesSearch(address, search))
+  if (items.length === 0 && isOnline && list.pages.at(-1)?.nextCursor) return undefined
+  return { pages: [{ items, nextCursor: null }], pageParams: [undefined] }
+}
+
+/** `searchText` is debounced. Saved cards answer a search until the server does, and offline. */
+export const useSettlements = (
+  status: SettlementListStatus,
+  searchText = '',
+): PagedQueryState<SettlementSummary> => {
+  const http = useHttp()
+  const queryClient = useQueryClient()
+  const isOnline = useIsOnline()
+  const edits = usePendingEdits()
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS)
+
+  const select = useCallback(
+    (list: PagedRows<SettlementSummary>) => {
+      const deadlines = listCachedRows<Deadline>(queryClient, queryKeys.deadlines('Responsible'))
+      return applyEditsToCards(listUniqueRows(list), edits, deadlines)
+    },
+    [queryClient, edits],
+  )
+
+  return toPagedQueryState(
+    useInfiniteQuery({
+      queryKey: queryKeys.settlements(status, search),
+      queryFn: ({ pageParam }) =>
+        listSettlements(http, { status, search, cursor: pageParam, limit: MAX_PAGE_SIZE }),
+      ...cursorPaging,
+      ...(search ? transientQueryOptions : {}),
+      placeholderData: search
+        ? searchCachedCards(queryClient, status, search, isOnline)
+        : undefined,
+      select,
+    }),
+  )
+}
+
+export const useSettlement = (settlementId: string): QueryState<SettlementView> => {
+  const http = useHttp()
+  const edits = usePendingEdits(settlementId)
+
+  const select = useCallback(
+    (savedSettlement: Settlement): SettlementView => {
+      const settlement = applyEditsToSettlement(savedSettlement, edits)
+      return { ...settlement, stages: markWaitingRows(settlement.stages, edits) }
+    },
+    [edits],
+  )
+
+  return toQueryState(
+    useQuery({
+      queryKey: queryKeys.settlement(settlementId),
+      queryFn: () => getSettlement(http, settlementId),
+      select,
+    }),
+  )
+}
+
+/** Stays `loading`, without a request, while `targetDate` is empty. */
+export const useReschedulePreview = (
+  settlementId: string,
+  targetDate: string,
+): QueryState<ReschedulePreview> => {
+  const http = useHttp()
+
+  return toQueryState(
+    useQuery({
+      ...transientQueryOptions,
+      queryKey: queryKeys.reschedulePreview(settlementId, targetDate),
+      queryFn: () => previewReschedule(http, settlementId, targetDate),
+      enabled: targetDate !== '',
+    }),
+  )
+}

@@ -1,0 +1,137 @@
+import { noop, onlineManager } from '@tanstack/react-query'
+import type { AxiosInstance } from 'axios'
+import { AppState } from 'react-native'
+
+import type { Gateways, LiveConnection, Unsubscribe } from '@/gateways/types'
+import { checkHealth } from '@/services/healthService'
+import { hasErrorKind } from '@/services/http/ApiError'
+import type { SessionSource } from '@/services/http/createHttpClient'
+import type { LiveMessage } from '@/types/api'
+import { Store } from '@/utils/Store'
+
+const PROBE_INTERVAL_MS = 3000
+const REAUTHORIZE_DELAY_MS = 5000
+
+interface ConnectionOptions {
+  gateways: Pick<Gateways, 'connectivity' | 'server'>
+  http: AxiosInstance
+  sessionSource: SessionSource
+  onMessage: (message: LiveMessage) => void
+  /** Called when changes may have been missed: on reconnecting, and on entering the foreground. */
+  onResume: () => void
+}
+
+/**
+ * Owns the socket and the foreground and connectivity listeners. It publishes the result through
+ * TanStack's `onlineManager`: online means that the device has a network and the server responds.
+ */
+export class ConnectionManager {
+  readonly isForeground = new Store(true)
+
+  private isDeviceOnline = true
+  private isProbing = false
+  private isStopped = false
+  private reauthorizeDelayMs = 0
+  private liveConnection?: LiveConnection
+  private probeTimer?: ReturnType<typeof setTimeout>
+  private reauthorizeTimer?: ReturnType<typeof setTimeout>
+  private subscriptions: Unsubscribe[] = []
+
+  constructor(private readonly options: ConnectionOptions) {}
+
+  start(): void {
+    const { gateways, sessionSource, onMessage } = this.options
+    onlineManager.setEventListener(() => noop)
+    onlineManager.setOnline(true)
+
+    this.subscriptions = [this.watchRequests(), this.watchForeground(), this.watchConnectivity()]
+    this.liveConnection = gateways.server.connectLive({
+      getAccessToken: async () => sessionSource.getSession()?.accessToken ?? '',
+      onConnect: () => {
+        this.reauthorizeDelayMs = 0
+        this.resume()
+      },
+      onDisconnect: () => void this.probeServer(),
+      onUnauthorized: () => this.scheduleReauthorization(),
+      onMessage,
+    })
+  }
+
+  stop(): void {
+    this.isStopped = true
+    clearTimeout(this.probeTimer)
+    clearTimeout(this.reauthorizeTimer)
+    this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe())
+    this.liveConnection?.close()
+  }
+
+  /** Goes offline or back online according to whether the server responds now. */
+  async probeServer(): Promise<void> {
+    if (this.isProbing || !this.isDeviceOnline) return
+    this.isProbing = true
+    try {
+      await checkHealth(this.options.http)
+      if (!onlineManager.isOnline()) this.resume()
+    } catch {
+      this.goOffline()
+    } finally {
+      this.isProbing = false
+    }
+  }
+
+  private watchRequests(): Unsubscribe {
+    const { response } = this.options.http.interceptors
+    const interceptorId = response.use(undefined, (error: unknown) => {
+      if (hasErrorKind(error, 'network')) this.goOffline()
+      // One slow request does not show that the server is unreachable.
+      if (hasErrorKind(error, 'timeout')) void this.probeServer()
+      throw error
+    })
+    return () => response.eject(interceptorId)
+  }
+
+  private watchForeground(): Unsubscribe {
+    const subscription = AppState.addEventListener('change', (state) => {
+      this.isForeground.setState(state === 'active')
+      if (state !== 'active') return
+      if (onlineManager.isOnline()) this.resume()
+      else void this.probeServer()
+    })
+    return () => subscription.remove()
+  }
+
+  private watchConnectivity(): Unsubscribe {
+    return this.options.gateways.connectivity.subscribe((isDeviceOnline) => {
+      if (isDeviceOnline === this.isDeviceOnline) return
+      this.isDeviceOnline = isDeviceOnline
+      if (isDeviceOnline) this.resume()
+      else this.goOffline()
+    })
+  }
+
+  private resume(): void {
+    if (this.isStopped || !this.isDeviceOnline) return
+    clearTimeout(this.probeTimer)
+    onlineManager.setOnline(true)
+    this.liveConnection?.reconnect()
+    this.options.onResume()
+  }
+
+  private goOffline(): void {
+    if (this.isStopped) return
+    onlineManager.setOnline(false)
+    clearTimeout(this.probeTimer)
+    this.probeTimer = setTimeout(() => void this.probeServer(), PROBE_INTERVAL_MS)
+  }
+
+  /** Only the first attempt since the last connection is immediate, so a refusal cannot spin. */
+  private scheduleReauthorization(): void {
+    clearTimeout(this.reauthorizeTimer)
+    this.reauthorizeTimer = setTimeout(async () => {
+      // After a failed refresh the handshake is refused again, which schedules the next attempt.
+      await this.options.sessionSource.refreshSession().catch(noop)
+      this.liveConnection?.reconnect()
+    }, this.reauthorizeDelayMs)
+    this.reauthorizeDelayMs = REAUTHORIZE_DELAY_MS
+  }
+}

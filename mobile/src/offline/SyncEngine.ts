@@ -1,0 +1,181 @@
+import { noop, onlineManager, type QueryClient } from '@tanstack/react-query'
+import type { AxiosInstance } from 'axios'
+
+import type { Gateways, Unsubscribe } from '@/gateways/types'
+import { translate } from '@/lang/i18n'
+import { CachePersister } from '@/offline/cache/CachePersister'
+import { listAffectedKeys } from '@/offline/cache/queryKeys'
+import { RefetchScheduler } from '@/offline/cache/RefetchScheduler'
+import { ConnectionManager } from '@/offline/ConnectionManager'
+import { createEditActions, type EditActions } from '@/offline/edits/createEditActions'
+import { EditQueue } from '@/offline/edits/EditQueue'
+import { sendEdit } from '@/offline/edits/sendEdit'
+import { showRefusalToast } from '@/offline/edits/showRefusalToast'
+import type { Edit } from '@/offline/edits/types'
+import { writeEditToCache } from '@/offline/edits/writeEditToCache'
+import { SettlementAccess } from '@/offline/SettlementAccess'
+import { UserStorage } from '@/offline/UserStorage'
+import { hasErrorKind, type ApiError } from '@/services/http/ApiError'
+import type { SessionSource } from '@/services/http/createHttpClient'
+import type { LiveMessage, RecordKind, User } from '@/types/api'
+import { showErrorToast } from '@/utils/errorToast'
+import { showToast } from '@/utils/toast'
+
+interface SyncEngineOptions {
+  gateways: Gateways
+  http: AxiosInstance
+  queryClient: QueryClient
+  sessionSource: SessionSource
+  user: User
+  refetchUser: () => Promise<void>
+  closeSettlementRoutes: (settlementId: string) => void
+}
+
+const getRecordKind = (edit: Edit): RecordKind => (edit.kind === 'updateStage' ? 'Stage' : 'Task')
+
+const showStorageFailureToast = (): void =>
+  showToast({
+    title: translate('sync.storageFailed.title'),
+    body: translate('sync.storageFailed.body'),
+    tone: 'warning',
+    icon: 'sync-problem',
+  })
+
+/** Keeps one user's cache and edit queue in step with the server, from sign-in to sign-out. */
+export class SyncEngine {
+  readonly storage: UserStorage
+  readonly queue: EditQueue
+  readonly editActions: EditActions
+  readonly access: SettlementAccess
+  readonly persister: CachePersister
+  readonly scheduler: RefetchScheduler
+  readonly connection: ConnectionManager
+
+  private unwatchQueries?: Unsubscribe
+
+  constructor(private readonly options: SyncEngineOptions) {
+    const { gateways, http, queryClient, sessionSource, user } = options
+
+    this.storage = new UserStorage(gateways, user.id)
+    this.persister = new CachePersister(queryClient, this.storage)
+    this.scheduler = new RefetchScheduler(queryClient)
+    this.queue = new EditQueue({
+      storage: this.storage,
+      isOnline: () => onlineManager.isOnline(),
+      sendEdit: (edit) => this.syncEdit(edit),
+      onRefusal: (edit, error) => this.reportRefusal(edit, error),
+      onFailure: (error) => {
+        // The offline banner reports a network failure.
+        if (!hasErrorKind(error, 'network')) showErrorToast(error, () => this.retryEdits())
+      },
+      onStorageFailure: showStorageFailureToast,
+    })
+    this.editActions = createEditActions({
+      queryClient,
+      queue: this.queue,
+      user,
+      createId: () => gateways.crypto.createId(),
+    })
+    this.access = new SettlementAccess({
+      http,
+      queryClient,
+      queue: this.queue,
+      closeRoutes: options.closeSettlementRoutes,
+      updateCache: (settlementId, write) => this.applyChange(settlementId, 'Settlement', write),
+    })
+    this.connection = new ConnectionManager({
+      gateways,
+      http,
+      sessionSource,
+      onMessage: (message) => this.handleMessage(message),
+      onResume: () => this.resynchronize(),
+    })
+  }
+
+  /** Unreadable storage leaves the app working from the server alone. */
+  async restore(): Promise<void> {
+    await Promise.all([this.queue.restore().catch(noop), this.persister.restore().catch(noop)])
+  }
+
+  start(): void {
+    this.persister.start()
+    this.unwatchQueries = this.access.watchQueries()
+    this.connection.start()
+    if (onlineManager.isOnline()) void this.queue.flush()
+  }
+
+  stop(): void {
+    this.connection.stop()
+    this.queue.stop()
+    this.scheduler.stop()
+    this.persister.stop()
+    this.unwatchQueries?.()
+  }
+
+  retryEdits(): void {
+    void this.connection.probeServer()
+    void this.queue.flush()
+  }
+
+  async discardEdit(edit: Edit): Promise<void> {
+    await this.queue.discard(edit)
+    // The server may have applied the edit and failed only to respond.
+    this.scheduleRefetch(edit.settlementId, getRecordKind(edit))
+    if (onlineManager.isOnline()) void this.queue.flush()
+  }
+
+  /**
+   * Call after the server has accepted a change to a record of `kind`. It cancels the responses in
+   * flight, which may predate the change, runs `writeToCache`, and refetches what is affected.
+   */
+  applyChange(settlementId: string, kind: RecordKind, writeToCache?: () => void): void {
+    for (const queryKey of listAffectedKeys(settlementId, kind)) {
+      void this.options.queryClient.cancelQueries({ queryKey, fetchStatus: 'fetching' })
+    }
+    writeToCache?.()
+    this.scheduleRefetch(settlementId, kind)
+  }
+
+  private scheduleRefetch(settlementId: string, kind: RecordKind): void {
+    this.scheduler.schedule(listAffectedKeys(settlementId, kind))
+  }
+
+  private async syncEdit(edit: Edit): Promise<void> {
+    const { http, queryClient } = this.options
+    const acceptedEdit = await sendEdit(http, edit)
+    this.applyChange(edit.settlementId, getRecordKind(edit), () =>
+      writeEditToCache(queryClient, acceptedEdit),
+    )
+    // The saved cache must hold the edit before the saved queue loses it.
+    await this.persister.flush()
+  }
+
+  private async reportRefusal(edit: Edit, error: ApiError): Promise<void> {
+    const hasAccess =
+      error.code !== 'RECORD_UNAVAILABLE' || (await this.access.verifyAccess(edit.settlementId))
+    if (!hasAccess) return
+
+    showRefusalToast(edit, error)
+    // Changed permissions or a cancellation can be the cause, so the whole settlement is refetched.
+    this.scheduleRefetch(edit.settlementId, 'Settlement')
+  }
+
+  private handleMessage(message: LiveMessage): void {
+    switch (message.type) {
+      case 'RecordChanged':
+        return this.scheduleRefetch(message.settlementId, message.refKind)
+      case 'AccessEnded':
+        return this.access.dropSettlement(message.settlementId)
+      case 'MessagesMissed':
+        return this.resynchronize()
+    }
+  }
+
+  /** A step that fails is repeated by the next reconnect or foreground. */
+  private resynchronize(): void {
+    void this.queue.flush()
+    this.scheduler.scheduleAll()
+    this.access.verifyCachedSettlements().catch(noop)
+    this.options.refetchUser().catch(noop)
+  }
+}

@@ -1,0 +1,44 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query'
+
+import { shareRowsById } from '@/offline/cache/rows'
+import { hasErrorKind } from '@/services/http/ApiError'
+import { showErrorToast } from '@/utils/errorToast'
+
+/** Live messages invalidate what changes, so this only bounds the effect of a lost message. */
+const STALE_TIME_MS = 60_000
+
+/** Options of a query that is neither saved nor reused. Required when its key has user text. */
+export const transientQueryOptions = { staleTime: 0, gcTime: 0, meta: { isTransient: true } }
+
+export const createQueryClient = (): QueryClient => {
+  const refetchFailedQueries = (): void =>
+    void queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ state }) => state.status === 'error',
+    })
+
+  const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error) => {
+        if (hasErrorKind(error, 'timeout')) showErrorToast(error, refetchFailedQueries)
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        gcTime: Infinity,
+        structuralSharing: shareRowsById,
+        // A network failure puts the app offline, which pauses the retry until it reconnects.
+        retry: (_failureCount, error) => hasErrorKind(error, 'network'),
+        retryDelay: 0,
+        // ConnectionManager reports both events, and their refetches are coalesced.
+        refetchOnReconnect: false,
+        refetchOnWindowFocus: false,
+      },
+      // Only the edit queue defers writes. Any other write fails at once while offline.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  })
+
+  return queryClient
+}

@@ -1,0 +1,90 @@
+import { pickChangedFields, pickExpectedValues } from '@/offline/edits/changedFields'
+import type { UpdateStageEdit } from '@/offline/edits/types'
+import { summarizeStages } from '@/offline/overlays/settlementOverlay'
+import type { Deadline, Settlement, Stage, UpdateStageBody } from '@/types/api'
+import { combineDateAndTime } from '@/utils/dates'
+
+export type StageChanges = Omit<UpdateStageBody, 'expected'>
+
+interface StageEditContext {
+  editId: string
+  now: Date
+  userId: string
+  /** With earlier queued edits applied. */
+  settlement: Settlement
+}
+
+const STAGE_DUE_TIME = '17:00'
+
+const getChanges = (stage: Stage, fields: StageChanges): StageChanges => {
+  const blockedReason = fields.blockedReason?.trim()
+  const changes = pickChangedFields(stage, { ...fields, blockedReason, note: fields.note?.trim() })
+
+  // The server takes the Blocked status and its reason only together.
+  const isBlocking = changes.status === 'Blocked' || changes.blockedReason !== undefined
+  return isBlocking ? { ...changes, status: 'Blocked', blockedReason } : changes
+}
+
+export const buildStagePatch = (
+  { now, userId }: Pick<StageEditContext, 'now' | 'userId'>,
+  changes: StageChanges,
+): Partial<Stage> => {
+  const patch: Partial<Stage> = { ...changes }
+  if (changes.status) {
+    const isComplete = changes.status === 'Complete'
+    patch.blockedReason = changes.blockedReason ?? null
+    patch.completedAt = isComplete ? now.toISOString() : null
+    patch.completedBy = isComplete ? userId : null
+  }
+  if (changes.dueDate !== undefined) {
+    // The device's time zone stands in for the settlement's until the server responds.
+    patch.dueAt =
+      changes.dueDate && combineDateAndTime(changes.dueDate, STAGE_DUE_TIME).toISOString()
+  }
+  return patch
+}
+
+const toDeadline = (stage: Stage, settlementAddress: string): Deadline | null => {
+  if (stage.status === 'Complete' || !stage.dueAt) return null
+
+  return {
+    id: stage.id,
+    kind: 'Stage',
+    settlementId: stage.settlementId,
+    settlementAddress,
+    title: stage.label,
+    dueAt: stage.dueAt,
+    dueDate: stage.dueDate,
+    stageOrder: stage.order,
+    taskKind: null,
+    assignee: null,
+  }
+}
+
+/** Returns `null` when `fields` changes nothing in `seenStage`. */
+export const buildUpdateStageEdit = (
+  context: StageEditContext,
+  seenStage: Stage,
+  fields: StageChanges,
+): UpdateStageEdit | null => {
+  const changes = getChanges(seenStage, fields)
+  if (Object.keys(changes).length === 0) return null
+
+  const { settlement } = context
+  const patch = buildStagePatch(context, changes)
+  const editedStage = { ...seenStage, ...patch }
+  const stages = settlement.stages.map((stage) => (stage.id === seenStage.id ? editedStage : stage))
+
+  return {
+    id: context.editId,
+    kind: 'updateStage',
+    settlementId: settlement.id,
+    recordId: seenStage.id,
+    title: seenStage.label,
+    body: { ...changes, expected: pickExpectedValues(seenStage, changes) },
+    patch,
+    summary: summarizeStages(stages, settlement.status),
+    deadline: toDeadline(editedStage, settlement.address),
+    involvement: seenStage.ownerRole === settlement.role ? 'Responsible' : null,
+  }
+}

@@ -1,0 +1,142 @@
+import { pickChangedFields, pickExpectedValues } from '@/offline/edits/changedFields'
+import type { CreateTaskEdit, DeleteTaskEdit, UpdateTaskEdit } from '@/offline/edits/types'
+import type { Involvement } from '@/services/deadlineService'
+import type { CreateTaskBody, Deadline, Member, Person, Task, TaskFields, User } from '@/types/api'
+import { getFirstName } from '@/utils/names'
+
+export interface TaskEditContext {
+  editId: string
+  now: Date
+  user: User
+  settlementAddress: string
+  /** Empty when the settlement is not cached. */
+  members: Member[]
+}
+
+const getPerson = ({ members, user }: TaskEditContext, id: string): Person => {
+  const member = members.find(({ userId }) => userId === id)
+  if (member) return { id, displayName: member.displayName, shortName: member.shortName }
+
+  const displayName = id === user.id ? user.displayName : ''
+  return { id, displayName, shortName: getFirstName(displayName) }
+}
+
+/** Matches what the server stores, or a later edit's `expected` values would conflict with it. */
+const normalizeFields = <Fields extends TaskFields>(fields: Fields): Fields => ({
+  ...fields,
+  ...(fields.title && { title: fields.title.trim().replace(/\s+/g, ' ') }),
+  ...(fields.dueAt && { dueAt: new Date(fields.dueAt).toISOString() }),
+  ...(fields.location !== undefined && { location: fields.location?.trim() || null }),
+})
+
+export const getInvolvement = (task: Task, userId: string): Involvement | null => {
+  if (task.assigneeId === userId) return 'Responsible'
+  return task.creator.id === userId ? 'Waiting' : null
+}
+
+export const toDeadline = (task: Task, settlementAddress: string): Deadline => ({
+  id: task.id,
+  kind: 'Task',
+  settlementId: task.settlementId,
+  settlementAddress,
+  title: task.title,
+  dueAt: task.dueAt,
+  dueDate: null,
+  stageOrder: null,
+  taskKind: task.kind,
+  assignee: task.assignee,
+})
+
+const buildBaseEdit = (context: TaskEditContext, task: Task): Omit<DeleteTaskEdit, 'kind'> => ({
+  id: context.editId,
+  settlementId: task.settlementId,
+  recordId: task.id,
+  title: task.title,
+  deadline: task.done ? null : toDeadline(task, context.settlementAddress),
+  involvement: getInvolvement(task, context.user.id),
+})
+
+/** Builds the task that screens show until the server's record replaces it. */
+const buildProvisionalTask = (
+  context: TaskEditContext,
+  body: CreateTaskBody & { id: string },
+): Task => ({
+  ...body,
+  kind: body.kind ?? 'General',
+  location: body.location ?? null,
+  linkedDocType: body.linkedDocType ?? null,
+  assignee: getPerson(context, body.assigneeId),
+  creator: getPerson(context, context.user.id),
+  done: false,
+  doneAt: null,
+  visibleRoles: [],
+  createdAt: context.now.toISOString(),
+  permissions: {
+    canComplete: true,
+    canEdit: true,
+    canReassign: body.kind !== 'DocumentRequest',
+    canDelete: true,
+  },
+})
+
+/** For completing a task from My deadlines when its settlement's tasks are not cached. */
+export const buildTaskFromDeadline = (context: TaskEditContext, deadline: Deadline): Task => {
+  const { id, settlementId, title, dueAt, taskKind } = deadline
+  const assignee = deadline.assignee ?? getPerson(context, context.user.id)
+  const body = {
+    id,
+    settlementId,
+    title,
+    dueAt,
+    assigneeId: assignee.id,
+    kind: taskKind ?? undefined,
+  }
+
+  return {
+    ...buildProvisionalTask(context, body),
+    assignee,
+    permissions: { canComplete: true, canEdit: false, canReassign: false, canDelete: false },
+  }
+}
+
+/** The task takes `context.editId` as its id, which makes a repeated request harmless. */
+export const buildCreateTaskEdit = (
+  context: TaskEditContext,
+  fields: Omit<CreateTaskBody, 'id'>,
+): CreateTaskEdit => {
+  const body = { ...normalizeFields(fields), id: context.editId }
+  const task = buildProvisionalTask(context, body)
+
+  return { ...buildBaseEdit(context, task), kind: 'createTask', body, task }
+}
+
+/** Returns `null` when `fields` changes nothing in `seenTask`. */
+export const buildUpdateTaskEdit = (
+  context: TaskEditContext,
+  seenTask: Task,
+  fields: TaskFields,
+): UpdateTaskEdit | null => {
+  const changes = pickChangedFields(seenTask, normalizeFields(fields))
+  if (Object.keys(changes).length === 0) return null
+
+  const patch: Partial<Task> = { ...changes }
+  if (changes.assigneeId) patch.assignee = getPerson(context, changes.assigneeId)
+  if (changes.done !== undefined) patch.doneAt = changes.done ? context.now.toISOString() : null
+
+  const task = { ...seenTask, ...patch }
+  const body = { ...changes, expected: pickExpectedValues(seenTask, changes) }
+  return {
+    ...buildBaseEdit(context, task),
+    title: seenTask.title,
+    kind: 'updateTask',
+    body,
+    patch,
+    task,
+  }
+}
+
+export const buildDeleteTaskEdit = (context: TaskEditContext, task: Task): DeleteTaskEdit => ({
+  ...buildBaseEdit(context, task),
+  kind: 'deleteTask',
+  deadline: null,
+})

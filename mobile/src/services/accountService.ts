@@ -1,0 +1,33 @@
+import type { AxiosInstance } from 'axios'
+
+import { readBody, readItems } from '@/services/http/requests'
+import type {
+  ChangePasswordBody,
+  Consent,
+  DataExport,
+  DeleteAccountBody,
+  DeletionPreview,
+  UpdateUserBody,
+  User,
+} from '@/types/api'
+
+export const getUser = (http: AxiosInstance): Promise<User> => readBody(http.get('/me'))
+
+export const updateUser = (http: AxiosInstance, body: UpdateUserBody): Promise<User> =>
+  readBody(http.patch('/me', body))
+
+/** Ends the user's other sessions. */
+export const changePassword = (http: AxiosInstance, body: ChangePasswordBody): Promise<void> =>
+  readBody(http.post('/me/password', body))
+
+export const listConsents = (http: AxiosInstance): Promise<Consent[]> =>
+  readItems(http.get('/me/consents'))
+
+export const exportUserData = (http: AxiosInstance): Promise<DataExport> =>
+  readBody(http.get('/me/export'))
+
+export const previewAccountDeletion = (http: AxiosInstance): Promise<DeletionPreview> =>
+  readBody(http.get('/me/deletion-preview'))
+
+export const deleteAccount = (http: AxiosInstance, body: DeleteAccountBody): Promise<void> =>
+  readBody(http.delete('/me', { data: body }))

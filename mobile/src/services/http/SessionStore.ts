@@ -1,0 +1,39 @@
+import { replaceEqualDeep } from '@tanstack/react-query'
+
+import type { KeyValueStorage } from '@/gateways/types'
+import type { Session, User } from '@/types/api'
+import { Store } from '@/utils/Store'
+
+const SESSION_KEY = 'keyday.session'
+
+/** The tokens and their user, mirrored in secure storage so that a cold start needs no network. */
+export class SessionStore extends Store<Session | null> {
+  constructor(private readonly secureStorage: KeyValueStorage) {
+    super(null)
+  }
+
+  /** An unreadable entry counts as signed out. */
+  async restore(): Promise<void> {
+    try {
+      this.setState(JSON.parse((await this.secureStorage.getItem(SESSION_KEY)) ?? 'null'))
+    } catch {
+      this.setState(null)
+    }
+  }
+
+  async save(session: Session): Promise<void> {
+    this.setState(replaceEqualDeep(this.getState(), session))
+    await this.secureStorage.setItem(SESSION_KEY, JSON.stringify(session))
+  }
+
+  /** Does nothing unless `user` is the signed-in user. */
+  async saveUser(user: User): Promise<void> {
+    const session = this.getState()
+    if (session?.user.id === user.id) await this.save({ ...session, user })
+  }
+
+  async clear(): Promise<void> {
+    this.setState(null)
+    await this.secureStorage.removeItem(SESSION_KEY)
+  }
+}
