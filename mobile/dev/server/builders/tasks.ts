@@ -1,0 +1,45 @@
+import type { Deadline, TaskDetail } from '@/types/api'
+
+import { createId } from './ids'
+import { buildSettlement, getStageId, SETTLEMENT_ID } from './settlements'
+import { getDateInDays, getTimeInHours } from './times'
+import { adviser, buyer, toPerson } from './users'
+
+/** Defaults to a task that the Adviser gave the Buyer. `assigneeId` follows `assignee`. */
+export const buildTask = ({
+  assignee = toPerson(buyer),
+  ...overrides
+}: Partial<TaskDetail> = {}): TaskDetail => ({
+  id: createId(),
+  settlementId: SETTLEMENT_ID,
+  title: 'Arrange home insurance',
+  kind: 'General',
+  assigneeId: assignee.id,
+  assignee,
+  creator: toPerson(adviser),
+  dueAt: getTimeInHours(72),
+  location: null,
+  done: false,
+  doneAt: null,
+  linkedDocType: null,
+  visibleRoles: ['Buyer', 'Adviser', 'Lawyer', 'Agent'],
+  createdAt: getTimeInHours(-24),
+  permissions: { canComplete: true, canEdit: true, canReassign: true, canDelete: true },
+  reminders: [],
+  ...overrides,
+})
+
+/** Defaults to a stage's deadline. */
+export const buildDeadline = (overrides: Partial<Deadline> = {}): Deadline => ({
+  id: getStageId('DepositPaid'),
+  kind: 'Stage',
+  settlementId: SETTLEMENT_ID,
+  settlementAddress: buildSettlement().address,
+  title: 'Deposit payment',
+  dueAt: getTimeInHours(72),
+  dueDate: getDateInDays(3),
+  stageOrder: 3,
+  taskKind: null,
+  assignee: null,
+  ...overrides,
+})

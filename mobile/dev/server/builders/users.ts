@@ -1,0 +1,40 @@
+import type { Member, Person, Role, User } from '@/types/api'
+import { getFirstName } from '@/utils/names'
+
+import { createId } from './ids'
+
+const CREATED_AT = '2026-12-01T09:00:00.000Z'
+
+export const buildUser = (overrides: Partial<User> = {}): User => ({
+  id: createId(),
+  displayName: 'Erin Byrne',
+  email: 'erin@keyday.test',
+  createdAt: CREATED_AT,
+  pushOptIn: false,
+  emailOptIn: true,
+  notifPrefs: {
+    Deadline: true,
+    TaskUpdate: true,
+    DocumentRequest: true,
+    Approval: true,
+    StageChange: true,
+    Query: true,
+  },
+  ...overrides,
+})
+
+export const buyer = buildUser()
+export const adviser = buildUser({ displayName: 'Tom Keane', email: 'tom@keyday.test' })
+export const lawyer = buildUser({ displayName: 'Priya Nair', email: 'priya@keyday.test' })
+export const agent = buildUser({ displayName: 'Jack O’Brien', email: 'jack@keyday.test' })
+
+export const toPerson = ({ id, displayName }: User): Person => ({
+  id,
+  displayName,
+  shortName: getFirstName(displayName),
+})
+
+export const toMember = (user: User, role: Role): Member => {
+  const { id, ...names } = toPerson(user)
+  return { userId: id, ...names, role, joinedAt: CREATED_AT }
+}
