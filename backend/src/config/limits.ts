@@ -21,3 +21,16 @@ export const MAX_SCHEDULED_SEND_TIMES = 60
 export const MAX_OPEN_TASK_COUNT = 500
 export const MAX_DOCUMENT_COUNT = 500
 export const MAX_MEMBER_COUNT = 20
+
+export const RATE_LIMIT_WINDOW_MINUTES = 15
+/** The attempts allowed in each window. */
+export const RATE_LIMITS = {
+  failedLoginsPerEmail: 10,
+  failedLoginsPerIpAddress: 100,
+  wrongPasswordsPerUser: 10,
+  wrongCodesPerUser: 10,
+  wrongCodesPerIpAddress: 100,
+  registrationsPerIpAddress: 100,
+  resetRequestsPerEmail: 3,
+  resetRequestsPerIpAddress: 100,
+} as const

@@ -15,20 +15,20 @@ export const idSchema = z.string().meta({ format: 'uuid' })
 export const idInputSchema = z.uuid().toLowerCase()
 export const idParamsSchema = z.object({ id: idInputSchema })
 
-/** An instant: ISO 8601 in JSON, a `Date` in code. */
-export const timestampSchema = z.codec(z.iso.datetime({ offset: true }), z.date(), {
-  decode: (text) => new Date(text),
-  encode: (date) => date.toISOString(),
-})
+/** An instant in a response: a `Date` in code, ISO 8601 in JSON. */
+export const timestampSchema = z.date()
 
 /** A calendar date, `YYYY-MM-DD` in JSON and in code. */
 export const dateSchema = z.iso.date()
 
 const YEAR_RANGE_MESSAGE = 'must be in the years 2000 to 2099'
-const isSupportedYear = (date: Date): boolean =>
+export const isSupportedYear = (date: Date): boolean =>
   date.getUTCFullYear() >= 2000 && date.getUTCFullYear() <= 2099
 
-export const timestampInputSchema = timestampSchema.refine(isSupportedYear, YEAR_RANGE_MESSAGE)
+export const timestampInputSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text))
+  .refine(isSupportedYear, YEAR_RANGE_MESSAGE)
 export const dateInputSchema = z.iso
   .date({ abort: true })
   .refine((date) => isSupportedYear(new Date(date)), YEAR_RANGE_MESSAGE)

@@ -29,8 +29,10 @@ export type DocumentType = z.output<typeof documentTypeSchema>
 export const documentStatusSchema = z
   .enum(['UnderReview', 'Verified', 'RequiresUpdate'])
   .meta({ id: 'DocumentStatus' })
+export type DocumentStatus = z.output<typeof documentStatusSchema>
 
 const reviewStatusSchema = z.enum(['Verified', 'RequiresUpdate']).meta({ id: 'ReviewStatus' })
+export type ReviewStatus = z.output<typeof reviewStatusSchema>
 
 export const documentTypeRuleSchema = z
   .object({
@@ -113,10 +115,17 @@ export const uploadVersionFieldsSchema = z.object({
 })
 export type UploadVersionFields = z.output<typeof uploadVersionFieldsSchema>
 
+/** Multipart has no array type, and clients encode a list in several ways. */
+const splitRoleList = (value: unknown): unknown =>
+  typeof value === 'string' ? value.split(/[\s,"[\]]+/).filter(Boolean) : value
+
 export const uploadDocumentFieldsSchema = uploadVersionFieldsSchema.extend({
   type: documentTypeSchema,
   title: createLineSchema(MAX_TITLE_LENGTH),
-  visibleRoles: z.array(roleSchema).optional().describe("Defaults to the type's visibility."),
+  visibleRoles: z
+    .preprocess(splitRoleList, z.array(roleSchema))
+    .optional()
+    .describe("Repeated, comma-separated or a JSON array. Defaults to the type's visibility."),
 })
 export type UploadDocumentFields = z.output<typeof uploadDocumentFieldsSchema>
 

@@ -17,6 +17,7 @@ export const sequencePageQuerySchema = z.object({
   cursor: sequenceIdSchema.optional(),
   limit: limitSchema,
 })
+export type SequencePageQuery = z.output<typeof sequencePageQuerySchema>
 
 const TIME_CURSOR_PATTERN = /^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/
 
@@ -40,12 +41,17 @@ export const createPageSchema = <Item extends z.ZodType>(
   z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() }).meta({ id })
 
 /** Builds a page from up to `limit + 1` rows. The extra row shows that another page exists. */
-export const createPage = <Item>(
-  rows: Item[],
+export const createPage = <Row, Item>(
+  rows: Row[],
   limit: number,
-  getCursor: (lastItem: Item) => string,
+  getCursor: (lastRow: Row) => string,
+  toItem: (row: Row) => Item,
 ): Page<Item> => {
-  const items = rows.slice(0, limit)
-  const lastItem = items.at(-1)
-  return { items, nextCursor: lastItem && rows.length > limit ? getCursor(lastItem) : null }
+  const lastRow = rows[limit - 1]
+  return {
+    items: rows.slice(0, limit).map(toItem),
+    nextCursor: lastRow && rows.length > limit ? getCursor(lastRow) : null,
+  }
 }
+
+export const createSinglePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null })

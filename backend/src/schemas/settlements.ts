@@ -114,6 +114,15 @@ const currencySchema = z
   .regex(/^[A-Za-z]{3}$/, 'must be a three-letter ISO 4217 code')
   .toUpperCase()
 
+/** Offsets and abbreviations are refused: PostgreSQL inverts the first and fixes the second. */
+const timeZoneSchema = z
+  .string()
+  .max(64)
+  .regex(
+    /^(UTC|GMT|Etc\/GMT[+-]\d{1,2}|[A-Za-z]+(\/[A-Za-z_-]+){1,2})$/,
+    'must be an IANA time zone name, such as Europe/Dublin',
+  )
+
 export const createSettlementSchema = z
   .object({
     id: idInputSchema.optional().describe('A repeated id returns the existing settlement.'),
@@ -121,7 +130,7 @@ export const createSettlementSchema = z
     price: priceSchema.default(null),
     currency: currencySchema.default('EUR'),
     targetDate: dateInputSchema,
-    timeZone: createTextSchema(64).default('UTC').describe('An IANA time zone name.'),
+    timeZone: timeZoneSchema.default('UTC').describe('An IANA time zone name.'),
     role: z.enum(ROLES).default('Buyer'),
   })
   .meta({ id: 'CreateSettlementBody' })

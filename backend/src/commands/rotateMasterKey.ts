@@ -1,0 +1,13 @@
+import { readSettings, vaultSettingsSchema } from '../config/env.js'
+import { createDatabase } from '../database/database.js'
+import { rotateMasterKey } from '../services/keyRotation.js'
+import { getNewestKeyVersion } from '../storage/keyWrapping.js'
+import { createLogger } from '../utils/logger.js'
+
+const { DATABASE_URL, MASTER_KEYS } = readSettings(vaultSettingsSchema)
+const database = createDatabase(DATABASE_URL, 1, createLogger())
+
+const keyCount = await rotateMasterKey(database, MASTER_KEYS)
+await database.close()
+
+console.log(`File keys moved to master key ${getNewestKeyVersion(MASTER_KEYS)}: ${keyCount}`)

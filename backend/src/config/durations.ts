@@ -1,0 +1,18 @@
+export const DUE_SOON_HOURS = 48
+export const REOPENED_REQUEST_DUE_DAYS = 3
+
+// The privacy notice states the lifetimes and retention periods below.
+export const ACCESS_TOKEN_LIFETIME_MINUTES = 15
+export const SESSION_IDLE_DAYS = 30
+export const SESSION_LIFETIME_DAYS = 180
+export const RESET_TOKEN_LIFETIME_MINUTES = 30
+export const INVITE_LIFETIME_DAYS = 7
+
+export const EXPIRED_INVITE_RETENTION_DAYS = 30
+export const MAIL_RETENTION_DAYS = 7
+/** As long as a session, which is how long a phone can hold an unacknowledged edit. */
+export const IDEMPOTENCY_KEY_RETENTION_DAYS = SESSION_LIFETIME_DAYS
+
+/** Lets notifications that arrive together share one email, or be read in the app first. */
+export const DIGEST_DELAY_SECONDS = 60
+export const DIGEST_INTERVAL_MINUTES = 60

@@ -1,0 +1,64 @@
+import { config as loadEnvFile } from 'dotenv'
+import { z } from 'zod'
+
+import type { MasterKeys } from '../storage/keyWrapping.js'
+
+const MASTER_KEYS_PATTERN = /^\d{1,9}:[0-9a-f]{64}(\s*,\s*\d{1,9}:[0-9a-f]{64})*$/i
+
+const masterKeysSchema = z
+  .string()
+  .trim()
+  .regex(MASTER_KEYS_PATTERN, 'must be a comma-separated list of <version>:<64 hex digits>')
+  .transform((text) =>
+    text.split(',').map((entry): [number, Buffer] => {
+      return [parseInt(entry, 10), Buffer.from(entry.trim().slice(-64), 'hex')]
+    }),
+  )
+  .refine((entries) => new Map(entries).size === entries.length, 'must not repeat a version')
+  .transform((entries): MasterKeys => new Map(entries))
+
+export const databaseSettingsSchema = z.object({
+  DATABASE_URL: z
+    .string('must be set to the address of PostgreSQL: postgres://user:password@host:5432/keyday')
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+})
+
+export const vaultSettingsSchema = databaseSettingsSchema.extend({ MASTER_KEYS: masterKeysSchema })
+
+export const serverSettingsSchema = vaultSettingsSchema.extend({
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  ACCESS_TOKEN_SECRET: z.string().min(32),
+  STORAGE_DIRECTORY: z.string(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+})
+export type ServerSettings = z.output<typeof serverSettingsSchema>
+
+export const productionSettingsSchema = serverSettingsSchema
+  .extend({
+    TLS_CERTIFICATE_FILE: z.string().optional(),
+    TLS_KEY_FILE: z.string().optional(),
+    TLS_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  })
+  .refine(
+    (settings) =>
+      (settings.TLS_CERTIFICATE_FILE && settings.TLS_KEY_FILE) || settings.TLS_PROXY_COUNT > 0,
+    'Set TLS_CERTIFICATE_FILE and TLS_KEY_FILE, or TLS_PROXY_COUNT behind a proxy that ends TLS',
+  )
+
+/** Reads the environment and `.env`. An empty value counts as unset; an invalid one ends the process. */
+export const readSettings = <Settings>(schema: z.ZodType<Settings>): Settings => {
+  loadEnvFile({ quiet: true })
+  const variables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value))
+
+  const result = schema.safeParse(variables, {
+    error: ({ input }) => (input === undefined ? 'must be set' : undefined),
+  })
+  if (!result.success) {
+    const lines = result.error.issues.map(({ path, message }) => [...path, message].join(': '))
+    console.error(['Invalid settings in the environment or backend/.env', ...lines].join('\n  '))
+    process.exit(1)
+  }
+  return result.data
+}

@@ -1,0 +1,50 @@
+import type { UserContext } from '../context.js'
+import { selectUpcomingAlerts } from '../models/deadlineAlerts.js'
+import { countDeadlines, selectDeadlines } from '../models/deadlines.js'
+import { presentDeadline, presentScheduledAlerts } from '../presenters/deadlines.js'
+import type {
+  Deadline,
+  DeadlineCounts,
+  DeadlineListQuery,
+  Involvement,
+  ScheduledAlert,
+} from '../schemas/deadlines.js'
+import { createPage, createSinglePage, encodeTimeCursor, type Page } from '../schemas/pagination.js'
+import { loadAccount } from '../services/accountChecks.js'
+
+export const listDeadlines = async (
+  { database, userId }: UserContext,
+  query: DeadlineListQuery,
+): Promise<Page<Deadline>> => {
+  const rows = await database.runUserTransaction(userId, (transaction) =>
+    selectDeadlines(transaction, userId, query),
+  )
+  return createPage(
+    rows,
+    query.limit,
+    ({ dueAt, deadlineId }) => encodeTimeCursor(dueAt, deadlineId),
+    presentDeadline,
+  )
+}
+
+export const getDeadlineCounts = (
+  { database, userId, getNow }: UserContext,
+  involvement: Involvement,
+): Promise<DeadlineCounts> =>
+  database.runUserTransaction(userId, (transaction) =>
+    countDeadlines(transaction, userId, involvement, getNow()),
+  )
+
+export const listScheduledAlerts = async ({
+  database,
+  userId,
+  getNow,
+}: UserContext): Promise<Page<ScheduledAlert>> => {
+  const { notifPrefs } = await loadAccount(database.system, userId)
+  if (!notifPrefs.Deadline) return createSinglePage([])
+
+  const rows = await database.runUserTransaction(userId, (transaction) =>
+    selectUpcomingAlerts(transaction, userId, getNow()),
+  )
+  return createSinglePage(presentScheduledAlerts(rows))
+}

@@ -1,0 +1,94 @@
+import type { UserContext } from '../context.js'
+import type { Transaction } from '../database/database.js'
+import { translate } from '../lang/i18n.js'
+import { syncDeadlineAlerts } from '../models/deadlineAlerts.js'
+import { hasBuyerRecords } from '../models/documents.js'
+import { findInvite, markInviteUsed, type InviteRow } from '../models/invites.js'
+import { findLastBuyer, insertMembership, selectMembers } from '../models/memberships.js'
+import { findSettlement, lockSettlement, type SettlementRow } from '../models/settlements.js'
+import { presentPerson } from '../presenters/people.js'
+import { assertRoleAvailable, requireOpenInvite } from '../rules/invites.js'
+import type { InvitePreview } from '../schemas/invites.js'
+import type { Settlement } from '../schemas/settlements.js'
+import { lockAccount } from '../services/accountChecks.js'
+import { recordMemberEvent } from '../services/recordEvent.js'
+import { loadSettlement } from '../services/settlementChanges.js'
+import { findScope } from '../services/settlementScope.js'
+import { ApiError, requireRecord } from '../utils/ApiError.js'
+
+/** The code is the caller's only authority, so guesses are limited. */
+const runCodeTransaction = <Result>(
+  { database, rateLimiter, userId, ipAddress }: UserContext,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> =>
+  rateLimiter.limitFailures(
+    { wrongCodesPerIpAddress: ipAddress, wrongCodesPerUser: userId },
+    'INVITE_NOT_FOUND',
+    () => database.runSystemTransaction(callback),
+  )
+
+/** A Buyer sees every document, so a new one must not inherit the records of the last. */
+const assertBuyerChangePermitted = async (
+  transaction: Transaction,
+  settlementId: string,
+  userId: string,
+): Promise<void> => {
+  const lastBuyer = await findLastBuyer(transaction, settlementId)
+  if (!lastBuyer || lastBuyer.userId === userId) return
+
+  if (await hasBuyerRecords(transaction, settlementId, lastBuyer.userId)) {
+    const detail = translate('errorDetails.formerBuyerRecords')
+    throw new ApiError('BUYER_CHANGE_FORBIDDEN', { detail })
+  }
+}
+
+const requireRedeemableInvite = async (
+  { userId, getNow }: UserContext,
+  transaction: Transaction,
+  code: string,
+): Promise<{ invite: InviteRow; settlement: SettlementRow }> => {
+  const invite = requireOpenInvite(await findInvite(transaction, code), getNow())
+  const ref = { kind: 'Settlement', id: invite.settlementId } as const
+  const settlement = requireRecord(await findSettlement(transaction, ref))
+  const members = await selectMembers(transaction, ref)
+
+  if (members.some((member) => member.userId === userId)) throw new ApiError('ALREADY_MEMBER')
+  if (settlement.status === 'Cancelled') throw new ApiError('SETTLEMENT_CANCELLED')
+  assertRoleAvailable(members, invite.role)
+  if (invite.role === 'Buyer') await assertBuyerChangePermitted(transaction, settlement.id, userId)
+  return { invite, settlement }
+}
+
+export const previewInvite = (context: UserContext, code: string): Promise<InvitePreview> =>
+  runCodeTransaction(context, async (transaction) => {
+    const { invite, settlement } = await requireRedeemableInvite(context, transaction, code)
+    const inviter = presentPerson(invite.createdBy, invite.creatorName)
+    return { ...invite, address: settlement.address, inviter }
+  })
+
+export const joinSettlement = (context: UserContext, code: string): Promise<Settlement> =>
+  runCodeTransaction(context, async (transaction) => {
+    const { userId, getNow } = context
+    const { settlementId } = requireOpenInvite(await findInvite(transaction, code), getNow())
+    const ref = { kind: 'Settlement', id: settlementId } as const
+
+    await lockAccount(transaction, userId)
+    await lockSettlement(transaction, ref)
+    const { invite } = await requireRedeemableInvite(context, transaction, code)
+
+    await markInviteUsed(transaction, code, userId)
+    await insertMembership(transaction, settlementId, {
+      userId,
+      role: invite.role,
+      joinedAt: getNow(),
+    })
+    await syncDeadlineAlerts(transaction, settlementId)
+
+    const scope = requireRecord(await findScope(context, transaction, ref))
+    await recordMemberEvent(scope, {
+      type: 'MemberJoined',
+      details: { role: invite.role },
+      notify: { kind: 'Critical' },
+    })
+    return loadSettlement(scope)
+  })

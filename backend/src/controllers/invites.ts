@@ -1,0 +1,70 @@
+import { addHours } from 'date-fns'
+
+import { INVITE_LIFETIME_DAYS } from '../config/durations.js'
+import type { UserContext } from '../context.js'
+import {
+  deleteUnusedInvite,
+  findInvite,
+  insertInvite,
+  selectOpenInvites,
+} from '../models/invites.js'
+import { assertPermitted, assertWritePermitted, isOwner } from '../rules/access.js'
+import { assertRoleAvailable, generateInviteCode } from '../rules/invites.js'
+import { getSettlementPermissions } from '../rules/settlements.js'
+import type { Role } from '../schemas/common.js'
+import type { CreateInviteBody, Invite } from '../schemas/invites.js'
+import { createSinglePage, type Page } from '../schemas/pagination.js'
+import { recordMemberEvent } from '../services/recordEvent.js'
+import {
+  readSettlement,
+  writeSettlement,
+  type SettlementScope,
+} from '../services/settlementScope.js'
+import { ApiError } from '../utils/ApiError.js'
+
+const insertInviteWithUniqueCode = async (scope: SettlementScope, role: Role): Promise<Invite> => {
+  const expiresAt = addHours(scope.now, INVITE_LIFETIME_DAYS * 24)
+  while (true) {
+    const invite = {
+      code: generateInviteCode(),
+      settlementId: scope.settlement.id,
+      role,
+      expiresAt,
+    }
+    if (await insertInvite(scope.transaction, invite, scope.userId)) return invite
+  }
+}
+
+export const listInvites = (context: UserContext, settlementId: string): Promise<Page<Invite>> =>
+  readSettlement(context, { kind: 'Settlement', id: settlementId }, async (scope) => {
+    assertPermitted(isOwner(scope))
+    return createSinglePage(await selectOpenInvites(scope.transaction, settlementId, scope.now))
+  })
+
+export const createInvite = (
+  context: UserContext,
+  { settlementId, role }: CreateInviteBody,
+): Promise<Invite> =>
+  writeSettlement(context, { kind: 'Settlement', id: settlementId }, async (scope) => {
+    assertWritePermitted(scope, getSettlementPermissions(scope).canInvite)
+    assertRoleAvailable(scope.members, role)
+
+    await recordMemberEvent(scope, { type: 'MemberInvited', details: { role } })
+    return insertInviteWithUniqueCode(scope, role)
+  })
+
+/** Only the owner can see an invite. For anyone else the code is unknown, and nothing happens. */
+export const cancelInvite = async (context: UserContext, code: string): Promise<void> => {
+  const invite = await context.database.runUserTransaction(context.userId, (transaction) =>
+    findInvite(transaction, code),
+  )
+  if (!invite) return
+
+  await writeSettlement(context, { kind: 'Settlement', id: invite.settlementId }, async (scope) => {
+    if (await deleteUnusedInvite(scope.transaction, code)) {
+      await recordMemberEvent(scope, { type: 'InviteCancelled', details: { role: invite.role } })
+    } else if (await findInvite(scope.transaction, code)) {
+      throw new ApiError('INVITE_USED')
+    }
+  })
+}

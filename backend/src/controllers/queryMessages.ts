@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto'
+
+import type { UserContext } from '../context.js'
+import { findPropertyQuery } from '../models/propertyQueries.js'
+import { findMessage, insertMessage, selectMessages } from '../models/queryMessages.js'
+import { presentMessage } from '../presenters/propertyQueries.js'
+import { assertWritePermitted } from '../rules/access.js'
+import { getQueryPermissions } from '../rules/propertyQueries.js'
+import { createPage, type Page, type SequencePageQuery } from '../schemas/pagination.js'
+import type { CreateQueryMessageBody, QueryMessage } from '../schemas/propertyQueries.js'
+import { recordQueryEvent } from '../services/queryEvents.js'
+import { readSettlement, writeSettlement } from '../services/settlementScope.js'
+import { requireRecord } from '../utils/ApiError.js'
+
+export const listQueryMessages = (
+  context: UserContext,
+  queryId: string,
+  pageQuery: SequencePageQuery,
+): Promise<Page<QueryMessage>> =>
+  readSettlement(context, { kind: 'Query', id: queryId }, async ({ transaction }) =>
+    createPage(
+      await selectMessages(transaction, queryId, pageQuery),
+      pageQuery.limit,
+      ({ sequenceId }) => sequenceId,
+      presentMessage,
+    ),
+  )
+
+export const createQueryMessage = (
+  context: UserContext,
+  queryId: string,
+  { id = randomUUID(), body }: CreateQueryMessageBody,
+): Promise<QueryMessage> =>
+  writeSettlement(context, { kind: 'Query', id: queryId }, async (scope) => {
+    const { transaction, userId: authorId, now: createdAt } = scope
+    const existingMessage = await findMessage(transaction, queryId, id)
+    if (existingMessage) return presentMessage(existingMessage)
+
+    const query = requireRecord(await findPropertyQuery(transaction, queryId))
+    assertWritePermitted(scope, getQueryPermissions(scope, query).canReply)
+
+    const message = await insertMessage(transaction, { id, queryId, authorId, body, createdAt })
+    await recordQueryEvent(scope, query, 'QueryReplied')
+    return presentMessage(message)
+  })

@@ -1,0 +1,96 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns'
+
+import type { UserContext } from '../context.js'
+import {
+  saveShiftedDeadline,
+  selectShiftedDeadlines,
+  type ShiftedDeadlineRow,
+} from '../models/reschedule.js'
+import { getDeadlineTitle } from '../presenters/deadlines.js'
+import { assertWritePermitted } from '../rules/access.js'
+import { getSettlementPermissions } from '../rules/settlements.js'
+import { isSupportedYear } from '../schemas/common.js'
+import type { RescheduleBody, ReschedulePreview } from '../schemas/reschedule.js'
+import type { Settlement } from '../schemas/settlements.js'
+import { recordEvent, recordSettlementEvent, type EventInput } from '../services/recordEvent.js'
+import { changeSettlement, loadSettlement } from '../services/settlementChanges.js'
+import {
+  readSettlement,
+  writeSettlement,
+  type SettlementScope,
+} from '../services/settlementScope.js'
+import { ApiError, createInputError } from '../utils/ApiError.js'
+
+const getDayOffset = ({ settlement }: SettlementScope, targetDate: string): number =>
+  differenceInCalendarDays(parseISO(targetDate), parseISO(settlement.targetDate))
+
+/** It notifies nobody: each member gets one notification for the whole move. */
+const createMoveEvent = (deadline: ShiftedDeadlineRow): EventInput => {
+  const { id: refId, stageKey } = deadline
+  if (stageKey) {
+    const dueChange = { unit: 'date', from: deadline.dueDate, to: deadline.newDueDate } as const
+    return { refKind: 'Stage', refId, type: 'StageMoved', details: { stageKey, dueChange } }
+  }
+
+  const [from, to] = [deadline.dueAt.toISOString(), deadline.newDueAt.toISOString()]
+  return {
+    refKind: 'Task',
+    refId,
+    type: 'TaskMoved',
+    details: { title: getDeadlineTitle(deadline), dueChange: { unit: 'time', from, to } },
+  }
+}
+
+const moveDeadlines = async (
+  scope: SettlementScope,
+  deadlineIds: string[],
+  dayOffset: number,
+): Promise<void> => {
+  const deadlines = await selectShiftedDeadlines(scope.transaction, scope.settlement, dayOffset)
+
+  for (const deadline of deadlines.filter(({ id }) => deadlineIds.includes(id))) {
+    if (!isSupportedYear(deadline.newDueAt)) {
+      throw createInputError({
+        field: 'targetDate',
+        message: 'must keep every moved deadline in the years 2000 to 2099',
+      })
+    }
+    await saveShiftedDeadline(scope.transaction, deadline)
+    await recordEvent(scope, createMoveEvent(deadline))
+  }
+}
+
+export const previewReschedule = (
+  context: UserContext,
+  id: string,
+  targetDate: string,
+): Promise<ReschedulePreview> =>
+  readSettlement(context, { kind: 'Settlement', id }, async (scope) => {
+    assertWritePermitted(scope, getSettlementPermissions(scope).canReschedule)
+
+    const dayOffset = getDayOffset(scope, targetDate)
+    const deadlines = await selectShiftedDeadlines(scope.transaction, scope.settlement, dayOffset)
+    const items = deadlines.map((deadline) => ({ ...deadline, title: getDeadlineTitle(deadline) }))
+    return { dayOffset, items }
+  })
+
+export const rescheduleSettlement = (
+  context: UserContext,
+  id: string,
+  { targetDate, reason, deadlineIds, expectedTargetDate }: RescheduleBody,
+): Promise<Settlement> =>
+  writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
+    assertWritePermitted(scope, getSettlementPermissions(scope).canReschedule)
+    const currentDate = scope.settlement.targetDate
+    if (targetDate === currentDate) return loadSettlement(scope)
+    if (expectedTargetDate && expectedTargetDate !== currentDate)
+      throw new ApiError('EDIT_CONFLICT')
+
+    await moveDeadlines(scope, deadlineIds, getDayOffset(scope, targetDate))
+    await recordSettlementEvent(scope, {
+      type: 'SettlementRescheduled',
+      details: { note: reason, dueChange: { unit: 'date', from: currentDate, to: targetDate } },
+      notify: { kind: 'Critical' },
+    })
+    return loadSettlement(await changeSettlement(scope, { targetDate }))
+  })

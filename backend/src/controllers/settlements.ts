@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto'
+
+import type { UserContext } from '../context.js'
+import { syncDeadlineAlerts } from '../models/deadlineAlerts.js'
+import { insertMembership } from '../models/memberships.js'
+import { selectSettlementList } from '../models/settlementList.js'
+import { insertSettlement, isKnownTimeZone } from '../models/settlements.js'
+import { insertStages } from '../models/stages.js'
+import { presentSettlementSummary } from '../presenters/settlements.js'
+import { assertPermitted, assertWritePermitted, isOwner } from '../rules/access.js'
+import { resolveEdit } from '../rules/edits.js'
+import { getSettlementPermissions } from '../rules/settlements.js'
+import { createPage, encodeTimeCursor, type Page } from '../schemas/pagination.js'
+import type {
+  CreateSettlementBody,
+  Settlement,
+  SettlementListQuery,
+  SettlementSummary,
+  UpdateSettlementBody,
+} from '../schemas/settlements.js'
+import { lockAccount } from '../services/accountChecks.js'
+import { recordSettlementEvent } from '../services/recordEvent.js'
+import { changeSettlement, loadSettlement } from '../services/settlementChanges.js'
+import { findScope, readSettlement, writeSettlement } from '../services/settlementScope.js'
+import { createInputError, requireRecord } from '../utils/ApiError.js'
+
+export const listSettlements = async (
+  { database, userId }: UserContext,
+  query: SettlementListQuery,
+): Promise<Page<SettlementSummary>> => {
+  const rows = await database.runUserTransaction(userId, (transaction) =>
+    selectSettlementList(transaction, userId, query),
+  )
+  return createPage(
+    rows,
+    query.limit,
+    ({ sortTime, id }) => encodeTimeCursor(sortTime, id),
+    presentSettlementSummary,
+  )
+}
+
+export const getSettlement = (context: UserContext, id: string): Promise<Settlement> =>
+  readSettlement(context, { kind: 'Settlement', id }, loadSettlement)
+
+export const createSettlement = async (
+  context: UserContext,
+  { id = randomUUID(), role, ...fields }: CreateSettlementBody,
+): Promise<Settlement> => {
+  const { database, userId } = context
+  if (!(await isKnownTimeZone(database.system, fields.timeZone))) {
+    throw createInputError({ field: 'timeZone', message: 'must be a known IANA time zone' })
+  }
+
+  const createdSettlement = await database.runSystemTransaction(async (transaction) => {
+    const now = context.getNow()
+    await lockAccount(transaction, userId)
+    const settlement = { ...fields, id, ownerId: userId, createdAt: now }
+    if (!(await insertSettlement(transaction, settlement))) return undefined
+
+    await insertMembership(transaction, id, { userId, role, joinedAt: now })
+    await insertStages(transaction, id)
+    await syncDeadlineAlerts(transaction, id)
+
+    const scope = requireRecord(await findScope(context, transaction, { kind: 'Settlement', id }))
+    await recordSettlementEvent(scope, { type: 'SettlementCreated' })
+    return loadSettlement(scope)
+  })
+  return createdSettlement ?? getSettlement(context, id)
+}
+
+export const updateSettlement = (
+  context: UserContext,
+  id: string,
+  body: UpdateSettlementBody,
+): Promise<Settlement> =>
+  writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
+    assertWritePermitted(scope, getSettlementPermissions(scope).canEdit)
+    const { changes, hasChanges } = resolveEdit(scope.settlement, body)
+    if (!hasChanges) return loadSettlement(scope)
+
+    await recordSettlementEvent(scope, { type: 'SettlementEdited' })
+    return loadSettlement(await changeSettlement(scope, changes))
+  })
+
+export const cancelSettlement = (
+  context: UserContext,
+  id: string,
+  reason: string,
+): Promise<Settlement> =>
+  writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
+    const isRepeated = isOwner(scope) && scope.settlement.status === 'Cancelled'
+    if (isRepeated) return loadSettlement(scope)
+    assertPermitted(getSettlementPermissions(scope).canCancel)
+
+    await recordSettlementEvent(scope, {
+      type: 'SettlementCancelled',
+      details: { note: reason },
+      notify: { kind: 'Critical' },
+    })
+    const changes = {
+      status: 'Cancelled',
+      cancellationReason: reason,
+      closedAt: scope.now,
+    } as const
+    return loadSettlement(await changeSettlement(scope, changes))
+  })
+
+export const reactivateSettlement = (context: UserContext, id: string): Promise<Settlement> =>
+  writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
+    const isRepeated = isOwner(scope) && scope.settlement.status === 'Active'
+    if (isRepeated) return loadSettlement(scope)
+    assertPermitted(getSettlementPermissions(scope).canReactivate)
+
+    await recordSettlementEvent(scope, {
+      type: 'SettlementReactivated',
+      notify: { kind: 'Critical' },
+    })
+    const changes = { status: 'Active', cancellationReason: null, closedAt: null } as const
+    return loadSettlement(await changeSettlement(scope, changes))
+  })

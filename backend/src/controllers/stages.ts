@@ -1,0 +1,40 @@
+import type { UserContext } from '../context.js'
+import { selectStages, type StageRow } from '../models/stages.js'
+import { describePendingStage, presentStage } from '../presenters/stages.js'
+import { assertWritePermitted, type Access } from '../rules/access.js'
+import { resolveEdit } from '../rules/edits.js'
+import { canChangeStage, findEarlierPendingStage } from '../rules/stages.js'
+import type { Stage, StageFields, UpdateStageBody } from '../schemas/stages.js'
+import { isRepeatedRequest } from '../services/idempotency.js'
+import { writeSettlement } from '../services/settlementScope.js'
+import { changeStage } from '../services/stageChanges.js'
+import { ApiError, requireRecord } from '../utils/ApiError.js'
+
+const assertStageOrder = (access: Access, stages: StageRow[], stage: StageRow): void => {
+  const pendingStage = findEarlierPendingStage(stages, stage)
+  if (pendingStage) {
+    const detail = describePendingStage(access, pendingStage)
+    throw new ApiError('STAGE_ORDER_VIOLATION', { detail })
+  }
+}
+
+export const updateStage = (
+  context: UserContext,
+  id: string,
+  { expected, ...fields }: UpdateStageBody,
+  idempotencyKey?: string,
+): Promise<Stage> =>
+  writeSettlement(context, { kind: 'Stage', id }, async (scope) => {
+    const stages = await selectStages(scope.transaction, scope.settlement)
+    const stage = requireRecord(stages.find((candidate) => candidate.id === id))
+    const currentRecord = presentStage(scope, stage)
+
+    const { changes, hasChanges, hasConflict } = resolveEdit<StageFields>(stage, fields, expected)
+    if ((await isRepeatedRequest(scope, id, idempotencyKey)) || !hasChanges) return currentRecord
+
+    assertWritePermitted(scope, canChangeStage(scope, stage, changes))
+    if (hasConflict) throw new ApiError('EDIT_CONFLICT', { currentRecord })
+    if (changes.status === 'Complete') assertStageOrder(scope, stages, stage)
+
+    return presentStage(scope, await changeStage(scope, stages, stage, changes))
+  })

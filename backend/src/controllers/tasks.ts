@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto'
+
+import { MAX_OPEN_TASK_COUNT } from '../config/limits.js'
+import type { UserContext } from '../context.js'
+import { selectTaskReminders, syncDeadlineAlerts } from '../models/deadlineAlerts.js'
+import {
+  countOpenTasks,
+  findTask,
+  insertTask,
+  selectDoneTasks,
+  selectTasksByDueTime,
+  type TaskRow,
+} from '../models/tasks.js'
+import { presentTask } from '../presenters/tasks.js'
+import { assertWritePermitted, requireMember } from '../rules/access.js'
+import { resolveEdit } from '../rules/edits.js'
+import {
+  canChangeTask,
+  canCreateTask,
+  ensureActiveAssignee,
+  getTaskPermissions,
+  getTaskVisibleRoles,
+} from '../rules/tasks.js'
+import { createPage, encodeTimeCursor, type Page } from '../schemas/pagination.js'
+import type {
+  CreateTaskBody,
+  Task,
+  TaskDetail,
+  TaskListQuery,
+  UpdateTaskBody,
+} from '../schemas/tasks.js'
+import { isRepeatedRequest } from '../services/idempotency.js'
+import {
+  readSettlement,
+  writeSettlement,
+  type SettlementScope,
+} from '../services/settlementScope.js'
+import { changeTask, recordTaskCreation, removeTask } from '../services/taskChanges.js'
+import { ApiError, requireRecord } from '../utils/ApiError.js'
+
+/** Counts the tasks that the user can see, so that the refusal reveals no hidden request. */
+const assertBelowTaskLimit = async ({
+  transaction,
+  settlement,
+}: SettlementScope): Promise<void> => {
+  if ((await countOpenTasks(transaction, settlement.id)) >= MAX_OPEN_TASK_COUNT) {
+    throw new ApiError('TASK_LIMIT_REACHED', { values: { limit: MAX_OPEN_TASK_COUNT } })
+  }
+}
+
+export const listTasks = (context: UserContext, query: TaskListQuery): Promise<Page<Task>> =>
+  readSettlement(context, { kind: 'Settlement', id: query.settlementId }, async (scope) => {
+    const toTask = (row: TaskRow): Task => presentTask(scope, row)
+    if (query.done) {
+      const rows = await selectDoneTasks(scope.transaction, query)
+      return createPage(rows, query.limit, ({ doneAt, id }) => encodeTimeCursor(doneAt, id), toTask)
+    }
+    const rows = await selectTasksByDueTime(scope.transaction, query)
+    return createPage(rows, query.limit, ({ dueAt, id }) => encodeTimeCursor(dueAt, id), toTask)
+  })
+
+export const getTask = (context: UserContext, id: string): Promise<TaskDetail> =>
+  readSettlement(context, { kind: 'Task', id }, async (scope) => {
+    const task = requireRecord(await findTask(scope.transaction, id))
+    const reminders = await selectTaskReminders(scope.transaction, task)
+    return { ...presentTask(scope, task), reminders }
+  })
+
+export const createTask = (context: UserContext, body: CreateTaskBody): Promise<Task> =>
+  writeSettlement(context, { kind: 'Settlement', id: body.settlementId }, async (scope) => {
+    const existingTask = body.id ? await findTask(scope.transaction, body.id) : undefined
+    if (existingTask?.settlementId === body.settlementId) return presentTask(scope, existingTask)
+
+    assertWritePermitted(scope, canCreateTask(scope, body.kind))
+    const assignee = requireMember(scope, body.assigneeId)
+    await assertBelowTaskLimit(scope)
+
+    const task = requireRecord(
+      await insertTask(scope.transaction, {
+        ...body,
+        id: body.id ?? randomUUID(),
+        creatorId: scope.userId,
+        location: body.location ?? null,
+        linkedDocType: body.linkedDocType ?? null,
+        visibleRoles: getTaskVisibleRoles(body.kind, scope.role, assignee.role),
+        createdAt: scope.now,
+      }),
+    )
+    await recordTaskCreation(scope, task)
+    await syncDeadlineAlerts(scope.transaction, task.settlementId)
+    return presentTask(scope, task)
+  })
+
+export const updateTask = (
+  context: UserContext,
+  id: string,
+  { expected, ...fields }: UpdateTaskBody,
+  idempotencyKey?: string,
+): Promise<Task> =>
+  writeSettlement(context, { kind: 'Task', id }, async (scope) => {
+    const task = requireRecord(await findTask(scope.transaction, id))
+    const currentRecord = presentTask(scope, task)
+
+    const { changes, hasChanges, hasConflict } = resolveEdit(task, fields, expected)
+    if ((await isRepeatedRequest(scope, id, idempotencyKey)) || !hasChanges) return currentRecord
+
+    assertWritePermitted(scope, canChangeTask(scope, task, changes))
+    if (hasConflict) throw new ApiError('EDIT_CONFLICT', { currentRecord })
+    if (changes.done === false) await assertBelowTaskLimit(scope)
+
+    const changedTask = await changeTask(scope, task, ensureActiveAssignee(scope, task, changes))
+    await syncDeadlineAlerts(scope.transaction, task.settlementId)
+    return presentTask(scope, changedTask)
+  })
+
+export const deleteTask = (context: UserContext, id: string): Promise<void> =>
+  writeSettlement(context, { kind: 'Task', id }, async (scope) => {
+    const task = await findTask(scope.transaction, id)
+    // The scope exists, so a missing task is one that is already deleted.
+    if (!task) return
+
+    assertWritePermitted(scope, getTaskPermissions(scope, task).canDelete)
+    await removeTask(scope, task)
+    await syncDeadlineAlerts(scope.transaction, task.settlementId)
+  })

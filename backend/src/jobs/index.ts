@@ -1,0 +1,46 @@
+import { setTimeout } from 'node:timers/promises'
+
+import type { Dependencies } from '../context.js'
+import { describeError } from '../utils/logger.js'
+import { dispatchDueAlerts } from './dispatchDueAlerts.js'
+import { removeExpiredData } from './removeExpiredData.js'
+import { sendDigests } from './sendDigests.js'
+import { sendResetMail } from './sendResetMail.js'
+
+interface Job {
+  run: (dependencies: Dependencies, now: Date) => Promise<unknown>
+  intervalMs: number
+}
+
+/** Each job has its own loop, so a mail outage never delays alerts. */
+const JOBS: Job[] = [
+  { run: dispatchDueAlerts, intervalMs: 500 },
+  { run: sendResetMail, intervalMs: 1000 },
+  { run: sendDigests, intervalMs: 5000 },
+  { run: removeExpiredData, intervalMs: 15 * 60_000 },
+]
+
+const repeatJob = async (
+  dependencies: Dependencies,
+  { run, intervalMs }: Job,
+  signal: AbortSignal,
+): Promise<void> => {
+  while (!signal.aborted) {
+    await run(dependencies, dependencies.getNow()).catch((error: unknown) => {
+      dependencies.logger.error('Job failed', { job: run.name, error: describeError(error) })
+    })
+    // It rejects only on abort, which the loop condition handles.
+    await setTimeout(intervalMs, undefined, { signal }).catch(() => {})
+  }
+}
+
+/** Every process runs every job. The returned function waits for the runs in progress. */
+export const startJobs = (dependencies: Dependencies): (() => Promise<void>) => {
+  const controller = new AbortController()
+  const loops = JOBS.map((job) => repeatJob(dependencies, job, controller.signal))
+
+  return async () => {
+    controller.abort()
+    await Promise.all(loops)
+  }
+}

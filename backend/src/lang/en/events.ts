@@ -1,0 +1,68 @@
+/** The activity feed's wording of each event type. */
+export const events = {
+  SettlementCreated: '%{actor} created the settlement',
+  SettlementEdited: '%{actor} edited the property details',
+  SettlementRescheduled: '%{actor} moved the settlement date',
+  SettlementCancelled: '%{actor} cancelled the settlement',
+  SettlementReactivated: '%{actor} reactivated the settlement',
+  SettlementSettled: 'The purchase is settled',
+  MemberInvited: '%{actor} invited someone as %{role}',
+  InviteCancelled: '%{actor} cancelled the %{role} invite',
+  MemberJoined: '%{actor} joined as %{role}',
+  MemberLeft: '%{actor} left the settlement',
+  MemberRevoked: '%{actor} removed %{subject} from the settlement',
+  OwnershipTransferred: '%{actor} made %{subject} the owner',
+  StageStarted: '%{actor} started a stage',
+  StageCompleted: '%{actor} completed a stage',
+  StageBlocked: '%{actor} marked a stage as blocked',
+  StageReopened: '%{actor} reopened a stage',
+  StageMoved: '%{actor} changed the due date',
+  StageNoteEdited: '%{actor} updated the note',
+  TaskCreated: '%{actor} created a task for %{subject}',
+  TaskEdited: '%{actor} edited a task',
+  TaskMoved: '%{actor} moved the due date',
+  TaskReassigned: '%{actor} reassigned a task to %{subject}',
+  TaskCompleted: '%{actor} completed a task',
+  TaskReopened: '%{actor} reopened a task',
+  TaskDeleted: '%{actor} deleted a task',
+  DocumentRequested: '%{actor} requested a document from %{subject}',
+  DocumentRequestFulfilled: '%{actor} completed a document request',
+  DocumentUploaded: '%{actor} uploaded a document',
+  DocumentVersionUploaded: '%{actor} uploaded version %{version}',
+  DocumentVerified: '%{actor} verified a document',
+  DocumentUpdateRequired: '%{actor} asked for an update',
+  DocumentEdited: '%{actor} edited a document’s details',
+  DocumentDownloaded: '%{actor} downloaded a document',
+  DocumentDeleted: '%{actor} deleted a document',
+  QueryOpened: '%{actor} opened a query',
+  QueryReplied: '%{actor} replied to a query',
+  QueryResolved: '%{actor} resolved a query',
+  QueryReopened: '%{actor} reopened a query',
+  /** Changes that a member's departure causes. */
+  departure: {
+    TaskReassigned: 'A departed member’s task passed to %{subject}',
+    TaskDeleted: 'A document request was deleted because %{subject} left',
+  },
+}
+
+/** The inbox's wording, for the event types where it differs from the feed's. */
+export const headlines = {
+  StageStarted: '%{stage} is in progress',
+  StageCompleted: '%{stage} is complete',
+  StageBlocked: '%{stage} is blocked',
+  StageReopened: '%{stage} was reopened',
+  TaskCreated: 'New task from %{actor}',
+  DocumentRequested: 'Document request from %{actor}',
+  DocumentUploaded: '%{documentType} to review',
+  DocumentVersionUploaded: 'New version to review',
+  DocumentVerified: '%{documentType} verified',
+  DocumentUpdateRequired: '%{documentType} needs an update',
+  QueryOpened: 'New query from %{actor}',
+}
+
+export const alerts = {
+  Due48h: '48-hour reminder',
+  Due24h: '24-hour reminder',
+  Overdue: 'Overdue',
+  inspectionOverdue: 'Did the inspection take place?',
+}

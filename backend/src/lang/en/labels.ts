@@ -1,0 +1,28 @@
+export const labels = {
+  formerMember: 'Former member',
+  youAsActor: 'You',
+  youAsSubject: 'you',
+  yourself: 'yourself',
+  settlementDate: 'Settlement date',
+  roles: { Buyer: 'Buyer', Adviser: 'Adviser', Lawyer: 'Lawyer', Agent: 'Agent' },
+  stages: {
+    PreApproval: 'Pre-approval',
+    OfferAccepted: 'Offer acceptance',
+    DepositPaid: 'Deposit payment',
+    FinanceCleared: 'Finance clearance',
+    TitleSearch: 'Title search',
+    ContractsSigned: 'Contract signing',
+    Inspection: 'Inspection',
+    StatementIssued: 'Settlement statement',
+    FundsReleased: 'Release of funds',
+  },
+  documentTypes: {
+    DepositProof: 'Proof of deposit',
+    Identity: 'Identity document',
+    LoanOffer: 'Loan offer',
+    TitleDeed: 'Title deed',
+    Contract: 'Contract',
+    SettlementStatement: 'Settlement statement',
+    Other: 'Document',
+  },
+}

@@ -1,0 +1,31 @@
+import nodemailer from 'nodemailer'
+
+export interface Mail {
+  to: string
+  subject: string
+  text: string
+}
+
+export interface Mailer {
+  sendMail: (mail: Mail) => Promise<void>
+}
+
+const SMTP_TIMEOUT_MS = 20_000
+
+/** TLS is required unless `smtpUrl` ends in `?requireTLS=false`, as for a relay on the same host. */
+export const createMailer = (smtpUrl: string, from: string): Mailer => {
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    requireTLS: true,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  })
+
+  return {
+    sendMail: async ({ to, subject, text }) => {
+      // An address object is never parsed as a list of recipients.
+      await transport.sendMail({ from, to: { name: '', address: to }, subject, text })
+    },
+  }
+}

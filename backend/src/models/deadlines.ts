@@ -1,0 +1,59 @@
+import { addHours } from 'date-fns'
+
+import { DUE_SOON_HOURS } from '../config/durations.js'
+import type { Queryable } from '../database/queryable.js'
+import type {
+  DeadlineCounts,
+  DeadlineKind,
+  DeadlineListQuery,
+  Involvement,
+} from '../schemas/deadlines.js'
+import type { StageKey } from '../schemas/stages.js'
+import type { TaskKind } from '../schemas/tasks.js'
+import { getLowerBound } from './cursors.js'
+
+export interface DeadlineRow {
+  deadlineId: string
+  kind: DeadlineKind
+  settlementId: string
+  settlementAddress: string
+  dueAt: Date
+  dueDate: string | null
+  taskTitle: string | null
+  taskKind: TaskKind | null
+  assigneeId: string | null
+  assigneeName: string | null
+  stageKey: StageKey | null
+}
+
+export const DEADLINE_COLUMNS = `deadlines.id AS deadline_id, deadlines.kind,
+  deadlines.settlement_id, deadlines.address AS settlement_address, deadlines.due_at, due_date,
+  task_title, task_kind, assignee_id, get_display_name(assignee_id) AS assignee_name, stage_key`
+
+export const selectDeadlines = (
+  client: Queryable,
+  userId: string,
+  { involvement, cursor, limit }: DeadlineListQuery,
+): Promise<DeadlineRow[]> =>
+  client.queryRows(
+    `SELECT ${DEADLINE_COLUMNS}
+     FROM deadline_alerts AS alerts, get_deadline(deadline_id, deadline_kind) AS deadlines
+     WHERE recipient_id = $1 AND alerts.state = 'Open' AND involvement = $2
+       AND (alerts.due_at, alerts.deadline_id) > ($3, $4)
+     ORDER BY alerts.due_at, alerts.deadline_id LIMIT $5`,
+    [userId, involvement, ...getLowerBound(cursor), limit + 1],
+  )
+
+export const countDeadlines = (
+  client: Queryable,
+  userId: string,
+  involvement: Involvement,
+  now: Date,
+): Promise<DeadlineCounts> =>
+  client.queryRow(
+    `SELECT count(*) FILTER (WHERE due_at <= $3)::int AS overdue,
+       count(*) FILTER (WHERE due_at > $3 AND due_at <= $4)::int AS due_soon,
+       count(*) FILTER (WHERE due_at > $4)::int AS later
+     FROM deadline_alerts WHERE recipient_id = $1 AND state = 'Open' AND involvement = $2`,
+    [userId, involvement, now, addHours(now, DUE_SOON_HOURS)],
+  )

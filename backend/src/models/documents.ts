@@ -1,0 +1,113 @@
+import type { Queryable } from '../database/queryable.js'
+import { PERSONAL_DOCUMENT_TYPES } from '../rules/documents.js'
+import type { Document, DocumentListQuery } from '../schemas/documents.js'
+import { getUpperBound } from './cursors.js'
+
+export type DocumentRow = Omit<Document, 'verifierIds' | 'permissions'> & {
+  versionUploaderId: string
+}
+
+export type NewDocument = Pick<
+  DocumentRow,
+  'id' | 'settlementId' | 'type' | 'title' | 'uploaderId' | 'uploaderRole' | 'visibleRoles'
+>
+
+/** A deleted document has no version, so the join leaves it out. */
+const SELECT_DOCUMENTS = `SELECT id, settlement_id, type, title, documents.uploader_id,
+    uploader_role, visible_roles, status, documents.version, review_comment, documents.created_at,
+    updated_at, file_name, size_bytes, mime_type, versions.uploader_id AS version_uploader_id
+  FROM documents
+  JOIN document_versions AS versions ON (document_id, versions.version) = (id, documents.version)`
+
+export const findDocument = (
+  client: Queryable,
+  documentId: string,
+): Promise<DocumentRow | undefined> =>
+  client.queryOptionalRow(`${SELECT_DOCUMENTS} WHERE id = $1`, [documentId])
+
+export const selectDocuments = (
+  client: Queryable,
+  { settlementId, cursor, limit }: DocumentListQuery,
+): Promise<DocumentRow[]> =>
+  client.queryRows(
+    `${SELECT_DOCUMENTS} WHERE settlement_id = $1 AND (documents.created_at, id) < ($2, $3)
+     ORDER BY documents.created_at DESC, id DESC LIMIT $4`,
+    [settlementId, ...getUpperBound(cursor), limit + 1],
+  )
+
+/** The documents of which the user uploaded a version, in all of their settlements. */
+export const selectUserDocuments = (client: Queryable, userId: string): Promise<DocumentRow[]> =>
+  client.queryRows(
+    `${SELECT_DOCUMENTS}
+     WHERE settlement_id IN (SELECT settlement_id FROM current_memberships)
+       AND $1 IN (SELECT uploader_id FROM document_versions WHERE document_id = id)
+     ORDER BY documents.created_at, id`,
+    [userId],
+  )
+
+export const countDocuments = async (client: Queryable, settlementId: string): Promise<number> => {
+  const { count } = await client.queryRow<{ count: number }>(
+    'SELECT count(*)::int FROM documents WHERE settlement_id = $1 AND deleted_at IS NULL',
+    [settlementId],
+  )
+  return count
+}
+
+/** Deleted documents count too, because their titles and review comments stay in the feed. */
+export const hasBuyerRecords = async (
+  client: Queryable,
+  settlementId: string,
+  buyerId: string,
+): Promise<boolean> => {
+  const rowCount = await client.execute(
+    `SELECT FROM documents WHERE settlement_id = $1 AND type = ANY ($3)
+     UNION ALL
+     SELECT FROM activity_events
+     WHERE settlement_id = $1 AND actor_id = $2
+       AND type IN ('DocumentUploaded', 'DocumentVersionUploaded')
+     LIMIT 1`,
+    [settlementId, buyerId, PERSONAL_DOCUMENT_TYPES],
+  )
+  return rowCount > 0
+}
+
+/** Returns false if the id exists. */
+export const insertDocument = async (
+  client: Queryable,
+  { id, settlementId, type, title, uploaderId, uploaderRole, visibleRoles }: NewDocument,
+  now: Date,
+): Promise<boolean> => {
+  const rowCount = await client.execute(
+    `INSERT INTO documents (
+       id, settlement_id, type, title, uploader_id, uploader_role, visible_roles,
+       created_at, updated_at
+     )
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8) ON CONFLICT DO NOTHING`,
+    [id, settlementId, type, title, uploaderId, uploaderRole, visibleRoles, now],
+  )
+  return rowCount > 0
+}
+
+export const saveDocument = async (
+  client: Queryable,
+  { id, title, visibleRoles, status, version, reviewComment }: DocumentRow,
+  now: Date,
+): Promise<void> => {
+  await client.execute(
+    `UPDATE documents
+     SET title = $2, visible_roles = $3, status = $4, version = $5, review_comment = $6,
+       updated_at = $7
+     WHERE id = $1`,
+    [id, title, visibleRoles, status, version, reviewComment, now],
+  )
+}
+
+/** Deletes the versions and their reviews. A trigger schedules the removal of their files. */
+export const markDocumentDeleted = async (
+  client: Queryable,
+  documentId: string,
+  now: Date,
+): Promise<void> => {
+  await client.execute('DELETE FROM document_versions WHERE document_id = $1', [documentId])
+  await client.execute('UPDATE documents SET deleted_at = $2 WHERE id = $1', [documentId, now])
+}

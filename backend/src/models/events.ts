@@ -1,0 +1,110 @@
+import type { Queryable } from '../database/queryable.js'
+import type { ActivityListQuery, DueChange, EventType, Threshold } from '../schemas/activity.js'
+import type { RecordKind, Role } from '../schemas/common.js'
+import type { DocumentType } from '../schemas/documents.js'
+import type { LiveMessage } from '../schemas/liveMessages.js'
+import type { NotificationKind } from '../schemas/notifications.js'
+import type { StageKey } from '../schemas/stages.js'
+import type { TaskKind } from '../schemas/tasks.js'
+import { getSequenceBound } from './cursors.js'
+
+/** Stored as JSON. It never holds a person's name. */
+export interface EventDetails {
+  title?: string
+  note?: string | null
+  dueChange?: DueChange
+  role?: Role
+  stageKey?: StageKey
+  taskKind?: TaskKind
+  documentType?: DocumentType
+  version?: number
+  isCausedByDeparture?: boolean
+}
+
+export interface EventRow {
+  id: string
+  settlementId: string
+  refKind: RecordKind
+  refId: string
+  type: EventType
+  actorId: string | null
+  actorName: string | null
+  subjectId: string | null
+  subjectName: string | null
+  details: EventDetails
+  threshold: Threshold | null
+  dueAt: Date | null
+  createdAt: Date
+}
+
+export interface NewEvent {
+  settlementId: string
+  refKind: RecordKind
+  refId: string
+  type: EventType
+  actorId: string
+  subjectId?: string
+  details?: EventDetails
+  createdAt: Date
+  notification?: { kind: NotificationKind; recipientIds: string[] }
+}
+
+export const EVENT_COLUMNS = `events.id, events.settlement_id, events.kind AS ref_kind,
+  events.ref_id, type, actor_id, get_display_name(actor_id) AS actor_name,
+  subject_id, get_display_name(subject_id) AS subject_name,
+  details, threshold, events.due_at, events.created_at`
+
+/** Inserts the event and its notifications. A trigger publishes the live message. */
+export const insertEvent = async (client: Queryable, event: NewEvent): Promise<void> => {
+  await client.execute(
+    `WITH event AS (
+       INSERT INTO activity_events
+         (settlement_id, kind, ref_id, type, actor_id, subject_id, details, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING id
+     )
+     INSERT INTO notifications (event_id, settlement_id, ref_id, kind, user_id)
+     SELECT id, $1, $3, $9, unnest($10::uuid[]) FROM event`,
+    [
+      event.settlementId,
+      event.refKind,
+      event.refId,
+      event.type,
+      event.actorId,
+      event.subjectId,
+      event.details ?? {},
+      event.createdAt,
+      event.notification?.kind,
+      event.notification?.recipientIds,
+    ],
+  )
+}
+
+export const selectEvents = (
+  client: Queryable,
+  { settlementId, kind, refId, cursor, limit }: ActivityListQuery,
+): Promise<EventRow[]> =>
+  client.queryRows(
+    `SELECT ${EVENT_COLUMNS} FROM activity_events AS events
+     WHERE settlement_id = $1 AND id < $2 AND ($3::text IS NULL OR kind = $3)
+       AND ${refId ? 'ref_id = $4' : '$4::uuid IS NULL'}
+     ORDER BY id DESC LIMIT $5`,
+    [settlementId, getSequenceBound(cursor), kind, refId, limit + 1],
+  )
+
+/** The user's own actions, in all of their settlements. */
+export const selectUserEvents = (client: Queryable, userId: string): Promise<EventRow[]> =>
+  client.queryRows(
+    `SELECT ${EVENT_COLUMNS} FROM activity_events AS events
+     WHERE actor_id = $1 AND settlement_id IN (SELECT settlement_id FROM current_memberships)
+     ORDER BY id`,
+    [userId],
+  )
+
+/** For users who can no longer see a record, and whom its events therefore do not reach. */
+export const publishLiveMessage = async (
+  client: Queryable,
+  userIds: string[],
+  message: LiveMessage,
+): Promise<void> => {
+  await client.execute('SELECT publish_live_message($1, $2)', [userIds, message])
+}

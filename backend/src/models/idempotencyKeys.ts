@@ -1,0 +1,14 @@
+import type { Queryable } from '../database/queryable.js'
+
+/** Returns false if the user has already sent `key` for this record. */
+export const insertIdempotencyKey = async (
+  client: Queryable,
+  entry: { userId: string; recordId: string; key: string; createdAt: Date },
+): Promise<boolean> => {
+  const rowCount = await client.execute(
+    `INSERT INTO idempotency_keys (user_id, record_id, key, created_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT DO NOTHING`,
+    [entry.userId, entry.recordId, entry.key, entry.createdAt],
+  )
+  return rowCount > 0
+}

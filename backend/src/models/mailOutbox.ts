@@ -1,0 +1,74 @@
+import { addSeconds } from 'date-fns'
+
+import { DIGEST_DELAY_SECONDS, DIGEST_INTERVAL_MINUTES } from '../config/durations.js'
+import type { Queryable } from '../database/queryable.js'
+
+export type MailKind = 'PasswordReset' | 'Digest'
+
+export interface OutboxRow {
+  id: string
+  userId: string
+  attemptCount: number
+}
+
+/** One statement for known and unknown emails, so that timing does not tell them apart. */
+export const enqueueResetMail = async (
+  client: Queryable,
+  email: string,
+  now: Date,
+): Promise<void> => {
+  await client.execute(
+    `INSERT INTO mail_outbox (user_id, kind, next_attempt_at, created_at)
+     SELECT id, 'PasswordReset', $2, $2 FROM users WHERE email = $1`,
+    [email, now],
+  )
+}
+
+/** Enqueues a digest for each user who has pending notifications and no unsent digest. */
+export const enqueueDigests = async (client: Queryable, now: Date): Promise<void> => {
+  await client.execute(
+    `INSERT INTO mail_outbox (user_id, kind, created_at, next_attempt_at)
+     SELECT user_id, 'Digest', $1, greatest($2, last_sent_at + make_interval(mins => $3))
+     FROM (SELECT DISTINCT user_id FROM notifications WHERE is_digest_pending AND read_at IS NULL)
+       AS recipients,
+       LATERAL (
+         SELECT max(sent_at) AS last_sent_at, count(*) - count(sent_at) AS unsent_count
+         FROM mail_outbox WHERE user_id = recipients.user_id AND kind = 'Digest'
+       ) AS digests
+     WHERE unsent_count = 0
+     ORDER BY user_id
+     ON CONFLICT DO NOTHING`,
+    [now, addSeconds(now, DIGEST_DELAY_SECONDS), DIGEST_INTERVAL_MINUTES],
+  )
+}
+
+/** Leases due rows until `leaseEnd`, so that no transaction stays open during SMTP. */
+export const claimDueMail = (
+  client: Queryable,
+  claim: { kind: MailKind; now: Date; leaseEnd: Date; limit: number },
+): Promise<OutboxRow[]> =>
+  client.queryRows(
+    `UPDATE mail_outbox SET attempt_count = attempt_count + 1, next_attempt_at = $3
+     WHERE id = ANY (ARRAY(
+       SELECT id FROM mail_outbox WHERE kind = $1 AND sent_at IS NULL AND next_attempt_at <= $2
+       ORDER BY next_attempt_at LIMIT $4 FOR UPDATE SKIP LOCKED
+     ))
+     RETURNING id, user_id, attempt_count`,
+    [claim.kind, claim.now, claim.leaseEnd, claim.limit],
+  )
+
+export const markMailSent = async (client: Queryable, id: string, now: Date): Promise<void> => {
+  await client.execute('UPDATE mail_outbox SET sent_at = $2 WHERE id = $1', [id, now])
+}
+
+export const scheduleMailRetry = async (
+  client: Queryable,
+  id: string,
+  retryAt: Date,
+): Promise<void> => {
+  await client.execute('UPDATE mail_outbox SET next_attempt_at = $2 WHERE id = $1', [id, retryAt])
+}
+
+export const deleteMail = async (client: Queryable, id: string): Promise<void> => {
+  await client.execute('DELETE FROM mail_outbox WHERE id = $1', [id])
+}

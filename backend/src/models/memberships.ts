@@ -1,0 +1,87 @@
+import type { Queryable } from '../database/queryable.js'
+import type { Role } from '../schemas/common.js'
+import { SETTLEMENT_ID_SQL, type RecordRef } from './settlements.js'
+
+export interface MemberRow {
+  userId: string
+  displayName: string
+  role: Role
+  joinedAt: Date
+}
+
+export interface MembershipRow {
+  settlementId: string
+  address: string | null
+  role: Role
+  joinedAt: Date
+  active: boolean
+}
+
+/** The active members of the settlement that holds `ref`, longest-standing first. */
+export const selectMembers = (client: Queryable, ref: RecordRef): Promise<MemberRow[]> =>
+  client.queryRows(
+    `SELECT user_id, get_display_name(user_id) AS display_name, role, joined_at FROM memberships
+     WHERE settlement_id = ${SETTLEMENT_ID_SQL[ref.kind]} AND active ORDER BY id`,
+    [ref.id],
+  )
+
+/** Current and ended memberships, in settlement id order so that callers lock in one order. */
+export const selectUserMemberships = (
+  client: Queryable,
+  userId: string,
+): Promise<MembershipRow[]> =>
+  client.queryRows(
+    `SELECT settlement_id, address, role, joined_at, active
+     FROM memberships JOIN settlements ON settlements.id = settlement_id
+     WHERE user_id = $1 AND active
+     UNION ALL
+     SELECT settlement_id, NULL, role, joined_at, active
+     FROM memberships WHERE user_id = $1 AND NOT active
+     ORDER BY settlement_id`,
+    [userId],
+  )
+
+export const insertMembership = async (
+  client: Queryable,
+  settlementId: string,
+  { userId, role, joinedAt }: Omit<MemberRow, 'displayName'>,
+): Promise<void> => {
+  await client.execute(
+    'INSERT INTO memberships (settlement_id, user_id, role, joined_at) VALUES ($1, $2, $3, $4)',
+    [settlementId, userId, role, joinedAt],
+  )
+}
+
+/** Triggers then delete the member's notifications and stop their alerts. */
+export const deactivateMembership = async (
+  client: Queryable,
+  settlementId: string,
+  userId: string,
+): Promise<void> => {
+  await client.execute(
+    'UPDATE memberships SET active = false WHERE settlement_id = $1 AND user_id = $2 AND active',
+    [settlementId, userId],
+  )
+}
+
+export const isFormerMember = async (
+  client: Queryable,
+  settlementId: string,
+  userId: string,
+): Promise<boolean> => {
+  const rowCount = await client.execute(
+    'SELECT FROM memberships WHERE settlement_id = $1 AND user_id = $2 HAVING every(NOT active)',
+    [settlementId, userId],
+  )
+  return rowCount > 0
+}
+
+export const findLastBuyer = (
+  client: Queryable,
+  settlementId: string,
+): Promise<{ userId: string } | undefined> =>
+  client.queryOptionalRow(
+    `SELECT user_id FROM memberships WHERE settlement_id = $1 AND role = 'Buyer'
+     ORDER BY joined_at DESC, id DESC LIMIT 1`,
+    [settlementId],
+  )

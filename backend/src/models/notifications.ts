@@ -1,0 +1,76 @@
+import { MAX_UNREAD_COUNT } from '../config/limits.js'
+import type { Queryable } from '../database/queryable.js'
+import type {
+  AlertResolution,
+  MarkReadBody,
+  NotificationKind,
+  NotificationListQuery,
+} from '../schemas/notifications.js'
+import { getSequenceBound } from './cursors.js'
+import { EVENT_COLUMNS, type EventRow } from './events.js'
+
+export interface NotificationRow extends EventRow {
+  kind: NotificationKind
+  settlementAddress: string
+  resolution: AlertResolution | null
+  readAt: Date | null
+}
+
+export const NOTIFICATIONS_WITH_EVENTS = `notifications
+  JOIN activity_events AS events
+    ON (events.settlement_id, events.id) = (notifications.settlement_id, event_id)`
+
+/** Moving a deadline deletes its alert rows, so a missing row means Moved. */
+export const ALERT_RESOLUTION = `CASE WHEN threshold IS NOT NULL THEN nullif(
+  coalesce(
+    (
+      SELECT state FROM deadline_alerts
+      WHERE (deadline_id, deadline_kind, recipient_id, deadline_alerts.due_at)
+        = (events.ref_id, events.kind, notifications.user_id, events.due_at)
+    ),
+    'Moved'
+  ),
+  'Open'
+) END`
+
+export const selectNotifications = (
+  client: Queryable,
+  userId: string,
+  { kind, unread, cursor, limit }: NotificationListQuery,
+): Promise<NotificationRow[]> =>
+  client.queryRows(
+    `SELECT ${EVENT_COLUMNS}, notifications.kind, read_at, ${ALERT_RESOLUTION} AS resolution,
+       (SELECT address FROM settlements WHERE id = events.settlement_id) AS settlement_address
+     FROM ${NOTIFICATIONS_WITH_EVENTS}
+     WHERE user_id = $1 AND event_id < $2 AND ($3::text IS NULL OR notifications.kind = $3)
+       ${unread ? 'AND read_at IS NULL' : ''}
+     ORDER BY event_id DESC LIMIT $4`,
+    [userId, getSequenceBound(cursor), kind, limit + 1],
+  )
+
+export const countUnreadNotifications = (
+  client: Queryable,
+  userId: string,
+): Promise<{ count: number }> =>
+  client.queryRow(
+    `SELECT count(*)::int FROM (
+       SELECT FROM notifications WHERE user_id = $1 AND read_at IS NULL LIMIT ${MAX_UNREAD_COUNT}
+     ) AS unread`,
+    [userId],
+  )
+
+export const saveNotificationsRead = async (
+  client: Queryable,
+  userId: string,
+  { ids, refId }: MarkReadBody,
+  now: Date,
+): Promise<void> => {
+  const markAllSql = 'UPDATE notifications SET read_at = $2 WHERE user_id = $1 AND read_at IS NULL'
+  if (ids) {
+    await client.execute(`${markAllSql} AND event_id = ANY ($3)`, [userId, now, ids])
+  } else if (refId) {
+    await client.execute(`${markAllSql} AND ref_id = $3`, [userId, now, refId])
+  } else {
+    await client.execute(markAllSql, [userId, now])
+  }
+}

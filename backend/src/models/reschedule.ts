@@ -1,0 +1,35 @@
+import type { Queryable } from '../database/queryable.js'
+import type { RescheduleItem } from '../schemas/reschedule.js'
+import type { DeadlineRow } from './deadlines.js'
+
+export type ShiftedDeadlineRow = Omit<RescheduleItem, 'title'> &
+  Pick<DeadlineRow, 'taskTitle' | 'stageKey'>
+
+/** The open tasks and stages, each moved by `dayOffset` calendar days at the same local time. */
+export const selectShiftedDeadlines = (
+  client: Queryable,
+  settlement: { id: string; timeZone: string },
+  dayOffset: number,
+): Promise<ShiftedDeadlineRow[]> =>
+  client.queryRows(
+    `SELECT id, kind, task_title, stage_key, due_at, (due_at AT TIME ZONE $2)::date AS due_date,
+       new_local_time AT TIME ZONE $2 AS new_due_at, new_local_time::date AS new_due_date,
+       extract(isodow FROM new_local_time) >= 6 AS is_weekend
+     FROM deadlines, LATERAL (
+       SELECT due_at AT TIME ZONE $2 + make_interval(days => $3) AS new_local_time
+     ) AS shifted
+     WHERE settlement_id = $1 AND state = 'Open' AND kind <> 'Settlement'
+     ORDER BY due_at, id`,
+    [settlement.id, settlement.timeZone, dayOffset],
+  )
+
+export const saveShiftedDeadline = async (
+  client: Queryable,
+  { id, kind, newDueAt, newDueDate }: ShiftedDeadlineRow,
+): Promise<void> => {
+  if (kind === 'Task') {
+    await client.execute('UPDATE tasks SET due_at = $2 WHERE id = $1', [id, newDueAt])
+  } else {
+    await client.execute('UPDATE stages SET due_date = $2 WHERE id = $1', [id, newDueDate])
+  }
+}

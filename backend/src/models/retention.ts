@@ -1,0 +1,23 @@
+import { subDays } from 'date-fns'
+
+import {
+  EXPIRED_INVITE_RETENTION_DAYS,
+  IDEMPOTENCY_KEY_RETENTION_DAYS,
+  MAIL_RETENTION_DAYS,
+} from '../config/durations.js'
+import type { Queryable } from '../database/queryable.js'
+
+export const deleteExpiredRows = async (client: Queryable, now: Date): Promise<void> => {
+  await client.execute('DELETE FROM sessions WHERE expires_at <= $1', [now])
+  await client.execute('DELETE FROM reset_tokens WHERE expires_at <= $1', [now])
+  await client.execute('DELETE FROM rate_limits WHERE expire <= $1', [now.getTime()])
+  await client.execute('DELETE FROM invites WHERE expires_at <= $1', [
+    subDays(now, EXPIRED_INVITE_RETENTION_DAYS),
+  ])
+  await client.execute('DELETE FROM mail_outbox WHERE coalesce(sent_at, created_at) <= $1', [
+    subDays(now, MAIL_RETENTION_DAYS),
+  ])
+  await client.execute('DELETE FROM idempotency_keys WHERE created_at <= $1', [
+    subDays(now, IDEMPOTENCY_KEY_RETENTION_DAYS),
+  ])
+}

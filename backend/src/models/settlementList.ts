@@ -1,0 +1,52 @@
+import type { Queryable } from '../database/queryable.js'
+import { toSearchTerms } from '../rules/addressSearch.js'
+import type { Role } from '../schemas/common.js'
+import type { SettlementListQuery } from '../schemas/settlements.js'
+import { getLowerBound, getUpperBound } from './cursors.js'
+import { DEADLINE_COLUMNS, type DeadlineRow } from './deadlines.js'
+import { SETTLEMENT_COLUMNS, type SettlementRow } from './settlements.js'
+import type { StageRow } from './stages.js'
+
+interface CardColumns {
+  sortTime: Date
+  role: Role
+  currentStage: Pick<StageRow, 'order' | 'key' | 'status'> | null
+  unreadCount: number
+}
+
+export type SettlementListRow = SettlementRow & CardColumns & (DeadlineRow | { deadlineId: null })
+
+const ACTIVE_PAGE = `NOT is_closed AND (sort_time, entries.settlement_id) > ($4, $5)
+  ORDER BY sort_time, entries.settlement_id`
+const CLOSED_PAGE = `is_closed AND (sort_time, entries.settlement_id) < ($4, $5)
+  ORDER BY sort_time DESC, entries.settlement_id DESC`
+
+export const selectSettlementList = (
+  client: Queryable,
+  userId: string,
+  { status, search, cursor, limit }: SettlementListQuery,
+): Promise<SettlementListRow[]> =>
+  client.queryRows(
+    `SELECT ${SETTLEMENT_COLUMNS}, ${DEADLINE_COLUMNS}, sort_time,
+       (SELECT role FROM current_memberships WHERE settlement_id = settlements.id),
+       (
+         SELECT json_build_object('order', stage_order, 'key', key, 'status', status) FROM stages
+         WHERE settlement_id = settlements.id AND status <> 'Complete' ORDER BY stage_order LIMIT 1
+       ) AS current_stage,
+       (
+         SELECT count(*)::int FROM notifications
+         WHERE settlement_id = settlements.id AND user_id = $1 AND read_at IS NULL
+       ) AS unread_count
+     FROM settlement_list_entries AS entries
+     JOIN settlements ON settlements.id = entries.settlement_id
+     LEFT JOIN get_deadline(next_deadline_id, next_deadline_kind) AS deadlines ON true
+     WHERE user_id = $1 AND search_text LIKE ALL ($2)
+       AND ${status === 'Active' ? ACTIVE_PAGE : CLOSED_PAGE}
+     LIMIT $3`,
+    [
+      userId,
+      toSearchTerms(search).map((term) => `%${term}%`),
+      limit + 1,
+      ...(status === 'Active' ? getLowerBound(cursor) : getUpperBound(cursor)),
+    ],
+  )

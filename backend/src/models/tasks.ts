@@ -1,0 +1,127 @@
+import type { Queryable } from '../database/queryable.js'
+import type { Role } from '../schemas/common.js'
+import type { DocumentType } from '../schemas/documents.js'
+import type { TaskKind, TaskListQuery } from '../schemas/tasks.js'
+import { getLowerBound, getUpperBound } from './cursors.js'
+
+export interface TaskRow {
+  id: string
+  settlementId: string
+  title: string
+  kind: TaskKind
+  assigneeId: string
+  assigneeName: string | null
+  creatorId: string
+  creatorName: string | null
+  dueAt: Date
+  location: string | null
+  linkedDocType: DocumentType | null
+  visibleRoles: Role[]
+  createdAt: Date
+  done: boolean
+  doneAt: Date | null
+}
+
+const TASK_COLUMNS = `id, settlement_id, title, kind,
+  assignee_id, get_display_name(assignee_id) AS assignee_name,
+  creator_id, get_display_name(creator_id) AS creator_name,
+  due_at, location, linked_doc_type, visible_roles, created_at, done_at IS NOT NULL AS done, done_at`
+const SELECT_TASKS = `SELECT ${TASK_COLUMNS} FROM tasks WHERE deleted_at IS NULL`
+
+export const findTask = (client: Queryable, taskId: string): Promise<TaskRow | undefined> =>
+  client.queryOptionalRow(`${SELECT_TASKS} AND id = $1`, [taskId])
+
+export const selectTasksByDueTime = (
+  client: Queryable,
+  { settlementId, done, cursor, limit }: TaskListQuery,
+): Promise<TaskRow[]> =>
+  client.queryRows(
+    `${SELECT_TASKS} AND settlement_id = $1 AND (due_at, id) > ($2, $3)
+       ${done === false ? 'AND done_at IS NULL' : ''}
+     ORDER BY due_at, id LIMIT $4`,
+    [settlementId, ...getLowerBound(cursor), limit + 1],
+  )
+
+export const selectDoneTasks = (
+  client: Queryable,
+  { settlementId, cursor, limit }: TaskListQuery,
+): Promise<(TaskRow & { doneAt: Date })[]> =>
+  client.queryRows(
+    `${SELECT_TASKS} AND settlement_id = $1 AND done_at IS NOT NULL AND (done_at, id) < ($2, $3)
+     ORDER BY done_at DESC, id DESC LIMIT $4`,
+    [settlementId, ...getUpperBound(cursor), limit + 1],
+  )
+
+export const selectOpenAssignedTasks = (
+  client: Queryable,
+  settlementId: string,
+  assigneeId: string,
+): Promise<TaskRow[]> =>
+  client.queryRows(
+    `${SELECT_TASKS} AND settlement_id = $1 AND assignee_id = $2 AND done_at IS NULL
+     ORDER BY due_at, id`,
+    [settlementId, assigneeId],
+  )
+
+/** The tasks that the user created or is assigned, in all of their settlements. */
+export const selectUserTasks = (client: Queryable, userId: string): Promise<TaskRow[]> =>
+  client.queryRows(
+    `${SELECT_TASKS} AND $1 IN (assignee_id, creator_id)
+       AND settlement_id IN (SELECT settlement_id FROM current_memberships)
+     ORDER BY created_at, id`,
+    [userId],
+  )
+
+export const countOpenTasks = async (client: Queryable, settlementId: string): Promise<number> => {
+  const { count } = await client.queryRow<{ count: number }>(
+    `SELECT count(*)::int FROM tasks
+     WHERE settlement_id = $1 AND done_at IS NULL AND deleted_at IS NULL`,
+    [settlementId],
+  )
+  return count
+}
+
+/** Returns undefined if the id exists. */
+export const insertTask = (
+  client: Queryable,
+  task: Omit<TaskRow, 'assigneeName' | 'creatorName' | 'done' | 'doneAt'>,
+): Promise<TaskRow | undefined> =>
+  client.queryOptionalRow(
+    `INSERT INTO tasks (
+       id, settlement_id, title, kind, assignee_id, creator_id, due_at, location,
+       linked_doc_type, visible_roles, created_at
+     )
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+     ON CONFLICT DO NOTHING RETURNING ${TASK_COLUMNS}`,
+    [
+      task.id,
+      task.settlementId,
+      task.title,
+      task.kind,
+      task.assigneeId,
+      task.creatorId,
+      task.dueAt,
+      task.location,
+      task.linkedDocType,
+      task.visibleRoles,
+      task.createdAt,
+    ],
+  )
+
+export const saveTask = (
+  client: Queryable,
+  { id, title, assigneeId, dueAt, location, doneAt }: TaskRow,
+): Promise<TaskRow> =>
+  client.queryRow(
+    `UPDATE tasks SET title = $2, assignee_id = $3, due_at = $4, location = $5, done_at = $6
+     WHERE id = $1 RETURNING ${TASK_COLUMNS}`,
+    [id, title, assigneeId, dueAt, location, doneAt],
+  )
+
+export const markTaskDeleted = async (
+  client: Queryable,
+  taskId: string,
+  now: Date,
+): Promise<void> => {
+  await client.execute('UPDATE tasks SET deleted_at = $2 WHERE id = $1', [taskId, now])
+}

@@ -1,0 +1,77 @@
+import { headlines } from '../lang/en/events.js'
+import { translate, type TranslationKey } from '../lang/i18n.js'
+import type { EventRow } from '../models/events.js'
+import type { NotificationRow } from '../models/notifications.js'
+import type { ActivityEvent, EventType } from '../schemas/activity.js'
+import type { Notification } from '../schemas/notifications.js'
+import { presentPerson } from './people.js'
+import { getStageLabel } from './stages.js'
+
+const getAlertKey = ({ threshold, details }: EventRow): TranslationKey =>
+  threshold === 'Overdue' && details.taskKind === 'Inspection'
+    ? 'alerts.inspectionOverdue'
+    : `alerts.${threshold ?? 'Overdue'}`
+
+const getSummaryKey = (event: EventRow): TranslationKey => {
+  const { type, details } = event
+  if (type === 'DeadlineAlert') return getAlertKey(event)
+  if (details.isCausedByDeparture && (type === 'TaskReassigned' || type === 'TaskDeleted')) {
+    return `events.departure.${type}`
+  }
+  return `events.${type}`
+}
+
+const hasHeadline = (type: EventType): type is keyof typeof headlines => type in headlines
+
+const getActorName = ({ actorId, actorName }: EventRow, viewerId: string): string | null => {
+  if (actorId === viewerId) return translate('labels.youAsActor')
+  return actorId && presentPerson(actorId, actorName).shortName
+}
+
+const getSubjectName = (event: EventRow, viewerId: string): string | null => {
+  if (event.subjectId === viewerId) {
+    return translate(event.actorId === viewerId ? 'labels.yourself' : 'labels.youAsSubject')
+  }
+  return event.subjectId && presentPerson(event.subjectId, event.subjectName).shortName
+}
+
+const getTitle = ({ type, details }: EventRow): string | null => {
+  if (details.stageKey) return getStageLabel(details.stageKey)
+  return details.title ?? (type === 'DeadlineAlert' ? translate('labels.settlementDate') : null)
+}
+
+/** Words the event for `viewerId`, with the names that its people have now. */
+export const presentEvent = (
+  event: EventRow,
+  viewerId: string,
+  summaryKey = getSummaryKey(event),
+): ActivityEvent => {
+  const { role, documentType, version, note, dueChange } = event.details
+  const title = getTitle(event)
+
+  return {
+    ...event,
+    kind: event.refKind,
+    actor: event.actorId ? presentPerson(event.actorId, event.actorName) : null,
+    summary: translate(summaryKey, {
+      actor: getActorName(event, viewerId),
+      subject: getSubjectName(event, viewerId),
+      stage: title,
+      role: role && translate(`labels.roles.${role}`),
+      documentType: documentType && translate(`labels.documentTypes.${documentType}`),
+      version,
+    }),
+    title,
+    note: note || null,
+    dueChange: dueChange ?? null,
+  }
+}
+
+export const presentNotification = (row: NotificationRow, viewerId: string): Notification => ({
+  ...presentEvent(row, viewerId, hasHeadline(row.type) ? `headlines.${row.type}` : undefined),
+  kind: row.kind,
+  refKind: row.refKind,
+  settlementAddress: row.settlementAddress,
+  resolution: row.resolution,
+  readAt: row.readAt,
+})

@@ -1,0 +1,18 @@
+import { translate } from '../lang/i18n.js'
+import type { Person } from '../schemas/common.js'
+
+const HONORIFIC_OR_INITIAL_PATTERN = /^(mr|mrs|ms|mx|miss|dr|prof|sir|\p{L})\.?$/iu
+
+/** The first word, unless it cannot stand alone: "Dr Okafor" and "J. Byrne" stay whole. */
+const getShortName = (displayName: string): string => {
+  const [firstWord = displayName] = displayName.split(' ', 1)
+  return HONORIFIC_OR_INITIAL_PATTERN.test(firstWord) ? displayName : firstWord
+}
+
+/** `displayName` is null for a deleted account. */
+export const presentPerson = (id: string, displayName: string | null): Person => {
+  if (displayName !== null) return { id, displayName, shortName: getShortName(displayName) }
+
+  const label = translate('labels.formerMember')
+  return { id, displayName: label, shortName: label }
+}

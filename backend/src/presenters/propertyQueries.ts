@@ -1,0 +1,25 @@
+import type { PropertyQueryRow } from '../models/propertyQueries.js'
+import type { MessageRow } from '../models/queryMessages.js'
+import type { Access } from '../rules/access.js'
+import { getQueryPermissions } from '../rules/propertyQueries.js'
+import type { PropertyQuery, QueryMessage } from '../schemas/propertyQueries.js'
+import { presentPerson } from './people.js'
+
+export const presentMessage = (message: Omit<MessageRow, 'sequenceId'>): QueryMessage => ({
+  ...message,
+  author: presentPerson(message.authorId, message.authorName),
+})
+
+export const presentPropertyQuery = (access: Access, query: PropertyQueryRow): PropertyQuery => ({
+  ...query,
+  author: presentPerson(query.authorId, query.authorName),
+  lastMessage: presentMessage({
+    id: query.lastMessageId,
+    queryId: query.id,
+    authorId: query.lastMessageAuthorId,
+    authorName: query.lastMessageAuthorName,
+    body: query.lastMessageBody,
+    createdAt: query.lastMessageAt,
+  }),
+  permissions: getQueryPermissions(access, query),
+})

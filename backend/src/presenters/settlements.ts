@@ -1,0 +1,28 @@
+import type { SettlementListRow } from '../models/settlementList.js'
+import type { StageRow } from '../models/stages.js'
+import type { Access } from '../rules/access.js'
+import { getSettlementPermissions } from '../rules/settlements.js'
+import type { Settlement, SettlementSummary } from '../schemas/settlements.js'
+import { presentDeadline } from './deadlines.js'
+import { presentPerson } from './people.js'
+import { getStageLabel, presentStage } from './stages.js'
+
+export const presentSettlement = (access: Access, stages: StageRow[]): Settlement => ({
+  ...access.settlement,
+  role: access.role,
+  stages: stages.map((stage) => presentStage(access, stage)),
+  members: access.members.map((member) => ({
+    ...member,
+    ...presentPerson(member.userId, member.displayName),
+  })),
+  permissions: getSettlementPermissions(access),
+})
+
+export const presentSettlementSummary = (row: SettlementListRow): SettlementSummary => ({
+  ...row,
+  currentStage: row.currentStage && {
+    ...row.currentStage,
+    label: getStageLabel(row.currentStage.key),
+  },
+  nextDeadline: row.deadlineId === null ? null : presentDeadline(row),
+})

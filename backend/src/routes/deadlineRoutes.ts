@@ -1,0 +1,38 @@
+import { getDeadlineCounts, listDeadlines, listScheduledAlerts } from '../controllers/deadlines.js'
+import {
+  deadlineCountsQuerySchema,
+  deadlineCountsSchema,
+  deadlineListQuerySchema,
+  deadlinePageSchema,
+  scheduledAlertPageSchema,
+} from '../schemas/deadlines.js'
+import { defineRoute, type Route } from './defineRoute.js'
+
+export const deadlineRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/me/deadlines',
+    operationId: 'listDeadlines',
+    summary: 'List open deadlines across settlements, by due time',
+    query: deadlineListQuerySchema,
+    response: deadlinePageSchema,
+    handle: (context, { query }) => listDeadlines(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/deadline-counts',
+    operationId: 'getDeadlineCounts',
+    summary: 'Count open deadlines by urgency',
+    query: deadlineCountsQuerySchema,
+    response: deadlineCountsSchema,
+    handle: (context, { query }) => getDeadlineCounts(context, query.involvement),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/scheduled-alerts',
+    operationId: 'listScheduledAlerts',
+    summary: 'List the next 60 alert send times; none while Deadline notifications are off',
+    response: scheduledAlertPageSchema,
+    handle: listScheduledAlerts,
+  }),
+]

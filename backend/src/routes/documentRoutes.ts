@@ -1,0 +1,113 @@
+import { downloadDocument, sendDownload } from '../controllers/documentDownloads.js'
+import { reviewDocument } from '../controllers/documentReviews.js'
+import { uploadDocument, uploadDocumentVersion } from '../controllers/documentUploads.js'
+import {
+  deleteDocument,
+  getDocument,
+  listDocumentTypes,
+  listDocuments,
+  updateDocument,
+} from '../controllers/documents.js'
+import { idParamsSchema } from '../schemas/common.js'
+import {
+  documentDetailSchema,
+  documentListQuerySchema,
+  documentPageSchema,
+  documentTypeRulePageSchema,
+  downloadQuerySchema,
+  reviewDocumentSchema,
+  updateDocumentSchema,
+  uploadDocumentFieldsSchema,
+  uploadVersionFieldsSchema,
+} from '../schemas/documents.js'
+import { defineRoute, type Route } from './defineRoute.js'
+
+export const documentRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/document-types',
+    operationId: 'listDocumentTypes',
+    summary: "List each type's default visibility and verifiers",
+    response: documentTypeRulePageSchema,
+    handle: listDocumentTypes,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/documents',
+    operationId: 'listDocuments',
+    summary: 'List the documents that the caller can see, newest first',
+    query: documentListQuerySchema,
+    response: documentPageSchema,
+    handle: (context, { query }) => listDocuments(context, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/settlements/{id}/documents',
+    operationId: 'uploadDocument',
+    summary: 'Upload a PDF, JPEG or PNG of up to 20 MB',
+    params: idParamsSchema,
+    multipartFields: uploadDocumentFieldsSchema,
+    response: documentDetailSchema,
+    status: 201,
+    handle: (context, { params, request }) => uploadDocument(context, params.id, request),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/documents/{id}',
+    operationId: 'getDocument',
+    summary: 'Get a document with its versions and reviews',
+    params: idParamsSchema,
+    response: documentDetailSchema,
+    handle: (context, { params }) => getDocument(context, params.id),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/documents/{id}',
+    operationId: 'updateDocument',
+    summary: 'Change the title or visibility',
+    params: idParamsSchema,
+    body: updateDocumentSchema,
+    response: documentDetailSchema,
+    handle: (context, { params, body }) => updateDocument(context, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/documents/{id}',
+    operationId: 'deleteDocument',
+    summary: 'Delete a document and its files',
+    params: idParamsSchema,
+    handle: (context, { params }) => deleteDocument(context, params.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/documents/{id}/file',
+    operationId: 'downloadDocument',
+    summary: 'Download a version of the file',
+    params: idParamsSchema,
+    query: downloadQuerySchema,
+    sendFile: sendDownload,
+    handle: (context, { params, query }) => downloadDocument(context, params.id, query.version),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/documents/{id}/versions',
+    operationId: 'uploadDocumentVersion',
+    summary: 'Upload a new version, which is Under Review',
+    params: idParamsSchema,
+    multipartFields: uploadVersionFieldsSchema,
+    response: documentDetailSchema,
+    status: 201,
+    handle: (context, { params, request }) => uploadDocumentVersion(context, params.id, request),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/documents/{id}/reviews',
+    operationId: 'reviewDocument',
+    summary: 'Verify the newest version, or ask for an update',
+    params: idParamsSchema,
+    body: reviewDocumentSchema,
+    response: documentDetailSchema,
+    status: 201,
+    handle: (context, { params, body }) => reviewDocument(context, params.id, body),
+  }),
+]

@@ -1,0 +1,14 @@
+import { checkHealth } from '../controllers/health.js'
+import { healthSchema } from '../schemas/common.js'
+import { definePublicRoute, type Route } from './defineRoute.js'
+
+export const healthRoutes: Route[] = [
+  definePublicRoute({
+    method: 'get',
+    path: '/health',
+    operationId: 'checkHealth',
+    summary: 'Check that the server reaches its database',
+    response: healthSchema,
+    handle: checkHealth,
+  }),
+]

@@ -1,0 +1,30 @@
+import type { Route } from './defineRoute.js'
+import { accountRoutes } from './accountRoutes.js'
+import { authRoutes } from './authRoutes.js'
+import { deadlineRoutes } from './deadlineRoutes.js'
+import { documentRoutes } from './documentRoutes.js'
+import { feedRoutes } from './feedRoutes.js'
+import { healthRoutes } from './healthRoutes.js'
+import { inviteRoutes } from './inviteRoutes.js'
+import { memberRoutes } from './memberRoutes.js'
+import { privacyRoutes } from './privacyRoutes.js'
+import { propertyQueryRoutes } from './propertyQueryRoutes.js'
+import { settlementRoutes } from './settlementRoutes.js'
+import { stageRoutes } from './stageRoutes.js'
+import { taskRoutes } from './taskRoutes.js'
+
+export const routes: Route[] = [
+  ...authRoutes,
+  ...accountRoutes,
+  ...privacyRoutes,
+  ...settlementRoutes,
+  ...memberRoutes,
+  ...inviteRoutes,
+  ...stageRoutes,
+  ...taskRoutes,
+  ...deadlineRoutes,
+  ...feedRoutes,
+  ...documentRoutes,
+  ...propertyQueryRoutes,
+  ...healthRoutes,
+]

@@ -1,0 +1,37 @@
+import type { MemberRow } from '../models/memberships.js'
+import type { Settlement } from '../schemas/settlements.js'
+import { isOwner, isWritable, type Access } from './access.js'
+
+export const getSettlementPermissions = (access: Access): Settlement['permissions'] => {
+  const { role, settlement } = access
+  const ownsSettlement = isOwner(access)
+  const canWrite = isWritable(access)
+  const isActive = settlement.status === 'Active'
+
+  return {
+    canEdit: canWrite && ownsSettlement,
+    canCancel: isActive && ownsSettlement,
+    canReactivate: !canWrite && ownsSettlement,
+    canReschedule: isActive && (ownsSettlement || role === 'Agent'),
+    canInvite: canWrite && ownsSettlement,
+    canRevoke: ownsSettlement,
+    // Also while Cancelled, because an owner must transfer before leaving.
+    canTransferOwnership: ownsSettlement,
+    canLeave: !ownsSettlement,
+    canCreateTask: canWrite,
+    canCreateInspection: canWrite && role === 'Agent',
+    canRequestDocument: canWrite && role !== 'Buyer',
+    canUploadDocument: canWrite,
+    canOpenQuery: canWrite,
+  }
+}
+
+/** Who owns the settlement once the user's account is deleted. Undefined if nobody else is in it. */
+export const findSuccessor = ({ members, userId }: Access): MemberRow | undefined => {
+  const otherMembers = members.filter((member) => member.userId !== userId)
+  return (
+    otherMembers.find(({ role }) => role === 'Buyer') ??
+    otherMembers.find(({ role }) => role === 'Lawyer') ??
+    otherMembers[0]
+  )
+}

@@ -1,0 +1,45 @@
+import { insertEvent, type NewEvent } from '../models/events.js'
+import { getMemberIds } from '../rules/access.js'
+import type { Role } from '../schemas/common.js'
+import type { NotificationKind } from '../schemas/notifications.js'
+import type { SettlementScope } from './settlementScope.js'
+
+export interface EventInput extends Pick<
+  NewEvent,
+  'refKind' | 'refId' | 'type' | 'subjectId' | 'details'
+> {
+  /** Who can see the record. Defaults to every role. */
+  visibleRoles?: Role[]
+  /** `recipientIds` defaults to every member. */
+  notify?: { kind: NotificationKind; recipientIds?: string[] }
+}
+
+/** What varies between the events of one record. */
+export type RecordEventInput = Omit<EventInput, 'refKind' | 'refId' | 'visibleRoles'>
+
+/** Never notifies the actor, a former member, or a member who cannot see the record. */
+export const recordEvent = (
+  scope: SettlementScope,
+  { visibleRoles, notify, ...event }: EventInput,
+): Promise<void> =>
+  insertEvent(scope.transaction, {
+    ...event,
+    settlementId: scope.settlement.id,
+    actorId: scope.userId,
+    createdAt: scope.now,
+    notification: notify && {
+      kind: notify.kind,
+      recipientIds: getMemberIds(scope, visibleRoles)
+        .filter((memberId) => memberId !== scope.userId)
+        .filter((memberId) => !notify.recipientIds || notify.recipientIds.includes(memberId)),
+    },
+  })
+
+export const recordSettlementEvent = (
+  scope: SettlementScope,
+  event: RecordEventInput,
+): Promise<void> =>
+  recordEvent(scope, { ...event, refKind: 'Settlement', refId: scope.settlement.id })
+
+export const recordMemberEvent = (scope: SettlementScope, event: RecordEventInput): Promise<void> =>
+  recordEvent(scope, { ...event, refKind: 'Member', refId: scope.settlement.id })

@@ -1,0 +1,96 @@
+import { markTaskDeleted, saveTask, type TaskRow } from '../models/tasks.js'
+import type { TaskFields } from '../schemas/tasks.js'
+import { recordEvent, type RecordEventInput } from './recordEvent.js'
+import type { SettlementScope } from './settlementScope.js'
+
+interface ChangeOptions {
+  isCausedByDeparture?: boolean
+}
+
+const recordTaskEvent = (
+  scope: SettlementScope,
+  task: TaskRow,
+  event: RecordEventInput,
+): Promise<void> =>
+  recordEvent(scope, {
+    ...event,
+    refKind: 'Task',
+    refId: task.id,
+    subjectId: task.assigneeId,
+    visibleRoles: task.visibleRoles,
+    details: { ...event.details, title: task.title },
+  })
+
+export const recordTaskCreation = (scope: SettlementScope, task: TaskRow): Promise<void> => {
+  const isRequest = task.kind === 'DocumentRequest'
+  return recordTaskEvent(scope, task, {
+    type: isRequest ? 'DocumentRequested' : 'TaskCreated',
+    notify: { kind: isRequest ? 'DocumentRequest' : 'TaskUpdate', recipientIds: [task.assigneeId] },
+  })
+}
+
+const listChangeEvents = (
+  before: TaskRow,
+  after: TaskRow,
+  options: ChangeOptions,
+): RecordEventInput[] => {
+  const recipientIds = [after.assigneeId, before.assigneeId, after.creatorId]
+  const notify = { kind: 'TaskUpdate', recipientIds } as const
+  const events: RecordEventInput[] = []
+
+  if (before.title !== after.title || before.location !== after.location) {
+    events.push({ type: 'TaskEdited' })
+  }
+  if (before.dueAt.getTime() !== after.dueAt.getTime()) {
+    const [from, to] = [before.dueAt.toISOString(), after.dueAt.toISOString()]
+    events.push({ type: 'TaskMoved', details: { dueChange: { unit: 'time', from, to } }, notify })
+  }
+  if (before.assigneeId !== after.assigneeId) {
+    events.push({ type: 'TaskReassigned', details: options, notify })
+  }
+  if (before.done && !after.done) {
+    events.push({ type: 'TaskReopened', notify })
+  }
+  if (!before.done && after.done) {
+    events.push(
+      after.kind === 'DocumentRequest'
+        ? { type: 'DocumentRequestFulfilled', notify: { kind: 'DocumentRequest', recipientIds } }
+        : { type: 'TaskCompleted', notify },
+    )
+  }
+  return events
+}
+
+/** Saves authorized `changes` and records an event for each. The caller syncs the alerts. */
+export const changeTask = async (
+  scope: SettlementScope,
+  task: TaskRow,
+  changes: TaskFields,
+  options: ChangeOptions = {},
+): Promise<TaskRow> => {
+  const isDone = changes.done ?? task.done
+  const changedTask = await saveTask(scope.transaction, {
+    ...task,
+    ...changes,
+    doneAt: isDone ? (task.doneAt ?? scope.now) : null,
+  })
+
+  for (const event of listChangeEvents(task, changedTask, options)) {
+    await recordTaskEvent(scope, changedTask, event)
+  }
+  return changedTask
+}
+
+/** Deletes the task and records the event. The caller syncs the alerts. */
+export const removeTask = async (
+  scope: SettlementScope,
+  task: TaskRow,
+  options: ChangeOptions = {},
+): Promise<void> => {
+  await markTaskDeleted(scope.transaction, task.id, scope.now)
+  await recordTaskEvent(scope, task, {
+    type: 'TaskDeleted',
+    details: options,
+    notify: { kind: 'TaskUpdate', recipientIds: [task.assigneeId, task.creatorId] },
+  })
+}
