@@ -31,7 +31,8 @@ export const sendRequest = async <ResponseBody = void>(
   body?: object,
 ): Promise<ResponseBody> => {
   const isMultipart = body instanceof FormData
-  const headers = new Headers()
+  // The dev server trusts this header. Without it, all tests would share one address's rate limits.
+  const headers = new Headers({ 'X-Forwarded-For': `10.${randomBytes(3).join('.')}` })
   if (account) headers.set('Authorization', `Bearer ${account.accessToken}`)
   if (body && !isMultipart) headers.set('Content-Type', 'application/json')
 
