@@ -1,0 +1,15 @@
+import type { IconName } from '@/components/Icon'
+import type { DocumentType } from '@/types/api'
+
+export const documentTypeIcons: Record<DocumentType, IconName> = {
+  DepositProof: 'savings',
+  Identity: 'badge',
+  LoanOffer: 'account-balance',
+  TitleDeed: 'history-edu',
+  Contract: 'description',
+  SettlementStatement: 'receipt-long',
+  Other: 'attach-file',
+}
+
+/** In display order. */
+export const DOCUMENT_TYPES = Object.keys(documentTypeIcons) as DocumentType[]
