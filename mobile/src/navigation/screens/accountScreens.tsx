@@ -1,11 +1,12 @@
 import { RootStack } from '@/navigation/RootStack'
+import { SignInScreen } from '@/screens/auth/SignInScreen'
 
 const BlankScreen = (): null => null
 
 /** The first one is the initial route while signed out. */
 export const signedOutScreens = (
   <>
-    <RootStack.Screen name="SignIn" component={BlankScreen} />
+    <RootStack.Screen name="SignIn" component={SignInScreen} />
     <RootStack.Screen name="Register" component={BlankScreen} />
     <RootStack.Screen name="ForgotPassword" component={BlankScreen} />
   </>
