@@ -25,7 +25,8 @@ export type RootStackParamList = {
   SignIn: undefined
   Register: undefined
   ForgotPassword: { email?: string } | undefined
-  ResetPassword: { token?: string } | undefined
+  /** `token` comes from a reset link; `email` is the address of a reset just requested. */
+  ResetPassword: { token?: string; email?: string } | undefined
 
   LegalHub: undefined
   LegalText: { textKey: LegalTextKey }

@@ -49,6 +49,10 @@ export const formatDate = (value: DateInput, now: Date): string =>
 export const formatShortDate = (value: DateInput, now: Date): string =>
   applyFormat(isCurrentYear(value, now) ? 'shortDate' : 'shortDateWithYear', value)
 
+/** "20 Jan 2027", for a date of record. */
+export const formatDateWithYear = (value: DateInput): string =>
+  applyFormat('shortDateWithYear', value)
+
 /** "Yesterday", "Today", "Tomorrow" or "Wed 20 Jan". */
 export const formatDayTitle = (value: DateInput, now: Date): string => {
   const key = adjacentDayKeys.get(countDaysUntil(value, now))

@@ -5,7 +5,8 @@ import { ListRow, type ListRowProps } from '@/components/list/ListRow'
 import type { RowTextProps } from '@/components/list/RowText'
 import { useTheme } from '@/hooks/useTheme'
 
-interface CheckboxRowProps extends RowTextProps, Pick<ListRowProps, 'trailing' | 'disabled'> {
+interface CheckboxRowProps
+  extends RowTextProps, Pick<ListRowProps, 'trailing' | 'trailingControl' | 'disabled'> {
   value: boolean
   onChange: (value: boolean) => void
 }
