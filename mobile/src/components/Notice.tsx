@@ -14,8 +14,9 @@ interface NoticeProps {
   tone: Tone
   icon?: IconName
   title?: string
+  titleLineCount?: number
   body?: string
-  action?: Action
+  action?: Action & { 'aria-label'?: string }
   actionPosition?: 'end' | 'below'
   /** Makes the whole notice a button. Do not combine it with `action`. */
   onPress?: () => void
@@ -25,6 +26,7 @@ export const Notice = ({
   tone,
   icon,
   title,
+  titleLineCount,
   body,
   action,
   actionPosition = 'end',
@@ -39,7 +41,7 @@ export const Notice = ({
         {icon && <Icon name={icon} color={color} size={21} />}
         <View style={styles.text}>
           {title ? (
-            <Text variant="bodyStrong" tone={tone}>
+            <Text variant="bodyStrong" tone={tone} numberOfLines={titleLineCount}>
               {title}
             </Text>
           ) : null}

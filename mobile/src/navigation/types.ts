@@ -5,6 +5,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack'
 
+import type { LocalFile } from '@/gateways/types'
+
 export type LegalTextKey = 'terms' | 'privacy' | 'cookies'
 
 /** Every route inside a settlement names it, so that losing access can close those routes. */
@@ -52,8 +54,15 @@ export type RootStackParamList = {
   TaskForm: SettlementParams & { taskId?: string }
   DocumentDetail: SettlementParams & { documentId: string }
   EditDocument: SettlementParams & { documentId: string }
-  /** `documentId` uploads a new version; `requestId` is the document request to complete. */
-  UploadDocument: SettlementParams & { documentId?: string; requestId?: string }
+  UploadDocument: SettlementParams & {
+    /** The document that gets a new version. */
+    documentId?: string
+    /** The document request to complete. */
+    requestId?: string
+    /** The result of `DocumentCamera`. */
+    photoFile?: LocalFile
+  }
+  DocumentCamera: SettlementParams
   RequestDocument: SettlementParams
   NewPropertyQuery: SettlementParams
   PropertyQueryThread: SettlementParams & { queryId: string }
