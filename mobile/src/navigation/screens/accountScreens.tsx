@@ -1,31 +1,75 @@
+import { translate } from '@/lang/i18n'
 import { RootStack } from '@/navigation/RootStack'
+import { AccountScreen } from '@/screens/account/AccountScreen'
+import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen'
+import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen'
+import { PrivacyCentreScreen } from '@/screens/account/PrivacyCentreScreen'
+import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen'
+import { RegisterScreen } from '@/screens/auth/RegisterScreen'
+import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen'
 import { SignInScreen } from '@/screens/auth/SignInScreen'
-
-const BlankScreen = (): null => null
+import { LegalHubScreen } from '@/screens/legal/LegalHubScreen'
+import { LegalTextScreen } from '@/screens/legal/LegalTextScreen'
 
 /** The first one is the initial route while signed out. */
 export const signedOutScreens = (
   <>
     <RootStack.Screen name="SignIn" component={SignInScreen} />
-    <RootStack.Screen name="Register" component={BlankScreen} />
-    <RootStack.Screen name="ForgotPassword" component={BlankScreen} />
+    <RootStack.Screen
+      name="Register"
+      component={RegisterScreen}
+      options={{ title: translate('auth.register.title') }}
+    />
   </>
 )
 
 /** Reachable both signed in and signed out. */
 export const publicScreens = (
   <>
-    <RootStack.Screen name="ResetPassword" component={BlankScreen} />
-    <RootStack.Screen name="LegalHub" component={BlankScreen} />
-    <RootStack.Screen name="LegalText" component={BlankScreen} />
+    <RootStack.Screen
+      name="ForgotPassword"
+      component={ForgotPasswordScreen}
+      options={{ title: translate('auth.forgotPassword.title') }}
+    />
+    <RootStack.Screen
+      name="ResetPassword"
+      component={ResetPasswordScreen}
+      options={{ title: translate('auth.resetPassword.title') }}
+    />
+    <RootStack.Screen
+      name="LegalHub"
+      component={LegalHubScreen}
+      options={{ title: translate('legal.title') }}
+    />
+    <RootStack.Screen
+      name="LegalText"
+      component={LegalTextScreen}
+      options={({ route }) => ({ title: translate(`legal.texts.${route.params.textKey}.title`) })}
+    />
   </>
 )
 
 export const accountScreens = (
   <>
-    <RootStack.Screen name="Account" component={BlankScreen} />
-    <RootStack.Screen name="ChangePassword" component={BlankScreen} />
-    <RootStack.Screen name="PrivacyCentre" component={BlankScreen} />
-    <RootStack.Screen name="DeleteAccount" component={BlankScreen} />
+    <RootStack.Screen
+      name="Account"
+      component={AccountScreen}
+      options={{ title: translate('account.title') }}
+    />
+    <RootStack.Screen
+      name="ChangePassword"
+      component={ChangePasswordScreen}
+      options={{ title: translate('account.changePassword.title') }}
+    />
+    <RootStack.Screen
+      name="PrivacyCentre"
+      component={PrivacyCentreScreen}
+      options={{ title: translate('account.privacy.title') }}
+    />
+    <RootStack.Screen
+      name="DeleteAccount"
+      component={DeleteAccountScreen}
+      options={{ title: translate('account.deletion.title') }}
+    />
   </>
 )

@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
-import { TextButton } from '@/components/buttons/TextButton'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { Text } from '@/components/Text'
 import { spacing } from '@/config/theme'
@@ -13,6 +12,7 @@ import type { RootScreenProps } from '@/navigation/types'
 import { BrandHero } from '@/screens/auth/BrandHero'
 import { CurrentPasswordField } from '@/screens/auth/CurrentPasswordField'
 import { EmailField } from '@/screens/auth/EmailField'
+import { ForgotPasswordButton } from '@/screens/auth/ForgotPasswordButton'
 import { useIsKeyboardVisible } from '@/screens/auth/useIsKeyboardVisible'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 
@@ -58,9 +58,7 @@ export const SignInScreen = ({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-      <TextButton
-        label={translate('auth.signIn.forgotPassword')}
-        style={styles.forgotPassword}
+      <ForgotPasswordButton
         onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
       />
       {!isKeyboardVisible && submitButton}
@@ -75,5 +73,4 @@ export const SignInScreen = ({ navigation }: RootScreenProps<'SignIn'>): ReactEl
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.sm },
-  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
 })

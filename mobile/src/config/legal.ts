@@ -1,0 +1,5 @@
+/**
+ * The date of the bundled legal texts, which a consent records. Change it with any of the texts,
+ * together with the server's `CURRENT_LEGAL_VERSION`.
+ */
+export const LEGAL_VERSION = '2027-01-08'

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useForm } from 'react-hook-form'
+
+import { BottomSheet } from '@/components/overlays/BottomSheet'
+import { OnlineButton } from '@/components/sync/OnlineButton'
+import { Text } from '@/components/Text'
+import { useUser } from '@/context/SessionContext'
+import { useDeleteAccount } from '@/hooks/useAccount'
+import { translate } from '@/lang/i18n'
+import type { RootNavigation } from '@/navigation/types'
+import { CurrentPasswordField } from '@/screens/auth/CurrentPasswordField'
+import { ForgotPasswordButton } from '@/screens/auth/ForgotPasswordButton'
+import { createFieldErrorHandler } from '@/utils/fieldErrors'
+
+interface DeleteAccountSheetProps {
+  onClose: () => void
+}
+
+export const DeleteAccountSheet = ({ onClose }: DeleteAccountSheetProps): ReactElement => {
+  const navigation = useNavigation<RootNavigation>()
+  const { email } = useUser()
+  const form = useForm({ defaultValues: { password: '' } })
+  const deleteAccount = useDeleteAccount({
+    onError: createFieldErrorHandler(form, {
+      WRONG_PASSWORD: 'password',
+      RATE_LIMITED: 'password',
+    }),
+  })
+
+  return (
+    <BottomSheet
+      isVisible
+      title={translate('account.deletion.confirmTitle')}
+      onClose={onClose}
+      footer={
+        <OnlineButton
+          variant="danger"
+          label={translate('account.deletion.submit')}
+          isLoading={deleteAccount.isPending}
+          onPress={form.handleSubmit((values) => deleteAccount.submit(values))}
+        />
+      }
+    >
+      <Text tone="neutral">{translate('account.deletion.confirmBody', { email })}</Text>
+      <CurrentPasswordField
+        control={form.control}
+        name="password"
+        label={translate('auth.fields.password')}
+        enterKeyHint="done"
+      />
+      <ForgotPasswordButton onPress={() => navigation.navigate('ForgotPassword', { email })} />
+    </BottomSheet>
+  )
+}

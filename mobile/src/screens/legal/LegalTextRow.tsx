@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+
+import type { IconName } from '@/components/Icon'
+import { IconTile } from '@/components/IconTile'
+import { ListRow } from '@/components/list/ListRow'
+import type { Tone } from '@/config/theme'
+import { translate } from '@/lang/i18n'
+import type { LegalTextKey, RootNavigation } from '@/navigation/types'
+
+interface LegalTextRowProps {
+  textKey: LegalTextKey
+  subtitle?: string | string[]
+}
+
+const symbols: Record<LegalTextKey, { icon: IconName; tone: Tone }> = {
+  terms: { icon: 'description', tone: 'primary' },
+  privacy: { icon: 'privacy-tip', tone: 'violet' },
+  cookies: { icon: 'cookie', tone: 'warning' },
+}
+
+export const LegalTextRow = ({
+  textKey,
+  subtitle = translate(`legal.texts.${textKey}.hint`),
+}: LegalTextRowProps): ReactElement => {
+  const navigation = useNavigation<RootNavigation>()
+
+  return (
+    <ListRow
+      leading={<IconTile {...symbols[textKey]} />}
+      title={translate(`legal.texts.${textKey}.title`)}
+      subtitle={subtitle}
+      hasChevron
+      onPress={() => navigation.navigate('LegalText', { textKey })}
+    />
+  )
+}
