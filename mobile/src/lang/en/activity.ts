@@ -1,1 +1,26 @@
-export const activity = {}
+export const activity = {
+  filters: {
+    All: 'All',
+    Stage: 'Stages',
+    Task: 'Tasks',
+    Document: 'Documents',
+    Query: 'Queries',
+    Member: 'Members',
+    Settlement: 'Settlement',
+  },
+  dueChange: '%{from} → %{to}',
+  noDate: 'No date',
+  note: '“%{note}”',
+  empty: {
+    title: 'Nothing here yet',
+    body: 'Every action is recorded here, with who did it and when.',
+    showAll: 'Show all activity',
+  },
+  auditNote: 'Entries can’t be edited or deleted',
+  history: {
+    title: 'History',
+    showEarlier: 'Show earlier',
+    offline: 'The history will load when you’re back online.',
+    error: 'We couldn’t load the history.',
+  },
+}

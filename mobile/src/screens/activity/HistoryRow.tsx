@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react'
+
+import { IconTile } from '@/components/IconTile'
+import { ListRow } from '@/components/list/ListRow'
+import { useNow } from '@/context/ClockContext'
+import { listEventDetails } from '@/screens/activity/describeEvent'
+import { getEventSymbol } from '@/screens/activity/eventSymbols'
+import { PersonAvatar } from '@/screens/tasks/PersonAvatar'
+import type { ActivityEvent, Member } from '@/types/api'
+import { formatDayAndTime } from '@/utils/dateFormat'
+
+interface HistoryRowProps {
+  event: ActivityEvent
+  members: readonly Member[]
+}
+
+const SYMBOL_SIZE = 32
+
+export const HistoryRow = ({ event, members }: HistoryRowProps): ReactElement => {
+  const now = useNow()
+
+  return (
+    <ListRow
+      title={event.summary}
+      subtitle={[...listEventDetails(event, now), formatDayAndTime(event.createdAt, now)]}
+      leading={
+        event.actor ? (
+          <PersonAvatar person={event.actor} members={members} size={SYMBOL_SIZE} />
+        ) : (
+          <IconTile {...getEventSymbol(event)} size={SYMBOL_SIZE} />
+        )
+      }
+    />
+  )
+}

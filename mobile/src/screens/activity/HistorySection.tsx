@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react'
+
+import { TextButton } from '@/components/buttons/TextButton'
+import { Card } from '@/components/layout/Card'
+import { Section } from '@/components/layout/Section'
+import { RowGroup } from '@/components/list/RowGroup'
+import { Notice } from '@/components/Notice'
+import { Skeleton } from '@/components/states/Skeleton'
+import { SkeletonRow } from '@/components/states/SkeletonRow'
+import { useActivity } from '@/hooks/useActivity'
+import { translate } from '@/lang/i18n'
+import { HistoryRow } from '@/screens/activity/HistoryRow'
+import type { Settlement } from '@/types/api'
+
+interface HistorySectionProps {
+  settlement: Pick<Settlement, 'id' | 'members'>
+  refId: string
+  /** Pass `false` when the screen lists the record's reminders itself. */
+  includesAlerts?: boolean
+}
+
+/** Lists one record's events, newest first. Renders nothing for a record without events. */
+export const HistorySection = ({
+  settlement,
+  refId,
+  includesAlerts = true,
+}: HistorySectionProps): ReactElement | null => {
+  const history = useActivity(settlement.id, { refId })
+  const events = history.data?.filter(({ type }) => includesAlerts || type !== 'DeadlineAlert')
+  if (events?.length === 0 || history.status === 'unavailable') return null
+
+  return (
+    <Section title={translate('activity.history.title')}>
+      {events && (
+        <RowGroup>
+          {events.map((event) => (
+            <HistoryRow key={event.id} event={event} members={settlement.members} />
+          ))}
+          {history.hasMore && (
+            <TextButton
+              label={translate('activity.history.showEarlier')}
+              disabled={history.isLoadingMore}
+              onPress={history.loadMore}
+            />
+          )}
+        </RowGroup>
+      )}
+      {history.status === 'loading' && (
+        <Skeleton>
+          <Card>
+            <SkeletonRow />
+          </Card>
+        </Skeleton>
+      )}
+      {history.status === 'offline' && (
+        <Notice tone="neutral" icon="cloud-off" body={translate('activity.history.offline')} />
+      )}
+      {history.status === 'error' && (
+        <Notice
+          tone="neutral"
+          icon="sync-problem"
+          body={translate('activity.history.error')}
+          action={{ label: translate('common.retry'), onPress: history.refetch }}
+        />
+      )}
+    </Section>
+  )
+}

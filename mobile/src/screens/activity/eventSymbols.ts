@@ -1,0 +1,59 @@
+import type { IconName } from '@/components/Icon'
+import type { Tone } from '@/config/theme'
+import type { ActivityEvent, EventType } from '@/types/api'
+import { urgencyIcons, urgencyTones } from '@/utils/urgency'
+
+export interface EventSymbol {
+  icon: IconName
+  tone: Tone
+}
+
+const overdueSymbol: EventSymbol = { icon: urgencyIcons.overdue, tone: urgencyTones.overdue }
+
+const symbolsByType: Record<EventType, EventSymbol> = {
+  DeadlineAlert: { icon: urgencyIcons.dueSoon, tone: urgencyTones.dueSoon },
+  SettlementCreated: { icon: 'home', tone: 'primary' },
+  SettlementEdited: { icon: 'edit', tone: 'neutral' },
+  SettlementRescheduled: { icon: 'event-repeat', tone: 'warning' },
+  SettlementCancelled: { icon: 'cancel', tone: 'danger' },
+  SettlementReactivated: { icon: 'replay', tone: 'primary' },
+  SettlementSettled: { icon: 'vpn-key', tone: 'success' },
+  MemberInvited: { icon: 'mail', tone: 'violet' },
+  InviteCancelled: { icon: 'unsubscribe', tone: 'neutral' },
+  MemberJoined: { icon: 'person-add', tone: 'violet' },
+  MemberLeft: { icon: 'logout', tone: 'neutral' },
+  MemberRevoked: { icon: 'person-remove', tone: 'neutral' },
+  OwnershipTransferred: { icon: 'manage-accounts', tone: 'violet' },
+  StageStarted: { icon: 'flag', tone: 'primary' },
+  StageCompleted: { icon: 'flag', tone: 'success' },
+  StageBlocked: { icon: 'block', tone: 'danger' },
+  StageReopened: { icon: 'replay', tone: 'primary' },
+  StageMoved: { icon: 'event-repeat', tone: 'primary' },
+  StageNoteEdited: { icon: 'notes', tone: 'neutral' },
+  TaskCreated: { icon: 'assignment-ind', tone: 'primary' },
+  TaskEdited: { icon: 'edit', tone: 'neutral' },
+  TaskMoved: { icon: 'event-repeat', tone: 'primary' },
+  TaskReassigned: { icon: 'swap-horiz', tone: 'primary' },
+  TaskCompleted: { icon: 'task-alt', tone: 'success' },
+  TaskReopened: { icon: 'replay', tone: 'primary' },
+  TaskDeleted: { icon: 'delete', tone: 'neutral' },
+  DocumentRequested: { icon: 'upload-file', tone: 'primary' },
+  DocumentRequestFulfilled: { icon: 'task-alt', tone: 'success' },
+  DocumentUploaded: { icon: 'upload', tone: 'primary' },
+  DocumentVersionUploaded: { icon: 'upload', tone: 'primary' },
+  DocumentVerified: { icon: 'verified', tone: 'success' },
+  DocumentUpdateRequired: { icon: 'error', tone: 'danger' },
+  DocumentEdited: { icon: 'edit', tone: 'neutral' },
+  DocumentDownloaded: { icon: 'download', tone: 'neutral' },
+  DocumentDeleted: { icon: 'delete', tone: 'neutral' },
+  QueryOpened: { icon: 'forum', tone: 'primary' },
+  QueryReplied: { icon: 'forum', tone: 'primary' },
+  QueryResolved: { icon: 'mark-chat-read', tone: 'success' },
+  QueryReopened: { icon: 'replay', tone: 'primary' },
+}
+
+export const getEventSymbol = ({
+  type,
+  threshold,
+}: Pick<ActivityEvent, 'type' | 'threshold'>): EventSymbol =>
+  threshold === 'Overdue' ? overdueSymbol : symbolsByType[type]

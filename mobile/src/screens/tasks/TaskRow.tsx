@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo, type ReactElement } from 'react'
+
+import { FootNote } from '@/components/FootNote'
+import { ListRow } from '@/components/list/ListRow'
+import { Text } from '@/components/Text'
+import { useNow } from '@/context/ClockContext'
+import { useUser } from '@/context/SessionContext'
+import { translate } from '@/lang/i18n'
+import type { RootNavigation } from '@/navigation/types'
+import type { Syncable } from '@/offline/edits/types'
+import { describeTaskKind, describeTaskTiming } from '@/screens/tasks/describeTask'
+import { PersonAvatar } from '@/screens/tasks/PersonAvatar'
+import { TaskCheckbox } from '@/screens/tasks/TaskCheckbox'
+import { useSyncText } from '@/screens/tasks/useSyncText'
+import type { Member, Task } from '@/types/api'
+import { joinLabels } from '@/utils/text'
+
+interface TaskRowProps {
+  task: Syncable<Task>
+  members: readonly Member[]
+}
+
+export const TaskRow = memo(function TaskRow({ task, members }: TaskRowProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>()
+  const syncText = useSyncText(task)
+  const { tone, timeLeft, time } = describeTaskTiming(task, useNow())
+  const kindNote = describeTaskKind(task, useUser().id)
+  const assigneeText = translate('tasks.row.assignedTo', { name: task.assignee.displayName })
+  const hasTimingLine = !(task.done && syncText)
+
+  return (
+    <ListRow
+      title={task.title}
+      isStruckThrough={task.done}
+      aria-label={joinLabels(task.title, timeLeft, time, kindNote?.text, assigneeText, syncText)}
+      leadingControl={
+        <TaskCheckbox
+          task={task}
+          isDone={task.done}
+          isDocumentRequest={task.kind === 'DocumentRequest'}
+          disabled={!task.permissions.canComplete}
+        />
+      }
+      trailing={<PersonAvatar person={task.assignee} members={members} />}
+      onPress={() =>
+        navigation.navigate('TaskDetail', { settlementId: task.settlementId, taskId: task.id })
+      }
+    >
+      {hasTimingLine && (
+        <Text variant="caption" tone="neutral">
+          {timeLeft && (
+            <Text variant="captionStrong" tone={tone}>
+              {timeLeft}
+            </Text>
+          )}
+          {timeLeft && time && ' · '}
+          {time}
+        </Text>
+      )}
+      {kindNote && !task.done && <FootNote {...kindNote} />}
+      {syncText && <FootNote icon="sync" text={syncText} />}
+    </ListRow>
+  )
+})

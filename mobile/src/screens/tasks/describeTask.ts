@@ -1,0 +1,52 @@
+import type { IconName } from '@/components/Icon'
+import type { Tone } from '@/config/theme'
+import { translate } from '@/lang/i18n'
+import type { Task } from '@/types/api'
+import { formatDayAndTime } from '@/utils/dateFormat'
+import { createExcerpt } from '@/utils/excerpt'
+import { formatTimeAgo, formatTimeLeft } from '@/utils/relativeTime'
+import { getUrgency, urgencyTones } from '@/utils/urgency'
+
+interface TaskTiming {
+  tone?: Tone
+  timeLeft?: string
+  time?: string
+}
+
+/** A task that nobody can complete, as in a cancelled settlement, has no countdown. */
+export const describeTaskTiming = ({ dueAt, doneAt, permissions }: Task, now: Date): TaskTiming => {
+  if (doneAt) return { time: translate('tasks.row.doneAt', { time: formatTimeAgo(doneAt, now) }) }
+
+  const urgency = getUrgency(dueAt, now)
+  const time = formatDayAndTime(dueAt, now)
+  if (urgency === 'later' || !permissions.canComplete) return { time }
+
+  return {
+    tone: urgencyTones[urgency],
+    timeLeft: formatTimeLeft(dueAt, now),
+    time: urgency === 'dueSoon' ? time : undefined,
+  }
+}
+
+/** Returns `undefined` for a general task. */
+export const describeTaskKind = (
+  { kind, location, creator }: Task,
+  userId: string,
+): { icon: IconName; text: string } | undefined => {
+  switch (kind) {
+    case 'General':
+      return undefined
+    case 'Inspection':
+      return {
+        icon: 'place',
+        text: location ? createExcerpt(location) : translate('tasks.kinds.Inspection'),
+      }
+    case 'DocumentRequest':
+      return {
+        icon: 'upload-file',
+        text: translate(creator.id === userId ? 'tasks.row.ownRequest' : 'tasks.row.requestFrom', {
+          name: creator.shortName,
+        }),
+      }
+  }
+}
