@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
+
+import { IconButton } from '@/components/buttons/IconButton'
+import { FieldMessage } from '@/components/form/FieldMessage'
+import { OfflineNote } from '@/components/sync/OfflineNote'
+import { radii, sizes, spacing, typography } from '@/config/theme'
+import { useIsOnline } from '@/hooks/useIsOnline'
+import { useTheme } from '@/hooks/useTheme'
+import { translate } from '@/lang/i18n'
+import { formatNumber } from '@/utils/locale'
+import { countCharacters } from '@/utils/text'
+import { characterLimits } from '@/utils/validation'
+
+interface MessageComposerProps {
+  text: string
+  onChange: (text: string) => void
+  /** Receives the trimmed text. */
+  onSend: (body: string) => void
+}
+
+export const MessageComposer = ({ text, onChange, onSend }: MessageComposerProps): ReactElement => {
+  const { colors, tones } = useTheme()
+  const { fontScale } = useWindowDimensions()
+  const isOnline = useIsOnline()
+  const body = text.trim()
+  const characterCount = countCharacters(body)
+  const isTooLong = characterCount > characterLimits.note
+  const counts = {
+    characterCount: formatNumber(characterCount),
+    limit: formatNumber(characterLimits.note),
+  }
+
+  return (
+    <>
+      <OfflineNote text={translate('propertyQueries.thread.offline')} />
+      <View>
+        <View style={styles.row}>
+          <TextInput
+            aria-label={translate('propertyQueries.thread.reply')}
+            placeholder={translate('propertyQueries.thread.reply')}
+            placeholderTextColor={tones.neutral.color}
+            cursorColor={tones.primary.color}
+            multiline
+            value={text}
+            onChangeText={onChange}
+            style={[
+              styles.input,
+              {
+                color: colors.text,
+                backgroundColor: colors.background,
+                borderColor: isTooLong ? tones.danger.color : colors.border,
+              },
+              text === '' && { height: sizes.touchTarget * fontScale },
+            ]}
+          />
+          <IconButton
+            icon="send"
+            label={translate('propertyQueries.thread.send')}
+            isFilled
+            disabled={!isOnline || body === '' || isTooLong}
+            onPress={() => onSend(body)}
+          />
+        </View>
+        {body !== '' && (
+          <FieldMessage
+            error={isTooLong ? translate('common.form.tooLong', counts) : undefined}
+            counterText={translate('common.form.characterCount', counts)}
+          />
+        )}
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: 120,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md - 1,
+    borderWidth: 1,
+    borderRadius: radii.overlay,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+  },
+})

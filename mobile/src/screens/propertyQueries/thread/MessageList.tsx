@@ -1,0 +1,80 @@
+import type { ReactElement, Ref } from 'react'
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native'
+
+import { spacing } from '@/config/theme'
+import { useNow } from '@/context/ClockContext'
+import type { PagedQueryState } from '@/hooks/queryState'
+import { useTheme } from '@/hooks/useTheme'
+import { translate } from '@/lang/i18n'
+import { SentMessageRow } from '@/screens/propertyQueries/thread/SentMessageRow'
+import { UnsentMessageRow } from '@/screens/propertyQueries/thread/UnsentMessageRow'
+import type {
+  MessageOutbox,
+  UnsentMessage,
+} from '@/screens/propertyQueries/thread/useMessageOutbox'
+import type { Member, QueryMessage } from '@/types/api'
+import { groupByDay } from '@/utils/daySections'
+
+interface MessageListProps {
+  ref: Ref<FlatList>
+  messagesQuery: PagedQueryState<QueryMessage>
+  outbox: MessageOutbox
+  members?: readonly Member[]
+}
+
+/** Inverted, so that it opens at the newest message and loads older ones upwards. */
+export const MessageList = ({
+  ref,
+  messagesQuery,
+  outbox,
+  members,
+}: MessageListProps): ReactElement => {
+  const { tones } = useTheme()
+  const now = useNow()
+  const { data: sentMessages = [], loadMore, isLoadingMore } = messagesQuery
+  const days = groupByDay(sentMessages, ({ createdAt }) => createdAt, now)
+  const dayTitlesByMessageId = new Map(days.map(({ data, title }) => [data.at(-1)?.id, title]))
+
+  return (
+    <FlatList<QueryMessage | UnsentMessage>
+      ref={ref}
+      inverted
+      data={[...outbox.unsentMessages, ...sentMessages]}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) =>
+        'hasFailed' in item ? (
+          <UnsentMessageRow message={item} outbox={outbox} />
+        ) : (
+          <SentMessageRow
+            message={item}
+            members={members}
+            dayTitle={dayTitlesByMessageId.get(item.id)}
+          />
+        )
+      }
+      ListFooterComponent={
+        isLoadingMore ? (
+          <ActivityIndicator
+            aria-label={translate('common.loading')}
+            color={tones.primary.color}
+            style={styles.spinner}
+          />
+        ) : null
+      }
+      onEndReached={loadMore}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  // In an inverted list, `flex-end` is the top of the screen and `paddingTop` is at the bottom.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  spinner: { paddingTop: spacing.md },
+})

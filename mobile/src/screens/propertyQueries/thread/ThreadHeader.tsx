@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { TextButton } from '@/components/buttons/TextButton'
+import { Touchable } from '@/components/buttons/Touchable'
+import { getSurfaceStyle } from '@/components/styles'
+import { Text } from '@/components/Text'
+import { spacing } from '@/config/theme'
+import { useGateways } from '@/context/GatewaysContext'
+import { useIsOnline } from '@/hooks/useIsOnline'
+import { useSetPropertyQueryResolved } from '@/hooks/usePropertyQueries'
+import { useTheme } from '@/hooks/useTheme'
+import { translate } from '@/lang/i18n'
+import type { PropertyQuery } from '@/types/api'
+import { joinLabels } from '@/utils/text'
+import { showToast } from '@/utils/toast'
+
+interface ThreadHeaderProps {
+  propertyQuery: PropertyQuery
+}
+
+/** A tap shows the whole title, which is otherwise truncated to leave room for the messages. */
+export const ThreadHeader = ({ propertyQuery }: ThreadHeaderProps): ReactElement => {
+  const theme = useTheme()
+  const { device } = useGateways()
+  const isOnline = useIsOnline()
+  const [isExpanded, setIsExpanded] = useState(false)
+  const { id, title, resolved, permissions } = propertyQuery
+  const status = resolved ? 'resolved' : 'open'
+  const statusText = translate(`propertyQueries.statuses.${status}`)
+  const visibilityText = translate('propertyQueries.visibility')
+  const resolverHint =
+    permissions.canReply &&
+    !permissions.canResolve &&
+    translate(`propertyQueries.thread.resolverHint.${status}`)
+
+  const resolution = useSetPropertyQueryResolved(id, {
+    onSuccess: (_propertyQuery, isResolved) => {
+      if (isResolved) void device.playCompletionHaptic()
+      const titleKey = isResolved
+        ? 'propertyQueries.thread.resolved'
+        : 'propertyQueries.thread.reopened'
+      showToast({ title: translate(titleKey), tone: 'success', icon: 'check-circle' })
+    },
+  })
+
+  return (
+    <View style={[styles.header, getSurfaceStyle(theme)]}>
+      <Touchable
+        aria-label={joinLabels(title, statusText, visibilityText, resolverHint)}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.lines}
+      >
+        <Text variant="heading" numberOfLines={isExpanded ? undefined : 2}>
+          {title}
+        </Text>
+        <Text variant="caption" tone="neutral">
+          <Text variant="captionStrong" tone={resolved ? 'success' : 'neutral'}>
+            {statusText}
+          </Text>
+          {` · ${visibilityText}`}
+        </Text>
+        {resolverHint ? (
+          <Text variant="caption" tone="neutral">
+            {resolverHint}
+          </Text>
+        ) : null}
+      </Touchable>
+      {permissions.canResolve && (
+        <TextButton
+          label={translate(
+            resolved ? 'propertyQueries.thread.reopen' : 'propertyQueries.thread.resolve',
+          )}
+          disabled={!isOnline || resolution.isPending}
+          onPress={() => resolution.submit(!resolved)}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderBottomWidth: 1,
+  },
+  lines: { flex: 1, paddingVertical: spacing.md },
+})
