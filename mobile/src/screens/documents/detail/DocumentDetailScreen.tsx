@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react'
+
+import { ScrollScreen } from '@/components/layout/ScrollScreen'
+import { OnlineButton } from '@/components/sync/OnlineButton'
+import { QueryScreen } from '@/components/sync/QueryScreen'
+import { useDocument, type DocumentView } from '@/hooks/useDocuments'
+import { useMarkReadOnOpen } from '@/hooks/useNotifications'
+import { useSettlement } from '@/hooks/useSettlements'
+import { translate } from '@/lang/i18n'
+import type { RootScreenProps } from '@/navigation/types'
+import { DownloadButton } from '@/screens/documents/detail/DownloadButton'
+import { ManageSection } from '@/screens/documents/detail/ManageSection'
+import { ReviewActions } from '@/screens/documents/detail/ReviewActions'
+import { StatusHistory } from '@/screens/documents/detail/StatusHistory'
+import { VerifierNotice } from '@/screens/documents/detail/VerifierNotice'
+import { DocumentSummary } from '@/screens/documents/DocumentSummary'
+import { ReadOnlyNotice } from '@/screens/documents/ReadOnlyNotice'
+import { ReviewCommentNotice } from '@/screens/documents/ReviewCommentNotice'
+
+export const DocumentDetailScreen = ({
+  navigation,
+  route,
+}: RootScreenProps<'DocumentDetail'>): ReactElement => {
+  const { settlementId, documentId } = route.params
+  const documentQuery = useDocument(settlementId, documentId)
+  const { data: settlement } = useSettlement(settlementId)
+  const isReadOnly = settlement?.status === 'Cancelled'
+  useMarkReadOnOpen(documentId)
+
+  const openVersionForm = (): void => navigation.navigate('UploadDocument', route.params)
+
+  const renderDocument = (document: DocumentView): ReactElement => {
+    const { canReview, canUploadVersion } = document.permissions
+    const isUploadPrimary = canUploadVersion && !canReview && document.status === 'RequiresUpdate'
+
+    const footer = isUploadPrimary ? (
+      <OnlineButton
+        icon="upload"
+        label={translate('documents.detail.uploadVersion')}
+        offlineReason={translate('documents.upload.offline')}
+        onPress={openVersionForm}
+      />
+    ) : (
+      canReview && <ReviewActions document={document} onOutdated={documentQuery.refetch} />
+    )
+
+    return (
+      <ScrollScreen footer={footer} onRefresh={documentQuery.refetch}>
+        {isReadOnly && <ReadOnlyNotice />}
+        <DocumentSummary document={document}>
+          <DownloadButton document={document} />
+        </DocumentSummary>
+        <ReviewCommentNotice document={document} />
+        {settlement && !isReadOnly && (
+          <VerifierNotice document={document} members={settlement.members} />
+        )}
+        <StatusHistory document={document} />
+        {!isReadOnly && (
+          <ManageSection
+            document={document}
+            onUploadVersion={canUploadVersion && !isUploadPrimary ? openVersionForm : undefined}
+          />
+        )}
+      </ScrollScreen>
+    )
+  }
+
+  return <QueryScreen query={documentQuery}>{renderDocument}</QueryScreen>
+}

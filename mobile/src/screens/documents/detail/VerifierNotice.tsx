@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react'
+
+import { Notice } from '@/components/Notice'
+import { useDocumentTypes } from '@/hooks/useDocuments'
+import { translate } from '@/lang/i18n'
+import { NoVerifierNotice } from '@/screens/documents/visibility/NoVerifierNotice'
+import type { Document, Member } from '@/types/api'
+
+interface VerifierNoticeProps {
+  document: Document
+  members: readonly Member[]
+}
+
+/** While a document is under review, tells a user who cannot review it who can, or why no one can. */
+export const VerifierNotice = ({ document, members }: VerifierNoticeProps): ReactElement | null => {
+  const { type, status, permissions, verifierIds, visibleRoles } = document
+  const typeRule = useDocumentTypes().data?.find((rule) => rule.type === type)
+  if (status !== 'UnderReview' || permissions.canReview) return null
+
+  const verifiers = members.filter(({ userId }) => verifierIds.includes(userId))
+  if (verifiers.length === 0) {
+    return typeRule ? (
+      <NoVerifierNotice
+        verifierRoles={typeRule.verifierRoles}
+        visibleRoles={visibleRoles}
+        members={members}
+      />
+    ) : null
+  }
+
+  const names = verifiers
+    .map(({ displayName }) => displayName)
+    .join(translate('documents.alternativeSeparator'))
+  return (
+    <Notice
+      tone="primary"
+      icon="hourglass-top"
+      body={translate('documents.detail.waitingForReview', { names })}
+    />
+  )
+}

@@ -1,0 +1,29 @@
+import { addDays } from 'date-fns/addDays'
+
+import { translate } from '@/lang/i18n'
+import { formatTime } from '@/utils/dateFormat'
+import { combineDateAndTime, toDateOnly } from '@/utils/dates'
+
+export interface UpdateRequestValues {
+  comment: string
+  /** The due date, as `YYYY-MM-DD`, of a request that the review reopens. */
+  dueDate: string
+}
+
+const DEFAULT_DUE_DAYS = 3
+const DUE_TIME = '17:00'
+
+export const getDefaultUpdateRequest = (now: Date): UpdateRequestValues => ({
+  comment: '',
+  dueDate: toDateOnly(addDays(now, DEFAULT_DUE_DAYS)),
+})
+
+export const getDueAt = (dueDate: string): Date => combineDateAndTime(dueDate, DUE_TIME)
+
+export const validateDueDate = (dueDate: string): string | true => {
+  const dueAt = getDueAt(dueDate)
+
+  return (
+    dueAt > new Date() || translate('documents.review.dueDatePast', { time: formatTime(dueAt) })
+  )
+}

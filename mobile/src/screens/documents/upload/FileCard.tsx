@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react'
+import { Image, StyleSheet, View } from 'react-native'
+
+import { IconButton } from '@/components/buttons/IconButton'
+import { IconTile } from '@/components/IconTile'
+import { Card } from '@/components/layout/Card'
+import { RowText } from '@/components/list/RowText'
+import { radii, spacing } from '@/config/theme'
+import type { LocalFile } from '@/gateways/types'
+import { useTheme } from '@/hooks/useTheme'
+import { translate } from '@/lang/i18n'
+import { describeFile } from '@/screens/documents/fileFormat'
+
+interface FileCardProps {
+  file: LocalFile
+  disabled: boolean
+  onRemove: () => void
+}
+
+export const FileCard = ({ file, disabled, onRemove }: FileCardProps): ReactElement => {
+  const { tones } = useTheme()
+  const isImage = file.mimeType.startsWith('image/')
+
+  return (
+    <Card>
+      {isImage && (
+        <Image
+          source={{ uri: file.uri }}
+          accessible
+          aria-label={translate('documents.upload.preview', { name: file.name })}
+          resizeMode="contain"
+          style={[styles.preview, { backgroundColor: tones.neutral.tint }]}
+        />
+      )}
+      <View style={styles.row}>
+        {isImage ? <IconTile icon="image" /> : <IconTile icon="picture-as-pdf" tone="danger" />}
+        <RowText title={file.name} subtitle={describeFile(file)} />
+        <IconButton
+          icon="close"
+          tone="neutral"
+          label={translate('documents.upload.removeFile')}
+          isEndAligned
+          disabled={disabled}
+          onPress={onRemove}
+        />
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  preview: { height: 160, borderRadius: radii.control },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+})

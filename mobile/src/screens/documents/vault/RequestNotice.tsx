@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+
+import { Notice } from '@/components/Notice'
+import { useNow } from '@/context/ClockContext'
+import { useUser } from '@/context/SessionContext'
+import { useIsOnline } from '@/hooks/useIsOnline'
+import { translate } from '@/lang/i18n'
+import type { RootNavigation } from '@/navigation/types'
+import type { Syncable } from '@/offline/edits/types'
+import type { Task } from '@/types/api'
+import { formatDueStatus } from '@/utils/relativeTime'
+import { getUrgency, urgencyTones } from '@/utils/urgency'
+
+interface RequestNoticeProps {
+  request: Syncable<Task>
+}
+
+/** Offers the upload to the request's assignee, and opens the request for anyone else. */
+export const RequestNotice = ({ request }: RequestNoticeProps): ReactElement => {
+  const navigation = useNavigation<RootNavigation>()
+  const user = useUser()
+  const now = useNow()
+  const isOnline = useIsOnline()
+  const { id, settlementId, title, assignee, creator, dueAt, isWaitingToSync } = request
+  const due = formatDueStatus(dueAt, now)
+  const urgency = getUrgency(dueAt, now)
+  const tone = urgency === 'later' ? 'primary' : urgencyTones[urgency]
+
+  if (assignee.id === user.id) {
+    return (
+      <Notice
+        tone={tone}
+        icon="upload-file"
+        title={title}
+        titleLineCount={3}
+        body={translate('documents.vault.requestedBy', { name: creator.shortName, due })}
+        action={{
+          label: translate('documents.vault.upload'),
+          'aria-label': translate('documents.vault.uploadForRequest', { title }),
+          disabled: !isOnline,
+          onPress: () => navigation.navigate('UploadDocument', { settlementId, requestId: id }),
+        }}
+      />
+    )
+  }
+
+  const isQueued = isWaitingToSync && !isOnline
+  const bodyKey = isQueued ? 'documents.vault.waitingToSync' : 'documents.vault.waitingFor'
+
+  return (
+    <Notice
+      tone={tone}
+      icon={isQueued ? 'sync' : 'hourglass-top'}
+      title={title}
+      titleLineCount={3}
+      body={translate(bodyKey, { name: assignee.shortName, due })}
+      onPress={() => navigation.navigate('TaskDetail', { settlementId, taskId: id })}
+    />
+  )
+}
