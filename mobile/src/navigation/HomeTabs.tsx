@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Screen } from '@/components/layout/Screen'
 import { HeaderTabs } from '@/components/navigation/HeaderTabs'
 import { useDeadlineCounts } from '@/hooks/useDeadlines'
-import { useSettlements } from '@/hooks/useSettlements'
+import { useHasSettlements } from '@/hooks/useHasSettlements'
 import { translate } from '@/lang/i18n'
 import { AppHeader } from '@/navigation/AppHeader'
 import { settlementTabs } from '@/navigation/screens/settlementScreens'
@@ -13,10 +13,8 @@ import type { RootScreenProps } from '@/navigation/types'
 /** The tabs appear with the user's first settlement. */
 export const HomeTabs = ({ navigation, route }: RootScreenProps<'Home'>): ReactElement => {
   const selectedTab = route.params?.tab ?? 'settlements'
-  const activeSettlements = useSettlements('Active').data ?? []
-  const closedSettlements = useSettlements('Closed').data ?? []
   const counts = useDeadlineCounts('Responsible')
-  const hasSettlements = activeSettlements.length + closedSettlements.length > 0
+  const hasSettlements = useHasSettlements().data
 
   const tabs = [
     { value: 'settlements', label: translate('sync.tabs.settlements') },

@@ -6,6 +6,7 @@ import type {
 } from '@react-navigation/native-stack'
 
 import type { LocalFile } from '@/gateways/types'
+import type { DocumentType, Role } from '@/types/api'
 
 export type LegalTextKey = 'terms' | 'privacy' | 'cookies'
 
@@ -47,7 +48,7 @@ export type RootStackParamList = {
   EditSettlement: SettlementParams
   MoveSettlementDate: SettlementParams
   Members: SettlementParams
-  InviteMember: SettlementParams
+  InviteMember: SettlementParams & { role?: Role }
   StageDetail: SettlementParams & { stageId: string }
   TaskDetail: SettlementParams & { taskId: string }
   /** Edits `taskId`, or creates a task when it is omitted. */
@@ -59,6 +60,8 @@ export type RootStackParamList = {
     documentId?: string
     /** The document request to complete. */
     requestId?: string
+    /** The type that the form starts with. */
+    type?: DocumentType
     /** The result of `DocumentCamera`. */
     photoFile?: LocalFile
   }

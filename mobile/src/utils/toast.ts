@@ -34,4 +34,7 @@ export const showToast = (content: ToastContent): void => {
   )
 }
 
+export const showSuccessToast = (title: string): void =>
+  showToast({ title, tone: 'success', icon: 'check-circle' })
+
 export const hideToast = (): void => Toast.hide()

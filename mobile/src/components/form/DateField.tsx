@@ -13,6 +13,8 @@ interface DateFieldProps<
   Name extends FieldPath<Values>,
 > extends FieldProps<Values, Name> {
   minimumDate?: Date
+  /** The day at which the picker opens while the field is empty. Defaults to today. */
+  initialDate?: string
 }
 
 /** The field's value is `YYYY-MM-DD`, or an empty string until a date is chosen. */
@@ -20,17 +22,20 @@ export const DateField = <Values extends FieldValues, Name extends FieldPath<Val
   control,
   name,
   rules,
+  initialDate,
   ...inputProps
 }: DateFieldProps<Values, Name>): ReactElement => {
   const now = useNow()
   const { field, fieldState } = useController({ control, name, rules })
-  const firstAllowedDate = toDateOnly(max([now, inputProps.minimumDate ?? now]))
+  const defaultDate = toDateOnly(
+    max([parseDate(initialDate ?? now), inputProps.minimumDate ?? now]),
+  )
 
   return (
     <DateTimeInput
       {...inputProps}
       mode="date"
-      value={parseDate(field.value || firstAllowedDate)}
+      value={parseDate(field.value || defaultDate)}
       valueText={field.value ? formatDate(field.value, now) : ''}
       error={fieldState.error?.message}
       onConfirm={(date) => field.onChange(toDateOnly(date))}

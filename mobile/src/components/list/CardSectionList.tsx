@@ -34,6 +34,9 @@ interface CardSectionListProps<Item> {
 
 const FLOATING_BUTTON_CLEARANCE = sizes.button + spacing.lg
 
+/** Enough items to fill the tallest phone. They stay mounted at every scroll offset. */
+const INITIAL_ITEM_COUNTS = { rows: 16, cards: 8 }
+
 export const CardSectionList = <Item,>({
   sections,
   renderItem,
@@ -90,7 +93,7 @@ export const CardSectionList = <Item,>({
       onEndReached={() => {
         if (!isLoadingMore) onLoadMore?.()
       }}
-      initialNumToRender={16}
+      initialNumToRender={INITIAL_ITEM_COUNTS[variant]}
       windowSize={7}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"

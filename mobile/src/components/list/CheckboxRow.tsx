@@ -6,7 +6,9 @@ import type { RowTextProps } from '@/components/list/RowText'
 import { useTheme } from '@/hooks/useTheme'
 
 interface CheckboxRowProps
-  extends RowTextProps, Pick<ListRowProps, 'trailing' | 'trailingControl' | 'disabled'> {
+  extends
+    RowTextProps,
+    Pick<ListRowProps, 'trailing' | 'trailingControl' | 'disabled' | 'aria-label'> {
   value: boolean
   onChange: (value: boolean) => void
 }
