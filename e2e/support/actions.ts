@@ -43,3 +43,14 @@ export const listDeliveredAlerts = (page: Page): Promise<DeviceAlert[]> =>
 
 export const listScheduledAlerts = (page: Page): Promise<DeviceAlert[]> =>
   page.evaluate(() => globalThis.keydayPush.scheduledAlerts)
+
+/** Presses, in order, the buttons whose names start with `namePrefixes`. */
+export const pressButtons = async (page: Page, ...namePrefixes: string[]): Promise<void> => {
+  for (const namePrefix of namePrefixes) {
+    await page.getByRole('button', { name: new RegExp(`^${namePrefix}`) }).click()
+  }
+}
+
+/** Ignores screens lower in the stack, which stay in the DOM. */
+export const getVisibleText = (page: Page, text: string | RegExp): Locator =>
+  page.getByText(text).filter({ visible: true })

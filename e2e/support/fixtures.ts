@@ -4,11 +4,14 @@ import type { LoginBody } from '@/types/api'
 
 import type { PreviewOptions } from '../../mobile/dev/globals'
 import { signIn } from './actions'
+import { TIME_ZONE } from './deviceProfile'
 import { getApiUrl, getAppUrl } from './serverUrls'
+
+type DeviceOptions = PreviewOptions['permissions'] & { timeZone?: string }
 
 interface Fixtures {
   /** Opens the app on a new device, and signs in through the screen unless `login` is omitted. */
-  openApp: (login?: LoginBody, permissions?: PreviewOptions['permissions']) => Promise<Page>
+  openApp: (login?: LoginBody, options?: DeviceOptions) => Promise<Page>
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -16,8 +19,8 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = []
     const uncaughtErrors: Error[] = []
 
-    await use(async (login, permissions = {}) => {
-      const context = await browser.newContext()
+    await use(async (login, { timeZone = TIME_ZONE, ...permissions } = {}) => {
+      const context = await browser.newContext({ timezoneId: timeZone })
       contexts.push(context)
       await context.addInitScript(
         (options) => {
