@@ -71,13 +71,17 @@ export const toQueryState = <Data>(result: QueryResult<Data>): QueryState<Data> 
 export const toPagedQueryState = <Row>(
   result: UseInfiniteQueryResult<Row[]>,
 ): PagedQueryState<Row> => {
-  const loadMore = async (): Promise<void> => {
-    if (!result.hasNextPage) return
+  const fetchNextPage = async (): Promise<void> => {
     // Cancelling a refetch in flight would leave the loaded pages stale, so this call joins it.
     if (result.isRefetching) await result.refetch({ cancelRefetch: false })
 
     const { isFetchNextPageError, error } = await result.fetchNextPage({ cancelRefetch: false })
-    if (isFetchNextPageError) showErrorToast(error, loadMore)
+    if (isFetchNextPageError) showErrorToast(error, fetchNextPage)
+  }
+
+  // A list calls this again when its spinner disappears, which would repeat a failure in a loop.
+  const loadMore = (): void => {
+    if (result.hasNextPage && !result.isFetchNextPageError) void fetchNextPage()
   }
 
   return {

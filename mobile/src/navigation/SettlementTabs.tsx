@@ -41,20 +41,22 @@ export const SettlementTabs = ({
       <SettlementPrefetcher {...params} />
       <SettlementHeader {...params} onBack={() => navigation.pop()} />
       <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-        <Tab.Screen
-          name="SettlementHome"
-          component={settlementTabs.SettlementHome}
-          initialParams={params}
-        />
-        <Tab.Screen name="Stages" component={settlementTabs.Stages} initialParams={params} />
-        <Tab.Screen name="Tasks" component={taskTabs.Tasks} initialParams={params} />
-        <Tab.Screen name="Documents" component={documentTabs.Documents} initialParams={params} />
-        <Tab.Screen
-          name="PropertyQueries"
-          component={documentTabs.PropertyQueries}
-          initialParams={params}
-        />
-        <Tab.Screen name="Activity" component={taskTabs.Activity} initialParams={params} />
+        <Tab.Group navigationKey={params.settlementId}>
+          <Tab.Screen
+            name="SettlementHome"
+            component={settlementTabs.SettlementHome}
+            initialParams={params}
+          />
+          <Tab.Screen name="Stages" component={settlementTabs.Stages} initialParams={params} />
+          <Tab.Screen name="Tasks" component={taskTabs.Tasks} initialParams={params} />
+          <Tab.Screen name="Documents" component={documentTabs.Documents} initialParams={params} />
+          <Tab.Screen
+            name="PropertyQueries"
+            component={documentTabs.PropertyQueries}
+            initialParams={params}
+          />
+          <Tab.Screen name="Activity" component={taskTabs.Activity} initialParams={params} />
+        </Tab.Group>
       </Tab.Navigator>
     </Screen>
   )

@@ -126,10 +126,11 @@ export class ConnectionManager {
 
   /** Only the first attempt since the last connection is immediate, so a refusal cannot spin. */
   private scheduleReauthorization(): void {
-    clearTimeout(this.reauthorizeTimer)
+    if (this.reauthorizeTimer !== undefined) return
     this.reauthorizeTimer = setTimeout(async () => {
       // After a failed refresh the handshake is refused again, which schedules the next attempt.
       await this.options.sessionSource.refreshSession().catch(noop)
+      this.reauthorizeTimer = undefined
       this.liveConnection?.reconnect()
     }, this.reauthorizeDelayMs)
     this.reauthorizeDelayMs = REAUTHORIZE_DELAY_MS

@@ -91,7 +91,6 @@ export class SessionManager implements SessionSource {
 
   private async startEngine(user: User): Promise<void> {
     const { gateways, http, queryClient, closeSettlementRoutes } = this
-    const refetchUser = async (): Promise<void> => this.saveUser(await getUser(http))
 
     this.stop()
     queryClient.clear()
@@ -101,7 +100,7 @@ export class SessionManager implements SessionSource {
       queryClient,
       sessionSource: this,
       user,
-      refetchUser,
+      refetchUser: () => this.refetchUser(),
       closeSettlementRoutes,
     })
     this.engine = engine
@@ -110,6 +109,13 @@ export class SessionManager implements SessionSource {
 
     engine.start()
     this.state.setState({ status: 'signedIn', user, engine })
+  }
+
+  /** Discards a response that an update made in the meantime has outdated. */
+  private async refetchUser(): Promise<void> {
+    const previousState = this.state.getState()
+    const user = await getUser(this.http)
+    if (this.state.getState() === previousState) await this.saveUser(user)
   }
 
   private async requestRefresh(): Promise<void> {

@@ -14,13 +14,14 @@ import { hasErrorCode } from '@/services/http/ApiError'
 import { MAX_PAGE_SIZE } from '@/services/http/requests'
 import { removeMember } from '@/services/memberService'
 import { getSettlement, listSettlements } from '@/services/settlementService'
-import { showToast } from '@/utils/toast'
+import { showToast, type ToastContent } from '@/utils/toast'
 
 interface SettlementAccessOptions {
   http: AxiosInstance
   queryClient: QueryClient
   queue: EditQueue
   closeRoutes: (settlementId: string) => void
+  addNotice: (notice: ToastContent) => void
   /** Runs `write` so that no response in flight can undo it. */
   updateCache: (settlementId: string, write: () => void) => void
 }
@@ -78,20 +79,24 @@ export class SettlementAccess {
     const edits = queue.edits.getState().filter((edit) => edit.settlementId === settlementId)
     if (edits.length === 0 && !getCachedSettlementIds(queryClient).has(settlementId)) return
 
-    const hasLeft = this.leavingIds.has(settlementId)
-    showToast({
-      title: translate(hasLeft ? 'sync.accessEnded.leftTitle' : 'sync.accessEnded.title'),
-      body: findCachedAddress(queryClient, settlementId),
-      caption:
-        edits.length > 0
-          ? translate('sync.accessEnded.discardedEdits', { count: edits.length })
-          : undefined,
-      tone: 'warning',
-      icon: 'lock',
-    })
+    this.reportEndOfAccess(settlementId, edits.length)
     closeRoutes(settlementId)
     void queue.remove(edits)
     updateCache(settlementId, () => removeCachedSettlement(queryClient, settlementId))
+  }
+
+  private reportEndOfAccess(settlementId: string, editCount: number): void {
+    const body = findCachedAddress(this.options.queryClient, settlementId)
+    const caption =
+      editCount > 0 ? translate('sync.accessEnded.discardedEdits', { count: editCount }) : undefined
+
+    if (this.leavingIds.has(settlementId)) {
+      const title = translate('sync.accessEnded.leftTitle')
+      showToast({ title, body, caption, tone: 'success', icon: 'check-circle' })
+    } else {
+      const title = translate('sync.accessEnded.title')
+      this.options.addNotice({ title, body, caption, tone: 'warning', icon: 'lock' })
+    }
   }
 
   private async requestSettlement(settlementId: string): Promise<boolean> {

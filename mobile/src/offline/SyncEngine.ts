@@ -8,9 +8,9 @@ import { listAffectedKeys } from '@/offline/cache/queryKeys'
 import { RefetchScheduler } from '@/offline/cache/RefetchScheduler'
 import { ConnectionManager } from '@/offline/ConnectionManager'
 import { createEditActions, type EditActions } from '@/offline/edits/createEditActions'
+import { describeRefusal } from '@/offline/edits/describeRefusal'
 import { EditQueue } from '@/offline/edits/EditQueue'
 import { sendEdit } from '@/offline/edits/sendEdit'
-import { showRefusalToast } from '@/offline/edits/showRefusalToast'
 import type { Edit } from '@/offline/edits/types'
 import { writeEditToCache } from '@/offline/edits/writeEditToCache'
 import { SettlementAccess } from '@/offline/SettlementAccess'
@@ -19,7 +19,8 @@ import { hasErrorKind, type ApiError } from '@/services/http/ApiError'
 import type { SessionSource } from '@/services/http/createHttpClient'
 import type { LiveMessage, RecordKind, User } from '@/types/api'
 import { showErrorToast } from '@/utils/errorToast'
-import { showToast } from '@/utils/toast'
+import { Store } from '@/utils/Store'
+import { showToast, type ToastContent } from '@/utils/toast'
 
 interface SyncEngineOptions {
   gateways: Gateways
@@ -43,6 +44,8 @@ const showStorageFailureToast = (): void =>
 
 /** Keeps one user's cache and edit queue in step with the server, from sign-in to sign-out. */
 export class SyncEngine {
+  /** Messages that stay until dismissed. On reconnecting, other toasts would replace a toast. */
+  readonly notices = new Store<ToastContent[]>([])
   readonly storage: UserStorage
   readonly queue: EditQueue
   readonly editActions: EditActions
@@ -63,7 +66,7 @@ export class SyncEngine {
       storage: this.storage,
       isOnline: () => onlineManager.isOnline(),
       sendEdit: (edit) => this.syncEdit(edit),
-      onRefusal: (edit, error) => this.reportRefusal(edit, error),
+      onRefusal: (edit, error, isImmediate) => this.reportRefusal(edit, error, isImmediate),
       onFailure: (error) => {
         // The offline banner reports a network failure.
         if (!hasErrorKind(error, 'network')) showErrorToast(error, () => this.retryEdits())
@@ -81,6 +84,7 @@ export class SyncEngine {
       queryClient,
       queue: this.queue,
       closeRoutes: options.closeSettlementRoutes,
+      addNotice: (notice) => this.addNotice(notice),
       updateCache: (settlementId, write) => this.applyChange(settlementId, 'Settlement', write),
     })
     this.connection = new ConnectionManager({
@@ -112,6 +116,10 @@ export class SyncEngine {
     this.unwatchQueries?.()
   }
 
+  dismissFirstNotice(): void {
+    this.notices.setState(this.notices.getState().slice(1))
+  }
+
   retryEdits(): void {
     void this.connection.probeServer()
     void this.queue.flush()
@@ -136,6 +144,10 @@ export class SyncEngine {
     this.scheduleRefetch(settlementId, kind)
   }
 
+  private addNotice(notice: ToastContent): void {
+    this.notices.setState([...this.notices.getState(), notice])
+  }
+
   private scheduleRefetch(settlementId: string, kind: RecordKind): void {
     this.scheduler.schedule(listAffectedKeys(settlementId, kind))
   }
@@ -150,12 +162,14 @@ export class SyncEngine {
     await this.persister.flush()
   }
 
-  private async reportRefusal(edit: Edit, error: ApiError): Promise<void> {
+  private async reportRefusal(edit: Edit, error: ApiError, isImmediate: boolean): Promise<void> {
     const hasAccess =
       error.code !== 'RECORD_UNAVAILABLE' || (await this.access.verifyAccess(edit.settlementId))
     if (!hasAccess) return
 
-    showRefusalToast(edit, error)
+    const message = describeRefusal(edit, error)
+    if (isImmediate) showToast(message)
+    else this.addNotice(message)
     // Changed permissions or a cancellation can be the cause, so the whole settlement is refetched.
     this.scheduleRefetch(edit.settlementId, 'Settlement')
   }

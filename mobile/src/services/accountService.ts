@@ -30,4 +30,4 @@ export const previewAccountDeletion = (http: AxiosInstance): Promise<DeletionPre
   readBody(http.get('/me/deletion-preview'))
 
 export const deleteAccount = (http: AxiosInstance, body: DeleteAccountBody): Promise<void> =>
-  readBody(http.delete('/me', { data: body }))
+  readBody(http.delete('/me', { data: body, endsSession: true }))

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import { OfflineBanner } from '@/components/navigation/OfflineBanner'
 import { FailedEditBanner } from '@/components/sync/FailedEditBanner'
+import { NoticeBanner } from '@/components/sync/NoticeBanner'
 import { useSyncEngine } from '@/context/SessionContext'
 import { usePendingEdits } from '@/hooks/useEdits'
 import { useIsOnline } from '@/hooks/useIsOnline'
@@ -12,7 +14,10 @@ const MIN_FAILURE_COUNT_TO_DISCARD = 3
 export const SyncBanners = (): ReactElement => {
   const isOnline = useIsOnline()
   const edits = usePendingEdits()
-  const failureCount = useStore(useSyncEngine().queue.failureCount)
+  const engine = useSyncEngine()
+  const isFocused = useIsFocused()
+  const [notice] = useStore(engine.notices)
+  const failureCount = useStore(engine.queue.failureCount)
   const failedEdit = failureCount > 0 ? edits[0] : undefined
 
   return (
@@ -23,6 +28,9 @@ export const SyncBanners = (): ReactElement => {
           edit={failedEdit}
           canDiscard={failureCount >= MIN_FAILURE_COUNT_TO_DISCARD}
         />
+      )}
+      {notice && isFocused && (
+        <NoticeBanner notice={notice} onDismiss={() => engine.dismissFirstNotice()} />
       )}
     </>
   )

@@ -1,5 +1,6 @@
 export const sync = {
   settlementTitle: 'Settlement',
+  dismissNotice: 'Dismiss message',
   accountDeleted: 'Your account has been deleted',
   tabs: {
     settlements: 'Settlements',

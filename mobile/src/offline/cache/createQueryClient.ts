@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query'
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query'
 
 import { shareRowsById } from '@/offline/cache/rows'
 import { hasErrorKind } from '@/services/http/ApiError'
@@ -23,6 +23,11 @@ export const createQueryClient = (): QueryClient => {
         if (hasErrorKind(error, 'timeout')) showErrorToast(error, refetchFailedQueries)
       },
     }),
+    // Variables can hold a password. `gcTime: 0` would spin a timer while a mutation is pending.
+    mutationCache: new MutationCache({
+      onSettled: (_data, _error, _variables, _onMutateResult, mutation) =>
+        queryClient.getMutationCache().remove(mutation),
+    }),
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
@@ -36,7 +41,7 @@ export const createQueryClient = (): QueryClient => {
         refetchOnWindowFocus: false,
       },
       // Only the edit queue defers writes. Any other write fails at once while offline.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   })
 

@@ -21,8 +21,11 @@ interface EditQueueOptions {
   isOnline: () => boolean
   /** The edit leaves the queue when this resolves. It may be called again for the same edit. */
   sendEdit: (edit: Edit) => Promise<void>
-  /** Awaited before the refused edit and those that depend on it are dropped. */
-  onRefusal: (edit: Edit, error: ApiError) => Promise<void>
+  /**
+   * Awaited before the refused edit and those that depend on it are dropped. `isImmediate` means
+   * that it is the user's latest edit, and has not waited for a network or a retry.
+   */
+  onRefusal: (edit: Edit, error: ApiError, isImmediate: boolean) => Promise<void>
   /** Called the first time that an edit fails and is kept. */
   onFailure: (error: unknown) => void
   onStorageFailure: () => void
@@ -42,6 +45,7 @@ export class EditQueue {
 
   private nextSequenceNumber = 0
   private lastSave: Promise<unknown> = Promise.resolve()
+  private immediateEdit?: Edit
   private isSending = false
   private isStopped = false
   private retryTimer?: ReturnType<typeof setTimeout>
@@ -67,7 +71,8 @@ export class EditQueue {
 
     this.lastSave = storage.write(getEntryName(edit), entry).catch(onStorageFailure)
     this.edits.setState([...this.edits.getState(), edit])
-    if (isOnline()) void this.flush()
+    this.immediateEdit = isOnline() ? edit : undefined
+    if (this.immediateEdit) void this.flush()
   }
 
   /** Sends edits until the queue is empty or one fails. It skips a retry delay in progress. */
@@ -125,12 +130,13 @@ export class EditQueue {
       // The queue was stopped or the edit was discarded while the request was in flight.
       if (this.getNextEdit() !== edit) return
       if (!isEditRefusal(error)) throw error
-      await this.options.onRefusal(edit, error)
+      await this.options.onRefusal(edit, error, edit === this.immediateEdit)
       await this.discard(edit)
     }
   }
 
   private handleFailure(error: unknown): void {
+    this.immediateEdit = undefined
     const previousFailureCount = this.failureCount.getState()
     this.failureCount.setState(previousFailureCount + 1)
     if (previousFailureCount === 0) this.options.onFailure(error)

@@ -9,13 +9,15 @@ declare module 'axios' {
   interface AxiosRequestConfig {
     /** The client neither adds the session's token nor refreshes it after a 401. */
     skipsSession?: boolean
+    /** The response is accepted even if the session has ended by the time it arrives. */
+    endsSession?: boolean
     /** The user that the request was first sent for. */
     userId?: string
     isRepeatAfterRefresh?: boolean
   }
 }
 
-export const REQUEST_TIMEOUT_MS = 15_000
+const REQUEST_TIMEOUT_MS = 15_000
 
 export interface SessionSource {
   getSession(): Session | null
@@ -41,7 +43,8 @@ const addSessionInterceptors = (http: AxiosInstance, source: SessionSource): voi
 
   http.interceptors.response.use(
     (response) => {
-      if (!response.config.skipsSession) assertSignedIn(response.config.userId)
+      const { skipsSession, endsSession, userId } = response.config
+      if (!skipsSession && !endsSession) assertSignedIn(userId)
       return response
     },
     async (error: unknown) => {

@@ -5,7 +5,7 @@ import type { ApiError } from '@/services/http/ApiError'
 import type { Stage, Task } from '@/types/api'
 import { formatDate, formatDateAndTime } from '@/utils/dateFormat'
 import { describeError } from '@/utils/errorToast'
-import { showToast } from '@/utils/toast'
+import type { ToastContent } from '@/utils/toast'
 
 type SentencesByField = Record<string, string>
 
@@ -35,20 +35,19 @@ const describeCurrentValues = (edit: Edit, record: Task | Stage): string => {
 }
 
 /** Says why `edit` was dropped. For a conflict, it gives the server's values of the edited fields. */
-export const showRefusalToast = (edit: Edit, error: ApiError): void => {
+export const describeRefusal = (edit: Edit, error: ApiError): ToastContent => {
   const { title } = edit
   const currentRecord = error.body?.currentRecord
-
-  if (currentRecord) {
-    showToast({
-      title: translate('sync.conflict.title', { title }),
-      body: describeCurrentValues(edit, currentRecord),
-      caption: translate('sync.conflict.caption'),
-      tone: 'warning',
-      icon: 'sync-problem',
-    })
-  } else {
+  if (!currentRecord) {
     const caption = translate('sync.refusedEdit', { title })
-    showToast({ ...describeError(error), caption, tone: 'danger', icon: 'error' })
+    return { ...describeError(error), caption, tone: 'danger', icon: 'error' }
+  }
+
+  return {
+    title: translate('sync.conflict.title', { title }),
+    body: describeCurrentValues(edit, currentRecord),
+    caption: translate('sync.conflict.caption'),
+    tone: 'warning',
+    icon: 'sync-problem',
   }
 }
