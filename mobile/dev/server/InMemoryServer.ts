@@ -35,6 +35,12 @@ interface DeferredResponse {
   release: () => void
 }
 
+const createLatch = (): { released: Promise<void>; release: () => void } => {
+  let release = (): void => {}
+  const released = new Promise<void>((resolve) => (release = resolve))
+  return { released, release }
+}
+
 const createNetworkError = (config: InternalAxiosRequestConfig): AxiosError =>
   new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)
 
@@ -144,8 +150,7 @@ export class InMemoryServer {
   /** Applies and answers the next request only after `release`. */
   deferNext(operationId: OperationId): DeferredResponse {
     let requestConfig: InternalAxiosRequestConfig | undefined
-    let release = (): void => {}
-    const released = new Promise<void>((resolve) => (release = resolve))
+    const { released, release } = createLatch()
 
     this.addScript(operationId, async (respond, config) => {
       requestConfig = config
@@ -162,6 +167,17 @@ export class InMemoryServer {
       requestConfig?.onDownloadProgress?.(event)
     }
     return { release, reportProgress }
+  }
+
+  /** Applies the next request at once, and delivers its response only after `release`. */
+  deferNextResponse(operationId: OperationId): Pick<DeferredResponse, 'release'> {
+    const { released, release } = createLatch()
+    this.addScript(operationId, async (respond) => {
+      const body = respond()
+      await released
+      return body
+    })
+    return { release }
   }
 
   private addScript(operationId: OperationId, script: Script): void {

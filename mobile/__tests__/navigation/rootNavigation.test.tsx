@@ -1,0 +1,86 @@
+import { StackActions } from '@react-navigation/native'
+import { act, waitFor } from '@testing-library/react-native'
+import { Linking } from 'react-native'
+
+import { navigationRef, openAlertTarget, openRecord } from '@/navigation/rootNavigation'
+
+import { buildSettlement, createId, SETTLEMENT_ID } from '../../dev/server/builders'
+import { getCurrentRoute, renderApp } from '../support/renderApp'
+
+const RESET_LINK = 'keyday://reset-password?token=a-b_c'
+
+const settlementId = SETTLEMENT_ID
+const refId = createId()
+
+const listRouteNames = () => navigationRef.getRootState()?.routes.map(({ name }) => name)
+
+it.each([
+  ['Task', 'TaskDetail', { taskId: refId }],
+  ['Stage', 'StageDetail', { stageId: refId }],
+  ['Document', 'DocumentDetail', { documentId: refId }],
+  ['Query', 'PropertyQueryThread', { queryId: refId }],
+  ['Member', 'Members', {}],
+  ['Settlement', 'SettlementHome', {}],
+] as const)('opens a %s record on %s', async (refKind, name, params) => {
+  await renderApp()
+
+  await act(async () => openRecord({ settlementId, refKind, refId }))
+
+  expect(getCurrentRoute()).toMatchObject({ name, params: { settlementId, ...params } })
+})
+
+it('does not open the current record a second time', async () => {
+  await renderApp({ route: ['TaskDetail', { settlementId, taskId: refId }] })
+
+  await act(async () => openRecord({ settlementId, refKind: 'Task', refId }))
+
+  expect(listRouteNames()).toEqual(['Home', 'TaskDetail'])
+})
+
+it('returns to Home for an alert that opens My deadlines', async () => {
+  await renderApp({ route: ['Settlement', { settlementId }] })
+
+  await act(async () => openAlertTarget({ kind: 'MyDeadlines' }))
+
+  expect(listRouteNames()).toEqual(['Home'])
+  expect(getCurrentRoute()?.params).toEqual({ tab: 'deadlines' })
+})
+
+it('resets the tabs when the route changes to another settlement', async () => {
+  const params = { settlementId: createId() }
+  await renderApp({
+    settlements: [buildSettlement(), buildSettlement({ id: params.settlementId })],
+    route: ['Settlement', { settlementId }],
+  })
+
+  await act(async () => navigationRef.dispatch(StackActions.popTo('Settlement', params)))
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'SettlementHome', params })
+})
+
+it('returns to Sign in when the session ends', async () => {
+  const { server } = await renderApp({ route: ['LegalHub'] })
+
+  server.endSessions()
+
+  await waitFor(() => expect(listRouteNames()).toEqual(['SignIn']))
+})
+
+it('opens Reset password above Sign in when the link starts the app', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(RESET_LINK)
+
+  await renderApp({ user: null })
+
+  await waitFor(() => expect(listRouteNames()).toEqual(['SignIn', 'ResetPassword']))
+})
+
+it('passes the token of a link that arrives while the app is open', async () => {
+  const addEventListener = jest.mocked(Linking.addEventListener).mockClear()
+  await renderApp()
+
+  await act(async () =>
+    addEventListener.mock.calls.forEach(([, listener]) => listener({ url: RESET_LINK })),
+  )
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ResetPassword', params: { token: 'a-b_c' } })
+})

@@ -1,0 +1,63 @@
+import { waitFor } from '@testing-library/react-native'
+
+import { useOpenTasks } from '@/hooks/useTasks'
+
+import { createFakeGateways } from '../../dev/createFakeGateways'
+import { buildSettlement, buildTask, buildUser, toMember } from '../../dev/server/builders'
+import { InMemoryServer } from '../../dev/server/InMemoryServer'
+import { renderDataHook } from '../support/renderDataHook'
+import version1Entries from './version1Entries.json'
+
+const user = buildUser({ id: 'user-1' })
+
+/** Starts offline, on a device that holds `entries` encrypted. */
+const renderStoredEntries = async (entries: object) => {
+  const gateways = createFakeGateways()
+  const encryptionKey = await gateways.crypto.generateKey()
+  await gateways.secureStorage.setItem('keyday.encryptionKey', `user-1:${encryptionKey}`)
+  for (const [key, value] of Object.entries(entries)) {
+    await gateways.storage.setItem(
+      key,
+      await gateways.crypto.encrypt(encryptionKey, JSON.stringify(value)),
+    )
+  }
+
+  const server = new InMemoryServer({
+    users: [user],
+    settlements: [buildSettlement({ id: 'settlement-1', members: [toMember(user, 'Buyer')] })],
+    tasks: [buildTask({ id: 'task-1', settlementId: 'settlement-1' })],
+  })
+  server.setReachable(false)
+  gateways.connectivity.setOnline(false)
+
+  return renderDataHook(() => useOpenTasks('settlement-1'), { user, gateways, server })
+}
+
+it('opens a version 1 cache with its version 1 edits applied', async () => {
+  const app = await renderStoredEntries(version1Entries)
+
+  expect(app.getResult().data).toMatchObject([
+    { id: 'task-1', title: 'Call the surveyor', isWaitingToSync: true },
+  ])
+})
+
+it('replays a version 1 queue in the order of its sequence numbers', async () => {
+  const app = await renderStoredEntries(version1Entries)
+
+  await app.setOnline(true)
+  await app.waitForSync()
+
+  expect(app.server.records.appliedEdits).toMatchObject([
+    { idempotencyKey: 'edit-b', body: { status: 'InProgress' } },
+    { idempotencyKey: 'edit-a', body: { title: 'Call the surveyor' } },
+  ])
+})
+
+it('deletes a cache entry of another version without reading it', async () => {
+  const [key, entry] = Object.entries(version1Entries)[0]
+
+  const app = await renderStoredEntries({ [key.replace('cache.v1', 'cache.v0')]: entry })
+
+  await waitFor(() => expect(app.getResult().status).toBe('offline'))
+  expect(await app.gateways.storage.getAllKeys()).toEqual([])
+})
