@@ -37,14 +37,19 @@ const getRecordRoute = ({ settlementId, refKind, refId }: RecordReference): Root
   }
 }
 
+export const isRecordOpen = (reference: RecordReference): boolean => {
+  const topRoute = navigationRef.getRootState()?.routes.at(-1)
+  return topRoute?.name === getRecordRoute(reference).name && hasIdParam(topRoute, reference.refId)
+}
+
 /** Opens the record's screen above the current one, unless it is the current one. */
 export const openRecord = (reference: RecordReference): void => {
   const { name, params } = getRecordRoute(reference)
-  const topRoute = navigationRef.getRootState()?.routes.at(-1)
-  const isOpen = topRoute?.name === name && hasIdParam(topRoute, reference.refId)
 
   navigationRef.dispatch(
-    isOpen ? CommonActions.navigate(name, params) : StackActions.push(name, params),
+    isRecordOpen(reference)
+      ? CommonActions.navigate(name, params)
+      : StackActions.push(name, params),
   )
 }
 

@@ -1,18 +1,42 @@
+import { translate } from '@/lang/i18n'
 import { RootStack } from '@/navigation/RootStack'
-
-const BlankScreen = (): null => null
+import { ActivityScreen } from '@/screens/activity/ActivityScreen'
+import { MyDeadlinesScreen } from '@/screens/deadlines/MyDeadlinesScreen'
+import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen'
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen'
+import { TaskDetailScreen } from '@/screens/tasks/TaskDetailScreen'
+import { TaskFormScreen } from '@/screens/tasks/TaskFormScreen'
+import { TasksScreen } from '@/screens/tasks/TasksScreen'
 
 export const taskTabs = {
-  MyDeadlines: BlankScreen,
-  Tasks: BlankScreen,
-  Activity: BlankScreen,
+  MyDeadlines: MyDeadlinesScreen,
+  Tasks: TasksScreen,
+  Activity: ActivityScreen,
 }
 
 export const taskScreens = (
   <>
-    <RootStack.Screen name="TaskDetail" component={BlankScreen} />
-    <RootStack.Screen name="TaskForm" component={BlankScreen} />
-    <RootStack.Screen name="Notifications" component={BlankScreen} />
-    <RootStack.Screen name="NotificationSettings" component={BlankScreen} />
+    <RootStack.Screen
+      name="TaskDetail"
+      component={TaskDetailScreen}
+      options={{ title: translate('tasks.detail.title') }}
+    />
+    <RootStack.Screen
+      name="TaskForm"
+      component={TaskFormScreen}
+      options={({ route }) => ({
+        title: translate(route.params.taskId ? 'tasks.detail.edit' : 'tasks.newTask'),
+      })}
+    />
+    <RootStack.Screen
+      name="Notifications"
+      component={NotificationsScreen}
+      options={{ title: translate('notifications.title') }}
+    />
+    <RootStack.Screen
+      name="NotificationSettings"
+      component={NotificationSettingsScreen}
+      options={{ title: translate('notifications.settings.title') }}
+    />
   </>
 )

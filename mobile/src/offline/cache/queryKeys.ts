@@ -30,6 +30,8 @@ export const queryKeys = {
   documentTypes: createUserKey('documentTypes'),
   consents: createUserKey('consents'),
   deletionPreview: createUserKey('deletionPreview'),
+  pushPermission: createUserKey('pushPermission'),
+  storedValue: createUserKey('storedValue'),
 
   settlementScope: createScopedKey(),
   settlement: createScopedKey('detail'),

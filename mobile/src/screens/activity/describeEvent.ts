@@ -2,6 +2,7 @@ import { translate } from '@/lang/i18n'
 import type { ActivityEvent } from '@/types/api'
 import { formatDate, formatDateAndTime, formatTime } from '@/utils/dateFormat'
 import { toDateOnly, toTimeOnly } from '@/utils/dates'
+import { createExcerpt } from '@/utils/excerpt'
 
 type DueChange = NonNullable<ActivityEvent['dueChange']>
 
@@ -30,4 +31,13 @@ export const listEventDetails = (
 ): string[] => [
   ...(dueChange ? [formatDueChange(dueChange, now)] : []),
   ...(note ? [translate('activity.note', { note })] : []),
+]
+
+/** Lists the record's title and the event's details, shortened for a feed row or a toast. */
+export const listEventExcerpts = (
+  { title, dueChange, note }: Pick<ActivityEvent, 'title' | 'dueChange' | 'note'>,
+  now: Date,
+): string[] => [
+  ...(title ? [createExcerpt(title)] : []),
+  ...listEventDetails({ dueChange, note: note && createExcerpt(note) }, now),
 ]

@@ -13,9 +13,13 @@ interface TaskTiming {
   time?: string
 }
 
+/** "Done · 3 days ago" */
+export const formatDoneStatus = (doneAt: string, now: Date): string =>
+  translate('tasks.row.doneAt', { time: formatTimeAgo(doneAt, now) })
+
 /** A task that nobody can complete, as in a cancelled settlement, has no countdown. */
 export const describeTaskTiming = ({ dueAt, doneAt, permissions }: Task, now: Date): TaskTiming => {
-  if (doneAt) return { time: translate('tasks.row.doneAt', { time: formatTimeAgo(doneAt, now) }) }
+  if (doneAt) return { time: formatDoneStatus(doneAt, now) }
 
   const urgency = getUrgency(dueAt, now)
   const time = formatDayAndTime(dueAt, now)

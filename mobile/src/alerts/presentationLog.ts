@@ -1,0 +1,33 @@
+import type { Notification } from '@/types/api'
+
+/** Records which notifications a channel has already presented. */
+export interface PresentationLog {
+  /** A set and not a highest id, because notifications can commit out of id order. */
+  ids: string[]
+  /** Notifications created up to this time lay beyond a full page, whose summary covered them. */
+  cutoff: string
+}
+
+export const emptyLog: PresentationLog = { ids: [], cutoff: '' }
+
+const MAX_ID_COUNT = 500
+
+export const listUnpresented = (log: PresentationLog, unread: Notification[]): Notification[] => {
+  const presentedIds = new Set(log.ids)
+
+  return unread.filter(({ id, createdAt }) => !presentedIds.has(id) && createdAt > log.cutoff)
+}
+
+/** `hasMore` is whether the server has older unread notifications than those in `unread`. */
+export const recordPresented = (
+  log: PresentationLog,
+  unread: Notification[],
+  hasMore: boolean,
+): PresentationLog => {
+  const oldestTime = unread.at(-1)?.createdAt ?? ''
+
+  return {
+    ids: [...new Set([...unread.map(({ id }) => id), ...log.ids])].slice(0, MAX_ID_COUNT),
+    cutoff: hasMore && oldestTime > log.cutoff ? oldestTime : log.cutoff,
+  }
+}

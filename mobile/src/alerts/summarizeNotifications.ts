@@ -1,0 +1,84 @@
+import type { AlertTarget } from '@/gateways/types'
+import { translate } from '@/lang/i18n'
+import type { EventSymbol } from '@/screens/activity/eventSymbols'
+import { describeNotification } from '@/screens/notifications/describeNotification'
+import type { Notification, NotificationKind, Threshold } from '@/types/api'
+import { splitAddress } from '@/utils/address'
+
+/** The content of one toast or one device alert. */
+export interface AlertSummary extends EventSymbol {
+  title: string
+  body: string
+  caption?: string
+  target: AlertTarget
+}
+
+const URGENCY_ORDER: (Threshold | NotificationKind)[] = [
+  'Overdue',
+  'Critical',
+  'Due24h',
+  'Due48h',
+  'DocumentRequest',
+  'Approval',
+  'StageChange',
+  'TaskUpdate',
+  'Query',
+]
+
+const getUrgencyRank = ({ threshold, kind }: Notification): number =>
+  URGENCY_ORDER.indexOf(threshold ?? kind)
+
+/** Keeps each record's most urgent notification, most urgent first. The newer of equals wins. */
+const pickMostUrgentByRecord = (notifications: Notification[]): Notification[] => {
+  const notificationsByRecord = new Map<string, Notification>()
+  const sortedNotifications = [...notifications].sort(
+    (first, second) =>
+      getUrgencyRank(first) - getUrgencyRank(second) || Number(second.id) - Number(first.id),
+  )
+  for (const notification of sortedNotifications) {
+    const recordKey = `${notification.refKind}:${notification.refId}`
+    if (!notificationsByRecord.has(recordKey)) notificationsByRecord.set(recordKey, notification)
+  }
+
+  return [...notificationsByRecord.values()]
+}
+
+/** Returns `undefined` for an empty list. */
+export const summarizeNotifications = (
+  notifications: Notification[],
+  now: Date,
+): AlertSummary | undefined => {
+  const items = pickMostUrgentByRecord(notifications)
+  const [mostUrgent] = items
+  if (!mostUrgent) return undefined
+
+  const { settlementId, settlementAddress, refKind, refId, title } = mostUrgent
+  const { headline, details, symbol } = describeNotification(mostUrgent, now)
+  if (items.length === 1) {
+    return {
+      ...symbol,
+      title: headline,
+      body: details.join('\n'),
+      caption: splitAddress(settlementAddress).firstLine,
+      target: { kind: 'Record', settlementId, refKind, refId },
+    }
+  }
+
+  const counts = { itemCount: items.length, otherCount: items.length - 1 }
+  if (items.every(({ kind }) => kind === 'Deadline')) {
+    return {
+      ...symbol,
+      title: translate('notifications.batch.deadlines', counts),
+      body: translate('notifications.batch.titles', { ...counts, title }),
+      target: { kind: 'MyDeadlines' },
+    }
+  }
+
+  return {
+    icon: 'notifications',
+    tone: 'primary',
+    title: translate('notifications.batch.updates', counts),
+    body: [headline, ...details.slice(0, 1)].join(' · '),
+    target: { kind: 'Notifications' },
+  }
+}

@@ -1,0 +1,34 @@
+import { emptyLog, listUnpresented, recordPresented } from '@/alerts/presentationLog'
+import { useUser } from '@/context/SessionContext'
+import { useNotifications } from '@/hooks/useNotifications'
+import { useStoredValue } from '@/hooks/useStoredValue'
+import type { Notification } from '@/types/api'
+
+/** Notifications this close in time arrive together. The server's alert job runs every second. */
+export const BURST_MS = 1500
+
+interface NewNotifications {
+  /** Changes with each arrival, and is empty while nothing is new. */
+  arrivalKey: string
+  /** Logs all new notifications, and returns those that are neither turned off nor resolved. */
+  takeNotifications: () => Notification[]
+}
+
+/** Tracks the unread notifications that the channel whose log is `logName` has yet to present. */
+export const useNewNotifications = (logName: string): NewNotifications => {
+  const { notifPrefs } = useUser()
+  const { data: unread = [], hasMore } = useNotifications({ isUnread: true })
+  const [log, saveLog] = useStoredValue(logName, emptyLog)
+  const newNotifications = log ? listUnpresented(log, unread) : []
+
+  return {
+    arrivalKey: newNotifications.map(({ id }) => id).join(),
+    takeNotifications: () => {
+      if (log) saveLog(recordPresented(log, unread, hasMore))
+
+      return newNotifications.filter(
+        ({ kind, resolution }) => !resolution && (kind === 'Critical' || notifPrefs[kind]),
+      )
+    },
+  }
+}

@@ -1,0 +1,40 @@
+import { memo, type ReactElement } from 'react'
+
+import { IconTile } from '@/components/IconTile'
+import { ListRow } from '@/components/list/ListRow'
+import { Text } from '@/components/Text'
+import { useNow } from '@/context/ClockContext'
+import { openRecord } from '@/navigation/rootNavigation'
+import { listEventDetails } from '@/screens/activity/describeEvent'
+import { getEventSymbol } from '@/screens/activity/eventSymbols'
+import type { ActivityEvent } from '@/types/api'
+import { formatTime } from '@/utils/dateFormat'
+import { joinLabels } from '@/utils/text'
+
+interface ActivityRowProps {
+  event: ActivityEvent
+}
+
+/** The feed is the audit trail, so it shows titles and reasons in full. */
+export const ActivityRow = memo(function ActivityRow({ event }: ActivityRowProps): ReactElement {
+  const { summary, title, type, kind, refId, settlementId, createdAt } = event
+  const details = [title, ...listEventDetails(event, useNow())]
+  const time = formatTime(createdAt)
+  const isDeletion = type === 'TaskDeleted' || type === 'DocumentDeleted'
+
+  return (
+    <ListRow
+      title={summary}
+      titleLineCount={4}
+      subtitle={details}
+      aria-label={joinLabels(summary, details, time)}
+      leading={<IconTile {...getEventSymbol(event)} />}
+      trailing={
+        <Text variant="caption" tone="neutral">
+          {time}
+        </Text>
+      }
+      onPress={isDeletion ? undefined : () => openRecord({ settlementId, refKind: kind, refId })}
+    />
+  )
+})

@@ -1,0 +1,79 @@
+import { memo, type ReactElement } from 'react'
+
+import { FootNote } from '@/components/FootNote'
+import { ListRow } from '@/components/list/ListRow'
+import { Marker } from '@/components/progress/Marker'
+import { Text } from '@/components/Text'
+import { useNow } from '@/context/ClockContext'
+import { useUser } from '@/context/SessionContext'
+import { translate } from '@/lang/i18n'
+import { openRecord } from '@/navigation/rootNavigation'
+import type { Syncable } from '@/offline/edits/types'
+import { AddressLine } from '@/screens/deadlines/AddressLine'
+import { formatDeadlineTime } from '@/screens/deadlines/deadlineSections'
+import { TaskCheckbox } from '@/screens/tasks/TaskCheckbox'
+import { useSyncText } from '@/screens/tasks/useSyncText'
+import type { Deadline } from '@/types/api'
+import { splitAddress } from '@/utils/address'
+import { formatTimeLeft } from '@/utils/relativeTime'
+import { joinLabels } from '@/utils/text'
+import { getUrgency, urgencyTones } from '@/utils/urgency'
+
+interface DeadlineRowProps {
+  deadline: Syncable<Deadline>
+}
+
+export const DeadlineRow = memo(function DeadlineRow({ deadline }: DeadlineRowProps): ReactElement {
+  const now = useNow()
+  const user = useUser()
+  const syncText = useSyncText(deadline)
+  const { id, kind, settlementId, title, dueAt, stageOrder, taskKind, assignee } = deadline
+
+  const urgency = getUrgency(dueAt, now)
+  const address = splitAddress(deadline.settlementAddress).firstLine
+  const time = urgency === 'overdue' ? undefined : formatDeadlineTime(deadline)
+  const overdueText = urgency === 'overdue' && formatTimeLeft(dueAt, now)
+  const stageText = kind === 'Stage' && translate('deadlines.stage')
+  const waitingText =
+    assignee &&
+    assignee.id !== user.id &&
+    translate('deadlines.waitingOn', { name: assignee.displayName })
+
+  return (
+    <ListRow
+      title={title}
+      aria-label={joinLabels(title, address, stageText, time, overdueText, waitingText, syncText)}
+      leadingControl={
+        kind === 'Task' && (
+          <TaskCheckbox task={deadline} isDocumentRequest={taskKind === 'DocumentRequest'} />
+        )
+      }
+      leading={
+        kind !== 'Task' && (
+          <Marker
+            tone="primary"
+            icon={kind === 'Settlement' ? 'vpn-key' : undefined}
+            text={stageOrder?.toString()}
+            isFilled
+            hasHalo
+          />
+        )
+      }
+      hasChevron
+      onPress={() => openRecord({ settlementId, refKind: kind, refId: id })}
+    >
+      <AddressLine
+        address={stageText ? `${address} · ${stageText}` : address}
+        detail={time}
+        tone={urgencyTones[urgency]}
+      />
+      {overdueText && (
+        <Text variant="captionStrong" tone={urgencyTones.overdue}>
+          {overdueText}
+        </Text>
+      )}
+      {waitingText && <FootNote icon="person" text={waitingText} />}
+      {syncText && <FootNote icon="sync" text={syncText} />}
+    </ListRow>
+  )
+})

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
+
+import { FilterChips } from '@/components/form/FilterChips'
+import { CalendarIllustration } from '@/components/illustrations/CalendarIllustration'
+import { Screen } from '@/components/layout/Screen'
+import { CardSectionList } from '@/components/list/CardSectionList'
+import { EmptyState } from '@/components/states/EmptyState'
+import { QueryFallback } from '@/components/sync/QueryFallback'
+import { useNow } from '@/context/ClockContext'
+import { useDeadlineCounts, useDeadlines } from '@/hooks/useDeadlines'
+import { translate } from '@/lang/i18n'
+import type { RootNavigation } from '@/navigation/types'
+import { CountTiles } from '@/screens/deadlines/CountTiles'
+import { DeadlineRow } from '@/screens/deadlines/DeadlineRow'
+import { buildDeadlineSections } from '@/screens/deadlines/deadlineSections'
+import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
+
+const FILTERS = ['Responsible', 'Waiting'] as const
+
+export const MyDeadlinesScreen = (): ReactElement => {
+  const navigation = useNavigation<RootNavigation>()
+  const now = useNow()
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('Responsible')
+  // Both lists load, so that either filter opens at once and works offline.
+  const lists = { Responsible: useDeadlines('Responsible'), Waiting: useDeadlines('Waiting') }
+  const list = lists[filter]
+  const deadlines = list.data ?? []
+  const counts = useDeadlineCounts(filter)
+
+  return (
+    <Screen>
+      <CardSectionList
+        sections={buildDeadlineSections(deadlines, now)}
+        keyExtractor={({ kind, id }) => `${kind}:${id}`}
+        renderItem={(deadline) => <DeadlineRow deadline={deadline} />}
+        header={
+          <>
+            <CountTiles counts={counts} />
+            <FilterChips
+              options={FILTERS.map((value) => ({
+                value,
+                label: translate(`deadlines.filters.${value}`),
+              }))}
+              value={filter}
+              onChange={setFilter}
+            />
+            {deadlines.length > 0 && <DeviceAlertPrompt />}
+          </>
+        }
+        empty={
+          <QueryFallback query={list}>
+            <EmptyState
+              illustration={<CalendarIllustration />}
+              title={translate(`deadlines.empty.${filter}.title`)}
+              body={translate(`deadlines.empty.${filter}.body`)}
+              secondaryAction={{
+                label: translate('deadlines.showSettlements'),
+                onPress: () => navigation.navigate('Home', { tab: 'settlements' }),
+              }}
+            />
+          </QueryFallback>
+        }
+        onRefresh={list.refetch}
+        onLoadMore={list.loadMore}
+        isLoadingMore={list.isLoadingMore}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { IconTile } from '@/components/IconTile'
+import { ListRow } from '@/components/list/ListRow'
+import { StatusChip } from '@/components/StatusChip'
+import { radii, spacing } from '@/config/theme'
+import { useNow } from '@/context/ClockContext'
+import { useTheme } from '@/hooks/useTheme'
+import { translate } from '@/lang/i18n'
+import { openRecord } from '@/navigation/rootNavigation'
+import { AddressLine } from '@/screens/deadlines/AddressLine'
+import { describeNotification } from '@/screens/notifications/describeNotification'
+import type { Notification } from '@/types/api'
+import { splitAddress } from '@/utils/address'
+import { formatTime } from '@/utils/dateFormat'
+import { joinLabels } from '@/utils/text'
+
+interface NotificationRowProps {
+  notification: Notification
+}
+
+export const NotificationRow = memo(function NotificationRow({
+  notification,
+}: NotificationRowProps): ReactElement {
+  const { tones } = useTheme()
+  const { resolution, readAt, settlementAddress, createdAt } = notification
+  const { headline, details, symbol } = describeNotification(notification, useNow())
+  const address = splitAddress(settlementAddress).firstLine
+  const time = formatTime(createdAt)
+  const resolutionLabel = resolution && translate(`notifications.resolutions.${resolution}`)
+  const unreadLabel = !readAt && translate('notifications.unread')
+
+  return (
+    <ListRow
+      title={headline}
+      subtitle={details}
+      aria-label={joinLabels(headline, details, address, time, resolutionLabel, unreadLabel)}
+      leading={<IconTile {...symbol} />}
+      trailing={
+        (resolutionLabel || unreadLabel) && (
+          <View style={styles.status}>
+            {resolutionLabel && (
+              <StatusChip
+                label={resolutionLabel}
+                tone={resolution === 'Done' ? 'success' : 'neutral'}
+                icon={resolution === 'Done' ? 'check' : undefined}
+              />
+            )}
+            {unreadLabel && (
+              <View style={[styles.unreadDot, { backgroundColor: tones.primary.color }]} />
+            )}
+          </View>
+        )
+      }
+      onPress={() => openRecord(notification)}
+    >
+      <AddressLine address={address} detail={time} />
+    </ListRow>
+  )
+})
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  unreadDot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+})

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react'
+
+import { FilterChips } from '@/components/form/FilterChips'
+import { BellIllustration } from '@/components/illustrations/BellIllustration'
+import { Screen } from '@/components/layout/Screen'
+import { CardSectionList } from '@/components/list/CardSectionList'
+import { EmptyState } from '@/components/states/EmptyState'
+import { QueryFallback } from '@/components/sync/QueryFallback'
+import type { Action } from '@/components/types'
+import { useNow } from '@/context/ClockContext'
+import {
+  useMarkNotificationsRead,
+  useNotifications,
+  useUnreadCount,
+} from '@/hooks/useNotifications'
+import { translate } from '@/lang/i18n'
+import type { RootScreenProps } from '@/navigation/types'
+import { NotificationRow } from '@/screens/notifications/NotificationRow'
+import { groupByDay } from '@/utils/daySections'
+import { requireOnline } from '@/utils/requireOnline'
+
+const FILTERS = ['all', 'unread', 'deadlines'] as const
+const filterParams = {
+  all: {},
+  unread: { isUnread: true },
+  deadlines: { kind: 'Deadline' },
+} as const
+
+export const NotificationsScreen = ({
+  navigation,
+}: RootScreenProps<'Notifications'>): ReactElement => {
+  const now = useNow()
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all')
+  const notifications = useNotifications(filterParams[filter])
+  const unreadCount = useUnreadCount()
+  const markRead = useMarkNotificationsRead()
+
+  const openSettings = (): void => navigation.navigate('NotificationSettings')
+  const markAllAction: Action = {
+    label: translate('notifications.markAllRead'),
+    onPress: requireOnline(() => markRead.submit({ all: true })),
+  }
+  const emptyAction: Action =
+    filter === 'all'
+      ? { label: translate('notifications.settings.title'), onPress: openSettings }
+      : { label: translate('notifications.showAll'), onPress: () => setFilter('all') }
+
+  const sections = groupByDay(notifications.data ?? [], ({ createdAt }) => createdAt, now).map(
+    (section, index) =>
+      index === 0 && unreadCount > 0 ? { ...section, action: markAllAction } : section,
+  )
+
+  return (
+    <Screen>
+      <CardSectionList
+        sections={sections}
+        keyExtractor={({ id }) => id}
+        renderItem={(notification) => <NotificationRow notification={notification} />}
+        header={
+          <FilterChips
+            options={FILTERS.map((value) => ({
+              value,
+              label: translate(`notifications.filters.${value}`),
+            }))}
+            value={filter}
+            onChange={setFilter}
+            action={{ label: translate('notifications.openSettings'), onPress: openSettings }}
+          />
+        }
+        empty={
+          <QueryFallback query={notifications}>
+            <EmptyState
+              illustration={<BellIllustration />}
+              title={translate(`notifications.empty.${filter}.title`)}
+              body={translate(`notifications.empty.${filter}.body`)}
+              secondaryAction={emptyAction}
+            />
+          </QueryFallback>
+        }
+        onRefresh={notifications.refetch}
+        onLoadMore={notifications.loadMore}
+        isLoadingMore={notifications.isLoadingMore}
+      />
+    </Screen>
+  )
+}

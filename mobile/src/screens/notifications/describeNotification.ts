@@ -1,0 +1,49 @@
+import { max } from 'date-fns/max'
+
+import { listEventExcerpts } from '@/screens/activity/describeEvent'
+import { getEventSymbol, type EventSymbol } from '@/screens/activity/eventSymbols'
+import type { Notification } from '@/types/api'
+import { formatDueStatus } from '@/utils/relativeTime'
+import { getAlertTime, isSuperseded } from '@/utils/thresholds'
+
+interface NotificationDescription {
+  headline: string
+  details: string[]
+  symbol: EventSymbol
+}
+
+/** A stage's summary starts with its label: "Title search is blocked". */
+const listDetails = (notification: Notification, now: Date): string[] => {
+  const { refKind, summary, title } = notification
+  const isTitleInSummary = refKind === 'Stage' && summary.startsWith(title ?? '')
+
+  return listEventExcerpts(isTitleInSummary ? { ...notification, title: null } : notification, now)
+}
+
+/**
+ * An open deadline's alert carries the real time left: as the headline of its latest reminder, and
+ * as a detail otherwise. A resolved or superseded alert loses its colour.
+ */
+export const describeNotification = (
+  notification: Notification,
+  now: Date,
+): NotificationDescription => {
+  const { summary, threshold, dueAt, resolution } = notification
+  const details = listDetails(notification, now)
+  const symbol = getEventSymbol(notification)
+  const mutedSymbol: EventSymbol = { ...symbol, tone: 'neutral' }
+
+  if (resolution) return { headline: summary, details, symbol: mutedSymbol }
+  if (!threshold || !dueAt) return { headline: summary, details, symbol }
+
+  // `now` advances once a minute, so it can precede an alert that has just arrived.
+  const dueStatus = formatDueStatus(dueAt, max([now, getAlertTime(dueAt, threshold)]))
+  if (isSuperseded(threshold, dueAt, now)) {
+    return { headline: summary, details: [...details, dueStatus], symbol: mutedSymbol }
+  }
+
+  // An inspection's overdue alert asks a question, which the due status must not replace.
+  return threshold === 'Overdue' && !dueStatus.startsWith(summary)
+    ? { headline: summary, details: [...details, dueStatus], symbol }
+    : { headline: dueStatus, details, symbol }
+}

@@ -1,0 +1,68 @@
+import { addDays } from 'date-fns/addDays'
+import type { ReactElement } from 'react'
+import { useFormContext, useWatch } from 'react-hook-form'
+
+import { DateField } from '@/components/form/DateField'
+import { FilterChips } from '@/components/form/FilterChips'
+import { TimeField } from '@/components/form/TimeField'
+import { Columns } from '@/components/layout/Columns'
+import { useNow } from '@/context/ClockContext'
+import { translate } from '@/lang/i18n'
+import { findDueErrors, type DueValues } from '@/screens/tasks/dueValues'
+import { toDateOnly } from '@/utils/dates'
+
+interface DueFieldsProps {
+  savedDueAt?: string
+}
+
+const presets = [
+  { name: 'tomorrow', dayCount: 1 },
+  { name: 'inThreeDays', dayCount: 3 },
+  { name: 'nextWeek', dayCount: 7 },
+] as const
+
+/** Edits the `DueValues` of the enclosing `FormProvider`. */
+export const DueFields = ({ savedDueAt }: DueFieldsProps): ReactElement => {
+  const now = useNow()
+  const { control, setValue, trigger } = useFormContext<DueValues>()
+  const selectedDate = useWatch({ control, name: 'date' })
+
+  const selectPreset = (date: string): void => {
+    setValue('date', date, { shouldDirty: true })
+    void trigger(['date', 'time'])
+  }
+
+  return (
+    <>
+      <FilterChips
+        options={presets.map(({ name, dayCount }) => ({
+          value: toDateOnly(addDays(now, dayCount)),
+          label: translate(`tasks.form.duePresets.${name}`),
+        }))}
+        value={selectedDate}
+        onChange={selectPreset}
+      />
+      <Columns>
+        <DateField
+          control={control}
+          name="date"
+          label={translate('tasks.form.date')}
+          minimumDate={now}
+          rules={{
+            deps: 'time',
+            validate: (_date, values) => findDueErrors(values, new Date(), savedDueAt).date,
+          }}
+        />
+        <TimeField
+          control={control}
+          name="time"
+          label={translate('tasks.form.time')}
+          rules={{
+            deps: selectedDate ? 'date' : undefined,
+            validate: (_time, values) => findDueErrors(values, new Date(), savedDueAt).time,
+          }}
+        />
+      </Columns>
+    </>
+  )
+}

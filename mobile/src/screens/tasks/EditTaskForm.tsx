@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react'
+
+import { QueryScreen } from '@/components/sync/QueryScreen'
+import { useTask } from '@/hooks/useTasks'
+import { TaskForm } from '@/screens/tasks/TaskForm'
+import type { Settlement } from '@/types/api'
+
+interface EditTaskFormProps {
+  settlement: Settlement
+  taskId: string
+}
+
+export const EditTaskForm = ({ settlement, taskId }: EditTaskFormProps): ReactElement => (
+  <QueryScreen query={useTask(settlement.id, taskId)}>
+    {(task) => <TaskForm settlement={settlement} task={task} />}
+  </QueryScreen>
+)

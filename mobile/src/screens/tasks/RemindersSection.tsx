@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Section } from '@/components/layout/Section'
+import { RowGroup } from '@/components/list/RowGroup'
+import { TimelineRow, type TimelineLine } from '@/components/list/TimelineRow'
+import { Marker } from '@/components/progress/Marker'
+import { Text } from '@/components/Text'
+import { useNow } from '@/context/ClockContext'
+import { translate } from '@/lang/i18n'
+import type { TaskView } from '@/offline/overlays/taskOverlay'
+import { listReminderSteps, type ReminderStep } from '@/screens/tasks/reminders'
+
+interface RemindersSectionProps {
+  task: TaskView
+}
+
+const markers = {
+  sent: { tone: 'success', icon: 'check', isFilled: true },
+  pending: { tone: 'neutral', icon: 'notifications' },
+  omitted: { tone: 'neutral', icon: 'remove' },
+} as const
+
+const getLineTo = ({ status }: ReminderStep): TimelineLine =>
+  status === 'sent' ? 'complete' : 'pending'
+
+export const RemindersSection = ({ task }: RemindersSectionProps): ReactElement => {
+  const steps = listReminderSteps(task, useNow())
+
+  return (
+    <Section title={translate('tasks.reminders.title')}>
+      <RowGroup hasDividers={false}>
+        {steps.map((step, index) => {
+          const nextStep = steps[index + 1]
+
+          return (
+            <TimelineRow
+              key={step.threshold}
+              title={translate(`tasks.reminders.thresholds.${step.threshold}`)}
+              marker={<Marker {...markers[step.status]} />}
+              lineAbove={index > 0 ? getLineTo(step) : undefined}
+              lineBelow={nextStep && getLineTo(nextStep)}
+              trailing={
+                <Text variant="caption" tone="neutral" style={styles.status}>
+                  {step.text}
+                </Text>
+              }
+            />
+          )
+        })}
+      </RowGroup>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  status: { textAlign: 'right' },
+})

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+
+import { FootNote } from '@/components/FootNote'
+import { ScrollScreen } from '@/components/layout/ScrollScreen'
+import { Notice } from '@/components/Notice'
+import { QueryScreen } from '@/components/sync/QueryScreen'
+import { useMarkReadOnOpen } from '@/hooks/useNotifications'
+import { useSettlement } from '@/hooks/useSettlements'
+import { useTask } from '@/hooks/useTasks'
+import { translate } from '@/lang/i18n'
+import type { RootScreenProps } from '@/navigation/types'
+import type { TaskView } from '@/offline/overlays/taskOverlay'
+import { HistorySection } from '@/screens/activity/HistorySection'
+import { CompletionButtons } from '@/screens/tasks/CompletionButtons'
+import { RemindersSection } from '@/screens/tasks/RemindersSection'
+import { TaskSummaryCard } from '@/screens/tasks/TaskSummaryCard'
+import { TaskVisibilityNote } from '@/screens/tasks/TaskVisibilityNote'
+import type { Settlement } from '@/types/api'
+
+export const TaskDetailScreen = ({ route }: RootScreenProps<'TaskDetail'>): ReactElement => {
+  const { settlementId, taskId } = route.params
+  const taskQuery = useTask(settlementId, taskId)
+  const settlementQuery = useSettlement(settlementId)
+  useMarkReadOnOpen(taskId)
+
+  const renderTask = (task: TaskView, settlement: Settlement): ReactElement => {
+    const { canComplete, canEdit } = task.permissions
+
+    return (
+      <ScrollScreen
+        onRefresh={taskQuery.refetch}
+        footer={canComplete && !task.done && <CompletionButtons task={task} />}
+      >
+        {!canComplete && <Notice tone="neutral" icon="lock" body={translate('tasks.readOnly')} />}
+        <TaskSummaryCard task={task} settlement={settlement} />
+        {canComplete && !canEdit && (
+          <FootNote icon="info-outline" text={translate('tasks.detail.cannotEdit')} />
+        )}
+        <RemindersSection task={task} />
+        <HistorySection settlement={settlement} refId={taskId} includesAlerts={false} />
+        <TaskVisibilityNote task={task} />
+      </ScrollScreen>
+    )
+  }
+
+  return (
+    <QueryScreen query={taskQuery}>
+      {(task) => (
+        <QueryScreen query={settlementQuery}>
+          {(settlement) => renderTask(task, settlement)}
+        </QueryScreen>
+      )}
+    </QueryScreen>
+  )
+}

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react'
+import { FormProvider, useWatch } from 'react-hook-form'
+
+import { Button } from '@/components/buttons/Button'
+import { FieldMessage } from '@/components/form/FieldMessage'
+import { FilterChips } from '@/components/form/FilterChips'
+import { TextField } from '@/components/form/TextField'
+import { FormScreen } from '@/components/layout/FormScreen'
+import { Section } from '@/components/layout/Section'
+import { translate } from '@/lang/i18n'
+import { AssigneeTiles } from '@/screens/tasks/AssigneeTiles'
+import { DueFields } from '@/screens/tasks/DueFields'
+import { ReminderPlanNotice } from '@/screens/tasks/ReminderPlanNotice'
+import { TaskVisibilityNote } from '@/screens/tasks/TaskVisibilityNote'
+import { listTitleSuggestions } from '@/screens/tasks/titleSuggestions'
+import { useTaskForm } from '@/screens/tasks/useTaskForm'
+import type { Settlement, Task } from '@/types/api'
+import { buildTextRules, characterLimits } from '@/utils/validation'
+
+interface TaskFormProps {
+  settlement: Settlement
+  /** Omit it to create a task. */
+  task?: Task
+}
+
+const CREATABLE_KINDS = ['General', 'Inspection'] as const
+
+export const TaskForm = ({ settlement, task }: TaskFormProps): ReactElement => {
+  const { form, submitForm } = useTaskForm(settlement.id, task)
+  const { control, setValue } = form
+  const { errors, dirtyFields, isSubmitSuccessful } = form.formState
+  const [kind, title, assigneeId] = useWatch({ control, name: ['kind', 'title', 'assigneeId'] })
+
+  const assignee = settlement.members.find(({ userId }) => userId === assigneeId)
+  const startsNewReminders = !task || dirtyFields.date || dirtyFields.time || dirtyFields.assigneeId
+
+  const footer = (
+    <>
+      <FieldMessage error={errors.root?.message} />
+      <Button
+        label={translate(task ? 'tasks.form.save' : 'tasks.form.create')}
+        // The screen still takes taps while it closes.
+        isLoading={isSubmitSuccessful}
+        onPress={submitForm}
+      />
+    </>
+  )
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen footer={footer}>
+        {!task && settlement.permissions.canCreateInspection && (
+          <FilterChips
+            options={CREATABLE_KINDS.map((value) => ({
+              value,
+              label: translate(`tasks.kinds.${value}`),
+            }))}
+            value={kind}
+            onChange={(value) => setValue('kind', value)}
+          />
+        )}
+        <TextField
+          control={control}
+          name="title"
+          label={translate('tasks.form.title')}
+          rules={buildTextRules({
+            requiredMessage: translate('tasks.form.titleRequired'),
+            maxCharacters: characterLimits.title,
+          })}
+          autoCapitalize="sentences"
+          enterKeyHint="done"
+        />
+        {!task && (
+          <FilterChips
+            options={listTitleSuggestions(settlement.role, kind).map((label) => ({
+              value: label,
+              label,
+            }))}
+            value={title}
+            onChange={(value) =>
+              setValue('title', value, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        )}
+        {(!task || task.permissions.canReassign) && (
+          <AssigneeTiles
+            members={settlement.members}
+            value={assigneeId}
+            onChange={(value) => setValue('assigneeId', value, { shouldDirty: true })}
+          />
+        )}
+        <Section title={translate('tasks.form.due')}>
+          <DueFields savedDueAt={task?.dueAt} />
+        </Section>
+        {kind === 'Inspection' && (
+          <TextField
+            control={control}
+            name="location"
+            label={translate('tasks.form.location')}
+            rules={buildTextRules({ maxCharacters: characterLimits.note })}
+            autoCapitalize="sentences"
+            enterKeyHint="done"
+          />
+        )}
+        {assignee && startsNewReminders && (
+          <ReminderPlanNotice
+            kind={kind}
+            assignee={{ id: assigneeId, shortName: assignee.shortName }}
+            creator={task?.creator}
+          />
+        )}
+        <TaskVisibilityNote task={task} />
+      </FormScreen>
+    </FormProvider>
+  )
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/buttons/Button'
+import { IconButton } from '@/components/buttons/IconButton'
+import { FootNote } from '@/components/FootNote'
+import { IconTile } from '@/components/IconTile'
+import { Card } from '@/components/layout/Card'
+import { Text } from '@/components/Text'
+import { spacing } from '@/config/theme'
+import { translate } from '@/lang/i18n'
+import type { RootNavigation } from '@/navigation/types'
+import type { Syncable } from '@/offline/edits/types'
+import { AssigneeRow } from '@/screens/tasks/AssigneeRow'
+import { DeleteTaskButton } from '@/screens/tasks/DeleteTaskButton'
+import { DetailRow } from '@/screens/tasks/DetailRow'
+import { DueRow } from '@/screens/tasks/DueRow'
+import { SettlementLink } from '@/screens/tasks/SettlementLink'
+import { TaskStatusChip } from '@/screens/tasks/TaskStatusChip'
+import { useSyncText } from '@/screens/tasks/useSyncText'
+import { useTaskCompletion } from '@/screens/tasks/useTaskCompletion'
+import type { Settlement, Task } from '@/types/api'
+
+interface TaskSummaryCardProps {
+  task: Syncable<Task>
+  settlement: Settlement
+}
+
+export const TaskSummaryCard = ({ task, settlement }: TaskSummaryCardProps): ReactElement => {
+  const navigation = useNavigation<RootNavigation>()
+  const syncText = useSyncText(task)
+  const { reopenTask } = useTaskCompletion(task)
+  const { id: taskId, settlementId, title, location, linkedDocType, permissions } = task
+
+  return (
+    <Card>
+      <View style={styles.statusRow}>
+        <TaskStatusChip task={task} />
+        <View style={styles.actions}>
+          {permissions.canEdit && (
+            <IconButton
+              icon="edit"
+              tone="neutral"
+              label={translate('tasks.detail.edit')}
+              onPress={() => navigation.navigate('TaskForm', { settlementId, taskId })}
+            />
+          )}
+          {permissions.canDelete && <DeleteTaskButton task={task} />}
+        </View>
+      </View>
+      <View>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <SettlementLink settlement={settlement} />
+      </View>
+      <DueRow task={task} />
+      <AssigneeRow task={task} members={settlement.members} />
+      {location ? (
+        <DetailRow
+          leading={<IconTile icon="place" tone="neutral" />}
+          title={location}
+          subtitle={translate('tasks.detail.location')}
+        />
+      ) : null}
+      {linkedDocType && (
+        <DetailRow
+          leading={<IconTile icon="upload-file" tone="neutral" />}
+          title={translate(`documents.types.${linkedDocType}`)}
+          subtitle={translate('tasks.detail.requestedDocument')}
+        />
+      )}
+      {syncText && <FootNote icon="sync" text={syncText} />}
+      {/* Not in the footer, where a double tap on "Mark as done" would reach it. */}
+      {task.done && permissions.canComplete && (
+        <Button
+          variant="outlined"
+          icon="replay"
+          label={translate('tasks.completion.reopen')}
+          onPress={reopenTask}
+        />
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  statusRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  // The touch targets extend into the card's padding, so the row is as high as the chip.
+  actions: { flexDirection: 'row', marginVertical: -spacing.md, marginRight: -spacing.md },
+})

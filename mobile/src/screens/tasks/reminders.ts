@@ -1,0 +1,76 @@
+import { translate } from '@/lang/i18n'
+import type { TaskView } from '@/offline/overlays/taskOverlay'
+import type { Threshold } from '@/types/api'
+import { formatDate, formatDayAndTime, formatShortDate, formatTime } from '@/utils/dateFormat'
+import { countDaysUntil } from '@/utils/dates'
+import { joinList } from '@/utils/text'
+import { getAlertTime, isSuperseded, THRESHOLDS } from '@/utils/thresholds'
+
+export interface ReminderStep {
+  threshold: Threshold
+  status: 'sent' | 'pending' | 'omitted'
+  /** Absent when the time has passed and the server has not said what it sent. */
+  text?: string
+}
+
+const formatSentTime = (sentAt: string, now: Date): string => {
+  const dayCount = countDaysUntil(sentAt, now)
+  if (dayCount === -1) return translate('tasks.reminders.sentYesterday')
+
+  const time = dayCount === 0 ? formatTime(sentAt) : formatShortDate(sentAt, now)
+  return translate('tasks.reminders.sent', { time })
+}
+
+const describeStep = (
+  { dueAt, done, permissions, reminders }: TaskView,
+  threshold: Threshold,
+  now: Date,
+): Omit<ReminderStep, 'threshold'> => {
+  const sentAt = reminders?.find((reminder) => reminder.threshold === threshold)?.sentAt
+  const alertTime = getAlertTime(dueAt, threshold)
+
+  if (sentAt) return { status: 'sent', text: formatSentTime(sentAt, now) }
+  if (!reminders && alertTime <= now) return { status: 'pending' }
+  if (done || !permissions.canComplete) {
+    return { status: 'omitted', text: translate('tasks.reminders.cancelled') }
+  }
+  if (alertTime > now) return { status: 'pending', text: formatDayAndTime(alertTime, now) }
+
+  return isSuperseded(threshold, dueAt, now)
+    ? { status: 'omitted', text: translate('tasks.reminders.skipped') }
+    : { status: 'pending', text: translate('tasks.reminders.sending') }
+}
+
+export const listReminderSteps = (task: TaskView, now: Date): ReminderStep[] =>
+  THRESHOLDS.map((threshold) => ({ threshold, ...describeStep(task, threshold, now) }))
+
+const listReminderTimes = (dueAt: Date, now: Date): string[] => {
+  const firstTime = getAlertTime(dueAt, 'Due48h')
+  const secondTime = getAlertTime(dueAt, 'Due24h')
+  const immediately = translate('tasks.reminderPlan.immediately')
+  const formatAlertTime = (key: 'onDate' | 'onDateAtTime', time: Date): string =>
+    translate(`tasks.reminderPlan.${key}`, { date: formatDate(time, now), time: formatTime(time) })
+
+  if (secondTime <= now) return [immediately]
+
+  const secondText = formatAlertTime('onDateAtTime', secondTime)
+  if (firstTime <= now) return [immediately, secondText]
+
+  // The two times differ when the clocks change between them.
+  const isSameTime = formatTime(firstTime) === formatTime(secondTime)
+  return [formatAlertTime(isSameTime ? 'onDate' : 'onDateAtTime', firstTime), secondText]
+}
+
+/** Says when the reminders for a new due time come. `dueAt` is `null` until a date is chosen. */
+export const describeReminderPlan = (
+  recipientNames: readonly string[],
+  dueAt: Date | null,
+  now: Date,
+): string =>
+  translate('tasks.reminderPlan.sentence', {
+    recipients: joinList(recipientNames),
+    times:
+      dueAt && dueAt > now
+        ? joinList(listReminderTimes(dueAt, now))
+        : translate('tasks.reminderPlan.withoutDate'),
+  })
