@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+import { Keyboard } from 'react-native'
+
+import { FootNote } from '@/components/FootNote'
+import { TextField } from '@/components/form/TextField'
+import { FormScreen } from '@/components/layout/FormScreen'
+import { OnlineButton } from '@/components/sync/OnlineButton'
+import { useJoinSettlement, usePreviewInvite } from '@/hooks/useInvites'
+import { translate } from '@/lang/i18n'
+import type { RootScreenProps } from '@/navigation/types'
+import { FormIntro } from '@/screens/auth/FormIntro'
+import { InvitePreviewCard } from '@/screens/invites/InvitePreviewCard'
+import { parseInviteCode } from '@/screens/invites/parseInviteCode'
+import type { InvitePreview } from '@/types/api'
+import { createFieldErrorHandler } from '@/utils/fieldErrors'
+import { requireOnline } from '@/utils/requireOnline'
+
+const FIELDS_BY_ERROR_CODE = {
+  INVITE_NOT_FOUND: 'code',
+  INVITE_USED: 'code',
+  INVITE_EXPIRED: 'code',
+  ALREADY_MEMBER: 'code',
+  BUYER_EXISTS: 'code',
+  BUYER_CHANGE_FORBIDDEN: 'code',
+  MEMBER_LIMIT_REACHED: 'code',
+  SETTLEMENT_CANCELLED: 'code',
+  RATE_LIMITED: 'code',
+} as const
+
+const validateCode = (text: string): string | true => {
+  if (text.trim() === '') return translate('members.join.codeRequired')
+
+  return parseInviteCode(text) !== null || translate('members.join.codeInvalid')
+}
+
+export const JoinSettlementScreen = ({
+  navigation,
+  route,
+}: RootScreenProps<'JoinSettlement'>): ReactElement => {
+  const form = useForm({ defaultValues: { code: route.params?.code ?? '' } })
+  const code = parseInviteCode(useWatch({ control: form.control, name: 'code' }))
+  const [lastPreview, setLastPreview] = useState<InvitePreview>()
+  const preview = lastPreview?.code === code ? lastPreview : undefined
+  const showFieldError = createFieldErrorHandler(form, FIELDS_BY_ERROR_CODE)
+
+  const lookup = usePreviewInvite({
+    onSuccess: (invitePreview) => {
+      Keyboard.dismiss()
+      setLastPreview(invitePreview)
+    },
+    onError: showFieldError,
+  })
+  const join = useJoinSettlement({
+    onSuccess: ({ id }) => navigation.replace('Settlement', { settlementId: id }),
+    onError: (error) => {
+      const isRefused = showFieldError(error)
+      if (isRefused) setLastPreview(undefined)
+      return isRefused
+    },
+  })
+
+  const lookUpCode = form.handleSubmit(() => code && lookup.submit(code))
+
+  return (
+    <FormScreen
+      footer={
+        !preview && (
+          <OnlineButton
+            label={translate('members.join.continue')}
+            isLoading={lookup.isPending}
+            onPress={lookUpCode}
+          />
+        )
+      }
+    >
+      {!preview && (
+        <FormIntro
+          icon="vpn-key"
+          heading={translate('members.join.heading')}
+          body={translate('members.join.introduction')}
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="code"
+        label={translate('members.join.code')}
+        helperText={preview ? undefined : translate('members.join.codeHelp')}
+        rules={{ validate: validateCode }}
+        autoCapitalize="characters"
+        autoComplete="one-time-code"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={requireOnline(lookUpCode)}
+        autoFocus
+      />
+      {preview ? (
+        <InvitePreviewCard
+          preview={preview}
+          isJoining={join.isPending}
+          onJoin={() => join.submit(preview.code)}
+        />
+      ) : (
+        <FootNote icon="info-outline" text={translate('members.join.newCodeHelp')} />
+      )}
+    </FormScreen>
+  )
+}

@@ -1,0 +1,38 @@
+import { memo, type ReactElement } from 'react'
+
+import { Avatar } from '@/components/Avatar'
+import { ListRow } from '@/components/list/ListRow'
+import { RoleChip } from '@/components/RoleChip'
+import { useNow } from '@/context/ClockContext'
+import { useUser } from '@/context/SessionContext'
+import { translate } from '@/lang/i18n'
+import { MemberMenu } from '@/screens/members/MemberMenu'
+import type { Member, Settlement } from '@/types/api'
+import { formatShortDate } from '@/utils/dateFormat'
+
+interface MemberRowProps {
+  member: Member
+  settlement: Settlement
+}
+
+export const MemberRow = memo(({ member, settlement }: MemberRowProps): ReactElement => {
+  const now = useNow()
+  const { userId, displayName, role, joinedAt } = member
+  const { canRevoke, canTransferOwnership } = settlement.permissions
+  const isUser = userId === useUser().id
+  const hasMenu = !isUser && (canRevoke || canTransferOwnership)
+
+  return (
+    <ListRow
+      title={isUser ? translate('members.row.user', { name: displayName }) : displayName}
+      subtitle={
+        userId === settlement.ownerId
+          ? translate('members.row.owner')
+          : translate('members.row.joined', { date: formatShortDate(joinedAt, now) })
+      }
+      leading={<Avatar name={displayName} role={role} />}
+      trailing={<RoleChip role={role} />}
+      trailingControl={hasMenu && <MemberMenu member={member} settlement={settlement} />}
+    />
+  )
+})

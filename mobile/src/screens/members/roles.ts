@@ -1,0 +1,16 @@
+import type { IconName } from '@/components/Icon'
+import { translate } from '@/lang/i18n'
+import type { Role } from '@/types/api'
+
+/** In display order. */
+export const ROLES: readonly Role[] = ['Buyer', 'Adviser', 'Lawyer', 'Agent']
+
+export const roleIcons: Record<Role, IconName> = {
+  Buyer: 'vpn-key',
+  Adviser: 'account-balance',
+  Lawyer: 'balance',
+  Agent: 'real-estate-agent',
+}
+
+/** Returns the name of `role` for use inside a sentence. */
+export const getRoleNoun = (role: Role): string => translate(`members.roleNouns.${role}`)

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+
+import { IconTile } from '@/components/IconTile'
+import { ScrollScreen } from '@/components/layout/ScrollScreen'
+import { EmptyState } from '@/components/states/EmptyState'
+import { QueryScreen } from '@/components/sync/QueryScreen'
+import { useSettlement } from '@/hooks/useSettlements'
+import type { Settlement } from '@/types/api'
+
+interface PermissionGuardProps {
+  settlementId: string
+  permission: keyof Settlement['permissions']
+  forbiddenTitle: string
+  forbiddenBody: string
+  children: (settlement: Settlement) => ReactElement
+}
+
+/** Loads a form's settlement. Another member's change can remove `permission` while it is open. */
+export const PermissionGuard = ({
+  settlementId,
+  permission,
+  forbiddenTitle,
+  forbiddenBody,
+  children,
+}: PermissionGuardProps): ReactElement => {
+  const query = useSettlement(settlementId)
+
+  return (
+    <QueryScreen query={query}>
+      {(settlement) =>
+        settlement.permissions[permission] ? (
+          children(settlement)
+        ) : (
+          <ScrollScreen>
+            <EmptyState
+              illustration={<IconTile icon="lock" tone="neutral" size={72} />}
+              title={forbiddenTitle}
+              body={forbiddenBody}
+            />
+          </ScrollScreen>
+        )
+      }
+    </QueryScreen>
+  )
+}

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react'
+
+import { CalendarIllustration } from '@/components/illustrations/CalendarIllustration'
+import { CardSectionList, type CardSection } from '@/components/list/CardSectionList'
+import { Notice } from '@/components/Notice'
+import { EmptyState } from '@/components/states/EmptyState'
+import { QueryFallback } from '@/components/sync/QueryFallback'
+import type { QueryState } from '@/hooks/queryState'
+import { translate } from '@/lang/i18n'
+import { RescheduleRow } from '@/screens/settlements/reschedule/RescheduleRow'
+import type { DeadlineSelection } from '@/screens/settlements/reschedule/useDeadlineSelection'
+import type { RescheduleItem, ReschedulePreview } from '@/types/api'
+
+interface ReschedulePreviewListProps {
+  header: ReactNode
+  /** Undefined until a new date is chosen. */
+  query: QueryState<ReschedulePreview> | undefined
+  selection: DeadlineSelection
+}
+
+export const ReschedulePreviewList = ({
+  header,
+  query,
+  selection: { isSelected, setSelected },
+}: ReschedulePreviewListProps): ReactElement => {
+  const deadlines = query?.data?.items ?? []
+
+  const buildSection = (kind: RescheduleItem['kind']): CardSection<RescheduleItem> => {
+    const data = deadlines.filter((deadline) => deadline.kind === kind)
+    const areAllSelected = data.every(isSelected)
+    const actionName = areAllSelected ? 'deselectAll' : 'selectAll'
+
+    return {
+      key: kind,
+      data,
+      title: translate(`settlements.reschedule.sections.${kind}`),
+      action: {
+        label: translate(`settlements.reschedule.${actionName}.${kind}`),
+        onPress: () => setSelected(data, !areAllSelected),
+      },
+    }
+  }
+
+  const emptyReason = query ? 'noDeadlines' : 'noDate'
+  const emptyState = (
+    <EmptyState
+      illustration={<CalendarIllustration />}
+      title={translate(`settlements.reschedule.${emptyReason}.title`)}
+      body={translate(`settlements.reschedule.${emptyReason}.body`)}
+    />
+  )
+
+  return (
+    <CardSectionList
+      sections={[buildSection('Stage'), buildSection('Task')]}
+      keyExtractor={(deadline) => deadline.id}
+      renderItem={(deadline) => (
+        <RescheduleRow
+          deadline={deadline}
+          isSelected={isSelected(deadline)}
+          onChange={setSelected}
+        />
+      )}
+      header={
+        <>
+          {header}
+          {deadlines.length > 0 && (
+            <Notice
+              tone="primary"
+              icon="event-repeat"
+              body={translate('settlements.reschedule.instructions')}
+            />
+          )}
+        </>
+      }
+      empty={query ? <QueryFallback query={query}>{emptyState}</QueryFallback> : emptyState}
+    />
+  )
+}

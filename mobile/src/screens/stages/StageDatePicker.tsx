@@ -1,0 +1,39 @@
+import { max } from 'date-fns/max'
+import { startOfDay } from 'date-fns/startOfDay'
+import { useState, type ReactElement } from 'react'
+
+import { useNow } from '@/context/ClockContext'
+import { useGateways } from '@/context/GatewaysContext'
+import { useEditActions } from '@/hooks/useEdits'
+import { translate } from '@/lang/i18n'
+import type { Stage } from '@/types/api'
+import { parseDate, toDateOnly } from '@/utils/dates'
+
+interface StageDatePickerProps {
+  stage: Stage
+  onClose: () => void
+}
+
+/** Open while mounted. It saves the picked day as the stage's due date. */
+export const StageDatePicker = ({ stage, onClose }: StageDatePickerProps): ReactElement => {
+  const { Picker } = useGateways().datePicker
+  const { updateStage } = useEditActions()
+  const [seenStage] = useState(stage)
+  const today = startOfDay(useNow())
+
+  const saveDueDate = (date: Date): void => {
+    updateStage(seenStage, { dueDate: toDateOnly(date) })
+    onClose()
+  }
+
+  return (
+    <Picker
+      mode="date"
+      label={translate('stages.dueDate.label')}
+      value={max([today, parseDate(seenStage.dueDate ?? today)])}
+      minimumDate={today}
+      onConfirm={saveDueDate}
+      onDismiss={onClose}
+    />
+  )
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/buttons/Button'
+import { FootNote } from '@/components/FootNote'
+import { useConfirm } from '@/context/ConfirmContext'
+import { useUser } from '@/context/SessionContext'
+import { useEditActions } from '@/hooks/useEdits'
+import { translate } from '@/lang/i18n'
+import { formatAlternativeNames } from '@/screens/members/memberLookup'
+import { OpenStageActions } from '@/screens/stages/detail/OpenStageActions'
+import type { StageProps } from '@/screens/stages/types'
+
+/** Shows the status actions, or who has them when the user does not. */
+export const StageFooter = ({ settlement, stage }: StageProps): ReactElement => {
+  const confirm = useConfirm()
+  const user = useUser()
+  const { updateStage } = useEditActions()
+
+  const reopenStage = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: translate('stages.reopen.title', { stage: stage.label }),
+      body: translate(
+        stage.key === 'FundsReleased' ? 'stages.reopen.settledBody' : 'stages.reopen.body',
+      ),
+      confirmLabel: translate('stages.reopen.confirm'),
+    })
+    if (isConfirmed) updateStage(stage, { status: 'InProgress' })
+  }
+
+  if (settlement.status === 'Cancelled') {
+    return <FootNote icon="lock" text={translate('stages.actions.cancelled')} isCentered />
+  }
+  if (!stage.permissions.canEdit) {
+    const names = formatAlternativeNames(settlement.members, stage.editorIds, user.id)
+    return <FootNote icon="lock" text={translate('stages.actions.editors', { names })} isCentered />
+  }
+  if (stage.status !== 'Complete') return <OpenStageActions settlement={settlement} stage={stage} />
+
+  return (
+    <Button
+      variant="outlined"
+      icon="replay"
+      label={translate('stages.actions.reopen')}
+      onPress={reopenStage}
+    />
+  )
+}

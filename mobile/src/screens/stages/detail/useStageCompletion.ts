@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native'
+
+import type { ConfirmOptions } from '@/components/overlays/ConfirmDialog'
+import { useConfirm } from '@/context/ConfirmContext'
+import { useGateways } from '@/context/GatewaysContext'
+import { useUser } from '@/context/SessionContext'
+import { useEditActions } from '@/hooks/useEdits'
+import { translate } from '@/lang/i18n'
+import type { RootNavigation } from '@/navigation/types'
+import { formatAlternativeNames } from '@/screens/members/memberLookup'
+import { findEarlierPendingStage, isStageComplete } from '@/screens/stages/stageOrder'
+import type { Settlement, Stage } from '@/types/api'
+import { showSuccessToast } from '@/utils/toast'
+
+const describeUnfinishedStages = (stages: Stage[]): string =>
+  [
+    translate('stages.release.unfinished', { count: stages.length }),
+    ...stages.map(({ label, status }) =>
+      translate('stages.release.unfinishedStage', {
+        stage: label,
+        status: translate(`stages.statuses.${status}`),
+      }),
+    ),
+  ].join('\n')
+
+const buildReleaseConfirmation = (stages: Stage[]): ConfirmOptions => {
+  const unfinishedStages = stages.filter(
+    (stage) => stage.key !== 'FundsReleased' && !isStageComplete(stage),
+  )
+  const paragraphs = [translate('stages.release.body')]
+  if (unfinishedStages.length > 0) paragraphs.push(describeUnfinishedStages(unfinishedStages))
+
+  return {
+    title: translate('stages.release.title'),
+    body: paragraphs.join('\n\n'),
+    confirmLabel: translate('stages.release.confirm'),
+    cancelLabel: translate('stages.release.cancel'),
+  }
+}
+
+/** Returns a function that completes `stage`, with `note` if given, unless a check stops it. */
+export const useStageCompletion = (
+  { id: settlementId, stages, members }: Settlement,
+  stage: Stage,
+): ((note?: string) => Promise<void>) => {
+  const navigation = useNavigation<RootNavigation>()
+  const confirm = useConfirm()
+  const user = useUser()
+  const { device } = useGateways()
+  const { updateStage } = useEditActions()
+
+  const reportPendingStage = async ({ id, label, editorIds }: Stage): Promise<void> => {
+    const names = formatAlternativeNames(members, editorIds, user.id)
+    const shouldOpen = await confirm({
+      title: translate('stages.order.title'),
+      body: translate('stages.order.body', { stage: label, names }),
+      confirmLabel: translate('stages.order.open', { stage: label }),
+      cancelLabel: translate('common.close'),
+    })
+    if (shouldOpen) navigation.push('StageDetail', { settlementId, stageId: id })
+  }
+
+  return async (note) => {
+    const pendingStage = findEarlierPendingStage(stages, stage)
+    if (pendingStage) return reportPendingStage(pendingStage)
+
+    const settlesPurchase = stage.key === 'FundsReleased'
+    if (settlesPurchase && !(await confirm(buildReleaseConfirmation(stages)))) return
+
+    updateStage(stage, { status: 'Complete', note })
+    void device.playCompletionHaptic()
+
+    if (settlesPurchase) {
+      navigation.popTo('Settlement', { settlementId, screen: 'SettlementHome' })
+    } else {
+      const title = translate('stages.completion.done', { stage: stage.label })
+      showSuccessToast(title)
+    }
+  }
+}
