@@ -12,8 +12,11 @@ export interface MutationCallbacks<Variables, Result = void> {
 }
 
 export interface ServerMutation<Variables> {
-  /** Resolves with whether the request succeeded. It never rejects. */
-  submit: (variables: Variables) => Promise<boolean>
+  /**
+   * Resolves with whether the request succeeded. It never rejects. The toast's Retry calls
+   * `onRetry`, which defaults to resending `variables`.
+   */
+  submit: (variables: Variables, onRetry?: () => void) => Promise<boolean>
   isPending: boolean
 }
 
@@ -33,7 +36,7 @@ export const useServerMutation = <Variables, Result>(
     }
   })
 
-  const submit = (variables: Variables): Promise<boolean> =>
+  const submit = (variables: Variables, onRetry?: () => void): Promise<boolean> =>
     mutateAsync(variables).then(
       (result) => {
         callbacksRef.current.onSuccess?.(result, variables)
@@ -41,7 +44,7 @@ export const useServerMutation = <Variables, Result>(
       },
       (error: unknown) => {
         const isShown = callbacksRef.current.onError?.(error, variables)
-        if (!isShown) showErrorToast(error, () => void submit(variables))
+        if (!isShown) showErrorToast(error, onRetry ?? (() => void submit(variables)))
         return false
       },
     )

@@ -167,6 +167,26 @@ export const documents = {
     newerVersionBody: 'It replaces the version you opened, so check it before you decide.',
     reviewNewerVersion: 'Review version %{version}',
   },
+  request: {
+    title: 'Request document',
+    suggestedTitles: {
+      DepositProof: 'Send proof of deposit',
+      Identity: 'Send proof of identity',
+      LoanOffer: 'Send the loan offer',
+      TitleDeed: 'Send the title deed',
+      Contract: 'Send the contract',
+      SettlementStatement: 'Send the settlement statement',
+    },
+    outsideDefaults:
+      'This type isn’t normally shared with the %{role}. %{name} chooses whether you see it.',
+    submit: 'Send request',
+    sent: 'Request sent to %{name}',
+    noMembersTitle: 'No one to ask yet',
+    noMembersBody: 'You can request a document once another member has joined.',
+    invite: 'Invite a member',
+    forbiddenTitle: 'You can’t request a document',
+    forbiddenBody: 'An adviser, lawyer or agent can, unless the settlement is cancelled.',
+  },
   edit: {
     title: 'Edit document',
     submit: 'Save changes',

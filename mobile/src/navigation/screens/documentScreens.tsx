@@ -3,6 +3,7 @@ import { RootStack } from '@/navigation/RootStack'
 import { DocumentCameraScreen } from '@/screens/documents/camera/DocumentCameraScreen'
 import { DocumentDetailScreen } from '@/screens/documents/detail/DocumentDetailScreen'
 import { EditDocumentScreen } from '@/screens/documents/edit/EditDocumentScreen'
+import { RequestDocumentScreen } from '@/screens/documents/request/RequestDocumentScreen'
 import { UploadDocumentScreen } from '@/screens/documents/upload/UploadDocumentScreen'
 import { DocumentsScreen } from '@/screens/documents/vault/DocumentsScreen'
 import { NewPropertyQueryScreen } from '@/screens/propertyQueries/NewPropertyQueryScreen'
@@ -39,6 +40,11 @@ export const documentScreens = (
       name="DocumentCamera"
       component={DocumentCameraScreen}
       options={{ title: translate('documents.camera.title') }}
+    />
+    <RootStack.Screen
+      name="RequestDocument"
+      component={RequestDocumentScreen}
+      options={{ title: translate('documents.request.title') }}
     />
     <RootStack.Screen
       name="NewPropertyQuery"

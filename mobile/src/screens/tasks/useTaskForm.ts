@@ -24,7 +24,7 @@ export interface TaskValues extends DueValues {
 }
 
 /** The server's limit. A queued task is refused only after its form has closed, so check it here. */
-const MAX_OPEN_TASK_COUNT = 500
+export const MAX_OPEN_TASK_COUNT = 500
 
 const buildDefaultValues = (userId: string, task?: Task): TaskValues => ({
   kind: task?.kind ?? 'General',

@@ -8,9 +8,8 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useDocumentTypes, useUpdateDocument } from '@/hooks/useDocuments'
 import { translate } from '@/lang/i18n'
 import { DocumentTitleField } from '@/screens/documents/DocumentTitleField'
-import { useHideToastOnEdit } from '@/screens/documents/useHideToastOnEdit'
 import { VisibilityField } from '@/screens/documents/visibility/VisibilityField'
-import type { Document, Settlement } from '@/types/api'
+import type { Document, Settlement, UpdateDocumentBody } from '@/types/api'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 import { showToast } from '@/utils/toast'
 
@@ -26,7 +25,6 @@ export const EditDocumentForm = ({ document, settlement }: EditDocumentFormProps
     defaultValues: { title: document.title, visibleRoles: document.visibleRoles },
   })
   const releaseGuard = useDiscardGuard(form.formState.isDirty)
-  useHideToastOnEdit(form)
 
   const update = useUpdateDocument(document.id, {
     onSuccess: ({ title }) => {
@@ -41,9 +39,10 @@ export const EditDocumentForm = ({ document, settlement }: EditDocumentFormProps
     },
     onError: createFieldErrorHandler(form),
   })
-  const submitForm = form.handleSubmit(({ title, visibleRoles }) =>
-    update.submit({ title: title.trim(), visibleRoles }),
-  )
+
+  // Retry reads the form again, so it cannot share with a role that was switched off meanwhile.
+  const sendValues = ({ title, visibleRoles }: Required<UpdateDocumentBody>): Promise<boolean> =>
+    update.submit({ title: title.trim(), visibleRoles }, form.handleSubmit(sendValues))
 
   return (
     <FormProvider {...form}>
@@ -52,7 +51,7 @@ export const EditDocumentForm = ({ document, settlement }: EditDocumentFormProps
           <OnlineButton
             label={translate('documents.edit.submit')}
             isLoading={update.isPending}
-            onPress={submitForm}
+            onPress={form.handleSubmit(sendValues)}
           />
         }
       >

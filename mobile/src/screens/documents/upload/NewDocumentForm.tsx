@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 
 import { useUploadDocument } from '@/hooks/useDocumentFiles'
-import type { DocumentCallbacks } from '@/hooks/useDocuments'
 import { translate } from '@/lang/i18n'
 import { DocumentTitleField } from '@/screens/documents/DocumentTitleField'
 import { DocumentTypeField } from '@/screens/documents/DocumentTypeField'
@@ -11,6 +10,7 @@ import { RequestField } from '@/screens/documents/upload/RequestField'
 import { UpdateSuggestions } from '@/screens/documents/upload/UpdateSuggestions'
 import { UploadLayout } from '@/screens/documents/upload/UploadLayout'
 import { getDefaultVisibleRoles, type UploadValues } from '@/screens/documents/upload/uploadValues'
+import { useUploadCallbacks } from '@/screens/documents/upload/useUploadCallbacks'
 import { VisibilityField } from '@/screens/documents/visibility/VisibilityField'
 import type { DocumentType, DocumentTypeRule, Settlement, Task } from '@/types/api'
 
@@ -19,53 +19,67 @@ interface NewDocumentFormProps {
   typeRules: readonly DocumentTypeRule[]
   /** The open requests that the upload may complete, of every type. */
   requests: readonly Task[]
-  callbacks: DocumentCallbacks<unknown>
 }
 
 export const NewDocumentForm = ({
   settlement,
   typeRules,
   requests,
-  callbacks,
 }: NewDocumentFormProps): ReactElement => {
   const { control, handleSubmit, setValue } = useFormContext<UploadValues>()
-  const [type, visibleRoles] = useWatch({ control, name: ['type', 'visibleRoles'] })
-  const upload = useUploadDocument(settlement.id, callbacks)
-  const typeRule = typeRules.find((rule) => rule.type === type)
-  const matchingRequests = requests.filter(({ linkedDocType }) => linkedDocType === type)
+  const [selectedType, selectedRoles] = useWatch({ control, name: ['type', 'visibleRoles'] })
+  const upload = useUploadDocument(settlement.id, useUploadCallbacks())
+  const typeRule = typeRules.find((rule) => rule.type === selectedType)
+
+  const listRequests = (requestedType: DocumentType | null): Task[] =>
+    requests.filter(({ linkedDocType }) => linkedDocType === requestedType)
 
   // Choosing the current type again must not share with a role that the user has switched off.
   const applyDefaultVisibility = (newType: DocumentType): void => {
-    if (newType === type) return
+    if (newType === selectedType) return
 
     setValue('visibleRoles', getDefaultVisibleRoles(typeRules, newType, settlement.role))
   }
 
-  const submitForm = handleSubmit(async ({ file, title, requestId }) => {
+  // Retry reads the form again, so it cannot share with a role that was switched off meanwhile.
+  const sendValues = async ({
+    file,
+    type,
+    title,
+    visibleRoles,
+    requestId,
+  }: UploadValues): Promise<void> => {
     if (!file || !type) return
 
-    const request = matchingRequests.find(({ id }) => id === requestId)
-    await upload.submit({ file, type, title: title.trim(), visibleRoles, requestId: request?.id })
-  })
+    const request = listRequests(type).find(({ id }) => id === requestId)
+    await upload.submit(
+      { file, type, title: title.trim(), visibleRoles, requestId: request?.id },
+      handleSubmit(sendValues),
+    )
+  }
 
   return (
     <UploadLayout
       upload={upload}
       submitLabel={translate('documents.upload.submit')}
-      onSubmit={submitForm}
+      onSubmit={handleSubmit(sendValues)}
     >
       <FileField disabled={upload.isPending} />
       <DocumentTypeField
-        helperText={type ? undefined : translate('documents.upload.typeHint')}
+        helperText={selectedType ? undefined : translate('documents.upload.typeHint')}
         disabled={upload.isPending}
         onChange={applyDefaultVisibility}
       />
-      <UpdateSuggestions settlementId={settlement.id} type={type} disabled={upload.isPending} />
+      <UpdateSuggestions
+        settlementId={settlement.id}
+        type={selectedType}
+        disabled={upload.isPending}
+      />
       <DocumentTitleField disabled={upload.isPending} />
       <RequestField
-        requests={matchingRequests}
+        requests={listRequests(selectedType)}
         members={settlement.members}
-        visibleRoles={visibleRoles}
+        visibleRoles={selectedRoles}
         disabled={upload.isPending}
       />
       {typeRule && (

@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form'
 import { FieldMessage } from '@/components/form/FieldMessage'
 import { QueryScreen } from '@/components/sync/QueryScreen'
 import { useUploadDocumentVersion } from '@/hooks/useDocumentFiles'
-import { useDocument, type DocumentCallbacks } from '@/hooks/useDocuments'
+import { useDocument } from '@/hooks/useDocuments'
 import { translate } from '@/lang/i18n'
 import { DocumentSummary } from '@/screens/documents/DocumentSummary'
 import { ReviewCommentNotice } from '@/screens/documents/ReviewCommentNotice'
@@ -12,6 +12,7 @@ import { FileField } from '@/screens/documents/upload/FileField'
 import { RequestField } from '@/screens/documents/upload/RequestField'
 import { UploadLayout } from '@/screens/documents/upload/UploadLayout'
 import type { UploadValues } from '@/screens/documents/upload/uploadValues'
+import { useUploadCallbacks } from '@/screens/documents/upload/useUploadCallbacks'
 import type { Settlement, Task } from '@/types/api'
 
 interface NewVersionFormProps {
@@ -19,28 +20,26 @@ interface NewVersionFormProps {
   documentId: string
   /** The open requests that the upload may complete, of every type. */
   requests: readonly Task[]
-  callbacks: DocumentCallbacks<unknown>
 }
 
 export const NewVersionForm = ({
   settlement,
   documentId,
   requests,
-  callbacks,
 }: NewVersionFormProps): ReactElement => {
   const { handleSubmit } = useFormContext<UploadValues>()
   const documentQuery = useDocument(settlement.id, documentId)
-  const upload = useUploadDocumentVersion(documentId, callbacks)
+  const upload = useUploadDocumentVersion(documentId, useUploadCallbacks())
   const matchingRequests = requests.filter(
     ({ linkedDocType }) => linkedDocType === documentQuery.data?.type,
   )
 
-  const submitForm = handleSubmit(async ({ file, requestId }) => {
+  const sendValues = async ({ file, requestId }: UploadValues): Promise<void> => {
     if (!file) return
 
     const request = matchingRequests.find(({ id }) => id === requestId)
-    await upload.submit({ file, requestId: request?.id })
-  })
+    await upload.submit({ file, requestId: request?.id }, handleSubmit(sendValues))
+  }
 
   return (
     <QueryScreen query={documentQuery}>
@@ -50,7 +49,7 @@ export const NewVersionForm = ({
           submitLabel={translate('documents.upload.submitVersion', {
             version: document.version + 1,
           })}
-          onSubmit={submitForm}
+          onSubmit={handleSubmit(sendValues)}
         >
           <DocumentSummary document={document} />
           <ReviewCommentNotice document={document} />

@@ -8,7 +8,7 @@ export interface VerifierContext {
   members: readonly Member[]
 }
 
-const listRoleLabels = (roles: readonly Role[]): string[] =>
+export const listRoleLabels = (roles: readonly Role[]): string[] =>
   roles.map((role) => translate(`common.roles.${role}`))
 
 /** "Visible to Buyer, Adviser and Lawyer" */

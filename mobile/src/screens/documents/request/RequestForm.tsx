@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react'
+import { FormProvider, useWatch } from 'react-hook-form'
+
+import { Button } from '@/components/buttons/Button'
+import { FootNote } from '@/components/FootNote'
+import { FieldMessage } from '@/components/form/FieldMessage'
+import { FormScreen } from '@/components/layout/FormScreen'
+import { Section } from '@/components/layout/Section'
+import { Notice } from '@/components/Notice'
+import { useDocumentTypes } from '@/hooks/useDocuments'
+import { translate } from '@/lang/i18n'
+import { DocumentTitleField } from '@/screens/documents/DocumentTitleField'
+import { DocumentTypeField } from '@/screens/documents/DocumentTypeField'
+import { useRequestForm } from '@/screens/documents/request/useRequestForm'
+import { listRoleLabels } from '@/screens/documents/visibility/describeVisibility'
+import { AssigneeTiles } from '@/screens/tasks/AssigneeTiles'
+import { DueFields } from '@/screens/tasks/DueFields'
+import { ReminderPlanNotice } from '@/screens/tasks/ReminderPlanNotice'
+import type { DocumentType, Member, Role, Settlement } from '@/types/api'
+import { joinList } from '@/utils/text'
+
+interface RequestFormProps {
+  settlement: Settlement
+  otherMembers: readonly Member[]
+  defaultAssignee: Member
+}
+
+/** `Other` has no suggestion, because only the requester can say what they need. */
+const suggestRequestTitle = (type: DocumentType | null): string =>
+  type && type !== 'Other' ? translate(`documents.request.suggestedTitles.${type}`) : ''
+
+export const RequestForm = ({
+  settlement,
+  otherMembers,
+  defaultAssignee,
+}: RequestFormProps): ReactElement => {
+  const { form, submitForm } = useRequestForm(settlement.id, defaultAssignee.userId)
+  const { control, getValues, setValue } = form
+  const { errors, isSubmitted, isSubmitSuccessful } = form.formState
+  const [type, assigneeId] = useWatch({ control, name: ['type', 'assigneeId'] })
+  const typeRule = useDocumentTypes().data?.find((rule) => rule.type === type)
+  const assignee = otherMembers.find(({ userId }) => userId === assigneeId) ?? defaultAssignee
+  const visibleRoles = [...new Set<Role>(['Buyer', settlement.role, assignee.role])]
+
+  const replaceSuggestedTitle = (newType: DocumentType): void => {
+    const isTitleTyped = !['', suggestRequestTitle(type)].includes(getValues('title'))
+    if (!isTitleTyped)
+      setValue('title', suggestRequestTitle(newType), { shouldValidate: isSubmitted })
+  }
+
+  const footer = (
+    <>
+      <FieldMessage error={errors.root?.message} />
+      <Button
+        label={translate('documents.request.submit')}
+        // The screen still takes taps while it closes.
+        isLoading={isSubmitSuccessful}
+        onPress={submitForm}
+      />
+    </>
+  )
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen footer={footer}>
+        <DocumentTypeField onChange={replaceSuggestedTitle} />
+        {typeRule && !typeRule.defaultVisibleRoles.includes(settlement.role) && (
+          <Notice
+            tone="warning"
+            icon="visibility-off"
+            body={translate('documents.request.outsideDefaults', {
+              role: translate(`common.roles.${settlement.role}`),
+              name: assignee.shortName,
+            })}
+          />
+        )}
+        <DocumentTitleField />
+        <AssigneeTiles
+          members={otherMembers}
+          value={assigneeId}
+          onChange={(value) => setValue('assigneeId', value, { shouldDirty: true })}
+        />
+        <Section title={translate('tasks.form.due')}>
+          <DueFields />
+        </Section>
+        <ReminderPlanNotice
+          kind="DocumentRequest"
+          assignee={{ id: assignee.userId, shortName: assignee.shortName }}
+        />
+        <FootNote
+          icon="lock"
+          text={translate('tasks.visibleToRoles', {
+            roles: joinList(listRoleLabels(visibleRoles)),
+          })}
+          isCentered
+        />
+      </FormScreen>
+    </FormProvider>
+  )
+}
