@@ -95,7 +95,12 @@ BEGIN
       SELECT CASE state WHEN 'Open' THEN 'Reassigned' ELSE state END
       FROM get_deadline(deadline_id, deadline_kind)
     )
-    WHERE settlement_id = target_id AND state = 'Open'
+    WHERE settlement_id = target_id
+      AND (
+        state = 'Open'
+        -- The deadline may have reopened for other recipients.
+        OR state IN ('Done', 'Cancelled') AND deadline_id IN (SELECT deadline_id FROM expected)
+      )
       AND (deadline_id, deadline_kind, recipient_id)
         NOT IN (SELECT deadline_id, deadline_kind, recipient_id FROM expected)
   )
