@@ -29,10 +29,15 @@ const getActorName = ({ actorId, actorName }: EventRow, viewerId: string): strin
 }
 
 const getSubjectName = (event: EventRow, viewerId: string): string | null => {
-  if (event.subjectId === viewerId) {
-    return translate(event.actorId === viewerId ? 'labels.yourself' : 'labels.youAsSubject')
+  const { actorId, subjectId, subjectName, details } = event
+  if (!subjectId) return null
+
+  // The wording of a change that a departure causes does not name the actor.
+  if (subjectId === actorId && !details.isCausedByDeparture) {
+    return translate(subjectId === viewerId ? 'labels.yourself' : 'labels.themselves')
   }
-  return event.subjectId && presentPerson(event.subjectId, event.subjectName).shortName
+  if (subjectId === viewerId) return translate('labels.youAsSubject')
+  return presentPerson(subjectId, subjectName).shortName
 }
 
 const getTitle = ({ type, details }: EventRow): string | null => {

@@ -3,10 +3,11 @@ import type { Person } from '../schemas/common.js'
 
 const HONORIFIC_OR_INITIAL_PATTERN = /^(mr|mrs|ms|mx|miss|dr|prof|sir|\p{L})\.?$/iu
 
-/** The first word, unless it cannot stand alone: "Dr Okafor" and "J. Byrne" stay whole. */
+/** The first word, unless it cannot stand alone, as in "Dr Okafor", "J. Byrne" or "Byrne, Erin". */
 const getShortName = (displayName: string): string => {
   const [firstWord = displayName] = displayName.split(' ', 1)
-  return HONORIFIC_OR_INITIAL_PATTERN.test(firstWord) ? displayName : firstWord
+  const isGivenName = !HONORIFIC_OR_INITIAL_PATTERN.test(firstWord) && !firstWord.endsWith(',')
+  return isGivenName ? firstWord : displayName
 }
 
 /** `displayName` is null for a deleted account. */

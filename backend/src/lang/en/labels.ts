@@ -3,6 +3,7 @@ export const labels = {
   youAsActor: 'You',
   youAsSubject: 'you',
   yourself: 'yourself',
+  themselves: 'themselves',
   settlementDate: 'Settlement date',
   roles: { Buyer: 'Buyer', Adviser: 'Adviser', Lawyer: 'Lawyer', Agent: 'Agent' },
   stages: {
