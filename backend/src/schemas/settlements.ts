@@ -102,7 +102,7 @@ export type SettlementListQuery = z.output<typeof settlementListQuerySchema>
 const joinAddressLines = (address: string): string =>
   address
     .split(/[\r\n]+/)
-    .map((line) => line.trim().replace(/,$/, ''))
+    .map((line) => line.trim().replace(/\s+/g, ' ').replace(/ ?,$/, ''))
     .filter(Boolean)
     .join(', ')
 
