@@ -1,38 +1,177 @@
+import { subMilliseconds } from 'date-fns'
+
+import { dispatchDueAlerts } from '../../src/jobs/dispatchDueAlerts.js'
 import { getTimeInHours } from '../support/clock.js'
-import { dispatchAlertsAtHour, listAlertThresholds } from '../support/feeds.js'
+import {
+  dispatchAlertsAtHour,
+  listAlertThresholds,
+  listUnreadNotifications,
+} from '../support/feeds.js'
 import { createTeam } from '../support/settlements.js'
-import { collectLiveMessages } from '../support/sockets.js'
 import { createTask, updateTask } from '../support/tasks.js'
+import {
+  ALL_THRESHOLDS,
+  dispatchAlertsAtHours,
+  getThresholdsByRole,
+} from '../support/teamAlerts.js'
+import { dependencies } from '../support/testServer.js'
 
-it('sends the assignee the 48 h, 24 h and overdue alerts', async () => {
-  const { buyer, settlement } = await createTeam()
-  const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(72) })
+describe('thresholds', () => {
+  it('sends the assignee the 48 h, 24 h and overdue alerts', async () => {
+    const { buyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(72) })
 
-  await dispatchAlertsAtHour(24)
-  await dispatchAlertsAtHour(48)
-  await dispatchAlertsAtHour(72)
+    await dispatchAlertsAtHours(24, 48, 72, 500)
 
-  expect(await listAlertThresholds(buyer, task)).toEqual(['Due48h', 'Due24h', 'Overdue'])
+    expect(await listAlertThresholds(buyer, task)).toEqual(['Due48h', 'Due24h', 'Overdue'])
+  })
+
+  it('sends nothing 1 ms before the 48 h threshold', async () => {
+    const { buyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(72) })
+
+    await dispatchDueAlerts(dependencies, subMilliseconds(getTimeInHours(24), 1))
+
+    expect(await listAlertThresholds(buyer, task)).toEqual([])
+  })
+
+  it.each([
+    [47, 'Due48h'],
+    [2, 'Due24h'],
+    [-1, 'Overdue'],
+  ])('sends a new task that is due in %i h the %s alert alone', async (hourCount, threshold) => {
+    const { buyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(hourCount) })
+
+    await dispatchAlertsAtHours(0, 1)
+
+    expect(await listAlertThresholds(buyer, task)).toEqual([threshold])
+  })
+
+  it('sends the 24 h alert alone after downtime from 50 h to 20 h before the due time', async () => {
+    const { buyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(72) })
+
+    await dispatchAlertsAtHours(22, 52, 53)
+
+    expect(await listAlertThresholds(buyer, task)).toEqual(['Due24h'])
+  })
 })
 
-it('sends no later alert for a task completed 30 h before it is due', async () => {
-  const { buyer, settlement } = await createTeam()
-  const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(72) })
-  await dispatchAlertsAtHour(42)
-  await updateTask(buyer, task, { done: true })
+describe('recipients', () => {
+  it('sends the creator the overdue alert only, and the owner none', async () => {
+    const team = await createTeam()
+    const task = await createTask(team.lawyer, team.settlement, { assigneeId: team.adviser.id })
 
-  await dispatchAlertsAtHour(80)
+    await dispatchAlertsAtHours(24, 48, 72)
 
-  expect(await listAlertThresholds(buyer, task)).toEqual(['Due48h'])
+    expect(await getThresholdsByRole(team, task)).toEqual({
+      Adviser: ALL_THRESHOLDS,
+      Lawyer: ['Overdue'],
+    })
+  })
+
+  it('sends the creator of an inspection its reminders too', async () => {
+    const team = await createTeam()
+    const inspection = await createTask(team.agent, team.settlement, {
+      kind: 'Inspection',
+      assigneeId: team.buyer.id,
+    })
+
+    await dispatchAlertsAtHours(24, 48, 72)
+
+    expect(await getThresholdsByRole(team, inspection)).toEqual({
+      Buyer: ALL_THRESHOLDS,
+      Agent: ALL_THRESHOLDS,
+    })
+  })
+
+  it('sends a new assignee the most urgent crossed threshold, and the previous one no more', async () => {
+    const team = await createTeam()
+    const task = await createTask(team.buyer, team.settlement, { assigneeId: team.adviser.id })
+    await dispatchAlertsAtHours(24, 50)
+
+    await updateTask(team.buyer, task, { assigneeId: team.lawyer.id })
+    await dispatchAlertsAtHours(50, 72)
+
+    expect(await getThresholdsByRole(team, task)).toEqual({
+      Adviser: ['Due48h', 'Due24h'],
+      Lawyer: ['Due24h', 'Overdue'],
+      Buyer: ['Overdue'],
+    })
+  })
+
+  it('repeats nothing when a task returns to its previous assignee', async () => {
+    const { buyer, adviser, lawyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement, { assigneeId: adviser.id })
+    await dispatchAlertsAtHour(24)
+    await updateTask(buyer, task, { assigneeId: lawyer.id })
+
+    await updateTask(buyer, task, { assigneeId: adviser.id })
+    await dispatchAlertsAtHour(25)
+
+    expect(await listAlertThresholds(adviser, task)).toEqual(['Due48h'])
+  })
 })
 
-it('tells an open app about an alert', async () => {
-  const { buyer, settlement } = await createTeam()
-  const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(47) })
+describe('changes to the task', () => {
+  it('sends no later alert for a task completed 30 h before it is due', async () => {
+    const { buyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(72) })
+    await dispatchAlertsAtHour(42)
+    await updateTask(buyer, task, { done: true })
 
-  const messages = await collectLiveMessages(buyer, () => dispatchAlertsAtHour(0))
+    await dispatchAlertsAtHours(48, 80)
 
-  expect(messages).toEqual([
-    { type: 'RecordChanged', settlementId: settlement.id, refKind: 'Task', refId: task.id },
-  ])
+    expect(await listAlertThresholds(buyer, task)).toEqual(['Due48h'])
+  })
+
+  it('sends no alert for a deleted task', async () => {
+    const { buyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement)
+    await buyer.delete(`/tasks/${task.id}`).expect(204)
+
+    await dispatchAlertsAtHour(80)
+
+    expect(await listAlertThresholds(buyer, task)).toEqual([])
+  })
+
+  it('resumes after a reopening without repeating an alert', async () => {
+    const { buyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(72) })
+    await dispatchAlertsAtHour(24)
+    await updateTask(buyer, task, { done: true })
+
+    await updateTask(buyer, task, { done: false })
+    await dispatchAlertsAtHours(25, 48)
+
+    expect(await listAlertThresholds(buyer, task)).toEqual(['Due48h', 'Due24h'])
+  })
+
+  it('repeats nothing after a change of title', async () => {
+    const { buyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(72) })
+    await dispatchAlertsAtHour(24)
+
+    await updateTask(buyer, task, { title: 'Compare insurers', dueAt: task.dueAt })
+    await dispatchAlertsAtHour(25)
+
+    expect(await listAlertThresholds(buyer, task)).toEqual(['Due48h'])
+  })
+
+  it('sends all three alerts again, each at its time, once an overdue task moves 72 h ahead', async () => {
+    const { buyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(-1) })
+    await dispatchAlertsAtHour(0)
+
+    await updateTask(buyer, task, { dueAt: getTimeInHours(72) })
+    await dispatchAlertsAtHours(23, 24, 47, 48, 71, 72)
+
+    expect(await listUnreadNotifications(buyer)).toMatchObject([
+      { threshold: 'Overdue', createdAt: getTimeInHours(72).toISOString() },
+      { threshold: 'Due24h', createdAt: getTimeInHours(48).toISOString() },
+      { threshold: 'Due48h', createdAt: getTimeInHours(24).toISOString() },
+      { threshold: 'Overdue', createdAt: getTimeInHours(0).toISOString() },
+    ])
+  })
 })

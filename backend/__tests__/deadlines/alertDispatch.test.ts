@@ -1,0 +1,92 @@
+import { createDependencies } from '../../src/dependencies.js'
+import { dispatchDueAlerts } from '../../src/jobs/dispatchDueAlerts.js'
+import { lockSettlement } from '../../src/models/settlements.js'
+import { getTimeInHours } from '../support/clock.js'
+import { dispatchAlertsAtHour, listAlertThresholds, listEvents } from '../support/feeds.js'
+import { createSettlement, createTeam } from '../support/settlements.js'
+import { createTask } from '../support/tasks.js'
+import { dispatchAlertsAtHours } from '../support/teamAlerts.js'
+import { database, dependencies, settings } from '../support/testServer.js'
+
+const dispatchDuringWrite = ({ id }: { id: string }, hourCount: number) =>
+  database.runSystemTransaction(async (transaction) => {
+    await lockSettlement(transaction, { kind: 'Settlement', id })
+    await dispatchAlertsAtHour(hourCount)
+  })
+
+it('sends one overdue alert to a creator who is the assignee when the job runs twice', async () => {
+  const { buyer, settlement } = await createTeam()
+  const task = await createTask(buyer, settlement)
+
+  await dispatchAlertsAtHours(72, 72)
+
+  expect(await listAlertThresholds(buyer, task)).toEqual(['Overdue'])
+})
+
+it('sends one overdue alert when two connection pools run the job at once', async () => {
+  const { buyer, settlement } = await createTeam()
+  const task = await createTask(buyer, settlement)
+  const secondDependencies = await createDependencies(settings, dependencies.logger)
+  // This run connects the second pool, so that the two runs below overlap.
+  await dispatchDueAlerts(secondDependencies, getTimeInHours(0))
+
+  await Promise.all([
+    dispatchDueAlerts(dependencies, getTimeInHours(72)),
+    dispatchDueAlerts(secondDependencies, getTimeInHours(72)),
+  ]).finally(secondDependencies.database.close)
+
+  expect(await listAlertThresholds(buyer, task)).toEqual(['Overdue'])
+})
+
+it('sends no less urgent alert from a process whose clock is behind', async () => {
+  const { buyer, settlement } = await createTeam()
+  const task = await createTask(buyer, settlement)
+
+  await dispatchAlertsAtHours(48, 47)
+
+  expect(await listAlertThresholds(buyer, task)).toEqual(['Due24h'])
+})
+
+it('does not let a write in one settlement delay the alerts of another', async () => {
+  const { buyer, settlement } = await createTeam()
+  await createTask(buyer, settlement)
+  const otherTask = await createTask(buyer, await createSettlement(buyer))
+
+  await dispatchDuringWrite(settlement, 72)
+
+  expect(await listAlertThresholds(buyer, otherTask)).toEqual(['Overdue'])
+})
+
+it('sends the alerts of a locked settlement on the next run', async () => {
+  const { buyer, settlement } = await createTeam()
+  const task = await createTask(buyer, settlement)
+  await dispatchDuringWrite(settlement, 72)
+
+  await dispatchAlertsAtHour(72)
+
+  expect(await listAlertThresholds(buyer, task)).toEqual(['Overdue'])
+})
+
+it('records one event without an actor for an alert with two recipients', async () => {
+  const { buyer, lawyer, settlement } = await createTeam()
+  const task = await createTask(lawyer, settlement, { assigneeId: buyer.id })
+
+  await dispatchAlertsAtHour(72)
+
+  expect(await listEvents(buyer, settlement, { refId: task.id })).toMatchObject([
+    { type: 'DeadlineAlert', actor: null, threshold: 'Overdue', dueAt: task.dueAt },
+    { type: 'TaskCreated' },
+  ])
+})
+
+it('keeps the alert in the inbox and the feed while deadlines are toggled off', async () => {
+  const { buyer, settlement } = await createTeam()
+  await buyer.patch('/me', { notifPrefs: { Deadline: false } }).expect(200)
+  const task = await createTask(buyer, settlement)
+
+  await dispatchAlertsAtHour(24)
+
+  const [newestEvent] = await listEvents(buyer, settlement)
+  expect(newestEvent).toMatchObject({ refId: task.id, threshold: 'Due48h' })
+  expect(await listAlertThresholds(buyer, task)).toEqual(['Due48h'])
+})
