@@ -28,6 +28,9 @@ const runAdminSql = async (databaseUrl: string, sql: string): Promise<number> =>
 }
 
 export const createDatabaseIfMissing = async (databaseUrl: string): Promise<void> => {
+  if (!URL.canParse(databaseUrl)) {
+    throw new Error('DATABASE_URL must be a valid URL, with its password percent-encoded')
+  }
   const name = getDatabaseName(databaseUrl)
   if (!name) throw new Error('DATABASE_URL must end in a database name, such as /keyday')
 

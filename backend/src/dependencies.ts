@@ -17,7 +17,11 @@ export const createDependencies = async (
     database,
     accessTokens: await createAccessTokens(settings.ACCESS_TOKEN_SECRET),
     rateLimiter: createRateLimiter(database),
-    fileStore: await createFileStore(settings.STORAGE_DIRECTORY, settings.MASTER_KEYS),
+    fileStore: await createFileStore(
+      settings.STORAGE_DIRECTORY,
+      settings.MASTER_KEYS,
+      settings.ACTIVE_MASTER_KEY_VERSION,
+    ),
     mailer: createMailer(settings.SMTP_URL, settings.MAIL_FROM),
     logger,
     getNow: () => new Date(),

@@ -17,10 +17,11 @@ export const startServer = async (
   dependencies: Dependencies,
   httpServer: Server,
   port: number,
+  listenAddress?: string,
 ): Promise<void> => {
   const liveUpdates = await startLiveUpdates(dependencies, httpServer)
   httpServer.requestTimeout = REQUEST_TIMEOUT_MS
-  await once(httpServer.listen(port), 'listening')
+  await once(httpServer.listen(port, listenAddress), 'listening')
   const stopJobs = startJobs(dependencies)
 
   const stopServer = async (): Promise<void> => {

@@ -23,7 +23,14 @@ export const databaseSettingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 })
 
-export const vaultSettingsSchema = databaseSettingsSchema.extend({ MASTER_KEYS: masterKeysSchema })
+export const vaultSettingsSchema = databaseSettingsSchema.extend({
+  MASTER_KEYS: masterKeysSchema,
+  ACTIVE_MASTER_KEY_VERSION: z.coerce.number().int().optional(),
+})
+
+export const keyRotationSettingsSchema = vaultSettingsSchema.extend({
+  ACTIVE_MASTER_KEY_VERSION: z.never('must be unset in every process before a rotation').optional(),
+})
 
 export const serverSettingsSchema = vaultSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
@@ -37,14 +44,31 @@ export type ServerSettings = z.output<typeof serverSettingsSchema>
 
 export const productionSettingsSchema = serverSettingsSchema
   .extend({
+    LISTEN_ADDRESS: z.string().optional(),
     TLS_CERTIFICATE_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
     TLS_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   })
   .refine(
-    (settings) =>
-      (settings.TLS_CERTIFICATE_FILE && settings.TLS_KEY_FILE) || settings.TLS_PROXY_COUNT > 0,
-    'Set TLS_CERTIFICATE_FILE and TLS_KEY_FILE, or TLS_PROXY_COUNT behind a proxy that ends TLS',
+    ({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE, TLS_PROXY_COUNT }) =>
+      TLS_CERTIFICATE_FILE || TLS_KEY_FILE
+        ? TLS_CERTIFICATE_FILE && TLS_KEY_FILE
+        : TLS_PROXY_COUNT > 0,
+    {
+      message:
+        'Set both TLS_CERTIFICATE_FILE and TLS_KEY_FILE, or only TLS_PROXY_COUNT behind a proxy that ends TLS',
+      // Also when other settings are invalid, so that one message lists everything.
+      when: () => true,
+    },
+  )
+  .refine(
+    ({ MASTER_KEYS, ACTIVE_MASTER_KEY_VERSION }) =>
+      ACTIVE_MASTER_KEY_VERSION === undefined || MASTER_KEYS.has(ACTIVE_MASTER_KEY_VERSION),
+    {
+      path: ['ACTIVE_MASTER_KEY_VERSION'],
+      message: 'must be a version in MASTER_KEYS',
+      when: ({ issues }) => issues.length === 0,
+    },
   )
 
 /** Reads the environment and `.env`. An empty value counts as unset; an invalid one ends the process. */

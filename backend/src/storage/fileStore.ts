@@ -34,9 +34,11 @@ export const createStoragePath = (): string => `${randomUUID()}.enc`
 const createDiscardingStream = (): Writable =>
   new Writable({ write: (_chunk, _encoding, callback) => callback() })
 
+/** `activeKeyVersion` keeps new files on an older master key until every process has the newest. */
 export const createFileStore = async (
   directory: string,
   masterKeys: MasterKeys,
+  activeKeyVersion?: number,
 ): Promise<FileStore> => {
   await mkdir(directory, { recursive: true, mode: 0o700 })
   const resolvePath = (storagePath: string): string => path.join(directory, storagePath)
@@ -51,7 +53,12 @@ export const createFileStore = async (
         cipher,
         createWriteStream(resolvePath(storagePath), { flags: 'wx', mode: 0o600, flush: true }),
       )
-      return { storagePath, iv, authTag: cipher.getAuthTag(), ...wrapFileKey(masterKeys, fileKey) }
+      return {
+        storagePath,
+        iv,
+        authTag: cipher.getAuthTag(),
+        ...wrapFileKey(masterKeys, fileKey, activeKeyVersion),
+      }
     },
 
     openFile: async (file) => {

@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv } from 'node:crypto'
 
-/** 256-bit keys by version. The highest version wraps new file keys. */
+/** 256-bit keys by version. By default the highest version wraps new file keys. */
 export type MasterKeys = ReadonlyMap<number, Buffer>
 
 export interface WrappedKey {
@@ -21,8 +21,11 @@ const getMasterKey = (masterKeys: MasterKeys, version: number): Buffer => {
   return masterKey
 }
 
-export const wrapFileKey = (masterKeys: MasterKeys, fileKey: Buffer): WrappedKey => {
-  const masterKeyVersion = getNewestKeyVersion(masterKeys)
+export const wrapFileKey = (
+  masterKeys: MasterKeys,
+  fileKey: Buffer,
+  masterKeyVersion = getNewestKeyVersion(masterKeys),
+): WrappedKey => {
   const masterKey = getMasterKey(masterKeys, masterKeyVersion)
   const cipher = createCipheriv(ALGORITHM, masterKey, INITIAL_VALUE)
   return { wrappedKey: Buffer.concat([cipher.update(fileKey), cipher.final()]), masterKeyVersion }
