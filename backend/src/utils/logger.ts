@@ -18,7 +18,11 @@ export const describeError = (error: unknown): object => {
     name,
     code,
     message: code ? undefined : message,
-    frames: stack?.split('\n').filter((line) => /^ {4}at /.test(line)),
+    // The stack starts with the message, whose own lines can look like frames.
+    frames: stack
+      ?.replace(message, '')
+      .split('\n')
+      .filter((line) => /^ {4}at /.test(line)),
     cause: cause ? describeError(cause) : undefined,
   }
 }
