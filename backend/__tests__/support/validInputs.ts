@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto'
+
+import { createSecretToken, hashToken } from '../../src/auth/secrets.js'
+import { insertResetToken } from '../../src/models/resetTokens.js'
+import { PASSWORD, type Account } from './accounts.js'
+import { getTimeInHours } from './clock.js'
+import { operations, type Operation, type OperationInput } from './openApi.js'
+import { CONFIDENTIAL_TEXT, type PopulatedSettlement } from './populatedSettlement.js'
+import { database } from './testServer.js'
+
+type InputFactories<Source> = Record<
+  string,
+  (source: Source) => OperationInput | Promise<OperationInput>
+>
+
+const text = `${CONFIDENTIAL_TEXT} change`
+
+const createEmptyInput = () => ({})
+const createRecordInput = ({ id }: { id: string }, json?: OperationInput['json']) => ({
+  path: { id },
+  json,
+})
+const createListInput = ({ settlement }: PopulatedSettlement) => ({
+  query: { settlementId: settlement.id },
+})
+const createInviteInput = ({ invite }: PopulatedSettlement) => ({ path: { code: invite.code } })
+
+/** The operations that name no existing settlement record. */
+const ACCOUNT_INPUTS: InputFactories<Account> = {
+  registerUser: () => ({
+    json: { email: `${randomUUID()}@example.com`, password: PASSWORD, displayName: 'Priya Nair' },
+  }),
+  logIn: ({ email }) => ({ json: { email, password: PASSWORD } }),
+  refreshSession: ({ refreshToken }) => ({ json: { refreshToken } }),
+  logOut: createEmptyInput,
+  requestPasswordReset: ({ email }) => ({ json: { email } }),
+  confirmPasswordReset: async ({ id }) => {
+    const token = createSecretToken()
+    await insertResetToken(database.system, hashToken(token), id, getTimeInHours(1))
+    return { json: { token, password: PASSWORD } }
+  },
+  getUser: createEmptyInput,
+  updateUser: () => ({ json: { displayName: 'Priya Nair' } }),
+  deleteAccount: () => ({ json: { password: PASSWORD } }),
+  changePassword: () => ({ json: { currentPassword: PASSWORD, newPassword: PASSWORD } }),
+  listConsents: createEmptyInput,
+  exportUserData: createEmptyInput,
+  previewAccountDeletion: createEmptyInput,
+  listSettlements: createEmptyInput,
+  listDeadlines: createEmptyInput,
+  getDeadlineCounts: createEmptyInput,
+  listScheduledAlerts: createEmptyInput,
+  listNotifications: createEmptyInput,
+  getUnreadCount: createEmptyInput,
+  markNotificationsRead: () => ({ json: { all: true } }),
+  listDocumentTypes: createEmptyInput,
+  checkHealth: createEmptyInput,
+}
+
+const SETTLEMENT_INPUTS: InputFactories<PopulatedSettlement> = {
+  // A repeated id returns the existing record, so each create reuses one.
+  createSettlement: ({ settlement }) => ({
+    json: { id: settlement.id, address: text, targetDate: '2027-10-29' },
+  }),
+  getSettlement: ({ settlement }) => createRecordInput(settlement),
+  updateSettlement: ({ settlement }) => createRecordInput(settlement, { address: text }),
+  cancelSettlement: ({ settlement }) => createRecordInput(settlement, { reason: text }),
+  reactivateSettlement: ({ settlement }) => createRecordInput(settlement),
+  previewReschedule: ({ settlement }) => ({
+    path: { id: settlement.id },
+    query: { targetDate: '2027-10-29' },
+  }),
+  rescheduleSettlement: ({ settlement, task }) =>
+    createRecordInput(settlement, {
+      targetDate: '2027-10-29',
+      reason: text,
+      deadlineIds: [task.id],
+    }),
+  removeMember: ({ settlement, buyer }) => ({ path: { id: settlement.id, userId: buyer.id } }),
+  transferOwnership: ({ settlement, buyer }) => createRecordInput(settlement, { userId: buyer.id }),
+  listInvites: createListInput,
+  createInvite: ({ settlement }) => ({ json: { settlementId: settlement.id, role: 'Adviser' } }),
+  previewInvite: createInviteInput,
+  cancelInvite: createInviteInput,
+  joinSettlement: createInviteInput,
+  updateStage: ({ stage }) => createRecordInput(stage, { note: text }),
+  listTasks: createListInput,
+  createTask: ({ task: { id, settlementId, assigneeId, dueAt } }) => ({
+    json: { id, settlementId, assigneeId, dueAt, title: text },
+  }),
+  getTask: ({ task }) => createRecordInput(task),
+  updateTask: ({ task }) => createRecordInput(task, { title: text }),
+  deleteTask: ({ task }) => createRecordInput(task),
+  listActivity: createListInput,
+  listDocuments: createListInput,
+  uploadDocument: ({ settlement, document }) => ({
+    path: { id: settlement.id },
+    multipart: { id: document.id, type: 'Contract', title: text },
+  }),
+  getDocument: ({ document }) => createRecordInput(document),
+  updateDocument: ({ document }) => createRecordInput(document, { title: text }),
+  deleteDocument: ({ document }) => createRecordInput(document),
+  downloadDocument: ({ document }) => createRecordInput(document),
+  uploadDocumentVersion: ({ document }) => ({
+    path: { id: document.id },
+    multipart: { fileName: `${text}.pdf` },
+  }),
+  reviewDocument: ({ document }) =>
+    createRecordInput(document, { version: 1, status: 'RequiresUpdate', comment: text }),
+  listPropertyQueries: createListInput,
+  createPropertyQuery: ({ propertyQuery: { id, settlementId } }) => ({
+    json: { id, settlementId, title: text, body: text },
+  }),
+  getPropertyQuery: ({ propertyQuery }) => createRecordInput(propertyQuery),
+  setPropertyQueryResolved: ({ propertyQuery }) =>
+    createRecordInput(propertyQuery, { resolved: true }),
+  listQueryMessages: ({ propertyQuery }) => createRecordInput(propertyQuery),
+  createQueryMessage: ({ propertyQuery }) =>
+    createRecordInput(propertyQuery, { id: propertyQuery.lastMessage.id, body: text }),
+}
+
+export const accountOperations = operations.filter(
+  ({ operationId }) => operationId in ACCOUNT_INPUTS,
+)
+
+/** The operations whose only authority is an invite code. */
+export const inviteCodeOperations = operations.filter(({ operationId }) =>
+  ['previewInvite', 'joinSettlement'].includes(operationId),
+)
+
+/** A new operation is in this list by default. */
+export const memberOperations = operations.filter(
+  (operation) => ![...accountOperations, ...inviteCodeOperations].includes(operation),
+)
+
+/** Input that succeeds for a permitted caller. Throws for an operation that has none. */
+export const createValidInput = async (
+  { operationId }: Operation,
+  records: PopulatedSettlement,
+  account = records.owner,
+) => {
+  const input = ACCOUNT_INPUTS[operationId]?.(account) ?? SETTLEMENT_INPUTS[operationId]?.(records)
+  if (!input) throw new Error(`Add operationId ${operationId} to support/validInputs.ts`)
+  return input
+}
