@@ -16,7 +16,8 @@ const SMTP_TIMEOUT_MS = 20_000
 export const createMailer = (smtpUrl: string, from: string): Mailer => {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
-    requireTLS: true,
+    // nodemailer lets no URL parameter turn off a protection that an option turns on.
+    requireTLS: new URL(smtpUrl).searchParams.get('requireTLS') !== 'false',
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
