@@ -7,7 +7,7 @@ import { presentPerson } from '../presenters/people.js'
 import { isOwner, type Access } from '../rules/access.js'
 import { findSuccessor } from '../rules/settlements.js'
 import type { DeletionPreview } from '../schemas/privacy.js'
-import { assertCurrentPassword, lockAccount } from '../services/accountChecks.js'
+import { runPasswordTransaction } from '../services/accountChecks.js'
 import { removeDueFiles } from '../services/fileRemoval.js'
 import { changeOwner, endMembership } from '../services/membershipChanges.js'
 import { findScope, lockScope, type SettlementScope } from '../services/settlementScope.js'
@@ -48,10 +48,7 @@ export const previewAccountDeletion = (context: UserContext): Promise<DeletionPr
   })
 
 export const deleteAccount = async (context: UserContext, password: string): Promise<void> => {
-  await assertCurrentPassword(context, password)
-
-  await context.database.runSystemTransaction(async (transaction) => {
-    await lockAccount(transaction, context.userId)
+  await runPasswordTransaction(context, password, async (transaction) => {
     for (const ref of await listSettlementRefs(transaction, context.userId)) {
       const scope = await lockScope(context, transaction, ref)
       if (scope) await departFromSettlement(scope)

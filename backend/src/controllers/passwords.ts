@@ -1,13 +1,13 @@
 import { hashPassword, hashToken } from '../auth/secrets.js'
 import type { PublicContext, UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
-import { enqueueResetMail } from '../models/mailOutbox.js'
-import { consumeResetToken, deleteResetTokens } from '../models/resetTokens.js'
+import { deleteUnsentResetMail, enqueueResetMail } from '../models/mailOutbox.js'
+import { deleteResetTokens, isResetTokenValid } from '../models/resetTokens.js'
 import { deleteUserSessions } from '../models/sessions.js'
-import { savePasswordHash } from '../models/users.js'
+import { lockUserByResetToken, savePasswordHash } from '../models/users.js'
 import type { ChangePasswordBody } from '../schemas/account.js'
 import type { ResetConfirmBody } from '../schemas/auth.js'
-import { assertCurrentPassword, lockAccount } from '../services/accountChecks.js'
+import { runPasswordTransaction } from '../services/accountChecks.js'
 import { ApiError } from '../utils/ApiError.js'
 
 /** Also ends what the old password or mailbox gave access to. */
@@ -20,6 +20,7 @@ const replacePassword = async (
   await savePasswordHash(transaction, userId, await hashPassword(password))
   await deleteUserSessions(transaction, userId, keptSessionId)
   await deleteResetTokens(transaction, userId)
+  await deleteUnsentResetMail(transaction, userId)
 }
 
 export const requestPasswordReset = async (
@@ -37,11 +38,13 @@ export const confirmPasswordReset = async (
   { database, rateLimiter, getNow }: PublicContext,
   { token, password }: ResetConfirmBody,
 ): Promise<void> => {
+  const tokenHash = hashToken(token)
   const { email } = await database.runSystemTransaction(async (transaction) => {
-    const reset = await consumeResetToken(transaction, hashToken(token), getNow())
-    if (!reset) throw new ApiError('RESET_TOKEN_INVALID')
+    const user = await lockUserByResetToken(transaction, tokenHash)
+    // A separate statement, so that it sees a reset that held the lock before.
+    const isTokenValid = await isResetTokenValid(transaction, tokenHash, getNow())
+    if (!user || !isTokenValid) throw new ApiError('RESET_TOKEN_INVALID')
 
-    const user = await lockAccount(transaction, reset.userId)
     await replacePassword(transaction, user.id, password)
     return user
   })
@@ -50,14 +53,10 @@ export const confirmPasswordReset = async (
   await rateLimiter.resetCount('failedLoginsPerEmail', email)
 }
 
-export const changePassword = async (
+export const changePassword = (
   context: UserContext,
   { currentPassword, newPassword }: ChangePasswordBody,
-): Promise<void> => {
-  await assertCurrentPassword(context, currentPassword)
-
-  await context.database.runSystemTransaction(async (transaction) => {
-    await lockAccount(transaction, context.userId)
-    await replacePassword(transaction, context.userId, newPassword, context.sessionId)
-  })
-}
+): Promise<void> =>
+  runPasswordTransaction(context, currentPassword, (transaction) =>
+    replacePassword(transaction, context.userId, newPassword, context.sessionId),
+  )

@@ -24,6 +24,13 @@ export const enqueueResetMail = async (
   )
 }
 
+export const deleteUnsentResetMail = async (client: Queryable, userId: string): Promise<void> => {
+  await client.execute(
+    "DELETE FROM mail_outbox WHERE user_id = $1 AND kind = 'PasswordReset' AND sent_at IS NULL",
+    [userId],
+  )
+}
+
 /** Enqueues a digest for each user who has pending notifications and no unsent digest. */
 export const enqueueDigests = async (client: Queryable, now: Date): Promise<void> => {
   await client.execute(

@@ -12,16 +12,18 @@ export const insertResetToken = async (
   )
 }
 
-/** Deletes the token and returns its user, unless it is unknown, used or expired. */
-export const consumeResetToken = (
+/** Returns false for a token that is unknown, used or expired. */
+export const isResetTokenValid = async (
   client: Queryable,
   tokenHash: string,
   now: Date,
-): Promise<{ userId: string } | undefined> =>
-  client.queryOptionalRow(
-    'DELETE FROM reset_tokens WHERE token_hash = $1 AND expires_at > $2 RETURNING user_id',
+): Promise<boolean> => {
+  const rowCount = await client.execute(
+    'SELECT FROM reset_tokens WHERE token_hash = $1 AND expires_at > $2',
     [tokenHash, now],
   )
+  return rowCount > 0
+}
 
 export const deleteResetTokens = async (client: Queryable, userId: string): Promise<void> => {
   await client.execute('DELETE FROM reset_tokens WHERE user_id = $1', [userId])

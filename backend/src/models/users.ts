@@ -27,6 +27,17 @@ export const findUser = (client: Queryable, userId: string): Promise<UserRow | u
 export const lockUser = (client: Queryable, userId: string): Promise<UserRow | undefined> =>
   client.queryOptionalRow(`${SELECT_USER} FOR NO KEY UPDATE`, [userId])
 
+export const lockUserByResetToken = (
+  client: Queryable,
+  tokenHash: string,
+): Promise<UserRow | undefined> =>
+  client.queryOptionalRow(
+    `SELECT ${USER_COLUMNS} FROM users
+     WHERE id = (SELECT user_id FROM reset_tokens WHERE token_hash = $1) AND deleted_at IS NULL
+     FOR NO KEY UPDATE`,
+    [tokenHash],
+  )
+
 export const findUserByEmail = (client: Queryable, email: string): Promise<UserRow | undefined> =>
   client.queryOptionalRow(`SELECT ${USER_COLUMNS} FROM users WHERE email = $1`, [email])
 

@@ -34,7 +34,7 @@ export const refreshSchema = z.object({ refreshToken: tokenSchema }).meta({ id: 
 export const resetRequestSchema = z.object({ email: emailSchema }).meta({ id: 'ResetRequestBody' })
 
 export const resetConfirmSchema = z
-  .object({ token: tokenSchema, password: newPasswordSchema })
+  .object({ token: tokenSchema.toLowerCase(), password: newPasswordSchema })
   .meta({ id: 'ResetConfirmBody' })
 export type ResetConfirmBody = z.output<typeof resetConfirmSchema>
 

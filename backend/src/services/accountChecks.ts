@@ -1,5 +1,6 @@
 import { verifyPassword } from '../auth/secrets.js'
 import type { UserContext } from '../context.js'
+import type { Transaction } from '../database/database.js'
 import type { Queryable } from '../database/queryable.js'
 import { findUser, lockUser, type UserRow } from '../models/users.js'
 import { ApiError } from '../utils/ApiError.js'
@@ -17,12 +18,23 @@ export const loadAccount = async (client: Queryable, userId: string): Promise<Us
 export const lockAccount = async (client: Queryable, userId: string): Promise<UserRow> =>
   requireAccount(await lockUser(client, userId))
 
-/** Limits wrong attempts, so that a stolen session cannot guess the password. */
-export const assertCurrentPassword = (
+/**
+ * Runs `callback` under the account's lock if `password` is the current one. Wrong attempts are
+ * limited, so that a stolen session cannot guess the password.
+ */
+export const runPasswordTransaction = (
   { database, rateLimiter, userId }: UserContext,
   password: string,
+  callback: (transaction: Transaction) => Promise<void>,
 ): Promise<void> =>
   rateLimiter.limitFailures({ wrongPasswordsPerUser: userId }, 'WRONG_PASSWORD', async () => {
     const { passwordHash } = await loadAccount(database.system, userId)
     if (!(await verifyPassword(passwordHash, password))) throw new ApiError('WRONG_PASSWORD')
+
+    await database.runSystemTransaction(async (transaction) => {
+      // The password may have been reset while it was being verified.
+      const lockedUser = await lockAccount(transaction, userId)
+      if (lockedUser.passwordHash !== passwordHash) throw new ApiError('WRONG_PASSWORD')
+      await callback(transaction)
+    })
   })
