@@ -1,6 +1,7 @@
 import { addMinutes, addSeconds } from 'date-fns'
 
 import type { Dependencies } from '../context.js'
+import { parseMailRefusal, type Mail } from '../mail/mailer.js'
 import {
   claimDueMail,
   scheduleMailRetry,
@@ -15,6 +16,20 @@ const MAX_BATCHES_PER_RUN = 50
 const LEASE_MINUTES = 5
 const MAX_RETRY_DELAY_SECONDS = 600
 
+/** Resolves also when the SMTP server refuses `mail` permanently, since no retry can deliver it. */
+export const sendOrDiscardMail = async (
+  { mailer, logger }: Dependencies,
+  mail: Mail,
+): Promise<void> => {
+  try {
+    await mailer.sendMail(mail)
+  } catch (error) {
+    const refusal = parseMailRefusal(error)
+    if (!refusal?.isPermanent) throw error
+    logger.warn('Mail discarded', { refusal })
+  }
+}
+
 /** Calls `deliver` for each due row of `kind`. One that throws is retried with exponential backoff. */
 export const processOutbox = async (
   { database, logger }: Dependencies,
@@ -22,15 +37,17 @@ export const processOutbox = async (
   now: Date,
   deliver: (row: OutboxRow) => Promise<void>,
 ): Promise<void> => {
+  /** Returns false during an outage, when the rest of the queue would fail too. */
   const tryDelivery = async (row: OutboxRow): Promise<boolean> => {
     try {
       await deliver(row)
       return true
     } catch (error) {
-      logger.warn('Mail delivery failed', { kind, error: describeError(error) })
+      const refusal = parseMailRefusal(error)
+      logger.warn('Mail delivery failed', { kind, refusal, error: describeError(error) })
       const delaySeconds = Math.min(2 ** row.attemptCount, MAX_RETRY_DELAY_SECONDS)
       await scheduleMailRetry(database.system, row.id, addSeconds(now, delaySeconds))
-      return false
+      return refusal !== undefined
     }
   }
 

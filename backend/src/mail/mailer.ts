@@ -1,4 +1,4 @@
-import nodemailer from 'nodemailer'
+import nodemailer, { type NodemailerError } from 'nodemailer'
 
 export interface Mail {
   to: string
@@ -10,7 +10,20 @@ export interface Mailer {
   sendMail: (mail: Mail) => Promise<void>
 }
 
+/** The SMTP server's refusal of one message, which says nothing about other messages. */
+export interface MailRefusal {
+  replyCode: number
+  isPermanent: boolean
+}
+
 const SMTP_TIMEOUT_MS = 20_000
+
+/** Returns undefined for a failure that affects all mail: connection, TLS, login or sender. */
+export const parseMailRefusal = (error: unknown): MailRefusal | undefined => {
+  const { command, responseCode, permanent = false } = error as NodemailerError
+  if (!responseCode || (command !== 'RCPT TO' && command !== 'DATA')) return undefined
+  return { replyCode: responseCode, isPermanent: permanent }
+}
 
 /** TLS is required unless `smtpUrl` ends in `?requireTLS=false`, as for a relay on the same host. */
 export const createMailer = (smtpUrl: string, from: string): Mailer => {

@@ -1,0 +1,171 @@
+import { deleteAccount } from '../support/auth.js'
+import { getTimeInHours } from '../support/clock.js'
+import { sendDigestsAtMinutes } from '../support/digests.js'
+import { dispatchAlertsAtHour, listAlertThresholds, listEvents } from '../support/feeds.js'
+import { listMail, setSmtpAvailable } from '../support/mailbox.js'
+import {
+  cancelSettlement,
+  completeStages,
+  createTeam,
+  revokeMember,
+  type Team,
+} from '../support/settlements.js'
+import { createTask } from '../support/tasks.js'
+import { requestDocument } from '../support/vault.js'
+
+const assignTaskToLawyer = ({ buyer, lawyer, settlement }: Team) =>
+  createTask(buyer, settlement, { assigneeId: lawyer.id })
+
+const alertLawyer = async ({ lawyer, settlement }: Team) => {
+  const task = await createTask(lawyer, settlement, { dueAt: getTimeInHours(30) })
+  await dispatchAlertsAtHour(0)
+  return task
+}
+
+const listFirstLines = ({ lawyer }: Team) => listMail(lawyer).map(({ text }) => text.split('\n')[0])
+
+let team: Team
+
+beforeEach(async () => {
+  team = await createTeam()
+})
+
+describe('frequency', () => {
+  it('emails a notification once, however long it stays unread', async () => {
+    await assignTaskToLawyer(team)
+
+    await sendDigestsAtMinutes([0, 2, 70, 72, 1440, 1442])
+
+    expect(listFirstLines(team)).toEqual(['1 task update'])
+  })
+
+  it('sends one email when two processes run the job', async () => {
+    await assignTaskToLawyer(team)
+
+    await Promise.all([sendDigestsAtMinutes([0, 2]), sendDigestsAtMinutes([0, 2])])
+
+    expect(listFirstLines(team)).toEqual(['1 task update'])
+  })
+
+  it('sends no second email within an hour', async () => {
+    await assignTaskToLawyer(team)
+    await sendDigestsAtMinutes([0, 2])
+    await assignTaskToLawyer(team)
+
+    await sendDigestsAtMinutes([3, 61])
+
+    expect(listFirstLines(team)).toEqual(['1 task update'])
+  })
+
+  it('gathers that hour’s notifications into the next email', async () => {
+    await assignTaskToLawyer(team)
+    await sendDigestsAtMinutes([0, 2])
+    await assignTaskToLawyer(team)
+    await sendDigestsAtMinutes([10])
+    await assignTaskToLawyer(team)
+
+    await sendDigestsAtMinutes([62])
+
+    expect(listFirstLines(team)).toEqual(['1 task update', '2 task updates'])
+  })
+
+  it('does not start the hour for a kind that is never emailed', async () => {
+    await completeStages(team.buyer, team.settlement, 1)
+    await sendDigestsAtMinutes([0, 2])
+    await assignTaskToLawyer(team)
+
+    await sendDigestsAtMinutes([3, 5])
+
+    expect(listFirstLines(team)).toEqual(['1 task update'])
+  })
+})
+
+describe('an enqueued digest', () => {
+  beforeEach(async () => {
+    await alertLawyer(team)
+    await sendDigestsAtMinutes([0])
+  })
+
+  it.each([
+    ['reads the alert', () => team.lawyer.post('/notifications/read', { all: true })],
+    ['is revoked', () => revokeMember(team.buyer, team.settlement, team.lawyer)],
+    ['turns email off', () => team.lawyer.patch('/me', { emailOptIn: false })],
+    ['deletes the account', () => deleteAccount(team.lawyer)],
+  ])('is not sent once the recipient %s', async (_description, sendRequest) => {
+    await sendRequest()
+
+    await sendDigestsAtMinutes([2])
+
+    expect(listFirstLines(team)).toEqual([])
+  })
+})
+
+describe('toggles', () => {
+  it.each([
+    ['Deadline', alertLawyer],
+    ['TaskUpdate', assignTaskToLawyer],
+    ['DocumentRequest', () => requestDocument(team.adviser, team.settlement, team.lawyer)],
+  ])('sends no email for %s while it is off', async (kind, notifyLawyer) => {
+    await team.lawyer.patch('/me', { notifPrefs: { [kind]: false } }).expect(200)
+    await notifyLawyer(team)
+
+    await sendDigestsAtMinutes([0, 2])
+
+    expect(listFirstLines(team)).toEqual([])
+  })
+
+  it('keeps the alert in the inbox and the feed while Deadline is off', async () => {
+    const { lawyer, settlement } = team
+    await lawyer.patch('/me', { notifPrefs: { Deadline: false } }).expect(200)
+
+    const task = await alertLawyer(team)
+
+    expect(await listAlertThresholds(lawyer, task)).toEqual(['Due48h'])
+    expect((await listEvents(lawyer, settlement))[0]).toMatchObject({ type: 'DeadlineAlert' })
+  })
+
+  it('emails a Critical notification while the other kinds are off', async () => {
+    const notifPrefs = { Deadline: false, TaskUpdate: false, DocumentRequest: false }
+    await team.lawyer.patch('/me', { notifPrefs }).expect(200)
+    await assignTaskToLawyer(team)
+    await cancelSettlement(team.buyer, team.settlement)
+
+    await sendDigestsAtMinutes([0, 2])
+
+    expect(listFirstLines(team)).toEqual(['1 important change to a settlement'])
+  })
+
+  it('sends no backlog when email is turned on again', async () => {
+    await team.lawyer.patch('/me', { emailOptIn: false }).expect(200)
+    await cancelSettlement(team.buyer, team.settlement)
+    await sendDigestsAtMinutes([0, 2])
+
+    await team.lawyer.patch('/me', { emailOptIn: true }).expect(200)
+    await sendDigestsAtMinutes([70, 72])
+
+    expect(listFirstLines(team)).toEqual([])
+  })
+})
+
+describe('an SMTP outage', () => {
+  beforeEach(() => setSmtpAvailable(false))
+
+  it('does not delay in-app alerts', async () => {
+    const task = await alertLawyer(team)
+    await sendDigestsAtMinutes([0, 2])
+
+    await dispatchAlertsAtHour(6)
+
+    expect(await listAlertThresholds(team.lawyer, task)).toEqual(['Due48h', 'Due24h'])
+  })
+
+  it('is followed by one email', async () => {
+    await alertLawyer(team)
+    await sendDigestsAtMinutes([0, 2, 20, 40])
+
+    setSmtpAvailable(true)
+    await sendDigestsAtMinutes([60, 130, 132])
+
+    expect(listFirstLines(team)).toEqual(['1 deadline to check'])
+  })
+})
