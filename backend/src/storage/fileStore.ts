@@ -70,8 +70,9 @@ export const createFileStore = async (
           destination,
         )
 
-      await writePlaintext(createDiscardingStream()).catch((cause: unknown) => {
-        throw new ApiError('FILE_CORRUPT', { cause })
+      await writePlaintext(createDiscardingStream()).catch((cause: NodeJS.ErrnoException) => {
+        // A failed system call is a fault of the storage volume, and the file may be intact.
+        throw cause.syscall ? cause : new ApiError('FILE_CORRUPT', { cause })
       })
       return writePlaintext
     },

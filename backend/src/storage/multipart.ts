@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream'
+import { PassThrough } from 'node:stream'
 
 import type { Request, Response } from 'express'
 import multer, { MulterError, type StorageEngine } from 'multer'
@@ -37,14 +37,15 @@ export const readMultipartForm = async <File>(
   request: Request,
   saveFile: (content: AsyncIterable<Buffer>) => Promise<File>,
 ): Promise<MultipartForm<File>> => {
-  let upload: { fileName: string; stream: Readable; saving: Promise<File> } | undefined
+  let upload: { fileName: string; content: PassThrough; saving: Promise<File> } | undefined
 
   const storage: StorageEngine = {
     _handleFile: (_request, { originalname, stream }, callback) => {
+      const content = stream.pipe(new PassThrough())
+      const saving = saveFile(content)
+      upload = { fileName: originalname, content, saving }
       // If saving fails, the part is drained instead of destroyed, so parsing still ends normally.
-      const saving = saveFile(stream.iterator({ destroyOnReturn: false }))
-      upload = { fileName: originalname, stream, saving }
-      void saving.catch(() => stream.resume()).then(() => callback())
+      void saving.catch(() => stream.unpipe(content).resume()).then(() => callback())
     },
     _removeFile: (_request, _file, callback) => callback(null),
   }
@@ -54,7 +55,7 @@ export const readMultipartForm = async <File>(
     parseForm(request, request.res as Response, resolve)
   })
   if (formError) {
-    upload?.stream.destroy()
+    upload?.content.destroy()
     await Promise.allSettled([upload?.saving])
     throw toApiError(formError as Error)
   }
