@@ -7,10 +7,21 @@ import { ApiError } from '../utils/ApiError.js'
 export const FILE_HEAD_BYTES = 4100
 
 const PDF_MIME_TYPE = 'application/pdf'
-const ACCEPTED_MIME_TYPES = [PDF_MIME_TYPE, 'image/jpeg', 'image/png']
+/** The stored type for each detected type that is accepted. */
+const ACCEPTED_MIME_TYPES: Partial<Record<string, string>> = {
+  [PDF_MIME_TYPE]: PDF_MIME_TYPE,
+  'image/jpeg': 'image/jpeg',
+  'image/png': 'image/png',
+  'image/apng': 'image/png',
+}
 
 /** PDF readers accept a header anywhere in the first 1,024 bytes. file-type does not. */
-const hasPdfHeader = (head: Buffer): boolean => head.subarray(0, 1024).includes('%PDF-')
+const PDF_HEADER_RANGE_BYTES = 1024
+/**
+ * The range when another type is detected. A few bytes before the header can match a signature by
+ * chance, while an archive that holds a PDF has at least 30 bytes of its own first.
+ */
+const SHORT_PDF_HEADER_RANGE_BYTES = 30
 
 /** Decides the type from the first bytes of the content, and throws unless it is accepted. */
 export const detectMimeType = async (head: Buffer): Promise<string> => {
@@ -18,8 +29,11 @@ export const detectMimeType = async (head: Buffer): Promise<string> => {
 
   // A rejection means that the content ends inside a structure that it announced.
   const fileType = await fileTypeFromBuffer(head).catch(() => undefined)
-  if (fileType && ACCEPTED_MIME_TYPES.includes(fileType.mime)) return fileType.mime
-  if (!fileType && hasPdfHeader(head)) return PDF_MIME_TYPE
+  const mimeType = fileType && ACCEPTED_MIME_TYPES[fileType.mime]
+  if (mimeType) return mimeType
+
+  const rangeBytes = fileType ? SHORT_PDF_HEADER_RANGE_BYTES : PDF_HEADER_RANGE_BYTES
+  if (head.subarray(0, rangeBytes).includes('%PDF-')) return PDF_MIME_TYPE
 
   throw new ApiError('FILE_TYPE_UNSUPPORTED', {
     detail:
