@@ -8,7 +8,7 @@ import { assertWritePermitted, getMemberIds } from '../rules/access.js'
 import { getDocumentPermissions } from '../rules/documents.js'
 import type { DocumentDetail, ReviewDocumentBody } from '../schemas/documents.js'
 import { loadDocumentDetail, recordDocumentEvent } from '../services/documentRecords.js'
-import { reopenRequests } from '../services/documentRequests.js'
+import { changeLinkedRequests } from '../services/documentRequests.js'
 import { writeSettlement } from '../services/settlementScope.js'
 import { ApiError, requireRecord } from '../utils/ApiError.js'
 
@@ -43,6 +43,10 @@ export const reviewDocument = (
         recipientIds: [...uploaderIds, ...getMemberIds(scope, ['Buyer'])],
       },
     })
-    if (status === 'RequiresUpdate') await reopenRequests(scope, id, dueAt)
+    if (status === 'RequiresUpdate') {
+      await changeLinkedRequests(scope, id, { done: false, dueAt })
+    } else if (document.status === 'RequiresUpdate') {
+      await changeLinkedRequests(scope, id, { done: true })
+    }
     return loadDocumentDetail(scope, id)
   })

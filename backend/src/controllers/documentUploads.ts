@@ -24,7 +24,7 @@ import {
   type UploadVersionFields,
 } from '../schemas/documents.js'
 import { loadDocumentDetail, recordDocumentEvent } from '../services/documentRecords.js'
-import { fulfillRequests } from '../services/documentRequests.js'
+import { changeLinkedRequests, linkRequest } from '../services/documentRequests.js'
 import { keepUploadedFile, receiveUpload, type Upload } from '../services/fileUpload.js'
 import {
   readSettlement,
@@ -55,7 +55,8 @@ const addVersion = async (
     details: { version },
     notify: { kind: 'Approval', recipientIds: getVerifierIds(scope, document) },
   })
-  await fulfillRequests(scope, document, fields.requestId)
+  if (fields.requestId) await linkRequest(scope, document, fields.requestId)
+  await changeLinkedRequests(scope, document.id, { done: true })
 }
 
 const authorizeUpload = async (scope: SettlementScope): Promise<void> =>

@@ -9,12 +9,12 @@ import { changeTask } from './taskChanges.js'
 
 // A member may see a request but not its document, so a request's events never mention it.
 
-const fulfillRequest = async (
-  scope: SettlementScope,
+/** Records that `document` was uploaded for the request `requestId`. */
+export const linkRequest = async (
+  { transaction }: SettlementScope,
   document: NewDocument,
   requestId: string,
 ): Promise<void> => {
-  const { transaction } = scope
   const request = await findTask(transaction, requestId)
   // A request deleted during the upload must not cost the user their file.
   if (!request) return
@@ -26,38 +26,19 @@ const fulfillRequest = async (
     })
   }
   await transaction.bypassRowSecurity(() => saveFulfillment(transaction, request.id, document.id))
-  await changeTask(scope, request, { done: true })
-  await syncDeadlineAlerts(transaction, request.settlementId)
 }
 
-/** Completes `requestId`, and any request that a review of `document` reopened. */
-export const fulfillRequests = async (
-  scope: SettlementScope,
-  document: NewDocument,
-  requestId: string | undefined,
-): Promise<void> => {
-  const { transaction } = scope
-  const requestIds = new Set(
-    await transaction.bypassRowSecurity(() => selectFulfilledTaskIds(transaction, document.id)),
-  )
-  if (requestId) requestIds.add(requestId)
-
-  for (const id of requestIds) {
-    await fulfillRequest(scope, document, id)
-  }
-}
-
-/** Reopens the requests that the document completed, including those hidden from the reviewer. */
-export const reopenRequests = (
+/** Completes or reopens the requests linked to the document, including those hidden from the actor. */
+export const changeLinkedRequests = (
   scope: SettlementScope,
   documentId: string,
-  dueAt: Date,
+  changes: { done: true } | { done: false; dueAt: Date },
 ): Promise<void> =>
   scope.transaction.bypassRowSecurity(async () => {
     for (const requestId of await selectFulfilledTaskIds(scope.transaction, documentId)) {
       const request = await findTask(scope.transaction, requestId)
-      if (request?.done && hasActiveAssignee(scope, request)) {
-        await changeTask(scope, request, { done: false, dueAt })
+      if (request && request.done !== changes.done && hasActiveAssignee(scope, request)) {
+        await changeTask(scope, request, changes)
         await syncDeadlineAlerts(scope.transaction, request.settlementId)
       }
     }
