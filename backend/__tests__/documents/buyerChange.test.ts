@@ -1,0 +1,92 @@
+import { createAccount, type Account } from '../support/accounts.js'
+import { deleteAccount, registerAccount } from '../support/auth.js'
+import { uploadDocument } from '../support/documents.js'
+import {
+  createInvite,
+  createSettlement,
+  createTeam,
+  revokeMember,
+  type Team,
+} from '../support/settlements.js'
+import { postVersion } from '../support/vault.js'
+
+const joinAsBuyer = async (team: Pick<Team, 'owner' | 'settlement'>, account: Account) => {
+  const { code } = await createInvite(team.owner, team.settlement, 'Buyer')
+  return account.post(`/invites/${code}/join`)
+}
+
+/** Revokes the Buyer, and returns the response to another person's attempt to join as Buyer. */
+const replaceBuyer = async (team: Team) => {
+  await revokeMember(team.owner, team.settlement, team.buyer)
+  return joinAsBuyer(team, await createAccount('Noor Haddad'))
+}
+
+const REFUSAL = { status: 409, body: { message: 'Start a new settlement for a new buyer' } }
+
+describe('a different Buyer', () => {
+  it('is refused once the former Buyer has uploaded a document', async () => {
+    const team = await createTeam('Agent')
+    await uploadDocument(team.buyer, team.settlement, { type: 'Other' })
+
+    expect(await replaceBuyer(team)).toMatchObject(REFUSAL)
+  })
+
+  it('is refused once the former Buyer has uploaded a version of a Lawyer’s Contract', async () => {
+    const team = await createTeam('Agent')
+    const contract = await uploadDocument(team.lawyer, team.settlement, { type: 'Contract' })
+    await postVersion(team.buyer, contract).expect(201)
+
+    expect(await replaceBuyer(team)).toMatchObject(REFUSAL)
+  })
+
+  it.each(['DepositProof', 'Identity', 'LoanOffer'])(
+    'is refused once the Adviser has uploaded a document of type %s',
+    async (type) => {
+      const team = await createTeam('Agent')
+      await uploadDocument(team.adviser, team.settlement, { type })
+
+      expect(await replaceBuyer(team)).toMatchObject(REFUSAL)
+    },
+  )
+
+  it('is refused after the document is deleted, because its events remain', async () => {
+    const team = await createTeam('Agent')
+    const { id } = await uploadDocument(team.buyer, team.settlement)
+    await team.buyer.delete(`/documents/${id}`).expect(204)
+
+    expect(await replaceBuyer(team)).toMatchObject(REFUSAL)
+  })
+
+  it('is refused although they registered the deleted Buyer’s email', async () => {
+    const team = await createTeam('Agent')
+    await uploadDocument(team.buyer, team.settlement)
+    await deleteAccount(team.buyer)
+
+    const account = await registerAccount({ email: team.buyer.email })
+
+    expect(await joinAsBuyer(team, account)).toMatchObject(REFUSAL)
+  })
+
+  it('joins when the vault holds only a professional’s TitleDeed', async () => {
+    const team = await createTeam('Agent')
+    await uploadDocument(team.lawyer, team.settlement, { type: 'TitleDeed' })
+
+    expect((await replaceBuyer(team)).status).toBe(200)
+  })
+})
+
+it('lets the same Buyer return', async () => {
+  const team = await createTeam('Agent')
+  await uploadDocument(team.buyer, team.settlement)
+  await revokeMember(team.owner, team.settlement, team.buyer)
+
+  expect((await joinAsBuyer(team, team.buyer)).status).toBe(200)
+})
+
+it('lets the first Buyer join after the Adviser has uploaded a LoanOffer', async () => {
+  const owner = await createAccount('Tom Keane')
+  const settlement = await createSettlement(owner, { role: 'Adviser' })
+  await uploadDocument(owner, settlement, { type: 'LoanOffer' })
+
+  expect((await joinAsBuyer({ owner, settlement }, await createAccount())).status).toBe(200)
+})

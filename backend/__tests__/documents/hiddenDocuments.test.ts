@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto'
+
+import { getTimeInHours } from '../support/clock.js'
+import { uploadDocument } from '../support/documents.js'
+import { dispatchAlertsAtHour } from '../support/feeds.js'
+import { createTeam, type Team } from '../support/settlements.js'
+import { collectLiveMessages } from '../support/sockets.js'
+import {
+  downloadFile,
+  postReview,
+  postVersion,
+  requestDocument,
+  UPDATE_REQUIRED,
+} from '../support/vault.js'
+
+/** Takes a DepositProof from its request to its deletion, and calls `onStep` after each step. */
+const runLifecycle = async ({ buyer, adviser, settlement }: Team, onStep = async () => {}) => {
+  const request = await requestDocument(adviser, settlement, buyer, { dueAt: getTimeInHours(47) })
+  await dispatchAlertsAtHour(0)
+  await onStep()
+  const document = await uploadDocument(buyer, settlement, { requestId: request.id })
+  await onStep()
+  await postReview(adviser, document, UPDATE_REQUIRED).expect(201)
+  await onStep()
+  await postVersion(buyer, document).expect(201)
+  await onStep()
+  await downloadFile(adviser, document)
+  await onStep()
+  await buyer.delete(`/documents/${document.id}`).expect(204)
+  await onStep()
+}
+
+/** The Agent's response from every route that lists or counts a settlement's records. */
+const readAgentResponses = async ({ agent, settlement: { id } }: Team) => {
+  const paths = [
+    '/settlements',
+    `/settlements/${id}`,
+    `/settlements/${id}/reschedule-preview?targetDate=2027-10-07`,
+    `/tasks?settlementId=${id}`,
+    `/tasks?settlementId=${id}&done=true`,
+    `/documents?settlementId=${id}`,
+    `/queries?settlementId=${id}`,
+    `/activity?settlementId=${id}`,
+    '/notifications',
+    '/notifications/unread-count',
+    '/me/deadlines',
+    '/me/deadlines?involvement=Waiting',
+    '/me/deadline-counts',
+    '/me/scheduled-alerts',
+    '/me/deletion-preview',
+    '/me/export',
+  ]
+  const responses = await Promise.all(paths.map((path) => agent.get(path).expect(200)))
+  return responses.map(({ body: { exportedAt, ...body } }) => body)
+}
+
+describe('a DepositProof in a settlement that the Agent owns', () => {
+  it('changes none of the Agent’s responses, from request to deletion', async () => {
+    const team = await createTeam('Agent')
+    const initialResponses = await readAgentResponses(team)
+
+    await runLifecycle(team, async () => {
+      expect(await readAgentResponses(team)).toEqual(initialResponses)
+    })
+  })
+
+  it('sends the Agent no live message', async () => {
+    const team = await createTeam('Agent')
+
+    const messages = await collectLiveMessages(team.agent, () => runLifecycle(team))
+
+    expect(messages).toEqual([])
+  })
+
+  it.each([
+    ['get', '', undefined],
+    ['get', '/file', undefined],
+    ['patch', '', { title: 'Changed' }],
+    ['delete', '', undefined],
+    ['post', '/versions', undefined],
+    ['post', '/reviews', { version: 1, status: 'Verified' }],
+  ] as const)('answers %s /documents/{id}%s as for a missing id', async (method, suffix, body) => {
+    const { buyer, agent, settlement } = await createTeam('Agent')
+    const { id } = await uploadDocument(buyer, settlement)
+
+    const missingResponse = await agent[method](`/documents/${randomUUID()}${suffix}`, body)
+
+    await agent[method](`/documents/${id}${suffix}`, body).expect(403, missingResponse.body)
+  })
+
+  it.each([
+    ['get', undefined],
+    ['patch', { done: true }],
+    ['delete', undefined],
+  ] as const)('answers %s on its request as for a missing id', async (method, body) => {
+    const { buyer, adviser, agent, settlement } = await createTeam('Agent')
+    const { id } = await requestDocument(adviser, settlement, buyer)
+
+    const missingResponse = await agent[method](`/tasks/${randomUUID()}`, body)
+
+    await agent[method](`/tasks/${id}`, body).expect(403, missingResponse.body)
+  })
+})
