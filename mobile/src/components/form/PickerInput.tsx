@@ -47,7 +47,12 @@ export const PickerInput = ({
             value={valueText}
             error={Boolean(error)}
             trailing={<Icon name={icon} color={tones.neutral.color} size={22} />}
-            render={() => <Text style={styles.value}>{valueText}</Text>}
+            // Paper limits the label to the width that `onLayout` reports.
+            render={({ onLayout }) => (
+              <Text onLayout={onLayout} style={styles.value}>
+                {valueText}
+              </Text>
+            )}
           />
         </View>
       </Touchable>
