@@ -41,5 +41,6 @@ it('sends no missing, duplicate or stale alert for any sequence of changes', asy
     }
   })
 
-  await fc.assert(property, { seed: 20270108, numRuns: 10 })
+  // Shrinking a failure replays hundreds of histories, which would exceed the test timeout.
+  await fc.assert(property, { seed: 20270108, numRuns: 10, endOnFailure: true })
 })
