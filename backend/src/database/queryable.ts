@@ -12,8 +12,8 @@ export interface Queryable {
   execute: (sql: string, values?: unknown[]) => Promise<number>
 }
 
-/** The SQLSTATE classes for connection, rollback, resource and shutdown errors. */
-const TRANSIENT_CODE_PATTERN = /^(08|40|53|57)/
+/** The SQLSTATE classes for a lost or refused connection, a rollback, a shortage and a shutdown. */
+const TRANSIENT_CODE_PATTERN = /^(08|28|3D|40|53|55|57)/
 
 /** Turns a failure that a retry can cure into SERVICE_UNAVAILABLE. */
 export const throwDriverError = (error: unknown): never => {
