@@ -1,10 +1,11 @@
 import { StackActions } from '@react-navigation/native'
-import { act, waitFor } from '@testing-library/react-native'
+import { waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { navigationRef, openAlertTarget, openRecord } from '@/navigation/rootNavigation'
 
 import { buildSettlement, createId, SETTLEMENT_ID } from '../../dev/server/builders'
+import { actAndFlush } from '../support/actAndFlush'
 import { getCurrentRoute, renderApp } from '../support/renderApp'
 
 const RESET_LINK = 'keyday://reset-password?token=a-b_c'
@@ -24,7 +25,7 @@ it.each([
 ] as const)('opens a %s record on %s', async (refKind, name, params) => {
   await renderApp()
 
-  await act(async () => openRecord({ settlementId, refKind, refId }))
+  await actAndFlush(() => openRecord({ settlementId, refKind, refId }))
 
   expect(getCurrentRoute()).toMatchObject({ name, params: { settlementId, ...params } })
 })
@@ -32,7 +33,7 @@ it.each([
 it('does not open the current record a second time', async () => {
   await renderApp({ route: ['TaskDetail', { settlementId, taskId: refId }] })
 
-  await act(async () => openRecord({ settlementId, refKind: 'Task', refId }))
+  await actAndFlush(() => openRecord({ settlementId, refKind: 'Task', refId }))
 
   expect(listRouteNames()).toEqual(['Home', 'TaskDetail'])
 })
@@ -40,7 +41,7 @@ it('does not open the current record a second time', async () => {
 it('returns to Home for an alert that opens My deadlines', async () => {
   await renderApp({ route: ['Settlement', { settlementId }] })
 
-  await act(async () => openAlertTarget({ kind: 'MyDeadlines' }))
+  await actAndFlush(() => openAlertTarget({ kind: 'MyDeadlines' }))
 
   expect(listRouteNames()).toEqual(['Home'])
   expect(getCurrentRoute()?.params).toEqual({ tab: 'deadlines' })
@@ -53,7 +54,7 @@ it('resets the tabs when the route changes to another settlement', async () => {
     route: ['Settlement', { settlementId }],
   })
 
-  await act(async () => navigationRef.dispatch(StackActions.popTo('Settlement', params)))
+  await actAndFlush(() => navigationRef.dispatch(StackActions.popTo('Settlement', params)))
 
   expect(getCurrentRoute()).toMatchObject({ name: 'SettlementHome', params })
 })
@@ -78,7 +79,7 @@ it('passes the token of a link that arrives while the app is open', async () => 
   const addEventListener = jest.mocked(Linking.addEventListener).mockClear()
   await renderApp()
 
-  await act(async () =>
+  await actAndFlush(() =>
     addEventListener.mock.calls.forEach(([, listener]) => listener({ url: RESET_LINK })),
   )
 

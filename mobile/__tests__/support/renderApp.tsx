@@ -1,10 +1,11 @@
 import { CommonActions } from '@react-navigation/native'
-import { act, render, screen, waitFor } from '@testing-library/react-native'
+import { render, screen, waitFor } from '@testing-library/react-native'
 
 import { App } from '@/App'
 import { navigationRef } from '@/navigation/rootNavigation'
 import type { RootStackParamList } from '@/navigation/types'
 
+import { actAndFlush } from './actAndFlush'
 import { createTestDevice, type DeviceOptions } from './testDevice'
 
 type Route = {
@@ -12,7 +13,7 @@ type Route = {
 }[keyof RootStackParamList]
 
 export const navigateTo = (...[name, params]: Route) =>
-  act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)))
+  actAndFlush(() => navigationRef.dispatch(CommonActions.navigate(name, params)))
 
 /** Returns the focused route. Inside a settlement, that is the tab. */
 export const getCurrentRoute = () => navigationRef.getCurrentRoute()
