@@ -5,9 +5,11 @@ export const useDebouncedValue = <Value>(value: Value, delayMs: number): Value =
   const [debouncedValue, setDebouncedValue] = useState(value)
 
   useEffect(() => {
+    if (value === debouncedValue) return undefined
+
     const timeout = setTimeout(() => setDebouncedValue(value), delayMs)
     return () => clearTimeout(timeout)
-  }, [value, delayMs])
+  }, [value, debouncedValue, delayMs])
 
   return debouncedValue
 }

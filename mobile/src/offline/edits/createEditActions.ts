@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query'
 
 import { queryKeys } from '@/offline/cache/queryKeys'
-import { listCachedRows } from '@/offline/cache/rows'
+import { findCachedRow } from '@/offline/cache/rows'
 import { findCachedAddress, findCachedSettlement } from '@/offline/cache/settlementCache'
 import type { EditQueue } from '@/offline/edits/EditQueue'
 import { buildUpdateStageEdit, type StageChanges } from '@/offline/edits/stageEdits'
@@ -51,8 +51,11 @@ export const createEditActions = ({
 
   const resolveTask = (row: Task | Deadline): Task => {
     if ('done' in row) return row
-    const openTasks = listCachedRows<Task>(queryClient, queryKeys.openTasks(row.settlementId))
-    const cachedTask = openTasks.find(({ id }) => id === row.id)
+    const cachedTask = findCachedRow<Task>(
+      queryClient,
+      queryKeys.openTasks(row.settlementId),
+      row.id,
+    )
 
     return cachedTask
       ? { ...cachedTask, title: row.title, dueAt: row.dueAt }
