@@ -30,7 +30,5 @@ const dependencies = await runOrExit('Cannot use STORAGE_DIRECTORY or SMTP_URL',
 const httpServer = await runOrExit('Cannot use TLS_CERTIFICATE_FILE and TLS_KEY_FILE', () =>
   createHttpServer(createApp(dependencies, TLS_PROXY_COUNT)),
 )
-await runOrExit(`Cannot start the server on PORT ${PORT}`, () =>
-  startServer(dependencies, httpServer, PORT, LISTEN_ADDRESS),
-)
+await startServer(dependencies, httpServer, PORT, LISTEN_ADDRESS)
 dependencies.logger.info('Listening', { address: httpServer.address() })

@@ -4,10 +4,17 @@ import type { Server } from 'node:http'
 import type { Dependencies } from './context.js'
 import { startJobs } from './jobs/index.js'
 import { startLiveUpdates } from './realtime/liveUpdates.js'
+import { prepareConnectionDraining } from './utils/connectionDraining.js'
+import { runOrExit } from './utils/runOrExit.js'
 
 /** Enough for a 20 MB upload at 12 KB/s. Node's default is 5 minutes. */
 const REQUEST_TIMEOUT_MS = 30 * 60_000
-const IDLE_CHECK_INTERVAL_MS = 100
+/** Above a proxy's usual 60 s, so that it never reuses a connection that the server is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000
+
+/** A second SIGINT ends the process at once. A second SIGTERM, as npm forwards it, does not. */
+const waitForStopSignal = (): Promise<unknown> =>
+  new Promise((resolve) => process.on('SIGTERM', resolve).once('SIGINT', resolve))
 
 /**
  * Starts `httpServer` with live updates and the background jobs. On SIGTERM or SIGINT, it accepts
@@ -20,20 +27,19 @@ export const startServer = async (
   listenAddress?: string,
 ): Promise<void> => {
   const liveUpdates = await startLiveUpdates(dependencies, httpServer)
+  const drainConnections = prepareConnectionDraining(httpServer)
   httpServer.requestTimeout = REQUEST_TIMEOUT_MS
-  await once(httpServer.listen(port, listenAddress), 'listening')
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS
+  await runOrExit(`Cannot listen on PORT ${port}`, () =>
+    once(httpServer.listen(port, listenAddress), 'listening'),
+  )
   const stopJobs = startJobs(dependencies)
 
   const stopServer = async (): Promise<void> => {
     dependencies.logger.info('Shutting down')
-    // A keep-alive connection would otherwise outlast its request and accept more.
-    httpServer.prependListener('request', (_request, response) => {
-      response.setHeader('Connection', 'close')
-    })
-    setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref()
-
+    drainConnections()
     await Promise.all([liveUpdates.closeServer(), stopJobs()])
     await dependencies.database.close()
   }
-  void Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]).then(stopServer)
+  void waitForStopSignal().then(stopServer)
 }
