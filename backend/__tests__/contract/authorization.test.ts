@@ -1,5 +1,3 @@
-import { readdir } from 'node:fs/promises'
-
 import { createAccount, type Account } from '../support/accounts.js'
 import { selectStoredRows, selectVisibleRows } from '../support/catalog.js'
 import { getOperation, operations, sendRequest, type Operation } from '../support/openApi.js'
@@ -11,17 +9,17 @@ import {
   revokeFirstOwner,
   type PopulatedSettlement,
 } from '../support/populatedSettlement.js'
-import { settings } from '../support/testServer.js'
 import {
   accountOperations,
   createValidInput,
   inviteCodeOperations,
   memberOperations,
 } from '../support/validInputs.js'
+import { listStoredFiles } from '../support/vault.js'
 
 const readServerState = async () => ({
   rows: await selectStoredRows(),
-  fileNames: await readdir(settings.STORAGE_DIRECTORY),
+  fileNames: await listStoredFiles(),
 })
 
 /** Sends the valid input of `operation`, and asserts that no row or file changes. */

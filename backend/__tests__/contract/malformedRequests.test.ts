@@ -1,4 +1,3 @@
-import { readdir } from 'node:fs/promises'
 import { gzipSync } from 'node:zlib'
 
 import { MAX_FILE_BYTES, MAX_JSON_BYTES } from '../../src/config/limits.js'
@@ -11,8 +10,8 @@ import {
 } from '../support/multipartBodies.js'
 import { getBodySchema, operations, startRequest, type Operation } from '../support/openApi.js'
 import { createPopulatedSettlement } from '../support/populatedSettlement.js'
-import { settings } from '../support/testServer.js'
 import { createValidInput } from '../support/validInputs.js'
+import { listStoredFiles } from '../support/vault.js'
 
 const records = await createPopulatedSettlement(await createAccount())
 
@@ -82,12 +81,12 @@ describe.each(operations.filter((operation) => getBodySchema(operation, 'multipa
         /^413 .* 20 MB/,
       ],
     ])('refuses %s and keeps no file', async (_description, content, expectedAnswer) => {
-      const fileNames = await readdir(settings.STORAGE_DIRECTORY)
+      const fileNames = await listStoredFiles()
 
       const answer = await sendRawBody(operation, content, { 'Content-Type': FORM_CONTENT_TYPE })
 
       expect(answer).toMatch(expectedAnswer)
-      expect(await readdir(settings.STORAGE_DIRECTORY)).toEqual(fileNames)
+      expect(await listStoredFiles()).toEqual(fileNames)
     })
 
     it.each([
