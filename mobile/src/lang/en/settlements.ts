@@ -1,4 +1,5 @@
 export const settlements = {
+  goBack: 'Go back',
   progress: 'Settlement progress',
   statuses: { Active: 'Active', Settled: 'Settled', Cancelled: 'Cancelled' },
   list: {
@@ -89,7 +90,7 @@ export const settlements = {
   cancellation: {
     section: 'Not going ahead?',
     open: 'Cancel settlement',
-    summary: 'Stops reminders and makes it read-only',
+    summary: 'You can reactivate it later',
     title: 'Cancel this settlement?',
     body: 'All reminders stop and it becomes read-only. Nothing is deleted, and you can reactivate it.',
     reason: 'Reason',
@@ -126,14 +127,14 @@ export const settlements = {
       setDueDate: 'Set a due date',
       setDueDateReason: '%{stage} has no date, so nobody gets reminders.',
       invite: 'Invite the %{role}',
-      inviteReason: '%{stage} is their stage.',
+      inviteReason: 'They look after %{stage}.',
     },
     tasks: {
       title: 'Open tasks',
       seeAll: { one: 'See all', other: 'See all %{count}' },
       create: 'Add task',
       emptyTitle: 'No open tasks',
-      emptyBody: 'Tasks show here with their due dates.',
+      emptyBody: 'Nothing is waiting on anyone',
     },
     members: { title: 'Members', manage: 'Manage', seeAll: 'See members' },
     property: {
@@ -147,7 +148,7 @@ export const settlements = {
     open: 'Move date',
     title: 'Move date',
     newDate: 'New settlement date',
-    currentDate: 'It is now %{date}',
+    currentDate: 'Currently set for %{date}',
     daysLater: { one: '1 day later than %{date}', other: '%{count} days later than %{date}' },
     daysEarlier: { one: '1 day earlier than %{date}', other: '%{count} days earlier than %{date}' },
     sameDate: 'This is already the settlement date',

@@ -106,9 +106,9 @@ export const stages = {
     overdue: 'Overdue since %{date}.',
   },
   owner: {
-    role: '%{role} · Responsible for this stage',
+    role: '%{role} · Leads this stage',
     vacant: 'No %{role} yet',
-    vacantHelp: 'The owner acts for this role',
+    vacantHelp: 'The owner fills in',
     invite: 'Invite',
   },
   completion: {
@@ -170,7 +170,8 @@ export const stages = {
   },
   noMortgage: {
     action: 'No mortgage needed',
-    help: 'Buying without a loan? This completes the stage.',
+    title: 'Buying without a loan?',
+    body: 'Say so, and this stage is marked complete.',
     note: 'No mortgage needed',
   },
   bankWarning: {

@@ -62,7 +62,6 @@ export const MemberMenu = ({ member, settlement }: MemberMenuProps): ReactElemen
         label={translate('members.row.options', { name })}
         isLoading={mutations.transfer.isPending || mutations.revoke.isPending}
         onPress={requireOnline(() => setIsSheetVisible(true))}
-        isEndAligned
       />
       <ActionSheet
         isVisible={isSheetVisible}

@@ -1,8 +1,10 @@
 import { memo, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { Avatar } from '@/components/Avatar'
 import { ListRow } from '@/components/list/ListRow'
 import { RoleChip } from '@/components/RoleChip'
+import { sizes, spacing } from '@/config/theme'
 import { useNow } from '@/context/ClockContext'
 import { useUser } from '@/context/SessionContext'
 import { translate } from '@/lang/i18n'
@@ -20,7 +22,7 @@ export const MemberRow = memo(({ member, settlement }: MemberRowProps): ReactEle
   const { userId, displayName, role, joinedAt } = member
   const { canRevoke, canTransferOwnership } = settlement.permissions
   const isUser = userId === useUser().id
-  const hasMenu = !isUser && (canRevoke || canTransferOwnership)
+  const hasMenuColumn = (canRevoke || canTransferOwnership) && settlement.members.length > 1
 
   return (
     <ListRow
@@ -32,7 +34,18 @@ export const MemberRow = memo(({ member, settlement }: MemberRowProps): ReactEle
       }
       leading={<Avatar name={displayName} role={role} />}
       trailing={<RoleChip role={role} />}
-      trailingControl={hasMenu && <MemberMenu member={member} settlement={settlement} />}
+      trailingControl={
+        hasMenuColumn && (
+          <View style={styles.menuColumn}>
+            {!isUser && <MemberMenu member={member} settlement={settlement} />}
+          </View>
+        )
+      }
     />
   )
+})
+
+const styles = StyleSheet.create({
+  // The user's own row keeps the empty column, so that all role chips are aligned.
+  menuColumn: { width: sizes.touchTarget, marginLeft: -spacing.xs, marginRight: -spacing.md },
 })

@@ -31,8 +31,8 @@ export const MembersScreen = ({ navigation, route }: RootScreenProps<'Members'>)
             footer={
               <>
                 <OfflineNote text={translate('members.offline')} />
-                <MembershipNote settlement={settlement} />
                 {settlement.permissions.canInvite && <OpenInvitesSection settlement={settlement} />}
+                <MembershipNote settlement={settlement} />
                 {settlement.permissions.canLeave && <LeaveButton settlement={settlement} />}
               </>
             }

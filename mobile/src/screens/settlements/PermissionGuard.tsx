@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import { IconTile } from '@/components/IconTile'
@@ -5,6 +6,7 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen'
 import { EmptyState } from '@/components/states/EmptyState'
 import { QueryScreen } from '@/components/sync/QueryScreen'
 import { useSettlement } from '@/hooks/useSettlements'
+import { translate } from '@/lang/i18n'
 import type { Settlement } from '@/types/api'
 
 interface PermissionGuardProps {
@@ -23,6 +25,7 @@ export const PermissionGuard = ({
   forbiddenBody,
   children,
 }: PermissionGuardProps): ReactElement => {
+  const navigation = useNavigation()
   const query = useSettlement(settlementId)
 
   return (
@@ -36,6 +39,10 @@ export const PermissionGuard = ({
               illustration={<IconTile icon="lock" tone="neutral" size={72} />}
               title={forbiddenTitle}
               body={forbiddenBody}
+              secondaryAction={{
+                label: translate('settlements.goBack'),
+                onPress: navigation.goBack,
+              }}
             />
           </ScrollScreen>
         )

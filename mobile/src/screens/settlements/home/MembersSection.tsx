@@ -1,44 +1,63 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Avatar } from '@/components/Avatar'
+import { Icon } from '@/components/Icon'
 import { Card } from '@/components/layout/Card'
 import { Section } from '@/components/layout/Section'
-import { Text } from '@/components/Text'
-import { spacing } from '@/config/theme'
+import { radii, spacing } from '@/config/theme'
 import { useUser } from '@/context/SessionContext'
+import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
+import { isRoleVacant } from '@/screens/members/memberLookup'
+import { ROLES } from '@/screens/members/roles'
+import { MemberCell } from '@/screens/settlements/home/MemberCell'
 import type { HomeNavigation, HomeSectionProps } from '@/screens/settlements/home/types'
 
-const MIN_CELL_WIDTH = 64
+const AVATAR_SIZE = 36
 
 export const MembersSection = ({ settlement }: HomeSectionProps): ReactElement => {
   const navigation = useNavigation<HomeNavigation>()
   const user = useUser()
-  const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale
-  const actionName = settlement.permissions.canRevoke ? 'manage' : 'seeAll'
+  const { colors, tones } = useTheme()
+  const { id: settlementId, status, members, permissions } = settlement
+  const showsVacantRoles = permissions.canInvite && status === 'Active'
+  const vacantRoles = ROLES.filter((role) => isRoleVacant(members, role))
+
+  const vacantAvatar = (
+    <View style={[styles.vacantAvatar, { borderColor: colors.outline }]}>
+      <Icon name="add" color={tones.primary.color} size={20} />
+    </View>
+  )
 
   return (
     <Section
       title={translate('settlements.home.members.title')}
       action={{
-        label: translate(`settlements.home.members.${actionName}`),
-        onPress: () => navigation.navigate('Members', { settlementId: settlement.id }),
+        label: translate(`settlements.home.members.${permissions.canRevoke ? 'manage' : 'seeAll'}`),
+        onPress: () => navigation.navigate('Members', { settlementId }),
       }}
     >
       <Card style={styles.grid}>
-        {settlement.members.map(({ userId, displayName, shortName, role }) => (
-          <View key={userId} accessible style={[styles.cell, { minWidth }]}>
-            <Avatar name={displayName} role={role} size={36} />
-            <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
-              {userId === user.id ? translate('common.you') : shortName}
-            </Text>
-            <Text variant="caption" tone="neutral">
-              {translate(`common.roles.${role}`)}
-            </Text>
-          </View>
+        {members.map(({ userId, displayName, shortName, role }) => (
+          <MemberCell
+            key={userId}
+            avatar={<Avatar name={displayName} role={role} size={AVATAR_SIZE} />}
+            title={userId === user.id ? translate('common.you') : shortName}
+            role={role}
+          />
         ))}
+        {showsVacantRoles &&
+          vacantRoles.map((role) => (
+            <MemberCell
+              key={role}
+              avatar={vacantAvatar}
+              title={translate('members.invite.open')}
+              role={role}
+              onPress={() => navigation.navigate('InviteMember', { settlementId, role })}
+            />
+          ))}
       </Card>
     </Section>
   )
@@ -46,11 +65,13 @@ export const MembersSection = ({ settlement }: HomeSectionProps): ReactElement =
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.xs },
-  cell: {
+  vacantAvatar: {
     alignItems: 'center',
-    width: '25%',
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
+    justifyContent: 'center',
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: radii.pill,
   },
-  name: { maxWidth: '100%', paddingTop: spacing.xs },
 })

@@ -4,16 +4,20 @@ import { translate } from '@/lang/i18n'
 import { settlementTones } from '@/screens/settlements/settlementStatus'
 import type { Deadline, SettlementSummary } from '@/types/api'
 import { formatDay, formatDayAndTime } from '@/utils/dateFormat'
-import { getUrgency, urgencyIcons, urgencyTones } from '@/utils/urgency'
+import { getUrgency, urgencyIcons, urgencyTones, type Urgency } from '@/utils/urgency'
 
 interface CardStatus {
   title: string
   chip: { label: string; tone: Tone; icon?: IconName }
 }
 
-/** A date-only deadline has the same calendar date on every device, so it shows no time. */
-const formatDue = ({ dueAt, dueDate }: Deadline, now: Date): string =>
-  dueDate ? formatDay(dueDate, now) : formatDayAndTime(dueAt, now)
+const formatDue = ({ dueAt, dueDate }: Deadline, urgency: Urgency, now: Date): string => {
+  if (urgency === 'overdue') return translate('time.urgency.overdue')
+  // `dueAt` of a date-only deadline can fall on another day in the device's time zone.
+  if (dueDate) return formatDay(dueDate, now)
+
+  return urgency === 'dueSoon' ? formatDayAndTime(dueAt, now) : formatDay(dueAt, now)
+}
 
 /** Describes a card's last line: the next deadline, or the settlement's status if it has none. */
 export const describeCardStatus = (
@@ -28,8 +32,7 @@ export const describeCardStatus = (
   }
 
   const urgency = getUrgency(nextDeadline.dueAt, now)
-  const label =
-    urgency === 'overdue' ? translate('time.urgency.overdue') : formatDue(nextDeadline, now)
+  const label = formatDue(nextDeadline, urgency, now)
 
   return {
     title: nextDeadline.title,

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { IconTile } from '@/components/IconTile'
-import { ListRow } from '@/components/list/ListRow'
-import { RowGroup } from '@/components/list/RowGroup'
+import { Notice } from '@/components/Notice'
 import { translate } from '@/lang/i18n'
 import { useStageCompletion } from '@/screens/stages/detail/useStageCompletion'
 import type { StageProps } from '@/screens/stages/types'
@@ -21,14 +19,16 @@ export const NoMortgageAction = ({ settlement, stage }: StageProps): ReactElemen
   if (!LOAN_STAGE_KEYS.includes(key) || status === 'Complete' || !permissions.canEdit) return null
 
   return (
-    <RowGroup>
-      <ListRow
-        title={translate('stages.noMortgage.action')}
-        titleTone="primary"
-        subtitle={translate('stages.noMortgage.help')}
-        leading={<IconTile icon="savings" />}
-        onPress={() => completeStage(appendLineOnce(note, translate('stages.noMortgage.note')))}
-      />
-    </RowGroup>
+    <Notice
+      tone="primary"
+      icon="savings"
+      title={translate('stages.noMortgage.title')}
+      body={translate('stages.noMortgage.body')}
+      action={{
+        label: translate('stages.noMortgage.action'),
+        onPress: () => completeStage(appendLineOnce(note, translate('stages.noMortgage.note'))),
+      }}
+      actionPosition="below"
+    />
   )
 }

@@ -19,7 +19,7 @@ export const StageOwnerRow = ({ settlement, stage }: StageProps): ReactElement =
   const role = stage.ownerRole
   const roleTile = <IconTile icon={roleIcons[role]} tone={roleTones[role]} />
   const names = listRoleMembers(settlement.members, role).map(({ userId, displayName }) =>
-    userId === user.id ? translate('common.you') : displayName,
+    userId === user.id ? translate('members.row.user', { name: displayName }) : displayName,
   )
 
   return names.length > 0 ? (
