@@ -1,0 +1,81 @@
+import { screen, waitFor } from '@testing-library/react-native'
+
+import { pressButton } from '../../components/pressButton'
+import { getCurrentRoute } from '../../support/renderApp'
+import { fillField, NON_OWNER_PERMISSIONS, renderSettlementRoute, SERVER_ERROR } from './support'
+
+const submitCancellation = async (reason: string) => {
+  await pressButton(/^Cancel settlement/)
+  await fillField('Reason', reason)
+  await pressButton('Cancel settlement')
+}
+
+it('saves a new address and keeps the price', async () => {
+  const { server } = await renderSettlementRoute('EditSettlement', { price: 385_000_50 })
+  await fillField('Property address', '16 Harbour View')
+
+  await pressButton('Save changes')
+
+  await screen.findByText('Settlement updated')
+  expect(server.records.settlements).toMatchObject([
+    { address: '16 Harbour View', price: 385_000_50 },
+  ])
+})
+
+it('removes the price when its field is emptied', async () => {
+  const { server } = await renderSettlementRoute('EditSettlement')
+  await fillField(/^Purchase price/, '')
+
+  await pressButton('Save changes')
+
+  await screen.findByText('Settlement updated')
+  expect(server.records.settlements).toMatchObject([{ price: null }])
+})
+
+it('cancels the settlement with a reason, and closes', async () => {
+  const { server } = await renderSettlementRoute('EditSettlement')
+
+  await submitCancellation('The seller withdrew')
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'))
+  expect(server.records.settlements).toMatchObject([
+    { status: 'Cancelled', cancellationReason: 'The seller withdrew' },
+  ])
+})
+
+it('does not cancel without a reason', async () => {
+  const { server } = await renderSettlementRoute('EditSettlement')
+
+  await submitCancellation(' ')
+
+  expect(
+    await screen.findByRole('alert', { name: 'Write a few words to continue' }),
+  ).toBeOnTheScreen()
+  expect(server.listRequests('cancelSettlement')).toEqual([])
+})
+
+it('keeps the reason when the cancellation fails', async () => {
+  const { server } = await renderSettlementRoute('EditSettlement')
+  server.refuseNext('cancelSettlement', 500, SERVER_ERROR)
+
+  await submitCancellation('The seller withdrew')
+
+  await screen.findByText(SERVER_ERROR.message)
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('The seller withdrew')
+})
+
+it('says who can edit when the user cannot', async () => {
+  await renderSettlementRoute('EditSettlement', { permissions: NON_OWNER_PERMISSIONS })
+
+  expect(await screen.findByText(/^Only its owner can/)).toBeOnTheScreen()
+})
+
+it('disables saving and cancelling offline', async () => {
+  const { setOnline } = await renderSettlementRoute('EditSettlement')
+  const saveButton = await screen.findByRole('button', { name: 'Save changes' })
+
+  await setOnline(false)
+
+  expect(saveButton).toBeDisabled()
+  expect(screen.getByRole('button', { name: /^Cancel settlement/ })).toBeDisabled()
+})

@@ -1,0 +1,129 @@
+import { screen, waitFor } from '@testing-library/react-native'
+
+import { parseDate } from '@/utils/dates'
+
+import {
+  buildTask,
+  buyer,
+  getDateInDays,
+  getStageId,
+  getTimeInHours,
+  lawyer,
+  toMember,
+} from '../../../dev/server/builders'
+import { pressButton } from '../../components/pressButton'
+import { getCurrentRoute } from '../../support/renderApp'
+import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from './support'
+
+const cancellation = { status: 'Cancelled', cancellationReason: 'The seller withdrew' } as const
+
+it('shows the days to go and the progress', async () => {
+  await renderSettlementRoute('Settlement', { progress: 33 })
+
+  expect(await screen.findByText('35 days')).toBeOnTheScreen()
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 33 })
+})
+
+it('opens the first stage that is not Complete', async () => {
+  await renderSettlementRoute('Settlement', { stages: { PreApproval: { status: 'Complete' } } })
+
+  await pressButton(/^Now: Offer acceptance, Waiting for Jack/)
+
+  expect(getCurrentRoute()?.params).toMatchObject({ stageId: getStageId('OfferAccepted') })
+})
+
+it('opens Stages from the stepper', async () => {
+  await renderSettlementRoute('Settlement')
+
+  await pressButton('All stages, 0 of 9 complete')
+
+  expect(getCurrentRoute()?.name).toBe('Stages')
+})
+
+it('sets the current stage’s missing date from its prompt', async () => {
+  const { server, gateways } = await renderSettlementRoute('Settlement')
+  const dueDate = getDateInDays(7)
+  gateways.datePicker.queueDate(parseDate(dueDate))
+
+  await pressButton(/^Set a due date/)
+
+  await waitFor(() => expect(server.records.settlements[0]?.stages[0]?.dueDate).toBe(dueDate))
+})
+
+it('starts an invite for the current stage’s vacant role from its prompt', async () => {
+  await renderSettlementRoute('Settlement', {
+    members: [toMember(buyer, 'Buyer')],
+    stages: { PreApproval: { status: 'Complete' } },
+  })
+
+  await pressButton(/^Invite the agent/)
+
+  expect(await screen.findByRole('radio', { name: 'Agent' })).toBeChecked()
+})
+
+it('shows no prompt to a member who cannot act on it', async () => {
+  await renderSettlementRoute('Settlement', {
+    members: [toMember(buyer, 'Buyer')],
+    permissions: NON_OWNER_PERMISSIONS,
+    stages: { PreApproval: { permissions: { canEdit: false, canSetDueDate: false } } },
+  })
+
+  await screen.findByText('35 days')
+  expect(screen.queryByText('Keep things moving')).not.toBeOnTheScreen()
+})
+
+it('lists the three earliest open tasks, with a link to all of them', async () => {
+  const tasks = [1, 2, 3, 4].map((dayCount) =>
+    buildTask({ title: `Task ${dayCount}`, dueAt: getTimeInHours(dayCount * 24) }),
+  )
+
+  await renderSettlementRoute('Settlement', {}, { tasks })
+
+  expect(await screen.findByRole('button', { name: 'See all 4' })).toBeOnTheScreen()
+  expect(screen.getAllByText(/^Task [123]$/)).toHaveLength(3)
+  expect(screen.queryByText('Task 4')).not.toBeOnTheScreen()
+})
+
+it('starts an invite for any vacant role from the members card', async () => {
+  await renderSettlementRoute('Settlement', { members: [toMember(buyer, 'Buyer')] })
+
+  await pressButton('Invite, Lawyer')
+
+  expect(await screen.findByRole('radio', { name: 'Lawyer' })).toBeChecked()
+})
+
+it('opens Members', async () => {
+  await renderSettlementRoute('Settlement')
+
+  await pressButton('Manage')
+
+  expect(getCurrentRoute()?.name).toBe('Members')
+})
+
+it('celebrates the day on which the funds are released', async () => {
+  await renderSettlementRoute('Settlement', {
+    status: 'Settled',
+    stages: { FundsReleased: { status: 'Complete', completedAt: getTimeInHours(0) } },
+  })
+
+  expect(await screen.findByRole('heading', { name: 'It’s key day!' })).toBeOnTheScreen()
+})
+
+it('says why a cancelled settlement is read-only, and who can reactivate it', async () => {
+  await renderSettlementRoute('Settlement', cancellation, { user: lawyer })
+
+  expect(await screen.findByText('The seller withdrew')).toBeOnTheScreen()
+  expect(screen.getByText('Erin can reactivate it.')).toBeOnTheScreen()
+})
+
+it('reactivates a cancelled settlement after confirmation', async () => {
+  await renderSettlementRoute('Settlement', {
+    ...cancellation,
+    permissions: { canReactivate: true },
+  })
+
+  await pressButton('Reactivate settlement')
+  await pressButton('Reactivate')
+
+  expect(await screen.findByText('35 days')).toBeOnTheScreen()
+})

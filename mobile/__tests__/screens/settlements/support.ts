@@ -1,0 +1,39 @@
+import { screen, userEvent } from '@testing-library/react-native'
+
+import type { Settlement } from '@/types/api'
+
+import { buildSettlement, SETTLEMENT_ID } from '../../../dev/server/builders'
+import { renderApp } from '../../support/renderApp'
+import type { DeviceOptions } from '../../support/testDevice'
+
+export type SettlementOverrides = NonNullable<Parameters<typeof buildSettlement>[0]>
+
+export const SERVER_ERROR = { code: 'INTERNAL_ERROR', message: 'Something went wrong.' } as const
+
+export const NON_OWNER_PERMISSIONS: Partial<Settlement['permissions']> = {
+  canEdit: false,
+  canCancel: false,
+  canReschedule: false,
+  canInvite: false,
+  canRevoke: false,
+  canTransferOwnership: false,
+  canLeave: true,
+}
+
+export const renderSettlementRoute = (
+  routeName: 'Settlement' | 'EditSettlement' | 'MoveSettlementDate' | 'Members' | 'InviteMember',
+  overrides?: SettlementOverrides,
+  options?: DeviceOptions,
+) =>
+  renderApp({
+    settlements: [buildSettlement(overrides)],
+    route: [routeName, { settlementId: SETTLEMENT_ID }],
+    ...options,
+  })
+
+/** Replaces the text of the field with `label`. */
+export const fillField = async (label: string | RegExp, text: string) =>
+  userEvent.paste(await screen.findByLabelText(label), text)
+
+export const selectRadio = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole('radio', { name }))
