@@ -1,0 +1,79 @@
+import {
+  addMember,
+  createInvite,
+  createPurchase,
+  expect,
+  openFirstSettlement,
+  pressButtons,
+  registerAccount,
+  test,
+} from '../support'
+import { captureWithText, createPurchaseInProgress, SERVER_ERROR } from './settlementScenes'
+
+const LONG_NAME = 'Aoibheann Maria-Magdalena Fitzwilliam-Featherstonehaugh de la Cruz'
+
+test('members as the owner', async ({ openApp }) => {
+  const { buyer, settlement } = await createPurchaseInProgress()
+  await createInvite(buyer, settlement, 'Lawyer')
+  const page = await openApp(buyer)
+  await openFirstSettlement(page)
+  await pressButtons(page, 'Manage')
+  await captureWithText(page, 'For the lawyer', 'members')
+
+  await pressButtons(page, 'Options for Tom Keane')
+  await captureWithText(page, 'Make owner', 'members-options-sheet')
+
+  await pressButtons(page, 'Revoke access')
+  await captureWithText(page, 'They lose access at once', 'members-revoke-dialog')
+
+  await pressButtons(page, 'Cancel', 'Options for Tom Keane', 'Make owner')
+  await captureWithText(page, 'You stay a member', 'members-transfer-dialog')
+})
+
+test('members as a professional', async ({ openApp }) => {
+  const { buyer, settlement } = await createPurchaseInProgress()
+  const page = await openApp(await addMember(buyer, settlement, 'Lawyer', LONG_NAME))
+  await openFirstSettlement(page)
+  await pressButtons(page, 'See members', 'Leave settlement')
+  await captureWithText(page, 'Leave this settlement?', 'members-leave-dialog')
+
+  await pressButtons(page, 'Cancel')
+  await page.context().setOffline(true)
+  await captureWithText(page, 'back online', 'members-long-offline')
+})
+
+test('invite', async ({ openApp }) => {
+  const page = await openApp((await createPurchase()).buyer)
+  await page.route(/\/invites\?/, (route) => route.fulfill(SERVER_ERROR))
+  await openFirstSettlement(page)
+  await pressButtons(page, 'Manage')
+  await captureWithText(page, 'We couldn’t load this', 'members-alone-error')
+
+  await pressButtons(page, 'Invite')
+  await page.getByRole('radio', { name: 'Lawyer' }).click()
+  await captureWithText(page, 'Documents they will see', 'invite')
+
+  await pressButtons(page, 'Create invite code')
+  await captureWithText(page, 'The code is ready', 'invite-code')
+})
+
+test('join', async ({ openApp }) => {
+  const { buyer, settlement } = await createPurchase()
+  const { code } = await createInvite(buyer, settlement, 'Adviser')
+  const page = await openApp(await registerAccount('Tom Keane'))
+  const codeField = page.getByRole('textbox', { name: 'Invite code' })
+  await pressButtons(page, 'Enter invite code')
+  await captureWithText(page, 'Been invited?', 'join')
+
+  await codeField.fill('ABC-100')
+  await pressButtons(page, 'Continue')
+  await captureWithText(page, 'Code not found', 'join-error')
+
+  await codeField.fill(code)
+  await pressButtons(page, 'Continue')
+  await captureWithText(page, 'invited you as', 'join-preview')
+
+  await page.context().setOffline(true)
+  await expect(page.getByRole('button', { name: 'Join settlement' })).toBeDisabled()
+  await captureWithText(page, 'back online', 'join-offline')
+})

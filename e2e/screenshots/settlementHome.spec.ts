@@ -1,0 +1,98 @@
+import {
+  cancelPurchase,
+  captureScreen,
+  completeFirstStages,
+  createPurchase,
+  expect,
+  getDateInDays,
+  openFirstSettlement,
+  pressButtons,
+  sendRequest,
+  test,
+  updateStages,
+} from '../support'
+import {
+  captureWithText,
+  createPurchaseInProgress,
+  LONG_ADDRESS,
+  SERVER_ERROR,
+} from './settlementScenes'
+
+const SETTLEMENT_URL = /\/settlements\/[\w-]+$/
+
+test('settlement home', async ({ openApp }) => {
+  const purchase = await createPurchaseInProgress()
+  const page = await openApp(purchase.buyer)
+  await openFirstSettlement(page)
+  await captureWithText(page, 'Confirm the valuation', 'settlement-home')
+
+  await cancelPurchase(purchase)
+  await captureWithText(page, 'Why it was cancelled', 'settlement-home-cancelled')
+
+  await pressButtons(page, 'Reactivate settlement')
+  await captureWithText(page, 'Reactivate this settlement?', 'settlement-home-reactivate-dialog')
+})
+
+test('new settlement home', async ({ openApp }) => {
+  const page = await openApp((await createPurchase({ address: LONG_ADDRESS, price: null })).buyer)
+  await openFirstSettlement(page)
+  await captureWithText(page, 'No open tasks', 'settlement-home-new')
+
+  await page.context().setOffline(true)
+  await page.getByRole('button', { name: 'Move date' }).scrollIntoViewIfNeeded()
+  await captureWithText(page, 'Offline – showing saved data', 'settlement-home-property-offline')
+})
+
+test('settled home', async ({ openApp }) => {
+  const purchase = await createPurchase()
+  await completeFirstStages(purchase, 9)
+  const page = await openApp(purchase.buyer)
+  await page.getByRole('radio', { name: 'Closed' }).click()
+  await openFirstSettlement(page)
+  await captureWithText(page, 'It’s key day!', 'settlement-home-settled')
+})
+
+test('overdue and blocked home', async ({ openApp }) => {
+  const purchase = await createPurchase({ targetDate: getDateInDays(-3) })
+  await completeFirstStages(purchase, 2)
+  await updateStages(purchase, {
+    DepositPaid: {
+      status: 'Blocked',
+      blockedReason: 'The bank has held the transfer',
+      dueDate: getDateInDays(-7),
+    },
+  })
+  const page = await openApp(purchase.buyer)
+  await page.route(/\/tasks\?/, (route) => route.fulfill(SERVER_ERROR))
+  await openFirstSettlement(page)
+  await expect(page.getByRole('alert')).toBeHidden()
+  await captureWithText(page, 'Blocked: Deposit payment', 'settlement-home-overdue')
+})
+
+test('settlement not loaded', async ({ openApp }) => {
+  const page = await openApp((await createPurchase()).buyer)
+  await page.route(SETTLEMENT_URL, (route) => route.fulfill(SERVER_ERROR))
+  await openFirstSettlement(page)
+  await captureWithText(page, 'We couldn’t load this', 'settlement-home-error')
+
+  await page.context().setOffline(true)
+  await pressButtons(page, 'Back')
+  await openFirstSettlement(page)
+  await captureWithText(page, 'Not saved on this phone yet', 'settlement-home-never-loaded')
+
+  await page.route(SETTLEMENT_URL, () => {})
+  await page.context().setOffline(false)
+  await expect(page.getByLabel('Loading')).toBeVisible()
+  await captureScreen(page, 'settlement-home-loading')
+
+  await page.getByRole('tab', { name: 'Stages' }).click()
+  await captureScreen(page, 'stages-loading')
+})
+
+test('settlement no longer available', async ({ openApp }) => {
+  const { buyer, settlement, lawyer } = await createPurchaseInProgress()
+  const page = await openApp(lawyer)
+  await openFirstSettlement(page)
+  await sendRequest(buyer, 'DELETE', `/settlements/${settlement.id}/members/${lawyer.id}`)
+  await captureWithText(page, 'No settlements yet', 'settlement-access-ended')
+})
