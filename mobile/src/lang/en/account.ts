@@ -9,7 +9,7 @@ export const account = {
   editName: 'Edit your name',
   changePassword: {
     title: 'Change password',
-    hint: 'Signs out your other phones',
+    hint: 'Signs out other phones',
     currentPassword: 'Current password',
     note: 'You’ll stay signed in here, and be signed out on every other phone.',
     submit: 'Change password',
@@ -18,19 +18,19 @@ export const account = {
   },
   privacy: {
     title: 'Privacy centre',
-    hint: 'Consents, export and deletion',
+    hint: 'Consents, export, deletion',
     consentsSection: 'Your consents',
     dataSection: 'Your data',
   },
   consents: {
-    deviceAlerts: 'Alerts on your phone',
-    accepted: 'Accepted %{date}, %{time}',
-    withdrawn: 'Withdrawn %{date}, %{time}',
+    deviceAlerts: 'Phone alerts',
+    accepted: 'Accepted %{date}',
+    withdrawn: 'Withdrawn %{date}',
     notGiven: 'Not turned on',
     offline: 'Your consents will load when you’re back online.',
     error: 'We couldn’t load your consents.',
     withdraw: 'Withdraw consent',
-    withdrawTitle: 'Stop alerts on your phone?',
+    withdrawTitle: 'Stop phone alerts?',
     withdrawBody:
       'Your phone won’t remind you of deadlines while Keyday is closed. Updates in the app and by email carry on.',
     withdrawConfirm: 'Stop alerts',
@@ -44,7 +44,7 @@ export const account = {
   },
   deletion: {
     title: 'Delete account',
-    hint: 'See what goes and what stays',
+    hint: 'What goes, what stays',
     warningTitle: 'This can’t be undone',
     warningBody: 'Export your data and download any documents you need first.',
     removedSection: 'What goes',
@@ -62,7 +62,8 @@ export const account = {
     offline: 'You can delete your account when you’re back online.',
     continue: 'Continue to delete',
     confirmTitle: 'Delete your account?',
-    confirmBody: 'Enter your password to delete the account for %{email} for good.',
+    confirmBody:
+      'This permanently deletes the account for %{email}. Enter your password to confirm.',
     submit: 'Delete my account',
   },
 }

@@ -8,10 +8,10 @@ export const auth = {
     passwordRequired: 'Enter your password',
     newPassword: 'New password',
     newPasswordRequired: 'Choose a password',
-    newPasswordHint: 'At least %{limit} characters. A few unrelated words work well.',
+    newPasswordHint: 'At least %{limit} characters',
     name: 'Your name',
     nameRequired: 'Enter your name',
-    nameHint: 'The other people in your settlements see this.',
+    nameHint: 'Shown to others in your settlements',
   },
   signIn: {
     title: 'Sign in',
@@ -21,6 +21,7 @@ export const auth = {
   },
   register: {
     title: 'Create an account',
+    heading: 'Welcome to Keyday',
     intro: 'One account for every purchase, whether you’re buying or helping someone buy.',
     acceptTerms: 'I accept the terms of use',
     termsRequired: 'Accept the terms of use to continue',
@@ -46,7 +47,7 @@ export const auth = {
     sentIntro:
       'If %{email} has an account, a link is on its way. Open it on this phone, or paste the code below.',
     code: 'Reset code',
-    codeHint: 'The code or the whole link. It works once, for 30 minutes.',
+    codeHint: 'Code or link, valid for 30 minutes',
     codeRequired: 'Paste the code from the email',
     codeIncomplete: 'This isn’t a whole code. Copy all 40 characters from the email.',
     requestAgain: 'Get a new code',

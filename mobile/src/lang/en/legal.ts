@@ -4,7 +4,7 @@ import { terms } from './legalTexts/terms'
 
 export const legal = {
   title: 'Legal hub',
-  hint: 'Terms, privacy and cookies',
+  hint: 'Terms, privacy, cookies',
   version: 'Version of %{date}',
   summaryTitle: 'In short',
   sectionHeading: '%{sectionNumber}. %{heading}',

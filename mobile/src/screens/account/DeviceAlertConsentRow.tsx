@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
+import { useDeviceAlertConsent } from '@/alerts/useDeviceAlertConsent'
 import { TextButton } from '@/components/buttons/TextButton'
 import { IconTile } from '@/components/IconTile'
 import { ListRow } from '@/components/list/ListRow'
 import { spacing } from '@/config/theme'
 import { useConfirm } from '@/context/ConfirmContext'
-import { useUser } from '@/context/SessionContext'
-import { useUpdateUser } from '@/hooks/useAccount'
+import { useOptimisticUser } from '@/hooks/useAccount'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import { describeConsent } from '@/screens/account/describeConsent'
@@ -22,9 +22,9 @@ interface DeviceAlertConsentRowProps {
 /** Withdraws the consent. Giving it needs the system prompt, which Notification settings owns. */
 export const DeviceAlertConsentRow = ({ consent }: DeviceAlertConsentRowProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
-  const { pushOptIn } = useUser()
+  const { pushOptIn } = useOptimisticUser()
   const confirm = useConfirm()
-  const updateUser = useUpdateUser()
+  const { disableAlerts } = useDeviceAlertConsent()
 
   const withdrawConsent = async (): Promise<void> => {
     const isConfirmed = await confirm({
@@ -34,7 +34,7 @@ export const DeviceAlertConsentRow = ({ consent }: DeviceAlertConsentRowProps): 
       cancelLabel: translate('account.consents.withdrawCancel'),
       isDestructive: true,
     })
-    if (isConfirmed) await updateUser.submit({ pushOptIn: false })
+    if (isConfirmed) await disableAlerts()
   }
 
   const textProps = {
@@ -57,7 +57,6 @@ export const DeviceAlertConsentRow = ({ consent }: DeviceAlertConsentRowProps): 
     <ListRow {...textProps} leading={<IconTile icon="notifications" tone="warning" />}>
       <TextButton
         label={translate('account.consents.withdraw')}
-        disabled={updateUser.isPending}
         style={styles.withdrawButton}
         onPress={requireOnline(withdrawConsent)}
       />

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/Avatar'
 import { IconButton } from '@/components/buttons/IconButton'
 import { Card } from '@/components/layout/Card'
 import { Text } from '@/components/Text'
+import { spacing } from '@/config/theme'
 import { useUser } from '@/context/SessionContext'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
@@ -18,25 +19,30 @@ export const ProfileCard = (): ReactElement => {
 
   return (
     <Card style={styles.card}>
-      <Avatar name={displayName} colors={tones.primary} size={56} />
-      <View style={styles.text}>
-        <Text variant="heading">{displayName}</Text>
-        <Text variant="caption" tone="neutral">
+      <Avatar name={displayName} colors={tones.primary} size={64} />
+      <View style={styles.lines}>
+        <Text variant="title" style={styles.text}>
+          {displayName}
+        </Text>
+        <Text variant="caption" tone="neutral" style={styles.text}>
           {email}
         </Text>
       </View>
-      <IconButton
-        icon="edit"
-        label={translate('account.editName')}
-        isEndAligned
-        onPress={requireOnline(() => setIsEditing(true))}
-      />
+      <View style={styles.editButton}>
+        <IconButton
+          icon="edit"
+          label={translate('account.editName')}
+          onPress={requireOnline(() => setIsEditing(true))}
+        />
+      </View>
       {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1 },
+  card: { alignItems: 'center' },
+  lines: { alignSelf: 'stretch' },
+  text: { textAlign: 'center' },
+  editButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 })

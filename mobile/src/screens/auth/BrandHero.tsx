@@ -6,14 +6,12 @@ import { Text } from '@/components/Text'
 import { fontFamilies, spacing } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
-
-/** Below this window height, the logo sits beside the name so that the form fits. */
-const SHORT_WINDOW_HEIGHT = 700
+import { useIsShortWindow } from '@/screens/auth/useIsShortWindow'
 
 export const BrandHero = (): ReactElement => {
   const { colors } = useTheme()
   const { height } = useWindowDimensions()
-  const isShort = height < SHORT_WINDOW_HEIGHT
+  const isShort = useIsShortWindow()
 
   return (
     <View style={{ backgroundColor: colors.header }}>

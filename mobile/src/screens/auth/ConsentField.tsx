@@ -15,19 +15,20 @@ interface ConsentFieldProps<
   textKey: LegalTextKey
 }
 
-/** A checkbox row with a link to its legal text. The form shows its error. */
+/** A checkbox row with a link to its legal text. The form shows its error message. */
 export const ConsentField = <Values extends FieldValues, Name extends FieldPath<Values>>({
   label,
   textKey,
   ...controllerProps
 }: ConsentFieldProps<Values, Name>): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
-  const { field } = useController(controllerProps)
+  const { field, fieldState } = useController(controllerProps)
   const title = translate(`legal.texts.${textKey}.title`)
 
   return (
     <CheckboxRow
       title={label}
+      titleTone={fieldState.invalid ? 'danger' : undefined}
       titleLineCount={4}
       value={field.value}
       onChange={field.onChange}

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
-import { Keyboard } from 'react-native'
+import { Keyboard, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
 import { FieldMessage } from '@/components/form/FieldMessage'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { RowGroup } from '@/components/list/RowGroup'
-import { Text } from '@/components/Text'
 import { LEGAL_VERSION } from '@/config/legal'
 import { useRegister } from '@/hooks/useAuth'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
@@ -14,7 +13,9 @@ import { translate } from '@/lang/i18n'
 import { ConsentField } from '@/screens/auth/ConsentField'
 import { DisplayNameField } from '@/screens/auth/DisplayNameField'
 import { EmailField } from '@/screens/auth/EmailField'
+import { FormIntro } from '@/screens/auth/FormIntro'
 import { NewPasswordField } from '@/screens/auth/NewPasswordField'
+import { useIsShortWindow } from '@/screens/auth/useIsShortWindow'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 
 const defaultValues = {
@@ -26,6 +27,7 @@ const defaultValues = {
 }
 
 export const RegisterScreen = (): ReactElement => {
+  const isShortWindow = useIsShortWindow()
   const form = useForm({ defaultValues })
   const { errors, isDirty } = form.formState
   const consentError = errors.hasAcceptedTerms ?? errors.hasReadPrivacyNotice
@@ -46,17 +48,20 @@ export const RegisterScreen = (): ReactElement => {
   return (
     <FormScreen
       footer={
-        <>
-          <FieldMessage error={consentError?.message} />
-          <Button
-            label={translate('auth.register.submit')}
-            isLoading={register.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <Button
+          label={translate('auth.register.submit')}
+          isLoading={register.isPending}
+          onPress={submitForm}
+        />
       }
     >
-      <Text tone="neutral">{translate('auth.register.intro')}</Text>
+      {!isShortWindow && (
+        <FormIntro
+          icon="vpn-key"
+          heading={translate('auth.register.heading')}
+          body={translate('auth.register.intro')}
+        />
+      )}
       <DisplayNameField
         control={form.control}
         name="displayName"
@@ -77,22 +82,25 @@ export const RegisterScreen = (): ReactElement => {
         label={translate('auth.fields.password')}
         enterKeyHint="done"
       />
-      <RowGroup>
-        <ConsentField
-          control={form.control}
-          name="hasAcceptedTerms"
-          textKey="terms"
-          label={translate('auth.register.acceptTerms')}
-          rules={{ required: translate('auth.register.termsRequired') }}
-        />
-        <ConsentField
-          control={form.control}
-          name="hasReadPrivacyNotice"
-          textKey="privacy"
-          label={translate('auth.register.acceptPrivacy')}
-          rules={{ required: translate('auth.register.privacyRequired') }}
-        />
-      </RowGroup>
+      <View>
+        <RowGroup>
+          <ConsentField
+            control={form.control}
+            name="hasAcceptedTerms"
+            textKey="terms"
+            label={translate('auth.register.acceptTerms')}
+            rules={{ required: translate('auth.register.termsRequired') }}
+          />
+          <ConsentField
+            control={form.control}
+            name="hasReadPrivacyNotice"
+            textKey="privacy"
+            label={translate('auth.register.acceptPrivacy')}
+            rules={{ required: translate('auth.register.privacyRequired') }}
+          />
+        </RowGroup>
+        <FieldMessage error={consentError?.message} />
+      </View>
     </FormScreen>
   )
 }

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react'
 
 import type { IconName } from '@/components/Icon'
 import { IconTile } from '@/components/IconTile'
-import { ListRow } from '@/components/list/ListRow'
+import { ListRow, type ListRowProps } from '@/components/list/ListRow'
 import type { Tone } from '@/config/theme'
 import { translate } from '@/lang/i18n'
 import type { LegalTextKey, RootNavigation } from '@/navigation/types'
 
 interface LegalTextRowProps {
   textKey: LegalTextKey
-  subtitle?: string | string[]
+  subtitle?: ListRowProps['subtitle']
 }
 
 const symbols: Record<LegalTextKey, { icon: IconName; tone: Tone }> = {

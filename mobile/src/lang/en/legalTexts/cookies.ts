@@ -1,6 +1,6 @@
 export const cookies = {
   title: 'Cookie notice',
-  hint: 'What is stored on your phone',
+  hint: 'What your phone stores',
   summary:
     'Keyday uses no cookies, adverts or trackers. It stores only what it needs to keep you signed in, work offline and remind you of deadlines.',
   body: `

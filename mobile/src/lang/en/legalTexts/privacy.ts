@@ -52,7 +52,7 @@ The database itself enforces who may see each record. Keyday’s logs record fau
 - **A settlement and its history:** until its last member deletes their account. Settling or cancelling it doesn’t delete it.
 - **A document’s files:** until its uploader deletes it or the settlement is deleted. A deleted document’s title, review comments and activity stay with the settlement.
 - **Your notifications:** until you leave that settlement.
-- **A sign-in:** until you sign out, 30 days without use, or 180 days in all.
+- **A sign-in:** until you sign out while online, 30 days without use, or 180 days in all.
 - **A password reset code:** until it is used, or 30 minutes.
 - **An invite:** it works for 7 days, and is kept for up to 30 days after that.
 - **The record that an email was sent:** 7 days.
