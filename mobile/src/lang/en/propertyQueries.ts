@@ -46,6 +46,7 @@ export const propertyQueries = {
     notSent: 'Not sent',
     retry: 'Retry message',
     discard: 'Discard message',
+    closed: 'A cancelled settlement takes no replies.',
     offline: 'You can reply when you’re back online.',
   },
 }

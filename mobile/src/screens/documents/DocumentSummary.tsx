@@ -37,7 +37,10 @@ export const DocumentSummary = ({ document, children }: DocumentSummaryProps): R
             {title}
           </Text>
           <Text variant="caption" tone="neutral">
-            {translate(`documents.types.${type}`)} · {describeFile(document)}
+            {translate(`documents.types.${type}`)}
+          </Text>
+          <Text variant="caption" tone="neutral">
+            {describeFile(document)}
           </Text>
           <DocumentStatusChip status={status} />
         </View>

@@ -7,6 +7,7 @@ import { useUser } from '@/context/SessionContext'
 import { translate } from '@/lang/i18n'
 import type { HistoryEntry } from '@/screens/documents/detail/buildHistory'
 import { DownloadIconButton } from '@/screens/documents/DownloadIconButton'
+import { describeFile } from '@/screens/documents/fileFormat'
 import type { Document } from '@/types/api'
 import { formatDayAndTime } from '@/utils/dateFormat'
 
@@ -33,6 +34,7 @@ export const StatusHistoryRow = ({
   const user = useUser()
   const { version, createdAt } = entry
   const isReview = 'reviewer' in entry
+  const isEarlierUpload = !isReview && version < document.version
   const kind = isReview ? entry.status : 'Uploaded'
   const actor = isReview ? entry.reviewer : entry.uploader
   const name = actor.id === user.id ? translate('common.you') : actor.shortName
@@ -42,14 +44,14 @@ export const StatusHistoryRow = ({
       title={translate(`documents.history.${kind}`, { name, version })}
       subtitle={[
         isReview && entry.comment && translate('documents.quotation', { text: entry.comment }),
+        isEarlierUpload && describeFile({ mimeType: entry.mimeType, sizeBytes: entry.sizeBytes }),
         formatDayAndTime(createdAt, now),
       ]}
       marker={<Marker {...symbols[kind]} isFilled={isFirst || isReview} hasHalo={isFirst} />}
       lineAbove={isFirst ? undefined : 'pending'}
       lineBelow={isLast ? undefined : 'pending'}
       trailingControl={
-        !isReview &&
-        version < document.version && (
+        isEarlierUpload && (
           <DownloadIconButton
             label={translate('documents.history.downloadVersion', { version })}
             file={{ ...entry, id: document.id }}

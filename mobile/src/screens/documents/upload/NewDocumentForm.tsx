@@ -81,6 +81,7 @@ export const NewDocumentForm = ({
         members={settlement.members}
         visibleRoles={selectedRoles}
         disabled={upload.isPending}
+        onShare={(role) => setValue('visibleRoles', [...selectedRoles, role])}
       />
       {typeRule && (
         <VisibilityField

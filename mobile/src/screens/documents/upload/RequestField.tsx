@@ -19,6 +19,8 @@ interface RequestFieldProps {
   visibleRoles: readonly Role[]
   helperText?: string
   disabled: boolean
+  /** Omit it where the visibility cannot be changed. */
+  onShare?: (role: Role) => void
 }
 
 /** Edits `requestId` of the enclosing upload form. Renders nothing without `requests`. */
@@ -28,6 +30,7 @@ export const RequestField = ({
   visibleRoles,
   helperText,
   disabled,
+  onShare,
 }: RequestFieldProps): ReactElement | null => {
   const now = useNow()
   const { value: requestId, onChange } = useController<UploadValues, 'requestId'>({
@@ -37,6 +40,7 @@ export const RequestField = ({
 
   const requesterId = requests.find(({ id }) => id === requestId)?.creator.id
   const requester = members.find(({ userId }) => userId === requesterId)
+  const role = requester && translate(`common.roles.${requester.role}`)
 
   return (
     <Section title={translate('documents.upload.requests')}>
@@ -61,9 +65,15 @@ export const RequestField = ({
           tone="warning"
           icon="visibility-off"
           title={translate('documents.upload.requesterExcluded', { name: requester.shortName })}
-          body={translate('documents.upload.requesterExcludedBody', {
-            role: translate(`common.roles.${requester.role}`),
-          })}
+          body={translate('documents.upload.requesterExcludedBody', { role })}
+          actionPosition="below"
+          action={
+            onShare && {
+              label: translate('documents.upload.shareWithRole', { role }),
+              disabled,
+              onPress: () => onShare(requester.role),
+            }
+          }
         />
       )}
     </Section>

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { useFormContext } from 'react-hook-form'
 
 import { useGateways } from '@/context/GatewaysContext'
@@ -20,22 +20,28 @@ interface FileSources {
   removeFile: () => void
 }
 
-const USER_CHANGE = { shouldDirty: true, shouldValidate: true }
-
 /** Fills `file` of the enclosing upload form from the file picker or the camera screen. */
 export const useFileSources = (): FileSources => {
   const navigation = useNavigation<UploadScreenProps['navigation']>()
   const { settlementId, photoFile } = useRoute<UploadScreenProps['route']>().params
   const { camera, files } = useGateways()
-  const { getValues, setError, setValue } = useFormContext<UploadValues>()
+  const { clearErrors, getValues, setError, setValue } = useFormContext<UploadValues>()
   const [deniedSource, setDeniedSource] = useState<FileSource | null>(null)
+
+  const setFile = useCallback(
+    (file: LocalFile | null): void => {
+      setValue('file', file, { shouldDirty: true })
+      clearErrors('file')
+    },
+    [setValue, clearErrors],
+  )
 
   useEffect(() => {
     if (!photoFile) return
 
-    setValue('file', photoFile, USER_CHANGE)
+    setFile(photoFile)
     navigation.setParams({ photoFile: undefined })
-  }, [photoFile, setValue, navigation])
+  }, [photoFile, setFile, navigation])
 
   const applyPickedFile = async (pickedFile: LocalFile): Promise<void> => {
     const result = checkFile(
@@ -44,8 +50,9 @@ export const useFileSources = (): FileSources => {
     )
     if ('error' in result) return setError('file', { message: result.error })
 
-    setValue('file', result.file, USER_CHANGE)
-    if (!getValues('title')) setValue('title', suggestTitle(pickedFile.name), USER_CHANGE)
+    setFile(result.file)
+    if (!getValues('title'))
+      setValue('title', suggestTitle(pickedFile.name), { shouldValidate: true })
   }
 
   const chooseFile = async (): Promise<void> => {
@@ -67,7 +74,7 @@ export const useFileSources = (): FileSources => {
   const removeFile = (): void => {
     const { file, title } = getValues()
     if (file && title === suggestTitle(file.name)) setValue('title', '')
-    setValue('file', null, { shouldDirty: true })
+    setFile(null)
   }
 
   return { deniedSource, chooseFile, openCamera, removeFile }

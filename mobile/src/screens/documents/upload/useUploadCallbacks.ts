@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
 import { useFormContext, useFormState } from 'react-hook-form'
 
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import type { DocumentCallbacks } from '@/hooks/useDocuments'
 import { translate } from '@/lang/i18n'
+import type { RootNavigation } from '@/navigation/types'
 import type { UploadValues } from '@/screens/documents/upload/uploadValues'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 import { showToast } from '@/utils/toast'
@@ -16,7 +17,7 @@ const fieldsByErrorCode = {
 
 /** Guards the enclosing upload form against being discarded, until its upload has succeeded. */
 export const useUploadCallbacks = (): DocumentCallbacks<unknown> => {
-  const navigation = useNavigation()
+  const navigation = useNavigation<RootNavigation>()
   const form = useFormContext<UploadValues>()
   const releaseGuard = useDiscardGuard(useFormState().isDirty)
 
@@ -31,7 +32,8 @@ export const useUploadCallbacks = (): DocumentCallbacks<unknown> => {
         icon: 'cloud-done',
       })
       releaseGuard()
-      navigation.goBack()
+      // `target` closes this screen even if the user opened another above it during the upload.
+      navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key })
     },
     onError: createFieldErrorHandler(form, fieldsByErrorCode),
   }

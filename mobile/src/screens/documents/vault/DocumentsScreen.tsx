@@ -46,6 +46,7 @@ export const DocumentsScreen = ({
   const matchingDocuments = documents.filter(
     ({ status }) => !statusFilter || status === statusFilter,
   )
+  const hasMatches = matchingDocuments.length > 0
   const { canUploadDocument, canRequestDocument } = settlement?.permissions ?? {}
 
   const uploadAction = {
@@ -73,7 +74,7 @@ export const DocumentsScreen = ({
           onOpenTasks={() => navigation.navigate('Tasks', { settlementId })}
         />
       )}
-      {hasDocuments && canRequestDocument && (
+      {hasMatches && canRequestDocument && (
         <RowGroup>
           <ListRow
             title={requestAction.label}
@@ -118,9 +119,9 @@ export const DocumentsScreen = ({
         header={documentsQuery.status === 'ready' && header}
         empty={<QueryFallback query={documentsQuery}>{emptyState}</QueryFallback>}
         onRefresh={documentsQuery.refetch}
-        hasFloatingButton={hasDocuments}
+        hasFloatingButton={hasMatches}
       />
-      {hasDocuments && canUploadDocument && <FloatingButton {...uploadAction} />}
+      {hasMatches && canUploadDocument && <FloatingButton {...uploadAction} />}
     </Screen>
   )
 }

@@ -14,12 +14,19 @@ import { characterLimits } from '@/utils/validation'
 
 interface MessageComposerProps {
   text: string
+  /** False while the thread could not show an unsent message. */
+  canSend: boolean
   onChange: (text: string) => void
   /** Receives the trimmed text. */
   onSend: (body: string) => void
 }
 
-export const MessageComposer = ({ text, onChange, onSend }: MessageComposerProps): ReactElement => {
+export const MessageComposer = ({
+  text,
+  canSend,
+  onChange,
+  onSend,
+}: MessageComposerProps): ReactElement => {
   const { colors, tones } = useTheme()
   const { fontScale } = useWindowDimensions()
   const isOnline = useIsOnline()
@@ -58,7 +65,7 @@ export const MessageComposer = ({ text, onChange, onSend }: MessageComposerProps
             icon="send"
             label={translate('propertyQueries.thread.send')}
             isFilled
-            disabled={!isOnline || body === '' || isTooLong}
+            disabled={!canSend || !isOnline || body === '' || isTooLong}
             onPress={() => onSend(body)}
           />
         </View>

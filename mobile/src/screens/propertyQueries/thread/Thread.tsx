@@ -50,9 +50,14 @@ export const Thread = ({ propertyQuery }: ThreadProps): ReactElement => {
       </QueryScreen>
       <ScreenFooter>
         {permissions.canReply ? (
-          <MessageComposer text={draft} onChange={setDraft} onSend={sendDraft} />
+          <MessageComposer
+            text={draft}
+            canSend={messagesQuery.status === 'ready'}
+            onChange={setDraft}
+            onSend={sendDraft}
+          />
         ) : (
-          <FootNote icon="lock" text={translate('propertyQueries.readOnly')} isCentered />
+          <FootNote icon="lock" text={translate('propertyQueries.thread.closed')} isCentered />
         )}
       </ScreenFooter>
     </KeyboardScreen>
