@@ -1,0 +1,56 @@
+import { screen, userEvent } from '@testing-library/react-native'
+
+import { SETTLEMENT_ID } from '../../../dev/server/builders'
+import { pressButton } from '../../components/pressButton'
+import { renderApp } from '../../support/renderApp'
+
+const renderForm = () => renderApp({ route: ['NewPropertyQuery', { settlementId: SETTLEMENT_ID }] })
+
+const fillForm = async () => {
+  await userEvent.paste(await screen.findByLabelText('Question'), 'How old is the boiler?')
+  await userEvent.paste(screen.getByLabelText('Details'), 'The survey gives no date.')
+}
+
+it('says that all members will see the query', async () => {
+  await renderForm()
+
+  expect(await screen.findByText(/^All members can see this query/)).toBeOnTheScreen()
+})
+
+it('opens the thread of the posted query', async () => {
+  await renderForm()
+  await fillForm()
+
+  await pressButton('Post query')
+
+  await screen.findByLabelText('Write a reply')
+  expect(await screen.findByText('The survey gives no date.')).toBeOnTheScreen()
+})
+
+it('names each missing value beside its field', async () => {
+  await renderForm()
+
+  await pressButton('Post query')
+
+  expect(await screen.findByText('Write your question')).toBeOnTheScreen()
+  expect(screen.getByText('Add a few details')).toBeOnTheScreen()
+})
+
+it('keeps the text after a failure', async () => {
+  const { server } = await renderForm()
+  server.timeOutNext('createPropertyQuery')
+  await fillForm()
+
+  await pressButton('Post query')
+
+  await screen.findByRole('button', { name: 'Retry' })
+  expect(screen.getByLabelText('Details')).toHaveDisplayValue('The survey gives no date.')
+})
+
+it('disables posting offline', async () => {
+  const { setOnline } = await renderForm()
+
+  await setOnline(false)
+
+  expect(await screen.findByRole('button', { name: 'Post query' })).toBeDisabled()
+})
