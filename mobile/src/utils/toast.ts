@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message'
 import type { IconName } from '@/components/Icon'
 import type { Action } from '@/components/types'
 import type { Tone } from '@/config/theme'
+import { Store } from '@/utils/Store'
 import { joinLabels } from '@/utils/text'
 
 export interface ToastContent {
@@ -18,6 +19,9 @@ export interface ToastContent {
 }
 
 export const TOAST_TYPE = 'card'
+
+/** The height of the tabs in the focused screen's header. Toasts appear below them. */
+export const headerTabsHeight = new Store(0)
 
 const DURATION_MS = 4000
 const DURATION_WITH_ACTION_MS = 7000

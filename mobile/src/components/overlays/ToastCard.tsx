@@ -7,9 +7,10 @@ import { IconTile } from '@/components/IconTile'
 import { getShadowStyle, getSurfaceStyle } from '@/components/styles'
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/config/theme'
+import { useStore } from '@/hooks/useStore'
 import { useTheme } from '@/hooks/useTheme'
 import { joinLabels } from '@/utils/text'
-import { hideToast, type ToastContent } from '@/utils/toast'
+import { headerTabsHeight, hideToast, type ToastContent } from '@/utils/toast'
 
 export const ToastCard = ({
   title,
@@ -21,6 +22,7 @@ export const ToastCard = ({
   onPress,
 }: ToastContent): ReactElement => {
   const theme = useTheme()
+  const marginTop = useStore(headerTabsHeight)
 
   // The toast is hidden first, because `callback` may show another.
   const buildPressHandler = (callback?: () => unknown) => (): void => {
@@ -29,7 +31,7 @@ export const ToastCard = ({
   }
 
   return (
-    <View role="alert" style={[styles.card, getSurfaceStyle(theme), getShadowStyle(theme)]}>
+    <View role="alert" style={[styles.card, getSurfaceStyle(theme), getShadowStyle(theme), { marginTop }]}>
       <Touchable
         aria-label={joinLabels(title, body, caption)}
         onPress={buildPressHandler(onPress)}
