@@ -31,7 +31,10 @@ export const ToastCard = ({
   }
 
   return (
-    <View role="alert" style={[styles.card, getSurfaceStyle(theme), getShadowStyle(theme), { marginTop }]}>
+    <View
+      role="alert"
+      style={[styles.card, getSurfaceStyle(theme), getShadowStyle(theme), { marginTop }]}
+    >
       <Touchable
         aria-label={joinLabels(title, body, caption)}
         onPress={buildPressHandler(onPress)}

@@ -1,6 +1,7 @@
 export const tasks = {
   newTask: 'New task',
-  kinds: { General: 'Task', Inspection: 'Inspection', DocumentRequest: 'Document request' },
+  notDone: 'Not done',
+  kinds: { General: 'Task', Inspection: 'Inspection' },
   readOnly: 'This settlement is cancelled, so its tasks can’t be changed.',
   visibleToAll: 'All members can see this task',
   visibleToRoles: 'Only the %{roles} can see this request',
@@ -15,7 +16,7 @@ export const tasks = {
       },
       mine: {
         title: 'Nothing for you to do',
-        body: 'When a task is assigned to you, it appears here.',
+        body: 'Tasks assigned to you appear here.',
       },
       done: { title: 'Nothing done yet', body: 'Tasks appear here once they are ticked off.' },
     },
@@ -35,7 +36,7 @@ export const tasks = {
     doneToast: 'Marked as done',
     reopenedToast: 'Task reopened',
     upload: 'Upload',
-    uploadHint: 'Add the file to Documents, which completes this request',
+    uploadHint: 'Adding the file completes this request',
     uploadOffline: 'You can upload when you’re back online',
     sentAnotherWay: 'Sent another way',
     sentAnotherWayHint: 'Mark it as done without uploading',
@@ -43,7 +44,6 @@ export const tasks = {
   detail: {
     title: 'Task',
     openSettlement: 'Open %{address}',
-    notDone: 'Not done',
     edit: 'Edit task',
     delete: 'Delete task',
     deleteTitle: 'Delete this task?',
@@ -93,6 +93,7 @@ export const tasks = {
     dateInPast: 'Choose today or a later date',
     time: 'Time',
     timeInPast: 'This time has passed',
+    checkDue: 'Check the due date and time above',
     location: 'Location note',
     create: 'Create task',
     createdToast: 'Task created',

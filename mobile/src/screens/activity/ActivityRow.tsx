@@ -9,16 +9,17 @@ import { listEventDetails } from '@/screens/activity/describeEvent'
 import { getEventSymbol } from '@/screens/activity/eventSymbols'
 import type { ActivityEvent } from '@/types/api'
 import { formatTime } from '@/utils/dateFormat'
+import { createExcerpt } from '@/utils/excerpt'
 import { joinLabels } from '@/utils/text'
 
 interface ActivityRowProps {
   event: ActivityEvent
 }
 
-/** The feed is the audit trail, so it shows titles and reasons in full. */
+/** The feed is the audit trail, so it shows reasons and comments in full. */
 export const ActivityRow = memo(function ActivityRow({ event }: ActivityRowProps): ReactElement {
   const { summary, title, type, kind, refId, settlementId, createdAt } = event
-  const details = [title, ...listEventDetails(event, useNow())]
+  const details = [title && createExcerpt(title), ...listEventDetails(event, useNow())]
   const time = formatTime(createdAt)
   const isDeletion = type === 'TaskDeleted' || type === 'DocumentDeleted'
 

@@ -12,15 +12,20 @@ import { useActivity } from '@/hooks/useActivity'
 import { translate } from '@/lang/i18n'
 import type { SettlementTabProps } from '@/navigation/types'
 import { ActivityRow } from '@/screens/activity/ActivityRow'
+import { fillFromSavedRows } from '@/screens/activity/fillFromSavedRows'
 import { groupByDay } from '@/utils/daySections'
 
 const FILTERS = ['All', 'Stage', 'Task', 'Document', 'Query', 'Member', 'Settlement'] as const
 
 export const ActivityScreen = ({ route }: SettlementTabProps<'Activity'>): ReactElement => {
+  const { settlementId } = route.params
   const now = useNow()
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('All')
   const kind = filter === 'All' ? undefined : filter
-  const activity = useActivity(route.params.settlementId, { kind })
+  const activity = fillFromSavedRows(
+    useActivity(settlementId, { kind }),
+    useActivity(settlementId).data?.filter((event) => event.kind === kind),
+  )
   const events = activity.data ?? []
 
   return (

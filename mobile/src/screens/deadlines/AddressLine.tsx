@@ -35,5 +35,5 @@ export const AddressLine = ({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.xs },
   address: { flexShrink: 1 },
-  detail: { maxWidth: '70%' },
+  detail: { flexShrink: 0, maxWidth: '70%' },
 })

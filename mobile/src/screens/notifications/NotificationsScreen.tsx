@@ -15,23 +15,23 @@ import {
 } from '@/hooks/useNotifications'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
+import { fillFromSavedRows } from '@/screens/activity/fillFromSavedRows'
 import { NotificationRow } from '@/screens/notifications/NotificationRow'
 import { groupByDay } from '@/utils/daySections'
 import { requireOnline } from '@/utils/requireOnline'
 
 const FILTERS = ['all', 'unread', 'deadlines'] as const
-const filterParams = {
-  all: {},
-  unread: { isUnread: true },
-  deadlines: { kind: 'Deadline' },
-} as const
 
 export const NotificationsScreen = ({
   navigation,
 }: RootScreenProps<'Notifications'>): ReactElement => {
   const now = useNow()
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all')
-  const notifications = useNotifications(filterParams[filter])
+  const kind = filter === 'deadlines' ? 'Deadline' : undefined
+  const notifications = fillFromSavedRows(
+    useNotifications({ kind, isUnread: filter === 'unread' }),
+    useNotifications().data?.filter((notification) => notification.kind === kind),
+  )
   const unreadCount = useUnreadCount()
   const markRead = useMarkNotificationsRead()
 

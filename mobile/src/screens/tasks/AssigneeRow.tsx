@@ -28,7 +28,7 @@ export const AssigneeRow = ({ task, members }: AssigneeRowProps): ReactElement =
       subtitle={
         creator.id === user.id
           ? translate('tasks.detail.createdByYou')
-          : translate('tasks.detail.createdBy', { name: creator.displayName })
+          : translate('tasks.detail.createdBy', { name: creator.shortName })
       }
     >
       {permissions.canReassign && !done && members.length > 1 && (

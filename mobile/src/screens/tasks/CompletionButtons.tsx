@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
-import { Columns } from '@/components/layout/Columns'
 import { OfflineNote } from '@/components/sync/OfflineNote'
+import { spacing } from '@/config/theme'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
@@ -29,19 +30,26 @@ export const CompletionButtons = ({ task }: CompletionButtonsProps): ReactElemen
   return (
     <>
       <OfflineNote text={translate('tasks.completion.uploadOffline')} />
-      <Columns>
+      <View style={styles.row}>
         <Button
           variant="outlined"
+          style={styles.button}
           label={translate('tasks.completion.sentAnotherWay')}
           onPress={completeTask}
         />
         <Button
           icon="upload"
+          style={styles.button}
           label={translate('tasks.completion.upload')}
           disabled={!isOnline}
           onPress={() => navigation.navigate('UploadDocument', { settlementId, requestId })}
         />
-      </Columns>
+      </View>
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+})

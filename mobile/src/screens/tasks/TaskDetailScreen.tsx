@@ -4,6 +4,7 @@ import { FootNote } from '@/components/FootNote'
 import { ScrollScreen } from '@/components/layout/ScrollScreen'
 import { Notice } from '@/components/Notice'
 import { QueryScreen } from '@/components/sync/QueryScreen'
+import { useUser } from '@/context/SessionContext'
 import { useMarkReadOnOpen } from '@/hooks/useNotifications'
 import { useSettlement } from '@/hooks/useSettlements'
 import { useTask } from '@/hooks/useTasks'
@@ -11,6 +12,7 @@ import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import type { TaskView } from '@/offline/overlays/taskOverlay'
 import { HistorySection } from '@/screens/activity/HistorySection'
+import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
 import { CompletionButtons } from '@/screens/tasks/CompletionButtons'
 import { RemindersSection } from '@/screens/tasks/RemindersSection'
 import { TaskSummaryCard } from '@/screens/tasks/TaskSummaryCard'
@@ -19,17 +21,19 @@ import type { Settlement } from '@/types/api'
 
 export const TaskDetailScreen = ({ route }: RootScreenProps<'TaskDetail'>): ReactElement => {
   const { settlementId, taskId } = route.params
+  const user = useUser()
   const taskQuery = useTask(settlementId, taskId)
   const settlementQuery = useSettlement(settlementId)
   useMarkReadOnOpen(taskId)
 
   const renderTask = (task: TaskView, settlement: Settlement): ReactElement => {
     const { canComplete, canEdit } = task.permissions
+    const isOpen = canComplete && !task.done
 
     return (
       <ScrollScreen
         onRefresh={taskQuery.refetch}
-        footer={canComplete && !task.done && <CompletionButtons task={task} />}
+        footer={isOpen && <CompletionButtons task={task} />}
       >
         {!canComplete && <Notice tone="neutral" icon="lock" body={translate('tasks.readOnly')} />}
         <TaskSummaryCard task={task} settlement={settlement} />
@@ -37,6 +41,7 @@ export const TaskDetailScreen = ({ route }: RootScreenProps<'TaskDetail'>): Reac
           <FootNote icon="info-outline" text={translate('tasks.detail.cannotEdit')} />
         )}
         <RemindersSection task={task} />
+        {isOpen && task.assigneeId === user.id && <DeviceAlertPrompt />}
         <HistorySection settlement={settlement} refId={taskId} includesAlerts={false} />
         <TaskVisibilityNote task={task} />
       </ScrollScreen>

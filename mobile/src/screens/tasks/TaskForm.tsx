@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { FormProvider, useWatch } from 'react-hook-form'
+import type { TextInputProps } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
 import { FieldMessage } from '@/components/form/FieldMessage'
@@ -25,6 +26,18 @@ interface TaskFormProps {
 
 const CREATABLE_KINDS = ['General', 'Inspection'] as const
 
+const MAX_SINGLE_LINE_LENGTH = 32
+
+/** Saved text that is too long for one line is edited in a taller field. */
+const getInputProps = (
+  savedText?: string | null,
+): Pick<TextInputProps, 'multiline' | 'autoCapitalize' | 'enterKeyHint' | 'submitBehavior'> => ({
+  multiline: (savedText?.length ?? 0) > MAX_SINGLE_LINE_LENGTH,
+  autoCapitalize: 'sentences',
+  enterKeyHint: 'done',
+  submitBehavior: 'blurAndSubmit',
+})
+
 export const TaskForm = ({ settlement, task }: TaskFormProps): ReactElement => {
   const { form, submitForm } = useTaskForm(settlement.id, task)
   const { control, setValue } = form
@@ -33,10 +46,13 @@ export const TaskForm = ({ settlement, task }: TaskFormProps): ReactElement => {
 
   const assignee = settlement.members.find(({ userId }) => userId === assigneeId)
   const startsNewReminders = !task || dirtyFields.date || dirtyFields.time || dirtyFields.assigneeId
+  // On a small screen the due fields are out of view, and only the title scrolls to its own error.
+  const hasOnlyDueError = (errors.date || errors.time) && !errors.title
+  const dueHint = hasOnlyDueError ? translate('tasks.form.checkDue') : undefined
 
   const footer = (
     <>
-      <FieldMessage error={errors.root?.message} />
+      <FieldMessage error={errors.root?.message ?? dueHint} />
       <Button
         label={translate(task ? 'tasks.form.save' : 'tasks.form.create')}
         // The screen still takes taps while it closes.
@@ -67,8 +83,7 @@ export const TaskForm = ({ settlement, task }: TaskFormProps): ReactElement => {
             requiredMessage: translate('tasks.form.titleRequired'),
             maxCharacters: characterLimits.title,
           })}
-          autoCapitalize="sentences"
-          enterKeyHint="done"
+          {...getInputProps(task?.title)}
         />
         {!task && (
           <FilterChips
@@ -98,8 +113,7 @@ export const TaskForm = ({ settlement, task }: TaskFormProps): ReactElement => {
             name="location"
             label={translate('tasks.form.location')}
             rules={buildTextRules({ maxCharacters: characterLimits.note })}
-            autoCapitalize="sentences"
-            enterKeyHint="done"
+            {...getInputProps(task?.location)}
           />
         )}
         {assignee && startsNewReminders && (

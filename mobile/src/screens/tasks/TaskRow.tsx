@@ -21,6 +21,8 @@ interface TaskRowProps {
   members: readonly Member[]
 }
 
+const NO_BREAK_SPACE = '\u00A0'
+
 export const TaskRow = memo(function TaskRow({ task, members }: TaskRowProps): ReactElement {
   const navigation = useNavigation<RootNavigation>()
   const syncText = useSyncText(task)
@@ -55,7 +57,7 @@ export const TaskRow = memo(function TaskRow({ task, members }: TaskRowProps): R
             </Text>
           )}
           {timeLeft && time && ' · '}
-          {time}
+          {timeLeft ? time?.replaceAll(' ', NO_BREAK_SPACE) : time}
         </Text>
       )}
       {kindNote && !task.done && <FootNote {...kindNote} />}

@@ -19,7 +19,7 @@ export const TaskStatusChip = ({
   if (doneAt)
     return <StatusChip label={formatDoneStatus(doneAt, now)} tone="success" icon="check" />
   if (!permissions.canComplete) {
-    return <StatusChip label={translate('tasks.detail.notDone')} tone="neutral" />
+    return <StatusChip label={translate('tasks.notDone')} tone="neutral" />
   }
 
   const urgency = getUrgency(dueAt, now)

@@ -27,6 +27,8 @@ interface TaskSummaryCardProps {
   settlement: Settlement
 }
 
+const LONG_TITLE_LENGTH = 60
+
 export const TaskSummaryCard = ({ task, settlement }: TaskSummaryCardProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
   const syncText = useSyncText(task)
@@ -50,7 +52,7 @@ export const TaskSummaryCard = ({ task, settlement }: TaskSummaryCardProps): Rea
         </View>
       </View>
       <View>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}>
           {title}
         </Text>
         <SettlementLink settlement={settlement} />
@@ -64,7 +66,7 @@ export const TaskSummaryCard = ({ task, settlement }: TaskSummaryCardProps): Rea
           subtitle={translate('tasks.detail.location')}
         />
       ) : null}
-      {linkedDocType && (
+      {linkedDocType && linkedDocType !== 'Other' && (
         <DetailRow
           leading={<IconTile icon="upload-file" tone="neutral" />}
           title={translate(`documents.types.${linkedDocType}`)}

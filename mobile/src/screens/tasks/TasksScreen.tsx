@@ -75,7 +75,7 @@ export const TasksScreen = ({ navigation, route }: SettlementTabProps<'Tasks'>):
         isLoadingMore={doneList.isLoadingMore}
         hasFloatingButton={canCreateTask}
       />
-      {canCreateTask && (
+      {canCreateTask && openList.status === 'ready' && (
         <FloatingButton
           icon="add"
           label={translate('tasks.newTask')}

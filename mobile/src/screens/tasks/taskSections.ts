@@ -51,6 +51,11 @@ export const buildTaskSections = ({
 
   const matchesFilter = ({ assigneeId }: Task): boolean =>
     filter === 'everyone' || assigneeId === userId
+  const listedTasks = openTasks.filter(matchesFilter)
+  // Nothing is urgent once tasks cannot be completed, as in a cancelled settlement.
+  if (listedTasks.some(({ permissions }) => !permissions.canComplete)) {
+    return [{ key: 'notDone', title: translate('tasks.notDone'), data: listedTasks }]
+  }
 
   return [
     {
@@ -58,6 +63,6 @@ export const buildTaskSections = ({
       title: translate('tasks.list.justDone'),
       data: doneTasks.filter((task) => matchesFilter(task) && isJustDone(task, now)),
     },
-    ...groupByUrgency(openTasks.filter(matchesFilter), now),
+    ...groupByUrgency(listedTasks, now),
   ]
 }
