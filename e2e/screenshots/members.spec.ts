@@ -8,7 +8,12 @@ import {
   registerAccount,
   test,
 } from '../support'
-import { captureWithText, createPurchaseInProgress, SERVER_ERROR } from './settlementScenes'
+import {
+  captureWithText,
+  createPurchaseInProgress,
+  LONG_ADDRESS,
+  SERVER_ERROR,
+} from './settlementScenes'
 
 const LONG_NAME = 'Aoibheann Maria-Magdalena Fitzwilliam-Featherstonehaugh de la Cruz'
 
@@ -28,6 +33,9 @@ test('members as the owner', async ({ openApp }) => {
 
   await pressButtons(page, 'Cancel', 'Options for Tom Keane', 'Make owner')
   await captureWithText(page, 'You stay a member', 'members-transfer-dialog')
+
+  await pressButtons(page, 'Cancel', 'Cancel the lawyer’s invite')
+  await captureWithText(page, 'will stop working', 'members-cancel-invite-dialog')
 })
 
 test('members as a professional', async ({ openApp }) => {
@@ -53,12 +61,16 @@ test('invite', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Lawyer' }).click()
   await captureWithText(page, 'Documents they will see', 'invite')
 
+  await page.context().setOffline(true)
+  await captureWithText(page, 'back online', 'invite-offline')
+
+  await page.context().setOffline(false)
   await pressButtons(page, 'Create invite code')
   await captureWithText(page, 'The code is ready', 'invite-code')
 })
 
 test('join', async ({ openApp }) => {
-  const { buyer, settlement } = await createPurchase()
+  const { buyer, settlement } = await createPurchase({ address: LONG_ADDRESS })
   const { code } = await createInvite(buyer, settlement, 'Adviser')
   const page = await openApp(await registerAccount('Tom Keane'))
   const codeField = page.getByRole('textbox', { name: 'Invite code' })

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { buildInvite, buildSettlement, buyer, lawyer, toMember } from '../../../dev/server/builders'
+import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
-import { fillField } from '../settlements/support'
 
 const renderJoin = () =>
   renderApp({

@@ -4,9 +4,10 @@ import { parseDate } from '@/utils/dates'
 
 import { createFakeGateways, type FakeGateways } from '../../../dev/createFakeGateways'
 import { getDateInDays } from '../../../dev/server/builders'
+import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
-import { fillField, selectRadio, SERVER_ERROR } from './support'
+import { selectRadio, SERVER_ERROR } from './support'
 
 const renderForm = (gateways = createFakeGateways()) =>
   renderApp({ gateways, settlements: [], route: ['CreateSettlement'] })

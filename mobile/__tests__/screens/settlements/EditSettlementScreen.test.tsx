@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
+import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
 import { getCurrentRoute } from '../../support/renderApp'
-import { fillField, NON_OWNER_PERMISSIONS, renderSettlementRoute, SERVER_ERROR } from './support'
+import { NON_OWNER_PERMISSIONS, renderSettlementRoute, SERVER_ERROR } from './support'
 
 const submitCancellation = async (reason: string) => {
   await pressButton(/^Cancel settlement/)

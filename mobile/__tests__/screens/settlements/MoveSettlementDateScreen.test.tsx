@@ -4,8 +4,9 @@ import type { RescheduleItem } from '@/types/api'
 import { parseDate } from '@/utils/dates'
 
 import { createId, getTimeInHours } from '../../../dev/server/builders'
+import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
-import { fillField, NON_OWNER_PERMISSIONS, renderSettlementRoute } from './support'
+import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from './support'
 
 const CURRENT_DATE = '2090-02-10'
 const NEXT_FRIDAY = '2090-02-17'

@@ -10,9 +10,10 @@ import {
 } from '../../../dev/server/builders'
 import { InMemoryServer } from '../../../dev/server/InMemoryServer'
 import { HttpError } from '../../../dev/server/types'
+import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
-import { fillField, selectRadio, SERVER_ERROR } from './support'
+import { selectRadio, SERVER_ERROR } from './support'
 
 const settlements = [
   buildSettlement(),

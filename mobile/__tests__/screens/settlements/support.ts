@@ -31,9 +31,5 @@ export const renderSettlementRoute = (
     ...options,
   })
 
-/** Replaces the text of the field with `label`. */
-export const fillField = async (label: string | RegExp, text: string) =>
-  userEvent.paste(await screen.findByLabelText(label), text)
-
 export const selectRadio = async (name: string | RegExp) =>
   userEvent.press(await screen.findByRole('radio', { name }))

@@ -10,8 +10,8 @@ import {
   getTimeInHours,
   lawyer,
 } from '../../../dev/server/builders'
+import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
-import { fillField } from '../settlements/support'
 import { renderStage } from './renderStage'
 
 const stages = { Inspection: { dueDate: getDateInDays(7), dueAt: getTimeInHours(7 * 24) } }

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { adviser, buildSettlement, buyer, getStageId, lawyer } from '../../../dev/server/builders'
+import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
 import { getCurrentRoute } from '../../support/renderApp'
-import { fillField } from '../settlements/support'
 import { renderStage } from './renderStage'
 
 const stagesBeforeRelease = {

@@ -134,7 +134,7 @@ export const settlements = {
       seeAll: { one: 'See all', other: 'See all %{count}' },
       create: 'Add task',
       emptyTitle: 'No open tasks',
-      emptyBody: 'Nothing is waiting on anyone',
+      emptyBody: 'New tasks will show here',
     },
     members: { title: 'Members', manage: 'Manage', seeAll: 'See members' },
     property: {
