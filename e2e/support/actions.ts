@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises'
+import { readFile, writeFile } from 'node:fs/promises'
 
-import { expect, type Locator, type Page } from '@playwright/test'
+import { expect, test, type Locator, type Page } from '@playwright/test'
 
 import type { DeviceAlert } from '@/gateways/types'
 import type { LoginBody } from '@/types/api'
@@ -28,8 +28,12 @@ export const pickDateOrTime = async (field: Locator, value: string): Promise<voi
 
 /** Presses the `button` that opens the file picker, and picks `file`. */
 export const pickFile = async (button: Locator, file: TestFile): Promise<void> => {
+  // Playwright copies a buffer into the page as base64, which can time out for a 25 MB file.
+  const filePath = test.info().outputPath(file.name)
+  await writeFile(filePath, file.buffer)
+
   const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()])
-  await chooser.setFiles(file)
+  await chooser.setFiles(filePath)
 }
 
 /** Presses `button`, and resolves with the file that a phone would pass to the share sheet. */
