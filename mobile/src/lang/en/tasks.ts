@@ -93,7 +93,7 @@ export const tasks = {
     dateInPast: 'Choose today or a later date',
     time: 'Time',
     timeInPast: 'This time has passed',
-    checkDue: 'Check the due date and time above',
+    checkDue: 'Check the due date and time',
     location: 'Location note',
     create: 'Create task',
     createdToast: 'Task created',
