@@ -1,0 +1,122 @@
+import type { Page } from '@playwright/test'
+
+import type { NotificationPage, Task, UpdateTaskBody } from '@/types/api'
+
+import {
+  addProfessionals,
+  captureScreen,
+  createPurchase,
+  createTask,
+  expect,
+  getDateInDays,
+  getTimestampInHours,
+  requestDocument,
+  sendRequest,
+  updateStages,
+  type Account,
+} from '../support'
+import { LONG_TITLE, markAllRead } from './documentScenes'
+import { captureWithText, LONG_ADDRESS, SERVER_ERROR } from './settlementScenes'
+
+export const updateTask = (member: Account, task: Task, body: UpdateTaskBody) =>
+  sendRequest(member, 'PATCH', `/tasks/${task.id}`, body)
+
+/** Waits for the server's alert job, which would otherwise raise a toast during a capture. */
+export const waitForDeadlineAlert = (member: Account, task: Task) =>
+  expect
+    .poll(async () => {
+      const page = await sendRequest<NotificationPage>(
+        member,
+        'GET',
+        '/notifications?kind=Deadline',
+      )
+      return page.items.map(({ refId }) => refId)
+    })
+    .toContain(task.id)
+
+/** Creates a purchase with four members, tasks of each kind and urgency, and nothing unread. */
+export const createBusyPurchase = async () => {
+  const purchase = await createPurchase()
+  const { buyer, settlement } = purchase
+  await updateStages(purchase, { DepositPaid: { dueDate: getDateInDays(4) } })
+  const { adviser, lawyer, agent } = await addProfessionals(purchase)
+
+  await requestDocument(adviser, settlement, buyer, {
+    title: 'Send your latest payslip',
+    linkedDocType: 'Other',
+    dueAt: getTimestampInHours(-16),
+  })
+  await createTask(buyer, settlement, {
+    title: 'Confirm the valuation',
+    assigneeId: adviser.id,
+    dueAt: getTimestampInHours(46),
+  })
+  await createTask(lawyer, settlement, {
+    title: 'Read the draft contract',
+    assigneeId: buyer.id,
+    dueAt: `${getDateInDays(12)}T17:00:00Z`,
+  })
+  await createTask(agent, settlement, {
+    title: 'Final inspection',
+    kind: 'Inspection',
+    location: 'Meet at the side gate',
+    dueAt: `${getDateInDays(33)}T11:00:00Z`,
+  })
+  const insuranceTask = await createTask(adviser, settlement, {
+    assigneeId: buyer.id,
+    dueAt: getTimestampInHours(71),
+  })
+  await updateTask(adviser, insuranceTask, { dueAt: getTimestampInHours(23) })
+
+  await waitForDeadlineAlert(buyer, insuranceTask)
+  await markAllRead(buyer, adviser, lawyer, agent)
+  return { ...purchase, adviser, lawyer, agent, insuranceTask }
+}
+
+/** Creates a purchase whose address, member name, task title and location are all long. */
+export const createLongTextPurchase = async () => {
+  const purchase = await createPurchase({ address: LONG_ADDRESS })
+  const { buyer, settlement } = purchase
+  const { agent } = await addProfessionals(purchase)
+  await sendRequest(agent, 'PATCH', '/me', {
+    displayName: 'Maximiliana Fitzwilliam-Featherstonehaugh de la Cruz',
+  })
+  const task = await createTask(agent, settlement, {
+    title: LONG_TITLE,
+    kind: 'Inspection',
+    location: 'Ring the bell of the caretaker’s lodge, then take the second lift to the top floor.',
+    assigneeId: buyer.id,
+    dueAt: getTimestampInHours(30),
+  })
+
+  await waitForDeadlineAlert(buyer, task)
+  await markAllRead(buyer)
+  return purchase
+}
+
+const captureLoading = async (page: Page, name: string) => {
+  await expect(page.getByLabel('Loading').filter({ visible: true }).last()).toBeVisible()
+  await captureScreen(page, `${name}-loading`)
+}
+
+/** Captures a screen while its request to `url` is pending, then failed, then retried offline. */
+export const captureUnloadedStates = async (
+  page: Page,
+  name: string,
+  url: RegExp,
+  openScreen: () => Promise<void>,
+) => {
+  let failRequests = () => {}
+  const failure = new Promise<void>((resolve) => (failRequests = resolve))
+  await page.route(url, (route) => failure.then(() => route.fulfill(SERVER_ERROR)))
+  await openScreen()
+  await captureLoading(page, name)
+
+  failRequests()
+  await expect(page.getByRole('heading', { name: 'We couldn’t load this' })).toBeVisible()
+  await captureScreen(page, `${name}-error`)
+
+  await page.context().setOffline(true)
+  await page.getByRole('button', { name: 'Retry' }).click()
+  await captureWithText(page, 'Not saved on this phone yet', `${name}-never-loaded`)
+}
