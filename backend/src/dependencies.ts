@@ -16,7 +16,7 @@ export const createDependencies = async (
   return {
     database,
     accessTokens: await createAccessTokens(settings.ACCESS_TOKEN_SECRET),
-    rateLimiter: createRateLimiter(database),
+    rateLimiter: createRateLimiter(database, settings.ACCESS_TOKEN_SECRET),
     fileStore: await createFileStore(
       settings.STORAGE_DIRECTORY,
       settings.MASTER_KEYS,

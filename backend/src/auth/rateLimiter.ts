@@ -1,3 +1,5 @@
+import { createHmac } from 'node:crypto'
+
 import { RateLimiterRes, type RateLimiterPostgres } from 'rate-limiter-flexible'
 
 import { RATE_LIMIT_WINDOW_MINUTES, RATE_LIMITS } from '../config/limits.js'
@@ -5,7 +7,6 @@ import type { Database } from '../database/database.js'
 import { translate } from '../lang/i18n.js'
 import type { ErrorCode } from '../schemas/errors.js'
 import { ApiError } from '../utils/ApiError.js'
-import { hashToken } from './secrets.js'
 
 type RateLimitName = keyof typeof RATE_LIMITS
 
@@ -39,7 +40,11 @@ const createLimitError = (name: RateLimitName, { msBeforeNext }: RateLimiterRes)
     }),
   })
 
-export const createRateLimiter = (database: Database): RateLimiter => {
+export const createRateLimiter = (database: Database, secret: string): RateLimiter => {
+  // Keyed, because a plain hash of an IP address can be reversed by trying them all.
+  const hashKey = (key: string): string =>
+    createHmac('sha256', secret).update(`rate-limit:${key}`).digest('hex')
+
   const getCounter = (name: RateLimitName): RateLimiterPostgres =>
     database.createRateLimitCounter({
       keyPrefix: name,
@@ -50,7 +55,7 @@ export const createRateLimiter = (database: Database): RateLimiter => {
   const countAttempt: RateLimiter['countAttempt'] = async (keys) => {
     for (const [name, key] of listEntries(keys)) {
       try {
-        await getCounter(name).consume(hashToken(key))
+        await getCounter(name).consume(hashKey(key))
       } catch (error) {
         throw error instanceof RateLimiterRes
           ? createLimitError(name, error)
@@ -74,7 +79,7 @@ export const createRateLimiter = (database: Database): RateLimiter => {
     } finally {
       // A failed refund must not replace the attempt's result.
       await Promise.allSettled(
-        refundableEntries.map(([name, key]) => getCounter(name).reward(hashToken(key))),
+        refundableEntries.map(([name, key]) => getCounter(name).reward(hashKey(key))),
       )
     }
   }
@@ -83,7 +88,7 @@ export const createRateLimiter = (database: Database): RateLimiter => {
     countAttempt,
     limitFailures,
     resetCount: async (name, key) => {
-      await getCounter(name).delete(hashToken(key))
+      await getCounter(name).delete(hashKey(key))
     },
   }
 }
