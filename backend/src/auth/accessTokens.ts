@@ -1,7 +1,8 @@
 import { subtle } from 'node:crypto'
 
-import { addMinutes } from 'date-fns'
+import { addMinutes, fromUnixTime } from 'date-fns'
 import { errors, jwtVerify, SignJWT } from 'jose'
+import { LRUCache } from 'lru-cache'
 
 import { ACCESS_TOKEN_LIFETIME_MINUTES } from '../config/durations.js'
 
@@ -16,6 +17,10 @@ export interface AccessTokens {
   verify: (token: string, now: Date) => Promise<Identity | undefined>
 }
 
+type Claims = { sub: string; sid: string; exp: number }
+
+const MAX_CACHED_TOKEN_COUNT = 10_000
+
 export const createAccessTokens = async (secret: string): Promise<AccessTokens> => {
   const key = await subtle.importKey(
     'raw',
@@ -25,6 +30,21 @@ export const createAccessTokens = async (secret: string): Promise<AccessTokens> 
     ['sign', 'verify'],
   )
 
+  // A phone repeats one token for 15 minutes, and checking its signature costs more than a query.
+  const verifiedClaims = new LRUCache<string, Claims>({ max: MAX_CACHED_TOKEN_COUNT })
+
+  const verifyClaims = async (token: string, now: Date): Promise<Claims | undefined> => {
+    try {
+      const options = { algorithms: ['HS256'], currentDate: now }
+      const { payload } = await jwtVerify<Claims>(token, key, options)
+      verifiedClaims.set(token, payload)
+      return payload
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return undefined
+      throw error
+    }
+  }
+
   return {
     sign: ({ userId, sessionId }, now) =>
       new SignJWT({ sub: userId, sid: sessionId })
@@ -33,16 +53,9 @@ export const createAccessTokens = async (secret: string): Promise<AccessTokens> 
         .sign(key),
 
     verify: async (token, now) => {
-      try {
-        const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, key, {
-          algorithms: ['HS256'],
-          currentDate: now,
-        })
-        return { userId: payload.sub, sessionId: payload.sid }
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return undefined
-        throw error
-      }
+      const claims = verifiedClaims.get(token) ?? (await verifyClaims(token, now))
+      if (!claims || fromUnixTime(claims.exp) <= now) return undefined
+      return { userId: claims.sub, sessionId: claims.sid }
     },
   }
 }

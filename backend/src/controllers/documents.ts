@@ -20,7 +20,7 @@ import {
 } from '../schemas/documents.js'
 import { createPage, createSinglePage, encodeTimeCursor, type Page } from '../schemas/pagination.js'
 import { loadDocumentDetail, recordDocumentEvent } from '../services/documentRecords.js'
-import { removeDueFiles } from '../services/fileRemoval.js'
+import { removeUnreferencedFile } from '../services/fileRemoval.js'
 import {
   readSettlement,
   writeSettlement,
@@ -85,14 +85,17 @@ export const updateDocument = (
   })
 
 export const deleteDocument = async (context: UserContext, id: string): Promise<void> => {
-  await writeSettlement(context, { kind: 'Document', id }, async (scope) => {
+  const files = await writeSettlement(context, { kind: 'Document', id }, async (scope) => {
     const document = await findDocument(scope.transaction, id)
     // The scope exists, so a missing document is one that is already deleted.
-    if (!document) return
+    if (!document) return []
 
     assertWritePermitted(scope, getDocumentPermissions(scope, document).canDelete)
-    await markDocumentDeleted(scope.transaction, id, scope.now)
     await recordDocumentEvent(scope, document, { type: 'DocumentDeleted' })
+    return markDocumentDeleted(scope.transaction, id, scope.now)
   })
-  await removeDueFiles(context, context.getNow())
+
+  for (const { storagePath } of files) {
+    await removeUnreferencedFile(context, storagePath)
+  }
 }

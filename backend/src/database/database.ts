@@ -40,7 +40,10 @@ const createPool = (connectionString: string, poolSize: number, logger: Logger):
     connectionString,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Idle connections stay open, because each holds its prepared statements.
+    idleTimeoutMillis: 0,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     pipeline: true,
     types,
     // Every statement is an index lookup, and planning its policies costs more than running it.
@@ -64,8 +67,10 @@ export const createDatabase = (databaseUrl: string, poolSize: number, logger: Lo
   ): Promise<Result> => {
     const client = await pool.connect().catch(throwDriverError)
     try {
-      await client.query(beginSql).catch(throwDriverError)
-      const result = await callback(createQueryable(client))
+      // BEGIN shares a round trip with the first statement, and that statement reports its failure.
+      const begin = client.query(beginSql)
+      begin.catch(() => {})
+      const result = await callback(createQueryable(client, begin))
       await client.query('COMMIT').catch(throwDriverError)
       client.release()
       return result

@@ -1,3 +1,6 @@
+import { createHash } from 'node:crypto'
+
+import { LRUCache } from 'lru-cache'
 import pg from 'pg'
 
 import { ApiError } from '../utils/ApiError.js'
@@ -22,32 +25,42 @@ export const throwDriverError = (error: unknown): never => {
   throw isStatementError ? error : new ApiError('SERVICE_UNAVAILABLE', { cause: error })
 }
 
-const statementNames = new Map<string, string>()
-
-/** A named statement is parsed and planned once for each connection. */
-const getStatementName = (sql: string): string => {
-  const name = statementNames.get(sql) ?? `statement_${statementNames.size}`
-  statementNames.set(sql, name)
-  return name
+const memoize = (compute: (key: string) => string): ((key: string) => string) => {
+  const cache = new LRUCache<string, string>({ max: 1000, memoMethod: compute })
+  return (key) => cache.memo(key)
 }
 
-const toCamelCase = (columnName: string): string =>
-  columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase())
+/** A named statement is parsed and planned once for each connection. */
+const getStatementName = memoize((sql) => createHash('sha256').update(sql).digest('base64url'))
+
+const toCamelCase = memoize((columnName) =>
+  columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase()),
+)
 
 const toObjects = <Row>({ fields, rows }: pg.QueryArrayResult<unknown[]>): Row[] => {
   const keys = fields.map(({ name }) => toCamelCase(name))
+  // Copying a complete object is faster than adding keys to an empty one.
+  const emptyRow = Object.fromEntries(keys.map((key) => [key, null]))
   return rows.map((values) => {
-    const row: Record<string, unknown> = {}
+    const row: Record<string, unknown> = { ...emptyRow }
     keys.forEach((key, index) => (row[key] = values[index]))
     return row as Row
   })
 }
 
-export const createQueryable = (client: pg.Pool | pg.PoolClient): Queryable => {
-  const runQuery = (sql: string, values?: unknown[]): Promise<pg.QueryArrayResult<unknown[]>> =>
-    client
-      .query({ name: getStatementName(sql), text: sql, values, rowMode: 'array' })
-      .catch(throwDriverError)
+/** No statement yields a result unless `precondition`, sent ahead of it, has succeeded. */
+export const createQueryable = (
+  client: pg.Pool | pg.PoolClient,
+  precondition?: Promise<unknown>,
+): Queryable => {
+  const runQuery = async (
+    sql: string,
+    values?: unknown[],
+  ): Promise<pg.QueryArrayResult<unknown[]>> => {
+    const query = client.query({ name: getStatementName(sql), text: sql, values, rowMode: 'array' })
+    const [, result] = await Promise.all([precondition, query]).catch(throwDriverError)
+    return result
+  }
 
   const queryRows = async <Row>(sql: string, values?: unknown[]): Promise<Row[]> =>
     toObjects<Row>(await runQuery(sql, values))

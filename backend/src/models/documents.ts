@@ -102,12 +102,15 @@ export const saveDocument = async (
   )
 }
 
-/** Deletes the versions and their reviews. A trigger schedules the removal of their files. */
+/** Deletes the versions and reviews. Returns the files, whose removal a trigger has scheduled. */
 export const markDocumentDeleted = async (
   client: Queryable,
   documentId: string,
   now: Date,
-): Promise<void> => {
-  await client.execute('DELETE FROM document_versions WHERE document_id = $1', [documentId])
+): Promise<{ storagePath: string }[]> => {
   await client.execute('UPDATE documents SET deleted_at = $2 WHERE id = $1', [documentId, now])
+  return client.queryRows(
+    'DELETE FROM document_versions WHERE document_id = $1 RETURNING storage_path',
+    [documentId],
+  )
 }

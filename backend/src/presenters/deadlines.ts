@@ -13,8 +13,13 @@ export const getDeadlineTitle = ({
   taskTitle ?? (stageKey ? getStageLabel(stageKey) : translate('labels.settlementDate'))
 
 export const presentDeadline = (deadline: DeadlineRow): Deadline => ({
-  ...deadline,
   id: deadline.deadlineId,
+  kind: deadline.kind,
+  settlementId: deadline.settlementId,
+  settlementAddress: deadline.settlementAddress,
+  dueAt: deadline.dueAt,
+  dueDate: deadline.dueDate,
+  taskKind: deadline.taskKind,
   title: getDeadlineTitle(deadline),
   stageOrder: deadline.stageKey && STAGE_KEYS.indexOf(deadline.stageKey) + 1,
   assignee: deadline.assigneeId ? presentPerson(deadline.assigneeId, deadline.assigneeName) : null,
@@ -25,7 +30,7 @@ export const presentScheduledAlerts = (rows: UpcomingAlertRow[]): ScheduledAlert
   const alertsByTime = new Map<number, ScheduledAlert>()
   for (const row of rows) {
     const alert = alertsByTime.get(row.sendAt.getTime()) ?? { sendAt: row.sendAt, deadlines: [] }
-    alert.deadlines.push({ ...presentDeadline(row), threshold: row.threshold })
+    alert.deadlines.push({ threshold: row.threshold, ...presentDeadline(row) })
     alertsByTime.set(row.sendAt.getTime(), alert)
   }
   return [...alertsByTime.values()]

@@ -7,9 +7,9 @@ import type { Document, DocumentDetail } from '../schemas/documents.js'
 import { presentPerson } from './people.js'
 
 export const presentDocument = (access: Access, document: DocumentRow): Document => ({
-  ...document,
   verifierIds: getVerifierIds(access, document),
   permissions: getDocumentPermissions(access, document),
+  ...document,
 })
 
 export const presentDocumentDetail = (

@@ -23,6 +23,9 @@ const getSummaryKey = (event: EventRow): TranslationKey => {
 
 const hasHeadline = (type: EventType): type is keyof typeof headlines => type in headlines
 
+const getHeadlineKey = (event: EventRow): TranslationKey =>
+  hasHeadline(event.type) ? `headlines.${event.type}` : getSummaryKey(event)
+
 const getActorName = ({ actorId, actorName }: EventRow, viewerId: string): string | null => {
   if (actorId === viewerId) return translate('labels.youAsActor')
   return actorId && presentPerson(actorId, actorName).shortName
@@ -46,17 +49,23 @@ const getTitle = ({ type, details }: EventRow): string | null => {
 }
 
 /** Words the event for `viewerId`, with the names that its people have now. */
-export const presentEvent = (
+const describeEvent = (
   event: EventRow,
   viewerId: string,
-  summaryKey = getSummaryKey(event),
-): ActivityEvent => {
+  summaryKey: TranslationKey,
+): Omit<ActivityEvent, 'kind'> => {
   const { role, documentType, version, note, dueChange } = event.details
   const title = getTitle(event)
 
   return {
-    ...event,
-    kind: event.refKind,
+    id: event.id,
+    settlementId: event.settlementId,
+    refId: event.refId,
+    type: event.type,
+    actorId: event.actorId,
+    threshold: event.threshold,
+    dueAt: event.dueAt,
+    createdAt: event.createdAt,
     actor: event.actorId ? presentPerson(event.actorId, event.actorName) : null,
     summary: translate(summaryKey, {
       actor: getActorName(event, viewerId),
@@ -72,11 +81,16 @@ export const presentEvent = (
   }
 }
 
-export const presentNotification = (row: NotificationRow, viewerId: string): Notification => ({
-  ...presentEvent(row, viewerId, hasHeadline(row.type) ? `headlines.${row.type}` : undefined),
-  kind: row.kind,
-  refKind: row.refKind,
-  settlementAddress: row.settlementAddress,
-  resolution: row.resolution,
-  readAt: row.readAt,
-})
+// These run for every row, and in Node 20 a spread followed by new keys is slower than Object.assign.
+
+export const presentEvent = (event: EventRow, viewerId: string): ActivityEvent =>
+  Object.assign(describeEvent(event, viewerId, getSummaryKey(event)), { kind: event.refKind })
+
+export const presentNotification = (row: NotificationRow, viewerId: string): Notification =>
+  Object.assign(describeEvent(row, viewerId, getHeadlineKey(row)), {
+    kind: row.kind,
+    refKind: row.refKind,
+    settlementAddress: row.settlementAddress,
+    resolution: row.resolution,
+    readAt: row.readAt,
+  })

@@ -6,12 +6,11 @@ import type { PropertyQuery, QueryMessage } from '../schemas/propertyQueries.js'
 import { presentPerson } from './people.js'
 
 export const presentMessage = (message: Omit<MessageRow, 'sequenceId'>): QueryMessage => ({
-  ...message,
   author: presentPerson(message.authorId, message.authorName),
+  ...message,
 })
 
 export const presentPropertyQuery = (access: Access, query: PropertyQueryRow): PropertyQuery => ({
-  ...query,
   author: presentPerson(query.authorId, query.authorName),
   lastMessage: presentMessage({
     id: query.lastMessageId,
@@ -22,4 +21,5 @@ export const presentPropertyQuery = (access: Access, query: PropertyQueryRow): P
     createdAt: query.lastMessageAt,
   }),
   permissions: getQueryPermissions(access, query),
+  ...query,
 })

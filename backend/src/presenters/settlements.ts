@@ -19,10 +19,21 @@ export const presentSettlement = (access: Access, stages: StageRow[]): Settlemen
 })
 
 export const presentSettlementSummary = (row: SettlementListRow): SettlementSummary => ({
-  ...row,
+  id: row.id,
+  ownerId: row.ownerId,
+  address: row.address,
+  price: row.price,
+  currency: row.currency,
+  targetDate: row.targetDate,
+  timeZone: row.timeZone,
+  status: row.status,
+  progress: row.progress,
+  createdAt: row.createdAt,
+  role: row.role,
+  unreadCount: row.unreadCount,
   currentStage: row.currentStage && {
-    ...row.currentStage,
     label: getStageLabel(row.currentStage.key),
+    ...row.currentStage,
   },
   nextDeadline: row.deadlineId === null ? null : presentDeadline(row),
 })

@@ -15,12 +15,12 @@ const alternativesFormat = new Intl.ListFormat('en-GB', { type: 'disjunction' })
 export const getStageLabel = (key: StageKey): string => translate(`labels.stages.${key}`)
 
 export const presentStage = (access: Access, stage: StageRow): Stage => ({
-  ...stage,
   label: getStageLabel(stage.key),
   linkedDocType: STAGE_RULES[stage.key].linkedDocType,
   editorIds: getStageEditorIds(access, stage),
   schedulerIds: getStageSchedulerIds(access),
   permissions: getStagePermissions(access, stage),
+  ...stage,
 })
 
 /** Names the stage that must come first, and who can complete it. */

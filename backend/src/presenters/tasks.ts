@@ -5,12 +5,21 @@ import type { Task } from '../schemas/tasks.js'
 import { presentPerson } from './people.js'
 
 export const presentTaskData = (task: TaskRow): Omit<Task, 'permissions'> => ({
-  ...task,
+  id: task.id,
+  settlementId: task.settlementId,
+  title: task.title,
+  kind: task.kind,
+  assigneeId: task.assigneeId,
+  dueAt: task.dueAt,
+  location: task.location,
+  done: task.done,
+  doneAt: task.doneAt,
+  linkedDocType: task.linkedDocType,
+  visibleRoles: task.visibleRoles,
+  createdAt: task.createdAt,
   assignee: presentPerson(task.assigneeId, task.assigneeName),
   creator: presentPerson(task.creatorId, task.creatorName),
 })
 
-export const presentTask = (access: Access, task: TaskRow): Task => ({
-  ...presentTaskData(task),
-  permissions: getTaskPermissions(access, task),
-})
+export const presentTask = (access: Access, task: TaskRow): Task =>
+  Object.assign(presentTaskData(task), { permissions: getTaskPermissions(access, task) })

@@ -85,8 +85,8 @@ const createRouteFactory =
   }
 
 const createPublicContext = (dependencies: Dependencies, request: Request): PublicContext => ({
-  ...dependencies,
   ipAddress: request.ip ?? 'unknown',
+  ...dependencies,
 })
 
 const createUserContext = async (
@@ -94,8 +94,8 @@ const createUserContext = async (
   request: Request,
 ): Promise<UserContext> => {
   const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? ''
-  const identity = await authenticateToken(dependencies, accessToken)
-  return { ...createPublicContext(dependencies, request), ...identity }
+  const { userId, sessionId } = await authenticateToken(dependencies, accessToken)
+  return { userId, sessionId, ...createPublicContext(dependencies, request) }
 }
 
 /** Defines a route that requires a bearer token with a live session. */
