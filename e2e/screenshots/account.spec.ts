@@ -1,29 +1,15 @@
-import type { Page, Route } from '@playwright/test'
-
 import {
   addMember,
   captureScreen,
   createInvite,
   createSettlement,
   expect,
+  pressButtons,
   registerAccount,
   sendRequest,
   test,
 } from '../support'
-
-const LONG_NAME = 'Aoibheann Maria-Magdalena Fitzwilliam-Featherstonehaugh de la Cruz Ní Mhurchadha'
-const LONG_ADDRESS =
-  'Apartment 214, The Old Distillery Building, Upper Grand Canal Harbour Road, Ballsbridge, Dublin 4'
-
-/** Presses, in order, the buttons whose names start with `namePrefixes`. */
-const pressButtons = async (page: Page, ...namePrefixes: string[]) => {
-  for (const namePrefix of namePrefixes) {
-    await page.getByRole('button', { name: new RegExp(`^${namePrefix}`) }).click()
-  }
-}
-
-const failRequest = (route: Route) =>
-  route.fulfill({ status: 500, json: { code: 'INTERNAL_ERROR', message: 'Something went wrong.' } })
+import { LONG_ADDRESS, LONG_NAME, SERVER_ERROR } from './settlementScenes'
 
 test('account', async ({ openApp }) => {
   const page = await openApp(await registerAccount('Erin Byrne'))
@@ -111,9 +97,9 @@ test('privacy screens while loading', async ({ openApp }) => {
 
 test('privacy screens after a server error', async ({ openApp }) => {
   const page = await openApp(await registerAccount('Erin Byrne'))
-  await page.route(/\/me\/(consents|deletion-preview)/, failRequest)
+  await page.route(/\/me\/(consents|deletion-preview)/, (route) => route.fulfill(SERVER_ERROR))
   await pressButtons(page, 'Account', 'Privacy centre')
-  await expect(page.getByText('We couldn’t load your consents.')).toBeVisible()
+  await expect(page.getByText('We couldn’t load this')).toBeVisible()
   await captureScreen(page, 'privacy-centre-error')
 
   await pressButtons(page, 'Delete account')
@@ -125,7 +111,7 @@ test('privacy screens offline', async ({ openApp }) => {
   const page = await openApp(await registerAccount('Erin Byrne'))
   await page.context().setOffline(true)
   await pressButtons(page, 'Account', 'Privacy centre')
-  await expect(page.getByText(/^Your consents will load/)).toBeVisible()
+  await expect(page.getByText('Not saved on this phone yet')).toBeVisible()
   await captureScreen(page, 'privacy-centre-offline')
 
   await pressButtons(page, 'Delete account')

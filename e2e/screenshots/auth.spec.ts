@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test'
 
-import { captureScreen, expect, registerAccount, sendRequest, test } from '../support'
+import { captureScreen, expect, pressButtons, registerAccount, sendRequest, test } from '../support'
 import { getAppUrl } from '../support/serverUrls'
 
 const UNKNOWN_TOKEN = '3f9a0c7e'.repeat(5)
 
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click()
 const fillField = (page: Page, name: string, text: string) =>
   page.getByRole('textbox', { name }).fill(text)
 
@@ -15,18 +14,18 @@ test('sign in', async ({ openApp }) => {
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible()
   await captureScreen(page, 'sign-in')
 
-  await pressButton(page, 'Sign in')
+  await pressButtons(page, 'Sign in')
   await expect(page.getByText('Enter your password')).toBeVisible()
   await captureScreen(page, 'sign-in-validation')
 
   await fillField(page, 'Email', email)
   await fillField(page, 'Password', 'not the password')
-  await pressButton(page, 'Sign in')
+  await pressButtons(page, 'Sign in')
   await expect(page.getByText('Wrong email or password.')).toBeVisible()
   await captureScreen(page, 'sign-in-wrong-password')
 
   await page.context().setOffline(true)
-  await pressButton(page, 'Sign in')
+  await pressButtons(page, 'Sign in')
   await expect(page.getByText('We couldn’t reach Keyday')).toBeVisible()
   await captureScreen(page, 'sign-in-offline')
 })
@@ -34,11 +33,11 @@ test('sign in', async ({ openApp }) => {
 test('register', async ({ openApp }) => {
   const { email } = await registerAccount('Erin Byrne')
   const page = await openApp()
-  await pressButton(page, 'Create an account')
+  await pressButtons(page, 'Create an account')
   await expect(page.getByRole('textbox', { name: 'Your name' })).toBeVisible()
   await captureScreen(page, 'register')
 
-  await pressButton(page, 'Create account')
+  await pressButtons(page, 'Create account')
   await expect(page.getByText('Choose a password')).toBeVisible()
   await captureScreen(page, 'register-validation')
 
@@ -47,12 +46,12 @@ test('register', async ({ openApp }) => {
   await fillField(page, 'Password', 'blue door garden')
   await page.getByRole('checkbox', { name: /terms/ }).click()
   await page.getByRole('checkbox', { name: /privacy/ }).click()
-  await pressButton(page, 'Create account')
+  await pressButtons(page, 'Create account')
   await expect(page.getByText(/already exists/)).toBeVisible()
   await captureScreen(page, 'register-email-taken')
 
   await page.route('**/auth/register', () => {})
-  await pressButton(page, 'Create account')
+  await pressButtons(page, 'Create account')
   await expect(page.getByRole('button', { name: 'Create account' })).toBeDisabled()
   await captureScreen(page, 'register-submitting')
 })
@@ -61,24 +60,24 @@ test('reset by code', async ({ openApp }) => {
   const { email } = await registerAccount('Erin Byrne')
   const page = await openApp()
   await fillField(page, 'Email', email)
-  await pressButton(page, 'Forgot password?')
+  await pressButtons(page, 'Forgot password')
   await expect(page.getByRole('button', { name: 'Send reset email' })).toBeVisible()
   await captureScreen(page, 'forgot-password')
 
-  await pressButton(page, 'Send reset email')
+  await pressButtons(page, 'Send reset email')
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible()
   await captureScreen(page, 'reset-password')
 
   await fillField(page, 'Reset code', UNKNOWN_TOKEN)
   await fillField(page, 'New password', 'blue door garden')
-  await pressButton(page, 'Save new password')
+  await pressButtons(page, 'Save new password')
   await expect(page.getByText(/wrong, used or expired/)).toBeVisible()
   await captureScreen(page, 'reset-password-expired')
 
   await sendRequest(null, 'POST', '/auth/reset-request', { email })
   await sendRequest(null, 'POST', '/auth/reset-request', { email })
-  await pressButton(page, 'Get a new code')
-  await pressButton(page, 'Send reset email')
+  await pressButtons(page, 'Get a new code')
+  await pressButtons(page, 'Send reset email')
   await expect(page.getByText(/^Too many reset emails/)).toBeVisible()
   await captureScreen(page, 'forgot-password-rate-limited')
 })

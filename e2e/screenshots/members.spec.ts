@@ -12,10 +12,9 @@ import {
   captureWithText,
   createPurchaseInProgress,
   LONG_ADDRESS,
+  LONG_NAME,
   SERVER_ERROR,
 } from './settlementScenes'
-
-const LONG_NAME = 'Aoibheann Maria-Magdalena Fitzwilliam-Featherstonehaugh de la Cruz'
 
 test('members as the owner', async ({ openApp }) => {
   const { buyer, settlement } = await createPurchaseInProgress()

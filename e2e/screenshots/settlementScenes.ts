@@ -18,6 +18,9 @@ import {
 export const LONG_ADDRESS =
   'Apartment 214, The Old Distillery Building at Upper Grand Canal Harbour Road, Ballsbridge, Dublin 4, County Dublin, D04 X2K5'
 
+export const LONG_NAME =
+  'Aoibheann Maria-Magdalena Fitzwilliam-Featherstonehaugh de la Cruz Ní Mhurchadha'
+
 export const SERVER_ERROR = {
   status: 500,
   json: { code: 'INTERNAL_ERROR', message: 'Something went wrong on our side. Try again.' },
@@ -45,13 +48,13 @@ export const createPurchaseInProgress = async () => {
     Inspection: { dueDate: getDateInDays(33) },
     FundsReleased: { dueDate: getDateInDays(35) },
   })
-  const team = await addProfessionals(purchase)
+  const professionals = await addProfessionals(purchase)
   await createTask(buyer, settlement, { dueAt: getTimestampInHours(72) })
-  await createTask(team.adviser, settlement, { title: 'Confirm the valuation' })
+  await createTask(professionals.adviser, settlement, { title: 'Confirm the valuation' })
   await uploadDocument(buyer, settlement, { type: 'LoanOffer', title: 'Letter of offer' })
 
-  for (const member of [buyer, ...Object.values(team)]) {
+  for (const member of [buyer, ...Object.values(professionals)]) {
     await sendRequest(member, 'POST', '/notifications/read', { all: true })
   }
-  return { ...purchase, ...team }
+  return { ...purchase, ...professionals }
 }

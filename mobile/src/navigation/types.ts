@@ -43,7 +43,7 @@ export type RootStackParamList = {
   DeleteAccount: undefined
 
   CreateSettlement: undefined
-  JoinSettlement: { code?: string } | undefined
+  JoinSettlement: undefined
   Settlement: SettlementParams & Partial<NavigatorScreenParams<SettlementTabParamList>>
   EditSettlement: SettlementParams
   MoveSettlementDate: SettlementParams

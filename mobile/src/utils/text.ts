@@ -3,11 +3,11 @@ import { translate } from '@/lang/i18n'
 /** Counts Unicode code points, as the server does. `text.length` counts most emoji twice. */
 export const countCharacters = (text: string): number => [...text].length
 
-/** "A, B and C". Hermes has no `Intl.ListFormat`. */
-export const joinList = (items: readonly string[]): string => {
+/** "A, B and C" or "A, B or C". Hermes has no `Intl.ListFormat`. */
+export const joinList = (items: readonly string[], conjunction: 'and' | 'or' = 'and'): string => {
   if (items.length < 2) return items.join('')
 
-  return translate('common.list', {
+  return translate(`common.list.${conjunction}`, {
     leadingItems: items.slice(0, -1).join(', '),
     lastItem: items[items.length - 1],
   })

@@ -26,8 +26,11 @@ export const headerTabsHeight = new Store(0)
 const DURATION_MS = 4000
 const DURATION_WITH_ACTION_MS = 7000
 
+let lastContent: ToastContent | undefined
+
 /** Shows `content` in place of the current toast, and announces it to screen readers. */
 export const showToast = (content: ToastContent): void => {
+  lastContent = content
   Toast.show({
     type: TOAST_TYPE,
     props: content,
@@ -38,7 +41,12 @@ export const showToast = (content: ToastContent): void => {
   )
 }
 
-export const showSuccessToast = (title: string): void =>
-  showToast({ title, tone: 'success', icon: 'check-circle' })
+export const showSuccessToast = (title: string, body?: string): void =>
+  showToast({ title, body, tone: 'success', icon: 'check-circle' })
 
 export const hideToast = (): void => Toast.hide()
+
+/** Hides the current toast only if its action calls `onPress`. */
+export const hideToastWithAction = (onPress: Action['onPress'] | undefined): void => {
+  if (onPress && onPress === lastContent?.action?.onPress) hideToast()
+}

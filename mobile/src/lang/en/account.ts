@@ -27,8 +27,6 @@ export const account = {
     accepted: 'Accepted %{date}',
     withdrawn: 'Withdrawn %{date}',
     notGiven: 'Not turned on',
-    offline: 'Your consents will load when you’re back online.',
-    error: 'We couldn’t load your consents.',
     withdraw: 'Withdraw consent',
     withdrawTitle: 'Stop phone alerts?',
     withdrawBody:

@@ -11,7 +11,7 @@ export const common = {
   undo: 'Undo',
   view: 'View',
   you: 'You',
-  list: '%{leadingItems} and %{lastItem}',
+  list: { and: '%{leadingItems} and %{lastItem}', or: '%{leadingItems} or %{lastItem}' },
   percent: '%{percent}%',
   roles: { Buyer: 'Buyer', Adviser: 'Adviser', Lawyer: 'Lawyer', Agent: 'Agent' },
   header: {

@@ -8,7 +8,6 @@ export const members = {
     Lawyer: 'The lawyer or conveyancer handles the title, the contract and the final payment.',
     Agent: 'The estate agent handles the offer, the inspections and the dates.',
   },
-  alternatives: '%{leadingNames} or %{lastName}',
   row: {
     user: '%{name} (you)',
     owner: 'Owner',

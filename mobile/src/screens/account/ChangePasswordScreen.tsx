@@ -7,13 +7,14 @@ import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useUser } from '@/context/SessionContext'
 import { useChangePassword } from '@/hooks/useAccount'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import { CurrentPasswordField } from '@/screens/auth/CurrentPasswordField'
 import { ForgotPasswordButton } from '@/screens/auth/ForgotPasswordButton'
 import { NewPasswordField } from '@/screens/auth/NewPasswordField'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
-import { showToast } from '@/utils/toast'
+import { showSuccessToast } from '@/utils/toast'
 
 export const ChangePasswordScreen = ({
   navigation,
@@ -26,19 +27,17 @@ export const ChangePasswordScreen = ({
     onSuccess: () => {
       releaseGuard()
       navigation.goBack()
-      showToast({
-        title: translate('account.changePassword.doneTitle'),
-        body: translate('account.changePassword.doneBody'),
-        tone: 'success',
-        icon: 'check-circle',
-      })
+      showSuccessToast(
+        translate('account.changePassword.doneTitle'),
+        translate('account.changePassword.doneBody'),
+      )
     },
     onError: createFieldErrorHandler(form, {
       WRONG_PASSWORD: 'currentPassword',
       RATE_LIMITED: 'currentPassword',
     }),
   })
-  const submitForm = form.handleSubmit((values) => changePassword.submit(values))
+  const submitForm = useFormSubmit(form, changePassword.submit)
 
   const openPasswordReset = (): void => {
     releaseGuard()

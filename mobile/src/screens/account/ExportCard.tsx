@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { IconTile } from '@/components/IconTile'
 import { Card } from '@/components/layout/Card'
-import { RowText } from '@/components/list/RowText'
+import { DetailRow } from '@/components/list/DetailRow'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { Text } from '@/components/Text'
-import { spacing } from '@/config/theme'
 import { useExportData } from '@/hooks/useAccount'
 import { translate } from '@/lang/i18n'
 
@@ -15,13 +13,11 @@ export const ExportCard = (): ReactElement => {
 
   return (
     <Card>
-      <View style={styles.heading}>
-        <IconTile icon="inventory-2" />
-        <RowText
-          title={translate('account.export.title')}
-          subtitle={translate('account.export.format')}
-        />
-      </View>
+      <DetailRow
+        leading={<IconTile icon="inventory-2" />}
+        title={translate('account.export.title')}
+        subtitle={translate('account.export.format')}
+      />
       <Text variant="caption" tone="neutral">
         {translate('account.export.body')}
       </Text>
@@ -34,7 +30,3 @@ export const ExportCard = (): ReactElement => {
     </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-})

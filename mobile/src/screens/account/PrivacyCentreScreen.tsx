@@ -5,11 +5,11 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen'
 import { Section } from '@/components/layout/Section'
 import { ListRow } from '@/components/list/ListRow'
 import { RowGroup } from '@/components/list/RowGroup'
+import { SectionFallback } from '@/components/sync/SectionFallback'
 import { useConsents } from '@/hooks/useAccount'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import { ConsentList } from '@/screens/account/ConsentList'
-import { ConsentListFallback } from '@/screens/account/ConsentListFallback'
 import { ExportCard } from '@/screens/account/ExportCard'
 
 export const PrivacyCentreScreen = ({
@@ -20,11 +20,9 @@ export const PrivacyCentreScreen = ({
   return (
     <ScrollScreen onRefresh={consents.refetch}>
       <Section title={translate('account.privacy.consentsSection')}>
-        {consents.data ? (
-          <ConsentList consents={consents.data} />
-        ) : (
-          <ConsentListFallback query={consents} />
-        )}
+        <SectionFallback query={consents}>
+          <ConsentList consents={consents.data ?? []} />
+        </SectionFallback>
       </Section>
       <Section title={translate('account.privacy.dataSection')}>
         <ExportCard />

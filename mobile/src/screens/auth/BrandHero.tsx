@@ -6,7 +6,7 @@ import { Text } from '@/components/Text'
 import { fontFamilies, spacing } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
-import { useIsShortWindow } from '@/screens/auth/useIsShortWindow'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 
 export const BrandHero = (): ReactElement => {
   const { colors } = useTheme()

@@ -5,10 +5,11 @@ import { TextButton } from '@/components/buttons/TextButton'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useRequestPasswordReset } from '@/hooks/useAuth'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import { EmailField } from '@/screens/auth/EmailField'
-import { FormIntro } from '@/screens/auth/FormIntro'
+import { FormIntro } from '@/components/form/FormIntro'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 
 export const ForgotPasswordScreen = ({
@@ -21,7 +22,7 @@ export const ForgotPasswordScreen = ({
       navigation.navigate('ResetPassword', { email: email.trim() }),
     onError: createFieldErrorHandler(form, { RATE_LIMITED: 'email' }),
   })
-  const submitForm = form.handleSubmit((values) => requestReset.submit(values))
+  const submitForm = useFormSubmit(form, requestReset.submit)
 
   return (
     <FormScreen

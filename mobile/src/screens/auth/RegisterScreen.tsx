@@ -9,13 +9,14 @@ import { RowGroup } from '@/components/list/RowGroup'
 import { LEGAL_VERSION } from '@/config/legal'
 import { useRegister } from '@/hooks/useAuth'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import { ConsentField } from '@/screens/auth/ConsentField'
 import { DisplayNameField } from '@/screens/auth/DisplayNameField'
 import { EmailField } from '@/screens/auth/EmailField'
-import { FormIntro } from '@/screens/auth/FormIntro'
+import { FormIntro } from '@/components/form/FormIntro'
 import { NewPasswordField } from '@/screens/auth/NewPasswordField'
-import { useIsShortWindow } from '@/screens/auth/useIsShortWindow'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 
 const defaultValues = {
@@ -36,8 +37,8 @@ export const RegisterScreen = (): ReactElement => {
   })
   useDiscardGuard(isDirty)
 
-  const submitValues = form.handleSubmit(({ displayName, email, password }) =>
-    register.submit({ displayName, email, password, legalVersion: LEGAL_VERSION }),
+  const submitValues = useFormSubmit(form, ({ displayName, email, password }, reportFailure) =>
+    register.submit({ displayName, email, password, legalVersion: LEGAL_VERSION }, reportFailure),
   )
   const submitForm = (): Promise<unknown> => {
     // The keyboard can cover an unchecked consent. An invalid text field takes the focus again.

@@ -6,14 +6,15 @@ import { TextField } from '@/components/form/TextField'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useConfirmPasswordReset } from '@/hooks/useAuth'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
-import { FormIntro } from '@/screens/auth/FormIntro'
+import { FormIntro } from '@/components/form/FormIntro'
 import { NewPasswordField } from '@/screens/auth/NewPasswordField'
 import { extractResetToken, validateResetCode } from '@/screens/auth/resetToken'
 import { hasErrorCode } from '@/services/http/ApiError'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
-import { showToast } from '@/utils/toast'
+import { showSuccessToast } from '@/utils/toast'
 
 /** A reset link supplies the token, so the code field is hidden unless the server refuses it. */
 export const ResetPasswordScreen = ({
@@ -27,20 +28,18 @@ export const ResetPasswordScreen = ({
   const confirmReset = useConfirmPasswordReset({
     onSuccess: () => {
       navigation.popToTop()
-      showToast({
-        title: translate('auth.resetPassword.doneTitle'),
-        body: translate('auth.resetPassword.doneBody'),
-        tone: 'success',
-        icon: 'check-circle',
-      })
+      showSuccessToast(
+        translate('auth.resetPassword.doneTitle'),
+        translate('auth.resetPassword.doneBody'),
+      )
     },
     onError: (error) => {
       if (hasErrorCode(error, 'RESET_TOKEN_INVALID')) navigation.setParams({ token: undefined })
       return showFieldError(error)
     },
   })
-  const submitForm = form.handleSubmit(({ code, password }) =>
-    confirmReset.submit({ token: linkToken ?? extractResetToken(code), password }),
+  const submitForm = useFormSubmit(form, ({ code, password }, reportFailure) =>
+    confirmReset.submit({ token: linkToken ?? extractResetToken(code), password }, reportFailure),
   )
 
   return (

@@ -7,13 +7,14 @@ import { FormScreen } from '@/components/layout/FormScreen'
 import { Text } from '@/components/Text'
 import { spacing } from '@/config/theme'
 import { useSignIn } from '@/hooks/useAuth'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import { BrandHero } from '@/screens/auth/BrandHero'
 import { CurrentPasswordField } from '@/screens/auth/CurrentPasswordField'
 import { EmailField } from '@/screens/auth/EmailField'
 import { ForgotPasswordButton } from '@/screens/auth/ForgotPasswordButton'
-import { useIsKeyboardVisible } from '@/screens/auth/useIsKeyboardVisible'
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 
 /** While the keyboard is visible, the hero is hidden and the submit button is pinned above it. */
@@ -26,7 +27,7 @@ export const SignInScreen = ({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       RATE_LIMITED: 'password',
     }),
   })
-  const submitForm = form.handleSubmit((values) => signIn.submit(values))
+  const submitForm = useFormSubmit(form, signIn.submit)
 
   const submitButton = (
     <Button

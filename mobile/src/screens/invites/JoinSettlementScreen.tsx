@@ -6,10 +6,11 @@ import { FootNote } from '@/components/FootNote'
 import { TextField } from '@/components/form/TextField'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { OnlineButton } from '@/components/sync/OnlineButton'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { useJoinSettlement, usePreviewInvite } from '@/hooks/useInvites'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
-import { FormIntro } from '@/screens/auth/FormIntro'
+import { FormIntro } from '@/components/form/FormIntro'
 import { InvitePreviewCard } from '@/screens/invites/InvitePreviewCard'
 import { parseInviteCode } from '@/screens/invites/parseInviteCode'
 import type { InvitePreview } from '@/types/api'
@@ -36,9 +37,8 @@ const validateCode = (text: string): string | true => {
 
 export const JoinSettlementScreen = ({
   navigation,
-  route,
 }: RootScreenProps<'JoinSettlement'>): ReactElement => {
-  const form = useForm({ defaultValues: { code: route.params?.code ?? '' } })
+  const form = useForm({ defaultValues: { code: '' } })
   const code = parseInviteCode(useWatch({ control: form.control, name: 'code' }))
   const [lastPreview, setLastPreview] = useState<InvitePreview>()
   const preview = lastPreview?.code === code ? lastPreview : undefined
@@ -60,7 +60,15 @@ export const JoinSettlementScreen = ({
     },
   })
 
-  const lookUpCode = form.handleSubmit(() => code && lookup.submit(code))
+  const lookUpCode = useFormSubmit(
+    form,
+    (_values, reportFailure) => code && lookup.submit(code, reportFailure),
+  )
+  // Retry must not join with a code that was edited and has no preview yet.
+  const joinWithCode = useFormSubmit(
+    form,
+    (_values, reportFailure) => code && (preview ? join : lookup).submit(code, reportFailure),
+  )
 
   return (
     <FormScreen
@@ -95,11 +103,7 @@ export const JoinSettlementScreen = ({
         autoFocus
       />
       {preview ? (
-        <InvitePreviewCard
-          preview={preview}
-          isJoining={join.isPending}
-          onJoin={() => join.submit(preview.code)}
-        />
+        <InvitePreviewCard preview={preview} isJoining={join.isPending} onJoin={joinWithCode} />
       ) : (
         <FootNote icon="info-outline" text={translate('members.join.newCodeHelp')} />
       )}

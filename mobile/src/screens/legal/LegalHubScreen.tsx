@@ -14,7 +14,7 @@ import { translate } from '@/lang/i18n'
 import { PrivacyCentreRow } from '@/screens/account/PrivacyCentreRow'
 import { formatLegalVersion } from '@/screens/legal/formatLegalVersion'
 import { LegalTextRow } from '@/screens/legal/LegalTextRow'
-import { showToast } from '@/utils/toast'
+import { showSuccessToast } from '@/utils/toast'
 
 export const LegalHubScreen = (): ReactElement => {
   const { operator, device } = useGateways()
@@ -22,7 +22,7 @@ export const LegalHubScreen = (): ReactElement => {
 
   const copyEmail = async (): Promise<void> => {
     await device.copyText(operator.email)
-    showToast({ title: translate('legal.emailCopied'), tone: 'success', icon: 'check-circle' })
+    showSuccessToast(translate('legal.emailCopied'))
   }
 
   return (

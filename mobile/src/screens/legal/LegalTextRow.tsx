@@ -13,7 +13,7 @@ interface LegalTextRowProps {
   subtitle?: ListRowProps['subtitle']
 }
 
-const symbols: Record<LegalTextKey, { icon: IconName; tone: Tone }> = {
+const iconTiles: Record<LegalTextKey, { icon: IconName; tone: Tone }> = {
   terms: { icon: 'description', tone: 'primary' },
   privacy: { icon: 'privacy-tip', tone: 'violet' },
   cookies: { icon: 'cookie', tone: 'warning' },
@@ -27,7 +27,7 @@ export const LegalTextRow = ({
 
   return (
     <ListRow
-      leading={<IconTile {...symbols[textKey]} />}
+      leading={<IconTile {...iconTiles[textKey]} />}
       title={translate(`legal.texts.${textKey}.title`)}
       subtitle={subtitle}
       hasChevron

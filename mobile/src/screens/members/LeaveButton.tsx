@@ -5,7 +5,7 @@ import { useConfirm } from '@/context/ConfirmContext'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useLeaveSettlement } from '@/hooks/useMembers'
 import { translate } from '@/lang/i18n'
-import { getOwnerName } from '@/screens/members/memberLookup'
+import { getOwnerName } from '@/screens/members/memberNames'
 import type { Settlement } from '@/types/api'
 
 interface LeaveButtonProps {
@@ -15,7 +15,7 @@ interface LeaveButtonProps {
 export const LeaveButton = ({ settlement }: LeaveButtonProps): ReactElement => {
   const confirm = useConfirm()
   const isOnline = useIsOnline()
-  const departure = useLeaveSettlement(settlement.id)
+  const leaveMutation = useLeaveSettlement(settlement.id)
 
   const leaveSettlement = async (): Promise<void> => {
     const isConfirmed = await confirm({
@@ -24,7 +24,7 @@ export const LeaveButton = ({ settlement }: LeaveButtonProps): ReactElement => {
       confirmLabel: translate('members.leave.confirm'),
       isDestructive: true,
     })
-    if (isConfirmed) await departure.submit()
+    if (isConfirmed) await leaveMutation.submit()
   }
 
   return (
@@ -33,7 +33,7 @@ export const LeaveButton = ({ settlement }: LeaveButtonProps): ReactElement => {
       icon="logout"
       label={translate('members.leave.action')}
       disabled={!isOnline}
-      isLoading={departure.isPending}
+      isLoading={leaveMutation.isPending}
       onPress={leaveSettlement}
     />
   )

@@ -9,6 +9,7 @@ import { useNow } from '@/context/ClockContext'
 import { useUser } from '@/context/SessionContext'
 import { translate } from '@/lang/i18n'
 import { MemberMenu } from '@/screens/members/MemberMenu'
+import { formatMemberName } from '@/screens/members/memberNames'
 import type { Member, Settlement } from '@/types/api'
 import { formatShortDate } from '@/utils/dateFormat'
 
@@ -19,14 +20,14 @@ interface MemberRowProps {
 
 export const MemberRow = memo(({ member, settlement }: MemberRowProps): ReactElement => {
   const now = useNow()
+  const user = useUser()
   const { userId, displayName, role, joinedAt } = member
   const { canRevoke, canTransferOwnership } = settlement.permissions
-  const isUser = userId === useUser().id
   const hasMenuColumn = (canRevoke || canTransferOwnership) && settlement.members.length > 1
 
   return (
     <ListRow
-      title={isUser ? translate('members.row.user', { name: displayName }) : displayName}
+      title={formatMemberName(member, user.id)}
       subtitle={
         userId === settlement.ownerId
           ? translate('members.row.owner')
@@ -37,7 +38,7 @@ export const MemberRow = memo(({ member, settlement }: MemberRowProps): ReactEle
       trailingControl={
         hasMenuColumn && (
           <View style={styles.menuColumn}>
-            {!isUser && <MemberMenu member={member} settlement={settlement} />}
+            {userId !== user.id && <MemberMenu member={member} settlement={settlement} />}
           </View>
         )
       }

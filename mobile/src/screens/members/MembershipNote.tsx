@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { FootNote } from '@/components/FootNote'
 import { Notice } from '@/components/Notice'
 import { translate } from '@/lang/i18n'
-import { getOwnerName } from '@/screens/members/memberLookup'
+import { getOwnerName } from '@/screens/members/memberNames'
 import type { Settlement } from '@/types/api'
 
 interface MembershipNoteProps {

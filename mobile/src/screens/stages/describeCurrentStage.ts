@@ -1,6 +1,7 @@
 import type { Tone } from '@/config/theme'
 import { translate } from '@/lang/i18n'
-import { formatAlternativeNames, listRoleMembers } from '@/screens/members/memberLookup'
+import { listRoleMembers } from '@/screens/members/memberLookup'
+import { formatAlternativeNames } from '@/screens/members/memberNames'
 import { getRoleNoun } from '@/screens/members/roles'
 import { getStageUrgency } from '@/screens/stages/getStageUrgency'
 import type { Member, Settlement, Stage } from '@/types/api'

@@ -9,7 +9,7 @@ import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useConfirm } from '@/context/ConfirmContext'
 import { useReactivateSettlement } from '@/hooks/useSettlementMutations'
 import { translate } from '@/lang/i18n'
-import { getOwnerName } from '@/screens/members/memberLookup'
+import { getOwnerName } from '@/screens/members/memberNames'
 import type { HomeSectionProps } from '@/screens/settlements/home/types'
 import { showSuccessToast } from '@/utils/toast'
 

@@ -6,7 +6,7 @@ import { useConfirm } from '@/context/ConfirmContext'
 import { useUser } from '@/context/SessionContext'
 import { useEditActions } from '@/hooks/useEdits'
 import { translate } from '@/lang/i18n'
-import { formatAlternativeNames } from '@/screens/members/memberLookup'
+import { formatAlternativeNames } from '@/screens/members/memberNames'
 import { OpenStageActions } from '@/screens/stages/detail/OpenStageActions'
 import type { StageProps } from '@/screens/stages/types'
 

@@ -9,6 +9,7 @@ import { useUser } from '@/context/SessionContext'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import { listRoleMembers } from '@/screens/members/memberLookup'
+import { formatMemberName } from '@/screens/members/memberNames'
 import { getRoleNoun, roleIcons } from '@/screens/members/roles'
 import type { StageProps } from '@/screens/stages/types'
 import { joinList } from '@/utils/text'
@@ -18,8 +19,8 @@ export const StageOwnerRow = ({ settlement, stage }: StageProps): ReactElement =
   const user = useUser()
   const role = stage.ownerRole
   const roleTile = <IconTile icon={roleIcons[role]} tone={roleTones[role]} />
-  const names = listRoleMembers(settlement.members, role).map(({ userId, displayName }) =>
-    userId === user.id ? translate('members.row.user', { name: displayName }) : displayName,
+  const names = listRoleMembers(settlement.members, role).map((member) =>
+    formatMemberName(member, user.id),
   )
 
   return names.length > 0 ? (

@@ -1,42 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
 
-import type { ConfirmOptions } from '@/components/overlays/ConfirmDialog'
 import { useConfirm } from '@/context/ConfirmContext'
 import { useGateways } from '@/context/GatewaysContext'
 import { useUser } from '@/context/SessionContext'
 import { useEditActions } from '@/hooks/useEdits'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
-import { formatAlternativeNames } from '@/screens/members/memberLookup'
-import { findEarlierPendingStage, isStageComplete } from '@/screens/stages/stageOrder'
+import { formatAlternativeNames } from '@/screens/members/memberNames'
+import { buildReleaseConfirmation } from '@/screens/stages/detail/buildReleaseConfirmation'
+import { findEarlierPendingStage } from '@/screens/stages/stageOrder'
 import type { Settlement, Stage } from '@/types/api'
 import { showSuccessToast } from '@/utils/toast'
-
-const describeUnfinishedStages = (stages: Stage[]): string =>
-  [
-    translate('stages.release.unfinished', { count: stages.length }),
-    ...stages.map(({ label, status }) =>
-      translate('stages.release.unfinishedStage', {
-        stage: label,
-        status: translate(`stages.statuses.${status}`),
-      }),
-    ),
-  ].join('\n')
-
-const buildReleaseConfirmation = (stages: Stage[]): ConfirmOptions => {
-  const unfinishedStages = stages.filter(
-    (stage) => stage.key !== 'FundsReleased' && !isStageComplete(stage),
-  )
-  const paragraphs = [translate('stages.release.body')]
-  if (unfinishedStages.length > 0) paragraphs.push(describeUnfinishedStages(unfinishedStages))
-
-  return {
-    title: translate('stages.release.title'),
-    body: paragraphs.join('\n\n'),
-    confirmLabel: translate('stages.release.confirm'),
-    cancelLabel: translate('stages.release.cancel'),
-  }
-}
 
 /** Returns a function that completes `stage`, with `note` if given, unless a check stops it. */
 export const useStageCompletion = (
@@ -73,8 +47,7 @@ export const useStageCompletion = (
     if (settlesPurchase) {
       navigation.popTo('Settlement', { settlementId, screen: 'SettlementHome' })
     } else {
-      const title = translate('stages.completion.done', { stage: stage.label })
-      showSuccessToast(title)
+      showSuccessToast(translate('stages.completion.done', { stage: stage.label }))
     }
   }
 }

@@ -1,0 +1,30 @@
+import type { ConfirmOptions } from '@/components/overlays/ConfirmDialog'
+import { translate } from '@/lang/i18n'
+import { isStageComplete } from '@/screens/stages/stageOrder'
+import type { Stage } from '@/types/api'
+
+const describeUnfinishedStages = (stages: Stage[]): string =>
+  [
+    translate('stages.release.unfinished', { count: stages.length }),
+    ...stages.map(({ label, status }) =>
+      translate('stages.release.unfinishedStage', {
+        stage: label,
+        status: translate(`stages.statuses.${status}`),
+      }),
+    ),
+  ].join('\n')
+
+export const buildReleaseConfirmation = (stages: Stage[]): ConfirmOptions => {
+  const unfinishedStages = stages.filter(
+    (stage) => stage.key !== 'FundsReleased' && !isStageComplete(stage),
+  )
+  const paragraphs = [translate('stages.release.body')]
+  if (unfinishedStages.length > 0) paragraphs.push(describeUnfinishedStages(unfinishedStages))
+
+  return {
+    title: translate('stages.release.title'),
+    body: paragraphs.join('\n\n'),
+    confirmLabel: translate('stages.release.confirm'),
+    cancelLabel: translate('stages.release.cancel'),
+  }
+}
