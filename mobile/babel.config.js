@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Rewrites imports of Paper's index, so that unused components stay out of the bundle.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
-}
+module.exports = { presets: ['babel-preset-expo'] }

@@ -14,6 +14,9 @@ import { previewDeviceGateway } from './preview/previewDeviceGateway'
 import { previewFilesGateway } from './preview/previewFilesGateway'
 import { previewSecureStorageGateway } from './preview/previewSecureStorageGateway'
 
+// A browser draws its own focus ring inside a field's outline, which a phone does not.
+document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>')
+
 globalThis.keydayPush = new FakePushGateway()
 globalThis.keydayPush.permission = globalThis.keydayPreview?.permissions.push ?? 'undetermined'
 

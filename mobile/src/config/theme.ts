@@ -100,11 +100,13 @@ export const typography = {
   title: { fontFamily: fontFamilies.bold, fontSize: 21, lineHeight: 27, letterSpacing: -0.3 },
   heading: { fontFamily: fontFamilies.semiBold, fontSize: 17, lineHeight: 22 },
   button: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22 },
+  field: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 20 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: fontFamilies.semiBold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },
+  fieldLabel: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
   chip: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
   micro: { fontFamily: fontFamilies.semiBold, fontSize: 11, lineHeight: 14 },
 } as const satisfies Record<string, TextStyle>
@@ -116,6 +118,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const radii = { control: 10, card: 14, overlay: 22, pill: 999 } as const
 
 export const sizes = { button: 52, touchTarget: 44, header: 52, marker: 24 } as const
+
+export const DISABLED_OPACITY = 0.45
 
 /** The largest text scale inside bars and badges, whose size is fixed. */
 export const MAX_COMPACT_FONT_SCALE = 1.2

@@ -1,57 +1,59 @@
 import {
   createContext,
   useContext,
-  useEffect,
   useId,
-  useMemo,
+  useLayoutEffect,
   useState,
   type Dispatch,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
   type SetStateAction,
 } from 'react'
-import { Portal } from 'react-native-paper'
+import { StyleSheet, View } from 'react-native'
 
 import { Underlay } from '@/components/overlays/Underlay'
 
-interface SheetStack {
-  /** The open sheets, topmost last. */
-  sheetIds: string[]
-  setSheetIds: Dispatch<SetStateAction<string[]>>
-}
+/** The content of each open sheet by id, topmost last. */
+type Sheets = ReadonlyMap<string, ReactNode>
 
-const SheetContext = createContext<SheetStack | null>(null)
+const SheetContext = createContext<Dispatch<SetStateAction<Sheets>> | null>(null)
 
 /**
  * Hosts bottom sheets above `children`. They are portals because iOS cannot present a picker, a
  * dialog or a toast of the app's root view above a native modal.
  */
 export const SheetProvider = ({ children }: PropsWithChildren): ReactElement => {
-  const [sheetIds, setSheetIds] = useState<string[]>([])
-  const stack = useMemo(() => ({ sheetIds, setSheetIds }), [sheetIds])
+  const [sheets, setSheets] = useState<Sheets>(new Map())
 
   return (
-    <SheetContext value={stack}>
-      <Portal.Host>
-        <Underlay isCovered={sheetIds.length > 0}>{children}</Underlay>
-      </Portal.Host>
+    <SheetContext value={setSheets}>
+      <Underlay isCovered={sheets.size > 0}>{children}</Underlay>
+      {[...sheets].map(([sheetId, content], index) => (
+        <View key={sheetId} style={StyleSheet.absoluteFill}>
+          <Underlay isCovered={index < sheets.size - 1}>{content}</Underlay>
+        </View>
+      ))}
     </SheetContext>
   )
 }
 
-/** Keeps a sheet on the stack while `isOpen` is true, and returns whether another is above it. */
-export const useSheetRegistration = (isOpen: boolean): boolean => {
+/** Renders `children` in the `SheetProvider`, above every sheet that mounted earlier. */
+export const SheetPortal = ({ children }: PropsWithChildren): null => {
   const sheetId = useId()
-  const stack = useContext(SheetContext)
-  if (!stack) throw new Error('useSheetRegistration requires a SheetProvider ancestor')
-  const { sheetIds, setSheetIds } = stack
+  const setSheets = useContext(SheetContext)
+  if (!setSheets) throw new Error('SheetPortal requires a SheetProvider ancestor')
 
-  useEffect(() => {
-    if (!isOpen) return undefined
-    setSheetIds((ids) => [...ids, sheetId])
+  useLayoutEffect(
+    () => setSheets((sheets) => new Map(sheets).set(sheetId, children)),
+    [children, setSheets, sheetId],
+  )
 
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId))
-  }, [isOpen, setSheetIds, sheetId])
+  // A separate effect, so that new `children` keep the sheet's position in the stack.
+  useLayoutEffect(
+    () => () => setSheets((sheets) => new Map([...sheets].filter(([id]) => id !== sheetId))),
+    [setSheets, sheetId],
+  )
 
-  return sheetIds.slice(0, -1).includes(sheetId)
+  return null
 }

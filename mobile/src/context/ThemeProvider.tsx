@@ -4,13 +4,12 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
 import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import { useFonts } from 'expo-font'
 import { StatusBar } from 'expo-status-bar'
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react'
-import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper'
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { AccessibilityInfo, StyleSheet, useColorScheme, View } from 'react-native'
 
-import type { IconName } from '@/components/Icon'
-import { buildPaperOverrides } from '@/config/libraryThemes'
-import { fontFamilies } from '@/config/theme'
-import { useTheme } from '@/hooks/useTheme'
+import { darkTheme, fontFamilies, lightTheme } from '@/config/theme'
+import { ReducedMotionContext } from '@/hooks/useReducedMotion'
+import { ThemeContext } from '@/hooks/useTheme'
 
 const fonts = {
   [fontFamilies.regular]: Inter_400Regular,
@@ -19,26 +18,46 @@ const fonts = {
   ...MaterialIcons.font,
 }
 
-const paperSettings = {
-  icon: ({ name, color, size }: { name: IconName; color?: string; size: number }) => (
-    <MaterialIcons name={name} color={color} size={size} />
-  ),
+const useReduceMotionSetting = (): boolean => {
+  const [isMotionReduced, setIsMotionReduced] = useState(false)
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => {
+      if (isEnabled) setIsMotionReduced(true)
+    })
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    )
+
+    return () => subscription.remove()
+  }, [])
+
+  return isMotionReduced
 }
 
-/** Renders `children` once the fonts have loaded, or with system fonts if loading fails. */
-export const ThemeProvider = ({ children }: PropsWithChildren): ReactElement | null => {
-  const theme = useTheme()
-  const paperOverrides = useMemo(() => buildPaperOverrides(theme), [theme])
-  // Merges with Paper's default theme. Importing `MD3LightTheme` would bundle all of Paper.
-  const paperTheme = usePaperTheme(paperOverrides)
+/**
+ * The only subscriber to the system's colour scheme and reduce-motion setting, so every component
+ * changes in the same render. Renders `children` once the fonts have loaded or failed to load.
+ */
+export const ThemeProvider = ({ children }: PropsWithChildren): ReactElement => {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
+  const isMotionReduced = useReduceMotionSetting()
   const [areFontsLoaded, fontError] = useFonts(fonts)
 
-  if (!areFontsLoaded && !fontError) return null
-
+  // The background continues the splash screen's colour until the first screen covers it.
   return (
-    <PaperProvider theme={paperTheme} settings={paperSettings}>
-      <StatusBar style="light" />
-      {children}
-    </PaperProvider>
+    <ThemeContext value={theme}>
+      <ReducedMotionContext value={isMotionReduced}>
+        <StatusBar style="light" />
+        <View style={[styles.root, { backgroundColor: theme.colors.header }]}>
+          {areFontsLoaded || fontError ? children : null}
+        </View>
+      </ReducedMotionContext>
+    </ThemeContext>
   )
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+})

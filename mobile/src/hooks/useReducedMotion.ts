@@ -1,21 +1,6 @@
-import { useEffect, useState } from 'react'
-import { AccessibilityInfo } from 'react-native'
+import { createContext, useContext } from 'react'
 
-/** Returns whether the system's reduce-motion setting is on. */
-export const useReducedMotion = (): boolean => {
-  const [isMotionReduced, setIsMotionReduced] = useState(false)
+export const ReducedMotionContext = createContext(false)
 
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => {
-      if (isEnabled) setIsMotionReduced(true)
-    })
-    const subscription = AccessibilityInfo.addEventListener(
-      'reduceMotionChanged',
-      setIsMotionReduced,
-    )
-
-    return () => subscription.remove()
-  }, [])
-
-  return isMotionReduced
-}
+/** Returns whether the system's reduce-motion setting is on, from `ThemeProvider`. */
+export const useReducedMotion = (): boolean => useContext(ReducedMotionContext)

@@ -1,6 +1,8 @@
-import { useColorScheme } from 'react-native'
+import { createContext, useContext } from 'react'
 
-import { darkTheme, lightTheme, type Theme } from '@/config/theme'
+import { lightTheme, type Theme } from '@/config/theme'
 
-/** Returns the theme for the system's light or dark setting. */
-export const useTheme = (): Theme => (useColorScheme() === 'dark' ? darkTheme : lightTheme)
+export const ThemeContext = createContext(lightTheme)
+
+/** Returns the theme for the system's light or dark setting, from `ThemeProvider`. */
+export const useTheme = (): Theme => useContext(ThemeContext)

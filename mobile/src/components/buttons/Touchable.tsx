@@ -7,6 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native'
 
+import { DISABLED_OPACITY } from '@/config/theme'
+
 interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
   'aria-label': string
   /** If this returns a promise, further taps are ignored until it settles. */
@@ -53,5 +55,5 @@ export const Touchable = ({
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 })

@@ -1,49 +1,77 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { TextInput } from 'react-native-paper'
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 
-import { sizes } from '@/config/theme'
+import { FieldOutline, fieldPadding } from '@/components/form/FieldOutline'
+import { DISABLED_OPACITY, typography } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 
-interface OutlinedInputProps extends ComponentProps<typeof TextInput> {
+interface OutlinedInputProps extends Omit<TextInputProps, 'editable' | 'onFocus' | 'style'> {
+  ref?: Ref<TextInput>
+  label: string
+  value: string
+  error?: boolean
+  disabled?: boolean
   /** An icon or icon button inside the end of the outline. */
   trailing?: ReactNode
 }
 
-/** The space that Paper reserves above the outline for the floating label. */
-const LABEL_OVERHANG = 6
-const MULTILINE_MIN_HEIGHT = 104
-const MULTILINE_MAX_HEIGHT = 160
-
-export const OutlinedInput = ({ trailing, ...inputProps }: OutlinedInputProps): ReactElement => {
-  const { colors } = useTheme()
+export const OutlinedInput = ({
+  label,
+  error = false,
+  disabled = false,
+  trailing,
+  placeholder,
+  onBlur,
+  ...inputProps
+}: OutlinedInputProps): ReactElement => {
+  const { colors, tones } = useTheme()
+  const [isFocused, setIsFocused] = useState(false)
+  const tone = error ? 'danger' : 'primary'
 
   return (
-    <View>
-      <TextInput
-        {...inputProps}
-        mode="outlined"
-        style={{ backgroundColor: colors.surface }}
-        contentStyle={[
-          inputProps.multiline && styles.multiline,
-          Boolean(trailing) && styles.trailingSpace,
-        ]}
-      />
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    <View style={disabled && styles.disabled}>
+      <FieldOutline
+        label={label}
+        isLabelRaised={isFocused || inputProps.value !== ''}
+        highlightTone={error || (isFocused && !disabled) ? tone : undefined}
+        trailing={trailing}
+      >
+        <TextInput
+          {...inputProps}
+          aria-label={label}
+          aria-disabled={disabled}
+          editable={!disabled}
+          // Without focus, the label occupies the placeholder's position.
+          placeholder={isFocused ? placeholder : undefined}
+          placeholderTextColor={tones.neutral.color}
+          cursorColor={tones[tone].color}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false)
+            onBlur?.(event)
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+        />
+      </FieldOutline>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: MULTILINE_MIN_HEIGHT, maxHeight: MULTILINE_MAX_HEIGHT },
-  trailingSpace: { paddingRight: sizes.touchTarget },
-  trailing: {
-    position: 'absolute',
-    top: LABEL_OVERHANG,
-    bottom: 0,
-    right: 2,
-    width: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
+  disabled: { opacity: DISABLED_OPACITY },
+  // No `lineHeight`: iOS draws a single line off centre with one.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: fieldPadding.horizontal,
+    paddingVertical: 0,
+    fontFamily: typography.field.fontFamily,
+    fontSize: typography.field.fontSize,
+  },
+  multiline: {
+    minHeight: 104,
+    maxHeight: 160,
+    paddingVertical: fieldPadding.vertical,
+    textAlignVertical: 'top',
   },
 })

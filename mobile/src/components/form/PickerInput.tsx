@@ -3,10 +3,9 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { Touchable } from '@/components/buttons/Touchable'
 import { FieldMessage } from '@/components/form/FieldMessage'
-import { OutlinedInput } from '@/components/form/OutlinedInput'
+import { FieldOutline, fieldPadding } from '@/components/form/FieldOutline'
 import { Icon, type IconName } from '@/components/Icon'
 import { Text } from '@/components/Text'
-import { sizes, spacing, typography } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 import { joinLabels } from '@/utils/text'
 
@@ -40,21 +39,22 @@ export const PickerInput = ({
 
   return (
     <View>
-      <Touchable aria-label={joinLabels(label, valueText)} disabled={disabled} onPress={openPicker}>
-        <View aria-hidden style={styles.input}>
-          <OutlinedInput
-            label={label}
-            value={valueText}
-            error={Boolean(error)}
-            trailing={<Icon name={icon} color={tones.neutral.color} size={22} />}
-            // Paper limits the label to the width that `onLayout` reports.
-            render={({ onLayout }) => (
-              <Text onLayout={onLayout} style={styles.value}>
-                {valueText}
-              </Text>
-            )}
-          />
-        </View>
+      <Touchable
+        aria-label={joinLabels(label, valueText)}
+        accessibilityHint={error}
+        disabled={disabled}
+        onPress={openPicker}
+      >
+        <FieldOutline
+          label={label}
+          isLabelRaised={valueText !== ''}
+          highlightTone={error ? 'danger' : undefined}
+          trailing={<Icon name={icon} color={tones.neutral.color} size={22} />}
+        >
+          <Text aria-hidden variant="field" style={styles.value}>
+            {valueText}
+          </Text>
+        </FieldOutline>
       </Touchable>
       <FieldMessage error={error} helperText={helperText} />
     </View>
@@ -62,11 +62,9 @@ export const PickerInput = ({
 }
 
 const styles = StyleSheet.create({
-  input: { pointerEvents: 'none' },
   value: {
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: sizes.touchTarget,
-    fontSize: typography.button.fontSize,
+    flex: 1,
+    paddingHorizontal: fieldPadding.horizontal,
+    paddingVertical: fieldPadding.vertical,
   },
 })

@@ -61,7 +61,7 @@ export const TextField = <Values extends FieldValues, Name extends FieldPath<Val
       <OutlinedInput
         {...inputProps}
         ref={ref}
-        aria-label={inputProps.label}
+        accessibilityHint={error?.message}
         value={text}
         error={Boolean(error)}
         onChangeText={onChange}

@@ -1,15 +1,13 @@
 import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '@/components/buttons/IconButton'
 import { Overlay } from '@/components/overlays/Overlay'
-import { Underlay } from '@/components/overlays/Underlay'
 import { getSurfaceStyle } from '@/components/styles'
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/config/theme'
-import { useSheetRegistration } from '@/context/SheetContext'
+import { SheetPortal } from '@/context/SheetContext'
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll'
 import { useScreenBlur } from '@/hooks/useScreenBlur'
 import { useTheme } from '@/hooks/useTheme'
@@ -41,7 +39,6 @@ export const BottomSheet = ({
   const theme = useTheme()
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg
   const scrollProps = useFocusedInputScroll()
-  const isCovered = useSheetRegistration(isVisible)
   useScreenBlur(() => {
     if (isVisible) onClose()
   })
@@ -49,39 +46,37 @@ export const BottomSheet = ({
   if (!isVisible) return null
 
   return (
-    <Portal>
-      <Underlay isCovered={isCovered}>
-        <Overlay onDismiss={onClose} style={styles.overlay}>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={[styles.sheet, getSurfaceStyle(theme), { paddingBottom }]}
-          >
-            <View style={styles.header}>
-              <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                tone="neutral"
-                label={translate('common.close')}
-                onPress={onClose}
-              />
-            </View>
-            <ScrollView
-              {...scrollProps}
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={!isFullBleed && styles.content}
-            >
-              {children}
-            </ScrollView>
-            {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+    <SheetPortal>
+      <Overlay onDismiss={onClose} style={styles.overlay}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.sheet, getSurfaceStyle(theme), { paddingBottom }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              tone="neutral"
+              label={translate('common.close')}
+              onPress={onClose}
+            />
           </View>
-        </Overlay>
-      </Underlay>
-    </Portal>
+          <ScrollView
+            {...scrollProps}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={!isFullBleed && styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+        </View>
+      </Overlay>
+    </SheetPortal>
   )
 }
 
