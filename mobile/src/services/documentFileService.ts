@@ -50,8 +50,6 @@ const postForm = async (
 
   return readBody(
     http.post(path, form, {
-      // Android rejects a multipart body under axios's default content type for POST.
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: NO_TIMEOUT,
       signal: options.signal,
       onUploadProgress: createProgressListener(options),

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react'
-import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native'
+import { SectionList, StyleSheet, View } from 'react-native'
 
 import { SectionHeader, type SectionHeaderProps } from '@/components/layout/SectionHeader'
 import { CardCell } from '@/components/list/CardCell'
+import { Spinner } from '@/components/states/Spinner'
 import { sizes, spacing } from '@/config/theme'
 import { useBottomInset } from '@/hooks/useBottomInset'
 import { useRefreshControl } from '@/hooks/useRefreshControl'
-import { useTheme } from '@/hooks/useTheme'
-import { translate } from '@/lang/i18n'
 
 export interface CardSection<Item> extends Partial<SectionHeaderProps> {
   key: string
@@ -50,7 +49,6 @@ export const CardSectionList = <Item,>({
   isLoadingMore = false,
   hasFloatingButton = false,
 }: CardSectionListProps<Item>): ReactElement => {
-  const { tones } = useTheme()
   const refreshControl = useRefreshControl(onRefresh)
   const paddingBottom =
     useBottomInset() + spacing.xs + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0)
@@ -79,13 +77,7 @@ export const CardSectionList = <Item,>({
       ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
       ListFooterComponent={
         <>
-          {isLoadingMore && (
-            <ActivityIndicator
-              aria-label={translate('common.loading')}
-              color={tones.primary.color}
-              style={styles.block}
-            />
-          )}
+          {isLoadingMore && <Spinner style={styles.block} />}
           {footer ? <View style={styles.block}>{footer}</View> : null}
         </>
       }

@@ -1,11 +1,10 @@
 import type { ReactElement, Ref } from 'react'
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native'
+import { FlatList, StyleSheet } from 'react-native'
 
+import { Spinner } from '@/components/states/Spinner'
 import { spacing } from '@/config/theme'
 import { useNow } from '@/context/ClockContext'
 import type { PagedQueryState } from '@/hooks/queryState'
-import { useTheme } from '@/hooks/useTheme'
-import { translate } from '@/lang/i18n'
 import { SentMessageRow } from '@/screens/propertyQueries/thread/SentMessageRow'
 import { UnsentMessageRow } from '@/screens/propertyQueries/thread/UnsentMessageRow'
 import type {
@@ -29,7 +28,6 @@ export const MessageList = ({
   outbox,
   members,
 }: MessageListProps): ReactElement => {
-  const { tones } = useTheme()
   const now = useNow()
   const { data: sentMessages = [], loadMore, isLoadingMore } = messagesQuery
   const days = groupByDay(sentMessages, ({ createdAt }) => createdAt, now)
@@ -52,15 +50,7 @@ export const MessageList = ({
           />
         )
       }
-      ListFooterComponent={
-        isLoadingMore ? (
-          <ActivityIndicator
-            aria-label={translate('common.loading')}
-            color={tones.primary.color}
-            style={styles.spinner}
-          />
-        ) : null
-      }
+      ListFooterComponent={isLoadingMore ? <Spinner style={styles.spinner} /> : null}
       onEndReached={loadMore}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
