@@ -91,6 +91,16 @@ it('presents the live notification in place of a late scheduled alert', async ()
   })
 })
 
+it('does not schedule a late alert again once the live notification has replaced it', async () => {
+  const { push, dispatcher } = createDispatcher()
+  await dispatcher.syncSchedule([alert])
+  await dispatcher.presentNotifications([notification])
+
+  await dispatcher.syncSchedule([alert])
+
+  expect(push.scheduledAlerts).toEqual([])
+})
+
 it('presents the live notification of an alert that was cancelled before delivery', async () => {
   const { push, dispatcher } = createDispatcher()
   await dispatcher.syncSchedule([alert])

@@ -3,7 +3,8 @@ import { act } from '@testing-library/react-native'
 import { buildScheduledAlert, getScheduledAlertId } from '@/alerts/buildDeviceAlerts'
 
 import { buildNotification, buildTask, buyer, getTimeInHours } from '../../dev/server/builders'
-import { pressCheckbox, settlementId } from '../screens/tasks/helpers'
+import { pressButton } from '../components/pressButton'
+import { pressCheckbox, selectOption, settlementId } from '../screens/tasks/helpers'
 import { advanceClock, setAppState } from '../support/deviceState'
 import { getCurrentRoute } from '../support/renderApp'
 import { buildConsentOptions, buildDeadlineAlert, toScheduledAlert } from './builders'
@@ -53,6 +54,23 @@ describe('the schedule', () => {
     expect(push.scheduledAlerts).toHaveLength(1)
   })
 
+  it('is repaired after a device failure when the user leaves the app', async () => {
+    const options = buildConsentOptions('granted', true)
+    const scheduleSpy = jest
+      .spyOn(options.gateways.push, 'schedule')
+      .mockRejectedValue(new Error('Scheduling failed'))
+    const { push } = await renderLiveApp({
+      ...options,
+      scheduledAlerts: [toScheduledAlert([buildDeadlineAlert()])],
+    })
+    scheduleSpy.mockRestore()
+
+    await setAppState('background')
+    await flushAlerts()
+
+    expect(push.scheduledAlerts).toHaveLength(1)
+  })
+
   it('stays empty without the account’s opt-in', async () => {
     const { push } = await renderLiveApp({
       ...buildConsentOptions('granted', false),
@@ -74,6 +92,43 @@ describe('the schedule', () => {
     await flushAlerts()
 
     expect(push.scheduledAlerts).toHaveLength(1)
+  })
+})
+
+describe('a task created offline', () => {
+  const createTaskOffline = async () => {
+    const app = await renderWithAlerts({ route: ['TaskForm', { settlementId }] })
+    await app.setOnline(false)
+    await selectOption('Book a survey')
+    await selectOption('In 3 days')
+    await pressButton('Create task')
+    await flushAlerts()
+    return app
+  }
+
+  it('has its three device alerts before it syncs', async () => {
+    const { push } = await createTaskOffline()
+
+    expect(push.scheduledAlerts.map(({ sendAt }) => sendAt)).toEqual([
+      new Date('2027-01-09T17:00'),
+      new Date('2027-01-10T17:00'),
+      new Date('2027-01-11T17:00'),
+    ])
+  })
+
+  it('does not repeat a delivered alert when it syncs at the next launch', async () => {
+    const { push, server, restartApp, setOnline, receiveNotifications } = await createTaskOffline()
+    jest.setSystemTime(new Date('2027-01-09T18:00'))
+    push.fireAlert(push.scheduledAlerts[0].id)
+    await restartApp()
+    await flushAlerts()
+    await setOnline(true)
+    await flushAlerts()
+    const [{ id: refId, dueAt }] = server.records.tasks
+
+    await receiveNotifications(buildDeadlineAlert({ refId, dueAt, threshold: 'Due48h' }))
+
+    expect(push.deliveredAlerts).toHaveLength(1)
   })
 })
 

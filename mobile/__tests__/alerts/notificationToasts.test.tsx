@@ -9,7 +9,7 @@ import {
   SETTLEMENT_ID,
 } from '../../dev/server/builders'
 import { pressButton } from '../components/pressButton'
-import { setAppState } from '../support/deviceState'
+import { advanceClock, setAppState } from '../support/deviceState'
 import { getCurrentRoute } from '../support/renderApp'
 import { buildConsentOptions, buildDeadlineAlert } from './builders'
 import { expireToast, flushAlerts, renderLiveApp } from './liveApp'
@@ -63,6 +63,44 @@ it('covers a burst that spans two responses with one toast', async () => {
   await receiveNotifications(second)
 
   expect(getToast(/^2 deadlines to check/)).toBeOnTheScreen()
+})
+
+it('keeps a burst together across a notification that is turned off', async () => {
+  const { publishNotifications, receiveNotifications } = await renderLiveApp({
+    users: [mutedBuyer],
+  })
+  const [first, second] = [buildNotification(), buildNotification()]
+  await receiveNotifications(first)
+  publishNotifications(buildDeadlineAlert())
+  await advanceClock(1000)
+
+  await receiveNotifications(second)
+
+  expect(getToast(/^2 new updates/)).toBeOnTheScreen()
+})
+
+it('covers what arrived before and after the app was suspended with one toast', async () => {
+  const { server, receiveNotifications } = await renderLiveApp()
+  await setAppState('background')
+  await receiveNotifications(buildDeadlineAlert())
+  server.records.notifications.unshift(buildNotification())
+  await advanceClock(60_000)
+
+  await setAppState('active')
+  await flushAlerts()
+
+  expect(getToast(/^2 new updates, Due in 23 hours/)).toBeOnTheScreen()
+})
+
+it('does not count the notifications of an expired toast again', async () => {
+  const { receiveNotifications } = await renderLiveApp()
+  const [first, second] = [buildDeadlineAlert(), buildDeadlineAlert({ title: 'Book a survey' })]
+  await receiveNotifications(first)
+  await expireToast()
+
+  await receiveNotifications(second)
+
+  expect(getToast(/^Due in 23 hours, Book a survey/)).toBeOnTheScreen()
 })
 
 it('shows the most urgent of several notifications about one item', async () => {

@@ -82,7 +82,10 @@ describe('a task completed offline', () => {
 
     await app.makeEdits(({ setTaskDone }) => setTaskDone(task, false))
 
-    expect(app.getResult().alerts).toHaveLength(1)
+    expect(app.getResult().alerts).toMatchObject([
+      { deadlines: [{ threshold: 'Due24h' }] },
+      { deadlines: [{ threshold: 'Overdue' }] },
+    ])
   })
 
   it('shows as done in every render through a restart and a reconnect, then syncs', async () => {

@@ -23,8 +23,10 @@ const coversNotification = (alert: ScheduledAlert, notification: Notification): 
  * device's schedule and the server's live notification, and only the earlier one is presented.
  */
 export class DeviceAlertDispatcher {
-  /** Scheduled and never cancelled: each of these is either pending on the device or delivered. */
+  /** Each of these is pending on the device, delivered, or in `replacedAlerts`. */
   private readonly alertsById = new Map<string, ScheduledAlert>()
+  /** Cancelled in favour of a live alert. A stale list must not schedule them again. */
+  private readonly replacedAlerts = new Set<ScheduledAlert>()
   private lastOperation = Promise.resolve()
 
   constructor(
@@ -48,12 +50,14 @@ export class DeviceAlertDispatcher {
     return this.enqueueOperation(async () => {
       await this.cancelLateAlerts(notifications)
 
-      const deliveredAlerts = [...this.alertsById.values()]
-      const undelivered = notifications.filter(
+      const deliveredAlerts = [...this.alertsById.values()].filter(
+        (alert) => !this.replacedAlerts.has(alert),
+      )
+      const undeliveredNotifications = notifications.filter(
         (notification) => !deliveredAlerts.some((alert) => coversNotification(alert, notification)),
       )
-      const [newest] = undelivered
-      const summary = summarizeNotifications(undelivered, new Date())
+      const [newest] = undeliveredNotifications
+      const summary = summarizeNotifications(undeliveredNotifications, new Date())
       if (newest && summary) await this.push.schedule(buildLiveAlert(newest.id, summary))
     })
   }
@@ -73,7 +77,9 @@ export class DeviceAlertDispatcher {
       const alert = this.alertsById.get(id)
       const isLate =
         alert && notifications.some((notification) => coversNotification(alert, notification))
-      if (isLate) await this.cancelAlert(id)
+      if (!isLate) continue
+      await this.push.cancel(id)
+      this.replacedAlerts.add(alert)
     }
   }
 

@@ -5,8 +5,9 @@ import { useLiveFilter } from '@/alerts/useLiveFilter'
 import { BURST_MS, useNewNotifications } from '@/alerts/useNewNotifications'
 import { usePushPermission } from '@/alerts/usePushPermission'
 import { useGateways } from '@/context/GatewaysContext'
-import { useSessionManager, useUser } from '@/context/SessionContext'
+import { useSessionManager, useSyncEngine, useUser } from '@/context/SessionContext'
 import { useScheduledAlerts } from '@/hooks/useDeadlines'
+import { useStore } from '@/hooks/useStore'
 
 /** Keeps the server's upcoming alerts scheduled on the device, and hands it live notifications. */
 export const useDeviceAlerts = (): void => {
@@ -21,11 +22,13 @@ export const useDeviceAlerts = (): void => {
   const isEnabled = pushOptIn && permission === 'granted'
 
   const scheduledAlerts = useScheduledAlerts().data
+  const isForeground = useStore(useSyncEngine().connection.isForeground)
+  // `isForeground` is a dependency so that a failed sync is repeated even if the list never changes.
   useEffect(() => {
     if (!permission) return
     if (!isEnabled || !notifPrefs.Deadline) void dispatcher.syncSchedule([])
     else if (scheduledAlerts) void dispatcher.syncSchedule(scheduledAlerts)
-  }, [dispatcher, permission, isEnabled, notifPrefs.Deadline, scheduledAlerts])
+  }, [dispatcher, permission, isEnabled, notifPrefs.Deadline, scheduledAlerts, isForeground])
 
   const { arrivalKey, takeNotifications } = useNewNotifications('deviceAlertLog')
   const isLive = useLiveFilter()

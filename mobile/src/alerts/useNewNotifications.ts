@@ -4,7 +4,7 @@ import { useNotifications } from '@/hooks/useNotifications'
 import { useStoredValue } from '@/hooks/useStoredValue'
 import type { Notification } from '@/types/api'
 
-/** Notifications this close in time arrive together. The server's alert job runs every second. */
+/** Notifications this close in time arrive together. The server's alert job runs every 500 ms. */
 export const BURST_MS = 1500
 
 interface NewNotifications {

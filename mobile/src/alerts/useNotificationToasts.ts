@@ -10,6 +10,14 @@ import { isRecordOpen, openAlertTarget } from '@/navigation/rootNavigation'
 import type { Notification } from '@/types/api'
 import { showToast } from '@/utils/toast'
 
+interface ShownToast {
+  shownAt: number
+  notifications: Notification[]
+}
+
+/** After this long a toast counts as read, so the next one does not repeat its notifications. */
+const TOAST_UPDATE_PERIOD_MS = 5000
+
 /** An open thread shows its new message, and an open task or stage shows its time left. */
 const isAlreadyOnScreen = (notification: Notification): boolean =>
   (notification.kind === 'Query' || notification.kind === 'Deadline') &&
@@ -25,25 +33,33 @@ const showSummaryToast = ({ target, ...content }: AlertSummary): void => {
 }
 
 /**
- * Shows new notifications as one toast, once the app is in the foreground. When a burst spans several
+ * Shows new notifications as one toast, once the app is in the foreground. When a batch spans several
  * responses, the toast is updated to cover all of it.
  */
 export const useNotificationToasts = (): void => {
   const { arrivalKey, takeNotifications } = useNewNotifications('toastLog')
   const isForeground = useStore(useSyncEngine().connection.isForeground)
   const isLive = useLiveFilter()
-  const lastBurstRef = useRef<Notification[]>([])
+  const lastToastRef = useRef<ShownToast>({ shownAt: 0, notifications: [] })
+
+  // Everything from before the app was opened is one batch, whenever it was created.
+  const isSameBatch = (first: Notification, second: Notification): boolean =>
+    isLive(first) ? isLive(second) && isSameBurst(first, second) : !isLive(second)
 
   const presentNotifications = useEffectEvent(() => {
     const arrivals = takeNotifications().filter((arrival) => !isAlreadyOnScreen(arrival))
-    const earlierArrivals = lastBurstRef.current.filter((earlierArrival) =>
-      arrivals.some((arrival) => isSameBurst(arrival, earlierArrival)),
+    const lastToast = lastToastRef.current
+    const isLastToastRecent = Date.now() - lastToast.shownAt < TOAST_UPDATE_PERIOD_MS
+    const earlierArrivals = lastToast.notifications.filter(
+      (earlierArrival) =>
+        isLastToastRecent && arrivals.some((arrival) => isSameBatch(arrival, earlierArrival)),
     )
-    const burst = [...arrivals, ...earlierArrivals]
-    lastBurstRef.current = burst.filter(isLive)
+    const notifications = [...arrivals, ...earlierArrivals]
+    const summary = summarizeNotifications(notifications, new Date())
+    if (!summary) return
 
-    const summary = summarizeNotifications(burst, new Date())
-    if (summary) showSummaryToast(summary)
+    lastToastRef.current = { shownAt: Date.now(), notifications }
+    showSummaryToast(summary)
   })
 
   useEffect(() => {

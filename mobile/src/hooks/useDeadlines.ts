@@ -15,8 +15,8 @@ import { usePendingEdits } from '@/hooks/useEdits'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listUniqueRows } from '@/offline/cache/rows'
 import type { Syncable } from '@/offline/edits/types'
+import { applyEditsToAlerts } from '@/offline/overlays/alertOverlay'
 import {
-  applyEditsToAlerts,
   applyEditsToDeadlinePages,
   applyEditsToDeadlines,
   countDeadlines,
@@ -85,7 +85,7 @@ export const useDeadlineCounts = (involvement: Involvement): DeadlineCounts | un
   return useDeadlinePages(involvement, select).data
 }
 
-/** Returns the server's upcoming alerts, without those that a queued edit makes obsolete. */
+/** Returns the server's upcoming alerts, with queued edits applied. */
 export const useScheduledAlerts = (): QueryState<ScheduledAlert[]> => {
   const http = useHttp()
   const edits = usePendingEdits()

@@ -79,6 +79,20 @@ it('names the assignee under Waiting on others', async () => {
   expect(await screen.findByText('Waiting on Priya Nair')).toBeVisible()
 })
 
+it('shows from Mine that a task given to someone else is overdue', async () => {
+  await openDeadlines({
+    tasks: [
+      buildTask({
+        creator: toPerson(buyer),
+        assignee: toPerson(lawyer),
+        dueAt: getTimeInHours(-1),
+      }),
+    ],
+  })
+
+  expect(await screen.findByRole('radio', { name: 'Waiting on others · 1 overdue' })).toBeVisible()
+})
+
 it('offers Retry when the deadlines fail to load', async () => {
   const server = new InMemoryServer()
   failOperation(server, 'listDeadlines')

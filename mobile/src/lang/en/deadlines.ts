@@ -1,5 +1,6 @@
 export const deadlines = {
   filters: { Responsible: 'Mine', Waiting: 'Waiting on others' },
+  waitingWithOverdue: 'Waiting on others · %{overdueCount} overdue',
   today: 'Today, %{date}',
   stage: 'Stage',
   waitingOn: 'Waiting on %{name}',

@@ -80,6 +80,7 @@ export const buildUpdateStageEdit = (
     kind: 'updateStage',
     settlementId: settlement.id,
     recordId: seenStage.id,
+    createdAt: context.now.toISOString(),
     title: seenStage.label,
     body: { ...changes, expected: pickExpectedValues(seenStage, changes) },
     patch,

@@ -51,6 +51,7 @@ const buildBaseEdit = (context: TaskEditContext, task: Task): Omit<DeleteTaskEdi
   id: context.editId,
   settlementId: task.settlementId,
   recordId: task.id,
+  createdAt: context.now.toISOString(),
   title: task.title,
   deadline: task.done ? null : toDeadline(task, context.settlementAddress),
   involvement: getInvolvement(task, context.user.id),

@@ -14,6 +14,7 @@ interface BaseEdit {
   id: string
   settlementId: string
   recordId: string
+  createdAt: string
   /** The task's title or the stage's label, for messages about the edit. */
   title: string
   /** The record as a deadline after the edit, or `null` when it is no longer an open deadline. */

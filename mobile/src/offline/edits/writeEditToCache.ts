@@ -3,11 +3,8 @@ import type { QueryClient } from '@tanstack/react-query'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listCachedRows, updateCachedRows } from '@/offline/cache/rows'
 import type { Edit } from '@/offline/edits/types'
-import {
-  applyEditsToAlerts,
-  applyEditsToDeadlinePages,
-  type DeadlinePages,
-} from '@/offline/overlays/deadlineOverlay'
+import { applyEditsToAlerts } from '@/offline/overlays/alertOverlay'
+import { applyEditsToDeadlinePages, type DeadlinePages } from '@/offline/overlays/deadlineOverlay'
 import { applyEditsToCards, applyEditsToSettlement } from '@/offline/overlays/settlementOverlay'
 import {
   applyEditsToDoneTasks,

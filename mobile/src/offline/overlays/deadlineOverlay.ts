@@ -3,13 +3,7 @@ import type { InfiniteData } from '@tanstack/react-query'
 import { listRows } from '@/offline/cache/rows'
 import type { Edit } from '@/offline/edits/types'
 import type { Involvement } from '@/services/deadlineService'
-import type {
-  Deadline,
-  DeadlineCounts,
-  DeadlinePage,
-  ScheduledAlert,
-  ScheduledDeadline,
-} from '@/types/api'
+import type { Deadline, DeadlineCounts, DeadlinePage } from '@/types/api'
 import { getUrgency } from '@/utils/urgency'
 
 /** The first page of a list with several pages carries the server's counts of the whole list. */
@@ -88,31 +82,4 @@ export const applyEditsToDeadlinePages = (
       index === 0 ? { ...page, items, counts } : { ...page, items: [] },
     ),
   }
-}
-
-/** Also drops each alert that is left without a deadline. */
-export const filterAlertDeadlines = (
-  alerts: ScheduledAlert[],
-  isRetained: (deadline: ScheduledDeadline) => boolean,
-): ScheduledAlert[] =>
-  alerts
-    .map((alert) => ({ ...alert, deadlines: alert.deadlines.filter(isRetained) }))
-    .filter(({ deadlines }) => deadlines.length > 0)
-
-/**
- * Drops the alerts of deadlines that were completed, deleted, moved or assigned to someone else.
- * Only the server schedules new ones.
- */
-export const applyEditsToAlerts = (alerts: ScheduledAlert[], edits: Edit[]): ScheduledAlert[] => {
-  const lastEdits = getLastEditByRecordId(edits)
-  const reassignments = getLastEditByRecordId(
-    edits.filter((edit) => edit.kind === 'updateTask' && edit.body.assigneeId),
-  )
-
-  return filterAlertDeadlines(alerts, ({ id, dueAt }) => {
-    const edit = lastEdits.get(id)
-    if (!edit) return true
-    if (reassignments.has(id) && edit.involvement !== 'Responsible') return false
-    return edit.deadline?.dueAt === dueAt
-  })
 }

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen'
 import { CardSectionList } from '@/components/list/CardSectionList'
 import { EmptyState } from '@/components/states/EmptyState'
 import { QueryFallback } from '@/components/sync/QueryFallback'
+import type { Option } from '@/components/types'
 import { useNow } from '@/context/ClockContext'
 import { useDeadlineCounts, useDeadlines } from '@/hooks/useDeadlines'
 import { translate } from '@/lang/i18n'
@@ -15,18 +16,30 @@ import { CountTiles } from '@/screens/deadlines/CountTiles'
 import { DeadlineRow } from '@/screens/deadlines/DeadlineRow'
 import { buildDeadlineSections } from '@/screens/deadlines/deadlineSections'
 import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
+import type { Involvement } from '@/services/deadlineService'
+import type { DeadlineCounts } from '@/types/api'
 
-const FILTERS = ['Responsible', 'Waiting'] as const
+/** An overdue alert can be about either list, and opens the screen on the first. */
+const listFilterOptions = (waitingCounts?: DeadlineCounts): Option<Involvement>[] => [
+  { value: 'Responsible', label: translate('deadlines.filters.Responsible') },
+  {
+    value: 'Waiting',
+    label: waitingCounts?.overdue
+      ? translate('deadlines.waitingWithOverdue', { overdueCount: waitingCounts.overdue })
+      : translate('deadlines.filters.Waiting'),
+  },
+]
 
 export const MyDeadlinesScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
   const now = useNow()
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('Responsible')
+  const [filter, setFilter] = useState<Involvement>('Responsible')
   // Both lists load, so that either filter opens at once and works offline.
   const lists = { Responsible: useDeadlines('Responsible'), Waiting: useDeadlines('Waiting') }
   const list = lists[filter]
   const deadlines = list.data ?? []
   const counts = useDeadlineCounts(filter)
+  const waitingCounts = useDeadlineCounts('Waiting')
 
   return (
     <Screen>
@@ -38,10 +51,7 @@ export const MyDeadlinesScreen = (): ReactElement => {
           <>
             <CountTiles counts={counts} />
             <FilterChips
-              options={FILTERS.map((value) => ({
-                value,
-                label: translate(`deadlines.filters.${value}`),
-              }))}
+              options={listFilterOptions(waitingCounts)}
               value={filter}
               onChange={setFilter}
             />
