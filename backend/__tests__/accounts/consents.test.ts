@@ -1,7 +1,7 @@
 import { createAccount, type Account } from '../support/accounts.js'
 import { registerAccount } from '../support/auth.js'
 import { getTimeInHours, setClock } from '../support/clock.js'
-import { listItems } from '../support/feeds.js'
+import { listItems } from '../support/lists.js'
 
 const listConsents = (account: Account) => listItems(account, '/me/consents')
 

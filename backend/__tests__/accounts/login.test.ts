@@ -1,5 +1,5 @@
-import { createAccount, PASSWORD } from '../support/accounts.js'
-import { createEmail, postLogin, registerAccount, startSession } from '../support/auth.js'
+import { createAccount, createEmail, PASSWORD } from '../support/accounts.js'
+import { postLogin, registerAccount, startSession } from '../support/auth.js'
 
 it('starts a session for the account', async () => {
   const account = await createAccount()

@@ -1,9 +1,8 @@
 import { addMinutes } from 'date-fns'
 
 import { sendResetMail } from '../../src/jobs/sendResetMail.js'
-import { createAccount } from '../support/accounts.js'
+import { createAccount, createEmail } from '../support/accounts.js'
 import {
-  createEmail,
   NEW_PASSWORD,
   postLogin,
   postRefresh,
@@ -12,8 +11,8 @@ import {
   readResetToken,
   requestResetToken,
 } from '../support/auth.js'
+import { readDatabaseText } from '../support/catalog.js'
 import { getTimeInHours, readClock, setClock, START_TIME } from '../support/clock.js'
-import { readDatabaseText } from '../support/databaseText.js'
 import { listMail, setSmtpAvailable } from '../support/mailbox.js'
 import { dependencies } from '../support/testServer.js'
 

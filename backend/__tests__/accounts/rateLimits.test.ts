@@ -1,6 +1,5 @@
-import { createAccount, PASSWORD } from '../support/accounts.js'
+import { createAccount, createEmail, PASSWORD } from '../support/accounts.js'
 import {
-  createEmail,
   NEW_PASSWORD,
   postLogin,
   postPasswordChange,
@@ -17,11 +16,11 @@ const repeatRequest = async (requestCount: number, sendRequest: () => PromiseLik
   for (let index = 0; index < requestCount; index++) await sendRequest()
 }
 
-const failLogins = (loginCount: number, email: string) =>
+const sendFailedLogins = (loginCount: number, email: string) =>
   repeatRequest(loginCount, () => postLogin(email, 'wrong password').expect(401))
 
 /** The limiter reads the system clock, so the test moves the windows instead. */
-const ageWindows = (minuteCount: number) =>
+const shiftWindowsBack = (minuteCount: number) =>
   database.system.execute('UPDATE rate_limits SET expire = expire - $1', [minuteCount * 60_000])
 
 beforeEach(() => database.system.execute('DELETE FROM rate_limits'))
@@ -29,7 +28,7 @@ beforeEach(() => database.system.execute('DELETE FROM rate_limits'))
 describe('failed logins for one email', () => {
   it('refuses the right password after 10, and names the limit', async () => {
     const { email } = await createAccount()
-    await failLogins(10, email)
+    await sendFailedLogins(10, email)
 
     await postLogin(email).expect(429, {
       code: 'RATE_LIMITED',
@@ -40,14 +39,14 @@ describe('failed logins for one email', () => {
 
   it('limits an unknown email like a known one', async () => {
     const email = createEmail()
-    await failLogins(10, email)
+    await sendFailedLogins(10, email)
 
     await postLogin(email).expect(429)
   })
 
   it('counts every letter case and IP address together', async () => {
     const { email } = await createAccount()
-    await failLogins(10, email)
+    await sendFailedLogins(10, email)
 
     await postLogin(email.toUpperCase()).set(OTHER_NETWORK).expect(429)
   })
@@ -62,7 +61,7 @@ describe('failed logins for one email', () => {
 
   it('does not count successful logins', async () => {
     const { email } = await createAccount()
-    await failLogins(9, email)
+    await sendFailedLogins(9, email)
     await postLogin(email).expect(200)
 
     await postLogin(email).expect(200)
@@ -70,16 +69,16 @@ describe('failed logins for one email', () => {
 
   it('accepts the password again after 15 minutes', async () => {
     const { email } = await createAccount()
-    await failLogins(10, email)
+    await sendFailedLogins(10, email)
 
-    await ageWindows(15)
+    await shiftWindowsBack(15)
 
     await postLogin(email).expect(200)
   })
 
   it('accepts the new password straight after a reset', async () => {
     const account = await createAccount()
-    await failLogins(10, account.email)
+    await sendFailedLogins(10, account.email)
 
     await postResetConfirmation(await requestResetToken(account)).expect(204)
 

@@ -1,6 +1,6 @@
-import { PASSWORD } from '../support/accounts.js'
-import { createEmail, postLogin, postRegistration, registerAccount } from '../support/auth.js'
-import { readDatabaseText } from '../support/databaseText.js'
+import { createEmail, PASSWORD } from '../support/accounts.js'
+import { postLogin, postRegistration, registerAccount } from '../support/auth.js'
+import { readDatabaseText } from '../support/catalog.js'
 import { database } from '../support/testServer.js'
 
 it('returns the user, with every notification on and device alerts off', async () => {

@@ -1,6 +1,6 @@
 import { createAccount } from '../support/accounts.js'
 import { listEvents } from '../support/feeds.js'
-import { createTeam } from '../support/settlements.js'
+import { createTeam } from '../support/team.js'
 
 it('saves the display name without extra spaces', async () => {
   const account = await createAccount()

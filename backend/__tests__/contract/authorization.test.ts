@@ -9,13 +9,13 @@ import {
   revokeFirstOwner,
   type PopulatedSettlement,
 } from '../support/populatedSettlement.js'
+import { listStoredFiles } from '../support/storedFiles.js'
 import {
   accountOperations,
   createValidInput,
   inviteCodeOperations,
   memberOperations,
 } from '../support/validInputs.js'
-import { listStoredFiles } from '../support/vault.js'
 
 const readServerState = async () => ({
   rows: await selectStoredRows(),

@@ -10,8 +10,8 @@ import {
 } from '../support/multipartBodies.js'
 import { getBodySchema, operations, startRequest, type Operation } from '../support/openApi.js'
 import { createPopulatedSettlement } from '../support/populatedSettlement.js'
+import { listStoredFiles } from '../support/storedFiles.js'
 import { createValidInput } from '../support/validInputs.js'
-import { listStoredFiles } from '../support/vault.js'
 
 const records = await createPopulatedSettlement(await createAccount())
 

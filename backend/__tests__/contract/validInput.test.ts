@@ -8,7 +8,7 @@ import {
   memberOperations,
 } from '../support/validInputs.js'
 
-// The other sweeps vary these inputs. These tests prove that the variation causes each refusal.
+// The other contract tests vary these inputs. These prove that the variation causes each refusal.
 
 it.each([...accountOperations, ...memberOperations])(
   '$operationId accepts its valid input from the owner',

@@ -1,10 +1,12 @@
 import fc from 'fast-check'
 
 import { ROLES } from '../../src/schemas/common.js'
+import { dispatchAlertsAtHour } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
-import { dispatchAlertsAtHour } from '../support/feeds.js'
-import { cancelSettlement, revokeMember, type Team } from '../support/settlements.js'
+import { revokeMember } from '../support/members.js'
+import { cancelSettlement, reactivateSettlement } from '../support/settlements.js'
 import { createTask, updateTask } from '../support/tasks.js'
+import type { Team } from '../support/team.js'
 import type { AlertModel } from './AlertModel.js'
 
 /** Each command reads the parameters that it needs. Multiples of 6 hours often hit a threshold. */
@@ -80,7 +82,7 @@ export const COMMANDS = {
 
   reactivateSettlement: async (model, { owner, settlement }) => {
     model.isCancelled = false
-    await owner.post(`/settlements/${settlement.id}/reactivate`).expect(200)
+    await reactivateSettlement(owner, settlement)
   },
 
   advanceClock: async (model, _team, { elapsedHours }) => {

@@ -1,11 +1,16 @@
 import { createDependencies } from '../../src/dependencies.js'
 import { dispatchDueAlerts } from '../../src/jobs/dispatchDueAlerts.js'
 import { lockSettlement } from '../../src/models/settlements.js'
+import {
+  dispatchAlertsAtHour,
+  dispatchAlertsAtHours,
+  listAlertThresholds,
+} from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
-import { dispatchAlertsAtHour, listAlertThresholds, listEvents } from '../support/feeds.js'
-import { createSettlement, createTeam } from '../support/settlements.js'
+import { listEvents } from '../support/feeds.js'
+import { createSettlement } from '../support/settlements.js'
 import { createTask } from '../support/tasks.js'
-import { dispatchAlertsAtHours } from '../support/teamAlerts.js'
+import { createTeam } from '../support/team.js'
 import { database, dependencies, settings } from '../support/testServer.js'
 
 const dispatchDuringWrite = ({ id }: { id: string }, hourCount: number) =>

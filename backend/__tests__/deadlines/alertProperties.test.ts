@@ -3,14 +3,14 @@ import fc from 'fast-check'
 
 import { ROLES } from '../../src/schemas/common.js'
 import type { Account } from '../support/accounts.js'
+import { listAlerts } from '../support/alerts.js'
 import { setClock, START_TIME } from '../support/clock.js'
-import { listItems } from '../support/feeds.js'
-import { createTeam, type Team } from '../support/settlements.js'
+import { createTeam, type Team } from '../support/team.js'
 import { COMMANDS, stepArbitrary } from './alertCommands.js'
 import { AlertModel } from './AlertModel.js'
 
 const listInbox = async (member: Account) =>
-  (await listItems(member, '/notifications', { kind: 'Deadline' })).map((alert) => ({
+  (await listAlerts(member)).map((alert) => ({
     taskId: alert.refId,
     dueHour: differenceInHours(alert.dueAt, START_TIME),
     threshold: alert.threshold,

@@ -1,15 +1,14 @@
 import type { Account } from '../support/accounts.js'
+import { DATE_DUE_AT_HOUR_80, dispatchAlertsAtHour, listAlerts } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
-import { dispatchAlertsAtHour, listItems } from '../support/feeds.js'
-import { transferOwnership } from '../support/membershipChanges.js'
-import { cancelSettlement, completeStages, createTeam, patchStage } from '../support/settlements.js'
+import { transferOwnership } from '../support/members.js'
+import { cancelSettlement, reactivateSettlement } from '../support/settlements.js'
+import { completeStages, patchStage } from '../support/stages.js'
 import { createTask, updateTask } from '../support/tasks.js'
-import { DATE_DUE_AT_HOUR_80 } from '../support/teamAlerts.js'
+import { createTeam } from '../support/team.js'
 
 const listResolutions = async (member: Account) =>
-  (await listItems(member, '/notifications', { kind: 'Deadline' })).map(
-    ({ resolution }) => resolution,
-  )
+  (await listAlerts(member)).map(({ resolution }) => resolution)
 
 describe('a task alert', () => {
   const createAlertedTask = async () => {
@@ -104,7 +103,7 @@ describe('a stage alert', () => {
     await cancelSettlement(buyer, settlement)
     await transferOwnership(buyer, settlement, lawyer).expect(200)
 
-    await lawyer.post(`/settlements/${settlement.id}/reactivate`).expect(200)
+    await reactivateSettlement(lawyer, settlement)
 
     expect(await listResolutions(buyer)).toEqual(['Reassigned'])
   })

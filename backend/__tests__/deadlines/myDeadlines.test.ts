@@ -1,14 +1,10 @@
 import { getTimeInHours, setClock } from '../support/clock.js'
-import { listItems } from '../support/feeds.js'
-import { getIds, listPagedIds } from '../support/pagedIds.js'
-import {
-  cancelSettlement,
-  createSettlement,
-  createTeam,
-  patchStage,
-  revokeMember,
-} from '../support/settlements.js'
+import { getIds, listItems, listPagedIds } from '../support/lists.js'
+import { revokeMember } from '../support/members.js'
+import { cancelSettlement, createSettlement } from '../support/settlements.js'
+import { patchStage } from '../support/stages.js'
 import { createTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 describe('GET /me/deadlines', () => {
   it('lists tasks, stages and settlement dates across settlements by due time', async () => {

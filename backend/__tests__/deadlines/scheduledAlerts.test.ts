@@ -1,8 +1,9 @@
 import type { Account } from '../support/accounts.js'
+import { dispatchAlertsAtHour } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
-import { dispatchAlertsAtHour, listItems } from '../support/feeds.js'
-import { createTeam } from '../support/settlements.js'
+import { listItems } from '../support/lists.js'
 import { createTask, getTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 const formatHour = (hourCount: number) => getTimeInHours(hourCount).toISOString()
 

@@ -1,13 +1,17 @@
-import { getTimeInHours } from '../support/clock.js'
-import { dispatchAlertsAtHour, listAlertThresholds, listItems } from '../support/feeds.js'
-import { cancelSettlement, completeStages, createTeam, patchStage } from '../support/settlements.js'
-import { createTask } from '../support/tasks.js'
 import {
   ALL_THRESHOLDS,
   DATE_DUE_AT_HOUR_80,
+  dispatchAlertsAtHour,
   dispatchAlertsAtHours,
   getThresholdsByRole,
-} from '../support/teamAlerts.js'
+  listAlerts,
+  listAlertThresholds,
+} from '../support/alerts.js'
+import { getTimeInHours } from '../support/clock.js'
+import { cancelSettlement, reactivateSettlement } from '../support/settlements.js'
+import { completeStages, patchStage } from '../support/stages.js'
+import { createTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 /** The Buyer has a task, a stage and the settlement date, all due at hour 80. */
 const createTeamWithDeadlines = async () => {
@@ -37,7 +41,7 @@ describe('a Cancelled settlement', () => {
 
     await dispatchAlertsAtHours(32, 56, 80)
 
-    expect(await listItems(buyer, '/notifications', { kind: 'Deadline' })).toEqual([])
+    expect(await listAlerts(buyer)).toEqual([])
   })
 
   it('sends the most urgent crossed threshold of each deadline once reactivated', async () => {
@@ -45,12 +49,10 @@ describe('a Cancelled settlement', () => {
     await cancelSettlement(buyer, settlement)
     await dispatchAlertsAtHour(60)
 
-    await buyer.post(`/settlements/${settlement.id}/reactivate`).expect(200)
+    await reactivateSettlement(buyer, settlement)
     await dispatchAlertsAtHour(60)
 
-    expect(await listItems(buyer, '/notifications', { kind: 'Deadline' })).toMatchObject(
-      Array(3).fill({ threshold: 'Due24h' }),
-    )
+    expect(await listAlerts(buyer)).toMatchObject(Array(3).fill({ threshold: 'Due24h' }))
   })
 
   it('repeats no alert once reactivated', async () => {
@@ -58,7 +60,7 @@ describe('a Cancelled settlement', () => {
     await dispatchAlertsAtHour(32)
     await cancelSettlement(buyer, settlement)
 
-    await buyer.post(`/settlements/${settlement.id}/reactivate`).expect(200)
+    await reactivateSettlement(buyer, settlement)
     await dispatchAlertsAtHour(40)
 
     expect(await listAlertThresholds(buyer, task)).toEqual(['Due48h'])
@@ -73,9 +75,7 @@ describe('a Settled settlement', () => {
 
     await dispatchAlertsAtHour(80)
 
-    expect(await listItems(buyer, '/notifications', { kind: 'Deadline' })).toMatchObject([
-      { refId: task.id },
-    ])
+    expect(await listAlerts(buyer)).toMatchObject([{ refId: task.id }])
   })
 
   it('alerts about the settlement date once FundsReleased is reopened', async () => {

@@ -2,23 +2,19 @@ import { dispatchDueAlerts } from '../../src/jobs/dispatchDueAlerts.js'
 import type { Role } from '../../src/schemas/common.js'
 import type { StageKey } from '../../src/schemas/stages.js'
 import { createAccount } from '../support/accounts.js'
-import { dispatchAlertsAtHour, listAlertThresholds, listEvents } from '../support/feeds.js'
-import { transferOwnership } from '../support/membershipChanges.js'
-import {
-  addMember,
-  completeStages,
-  createSettlement,
-  createTeam,
-  getStage,
-  patchStage,
-  revokeMember,
-} from '../support/settlements.js'
 import {
   ALL_THRESHOLDS,
   DATE_DUE_AT_HOUR_80,
+  dispatchAlertsAtHour,
   dispatchAlertsAtHours,
   getThresholdsByRole,
-} from '../support/teamAlerts.js'
+  listAlertThresholds,
+} from '../support/alerts.js'
+import { listEvents } from '../support/feeds.js'
+import { addMember, revokeMember, transferOwnership } from '../support/members.js'
+import { createSettlement } from '../support/settlements.js'
+import { completeStages, getStage, patchStage } from '../support/stages.js'
+import { createTeam } from '../support/team.js'
 import { dependencies } from '../support/testServer.js'
 
 const createTeamWithDatedStage = async (key: StageKey, ownerRole?: Role) => {

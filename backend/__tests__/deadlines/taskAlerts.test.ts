@@ -1,19 +1,17 @@
 import { subMilliseconds } from 'date-fns'
 
 import { dispatchDueAlerts } from '../../src/jobs/dispatchDueAlerts.js'
-import { getTimeInHours } from '../support/clock.js'
-import {
-  dispatchAlertsAtHour,
-  listAlertThresholds,
-  listUnreadNotifications,
-} from '../support/feeds.js'
-import { createTeam } from '../support/settlements.js'
-import { createTask, updateTask } from '../support/tasks.js'
 import {
   ALL_THRESHOLDS,
+  dispatchAlertsAtHour,
   dispatchAlertsAtHours,
   getThresholdsByRole,
-} from '../support/teamAlerts.js'
+  listAlertThresholds,
+} from '../support/alerts.js'
+import { getTimeInHours } from '../support/clock.js'
+import { listUnreadNotifications } from '../support/feeds.js'
+import { createTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 import { dependencies } from '../support/testServer.js'
 
 describe('thresholds', () => {

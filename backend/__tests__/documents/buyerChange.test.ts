@@ -1,19 +1,12 @@
 import { createAccount, type Account } from '../support/accounts.js'
 import { deleteAccount, registerAccount } from '../support/auth.js'
-import { uploadDocument } from '../support/documents.js'
-import {
-  createInvite,
-  createSettlement,
-  createTeam,
-  revokeMember,
-  type Team,
-} from '../support/settlements.js'
-import { postVersion } from '../support/vault.js'
+import { postVersion, uploadDocument } from '../support/documents.js'
+import { createInvite, redeemInvite, revokeMember } from '../support/members.js'
+import { createSettlement } from '../support/settlements.js'
+import { createTeam, type Team } from '../support/team.js'
 
-const joinAsBuyer = async (team: Pick<Team, 'owner' | 'settlement'>, account: Account) => {
-  const { code } = await createInvite(team.owner, team.settlement, 'Buyer')
-  return account.post(`/invites/${code}/join`)
-}
+const joinAsBuyer = async (team: Pick<Team, 'owner' | 'settlement'>, account: Account) =>
+  redeemInvite(account, await createInvite(team.owner, team.settlement, 'Buyer'))
 
 /** Revokes the Buyer, and returns the response to another person's attempt to join as Buyer. */
 const replaceBuyer = async (team: Team) => {

@@ -1,8 +1,9 @@
-import { uploadDocument } from '../support/documents.js'
+import { listDocuments, uploadDocument } from '../support/documents.js'
 import { listEvents, listUnreadNotifications } from '../support/feeds.js'
-import { createInvite, createSettlement, createTeam, revokeMember } from '../support/settlements.js'
+import { joinSettlement, revokeMember } from '../support/members.js'
+import { createSettlement } from '../support/settlements.js'
 import { collectLiveMessages } from '../support/sockets.js'
-import { listDocuments } from '../support/vault.js'
+import { createTeam } from '../support/team.js'
 
 describe('at upload', () => {
   it.each([
@@ -91,9 +92,8 @@ describe('the member’s role', () => {
     const { buyer, adviser, settlement } = await createTeam()
     await uploadDocument(adviser, settlement, { type: 'LoanOffer' })
     await revokeMember(buyer, settlement, adviser)
-    const { code } = await createInvite(buyer, settlement, 'Agent')
 
-    await adviser.post(`/invites/${code}/join`).expect(200)
+    await joinSettlement(buyer, settlement, 'Agent', adviser)
 
     expect(await listDocuments(adviser, settlement)).toEqual([])
   })

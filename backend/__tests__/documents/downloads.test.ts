@@ -1,7 +1,7 @@
-import { SAMPLE_FILE, uploadDocument } from '../support/documents.js'
+import { downloadFile, SAMPLE_FILE, uploadDocument } from '../support/documents.js'
 import { listEvents } from '../support/feeds.js'
-import { createTeam, revokeMember } from '../support/settlements.js'
-import { downloadFile } from '../support/vault.js'
+import { revokeMember } from '../support/members.js'
+import { createTeam } from '../support/team.js'
 
 /** RFC 6266: the extended parameter takes precedence over the plain one. */
 const parseFileName = (contentDisposition: string) => {

@@ -1,16 +1,20 @@
 import { existsSync } from 'node:fs'
 
-import { postDocument, SAMPLE_FILE, uploadDocument } from '../support/documents.js'
-import { listEvents } from '../support/feeds.js'
-import { addMember, cancelSettlement, createTeam } from '../support/settlements.js'
 import {
   downloadFile,
   getDocument,
   listDocuments,
-  listFilePaths,
+  postDocument,
   postReview,
   postVersion,
-} from '../support/vault.js'
+  SAMPLE_FILE,
+  uploadDocument,
+} from '../support/documents.js'
+import { listEvents } from '../support/feeds.js'
+import { addMember } from '../support/members.js'
+import { cancelSettlement } from '../support/settlements.js'
+import { listFilePaths } from '../support/storedFiles.js'
+import { createTeam } from '../support/team.js'
 
 /** The Lawyer has uploaded a Contract to a settlement that the Buyer owns. */
 const createContract = async () => {

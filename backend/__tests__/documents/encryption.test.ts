@@ -3,8 +3,8 @@ import { readFile, rm, stat, truncate, writeFile } from 'node:fs/promises'
 import { SAMPLE_FILE, uploadDocument } from '../support/documents.js'
 import { listEvents } from '../support/feeds.js'
 import { createPdf, MEGABYTE } from '../support/fileContents.js'
-import { createTeam } from '../support/settlements.js'
-import { listFilePaths } from '../support/vault.js'
+import { listFilePaths } from '../support/storedFiles.js'
+import { createTeam } from '../support/team.js'
 
 const { buyer, settlement } = await createTeam()
 

@@ -1,4 +1,4 @@
-import { postDocument } from '../support/documents.js'
+import { downloadFile, postDocument } from '../support/documents.js'
 import {
   createPdf,
   createPng,
@@ -7,8 +7,8 @@ import {
   JPEG_CONTENT,
   MEGABYTE,
 } from '../support/fileContents.js'
-import { createTeam } from '../support/settlements.js'
-import { downloadFile, listStoredFiles } from '../support/vault.js'
+import { listStoredFiles } from '../support/storedFiles.js'
+import { createTeam } from '../support/team.js'
 
 const { buyer, settlement } = await createTeam()
 

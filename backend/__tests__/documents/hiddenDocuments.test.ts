@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto'
 
+import { dispatchAlertsAtHour } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
-import { uploadDocument } from '../support/documents.js'
-import { dispatchAlertsAtHour } from '../support/feeds.js'
-import { createTeam, type Team } from '../support/settlements.js'
-import { collectLiveMessages } from '../support/sockets.js'
 import {
   downloadFile,
   postReview,
   postVersion,
-  requestDocument,
   UPDATE_REQUIRED,
-} from '../support/vault.js'
+  uploadDocument,
+} from '../support/documents.js'
+import { collectLiveMessages } from '../support/sockets.js'
+import { requestDocument } from '../support/tasks.js'
+import { createTeam, type Team } from '../support/team.js'
 
 /** Takes a DepositProof from its request to its deletion, and calls `onStep` after each step. */
 const runLifecycle = async ({ buyer, adviser, settlement }: Team, onStep = async () => {}) => {

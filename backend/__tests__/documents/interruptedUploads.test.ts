@@ -7,13 +7,14 @@ import { removeExpiredData } from '../../src/jobs/removeExpiredData.js'
 import { createClient } from '../support/accounts.js'
 import { postRefresh, startSession } from '../support/auth.js'
 import { getTimeInHours, setClock } from '../support/clock.js'
-import { postDocument, SAMPLE_FILE, uploadDocument } from '../support/documents.js'
+import { downloadFile, postDocument, SAMPLE_FILE, uploadDocument } from '../support/documents.js'
 import { createPdf, MEGABYTE } from '../support/fileContents.js'
+import { revokeMember } from '../support/members.js'
 import { startPartialUpload } from '../support/partialUpload.js'
-import { createTeam, revokeMember, type Team } from '../support/settlements.js'
+import { listFilePaths, listStoredFiles } from '../support/storedFiles.js'
 import { createTask } from '../support/tasks.js'
+import { createTeam, type Team } from '../support/team.js'
 import { database, dependencies, settings } from '../support/testServer.js'
-import { downloadFile, listFilePaths, listStoredFiles } from '../support/vault.js'
 
 const { fileStore } = dependencies
 const LARGE_FILE = { name: 'survey.pdf', content: createPdf(20 * MEGABYTE) }
@@ -96,7 +97,9 @@ describe('an upload leaves no row and no file', () => {
 describe('a 20 MB upload completes', () => {
   it('when it outlasts its access token', async () => {
     const session = await startSession(team.buyer)
-    const upload = await startPartialUpload(session, team.settlement, LARGE_FILE.content)
+    const upload = await startPartialUpload(session, team.settlement, {
+      content: LARGE_FILE.content,
+    })
     setClock(getTimeInHours(0.4))
 
     const { body: document } = await upload.sendRemainder()

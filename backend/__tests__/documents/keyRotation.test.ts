@@ -6,10 +6,9 @@ import { createApp } from '../../src/app.js'
 import { rotateMasterKey } from '../../src/services/keyRotation.js'
 import { createFileStore } from '../../src/storage/fileStore.js'
 import type { MasterKeys } from '../../src/storage/keyWrapping.js'
-import { SAMPLE_FILE, uploadDocument } from '../support/documents.js'
-import { createTeam } from '../support/settlements.js'
+import { postVersion, SAMPLE_FILE, uploadDocument } from '../support/documents.js'
+import { createTeam } from '../support/team.js'
 import { database, dependencies, settings } from '../support/testServer.js'
-import { postVersion } from '../support/vault.js'
 
 const OLD_KEYS = settings.MASTER_KEYS
 const NEW_KEYS = new Map([[2, randomBytes(32)]])

@@ -1,8 +1,14 @@
 import { createAccount } from '../support/accounts.js'
-import { uploadDocument } from '../support/documents.js'
+import {
+  getDocument,
+  postReview,
+  postVersion,
+  UPDATE_REQUIRED,
+  uploadDocument,
+} from '../support/documents.js'
 import { listUnreadNotifications } from '../support/feeds.js'
-import { createSettlement, createTeam } from '../support/settlements.js'
-import { getDocument, postReview, postVersion, UPDATE_REQUIRED } from '../support/vault.js'
+import { createSettlement } from '../support/settlements.js'
+import { createTeam } from '../support/team.js'
 
 it('verifies a document without a comment', async () => {
   const { buyer, adviser, settlement } = await createTeam()

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
 
-import { postDocument, uploadDocument } from '../support/documents.js'
+import { listDocuments, postDocument, uploadDocument } from '../support/documents.js'
 import { listEvents, listUnreadNotifications } from '../support/feeds.js'
 import { createPdf, MEGABYTE } from '../support/fileContents.js'
-import { createTeam } from '../support/settlements.js'
+import { listStoredFiles } from '../support/storedFiles.js'
+import { createTeam } from '../support/team.js'
 import { database } from '../support/testServer.js'
-import { listDocuments, listStoredFiles } from '../support/vault.js'
 
 it('lists a 2 MB DepositProof as version 1, Under Review', async () => {
   const { buyer, settlement } = await createTeam()

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto'
 
-import { SAMPLE_FILE, uploadDocument } from '../support/documents.js'
-import { listUnreadNotifications } from '../support/feeds.js'
-import { createPdf, HEIC_CONTENT } from '../support/fileContents.js'
-import { addMember, createTeam } from '../support/settlements.js'
 import {
   downloadFile,
   getDocument,
   postReview,
   postVersion,
+  SAMPLE_FILE,
   UPDATE_REQUIRED,
-} from '../support/vault.js'
+  uploadDocument,
+} from '../support/documents.js'
+import { listUnreadNotifications } from '../support/feeds.js'
+import { createPdf, HEIC_CONTENT } from '../support/fileContents.js'
+import { addMember } from '../support/members.js'
+import { createTeam } from '../support/team.js'
 
 it.each([{ status: 'Verified' }, UPDATE_REQUIRED])(
   'makes a $status document version 2, Under Review',

@@ -1,10 +1,9 @@
 import { ROLES, type Role } from '../../src/schemas/common.js'
 import { createAccount, type Account } from '../support/accounts.js'
-import { uploadDocument } from '../support/documents.js'
+import { listDocuments, postReview, uploadDocument } from '../support/documents.js'
 import { listEvents } from '../support/feeds.js'
-import { createTeam } from '../support/settlements.js'
+import { createTeam } from '../support/team.js'
 import { database } from '../support/testServer.js'
-import { listDocuments, postReview } from '../support/vault.js'
 
 const RULES: { type: string; visibleRoles: Role[]; verifierRole?: Role }[] = [
   { type: 'DepositProof', visibleRoles: ['Buyer', 'Adviser'], verifierRole: 'Adviser' },

@@ -2,8 +2,8 @@ import { addDays } from 'date-fns'
 
 import { pollUntil } from '../support/polling.js'
 import { startServerProcess } from '../support/serverProcess.js'
-import { createTeam } from '../support/settlements.js'
 import { connectSocket, waitForSocketEvent } from '../support/sockets.js'
+import { createTeam } from '../support/team.js'
 
 const startTwoServers = () => Promise.all([startServerProcess(), startServerProcess()])
 

@@ -5,7 +5,7 @@ import {
   startServerProcess,
   type ServerProcess,
 } from '../support/serverProcess.js'
-import { createTeam, type Team } from '../support/settlements.js'
+import { createTeam, type Team } from '../support/team.js'
 import { database } from '../support/testServer.js'
 
 const ROTATION_ENTRY = 'src/commands/rotateMasterKey.ts'

@@ -2,12 +2,12 @@ import { once } from 'node:events'
 import { connect } from 'node:net'
 
 import { MAX_FILE_BYTES } from '../../src/config/limits.js'
-import { uploadDocument } from '../support/documents.js'
-import { runDuringWrite, startUpload, UPLOAD_CONTENT } from '../support/inFlightRequests.js'
+import { runDuringWrite } from '../support/childConnections.js'
+import { listDocuments, uploadDocument } from '../support/documents.js'
+import { startPartialUpload } from '../support/partialUpload.js'
 import { startServerProcess, type ServerProcess } from '../support/serverProcess.js'
-import { createTeam } from '../support/settlements.js'
 import { connectSocket, waitForSocketEvent } from '../support/sockets.js'
-import { listDocuments } from '../support/vault.js'
+import { createTeam } from '../support/team.js'
 
 const CLEAN_EXIT = { exitCode: 0, stderr: '' }
 
@@ -33,14 +33,14 @@ it('finishes a write in flight at SIGTERM, then exits', async () => {
 it('finishes an upload in flight at SIGTERM, then exits', async () => {
   const { buyer, settlement } = await createTeam()
   const server = await startServerProcess()
-  const { finishUpload } = await startUpload(server, buyer, settlement)
+  const upload = await startPartialUpload(buyer, settlement, { url: server.url })
 
   await beginShutdown(server)
 
-  expect(await finishUpload()).toBe(201)
+  expect((await upload.sendRemainder()).status).toBe(201)
   expect(await server.exit).toMatchObject(CLEAN_EXIT)
   expect(await listDocuments(buyer, settlement)).toMatchObject([
-    { sizeBytes: UPLOAD_CONTENT.length },
+    { sizeBytes: upload.content.length },
   ])
 })
 
@@ -62,12 +62,12 @@ it('finishes a download in flight at SIGTERM, then exits', async () => {
 it('ignores a second SIGTERM, which npm forwards when a process group is signalled', async () => {
   const { buyer, settlement } = await createTeam()
   const server = await startServerProcess()
-  const { finishUpload } = await startUpload(server, buyer, settlement)
+  const upload = await startPartialUpload(buyer, settlement, { url: server.url })
   await beginShutdown(server)
 
   server.child.kill('SIGTERM')
 
-  expect(await finishUpload()).toBe(201)
+  expect((await upload.sendRemainder()).status).toBe(201)
   expect(await server.exit).toMatchObject(CLEAN_EXIT)
 })
 

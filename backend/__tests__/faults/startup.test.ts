@@ -6,7 +6,7 @@ import { productionSettingsSchema } from '../../src/config/env.js'
 import { uploadDocument } from '../support/documents.js'
 import { createEmptyDatabase } from '../support/emptyDatabase.js'
 import { PRODUCTION_ENVIRONMENT, runEntry } from '../support/serverProcess.js'
-import { createTeam } from '../support/settlements.js'
+import { createTeam } from '../support/team.js'
 import { database } from '../support/testServer.js'
 
 // A port that is in use, and at which no database answers.

@@ -1,8 +1,10 @@
 import { getTimeInHours, setClock } from '../support/clock.js'
 import { listEvents } from '../support/feeds.js'
-import { getIds, listPagedIds } from '../support/pagedIds.js'
-import { addMember, completeStages, createTeam, patchStage } from '../support/settlements.js'
+import { getIds, listPagedIds } from '../support/lists.js'
+import { addMember } from '../support/members.js'
+import { completeStages, patchStage } from '../support/stages.js'
 import { createTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 it("lists the newest event first, with its actor and the server's time", async () => {
   const { buyer, lawyer, settlement } = await createTeam()

@@ -1,14 +1,14 @@
 import type { Account } from '../support/accounts.js'
-import { listItems, listUnreadNotifications } from '../support/feeds.js'
-import { getIds, listPagedIds } from '../support/pagedIds.js'
-import { addMember, completeStages, createSettlement, createTeam } from '../support/settlements.js'
+import { listUnreadNotifications, markRead } from '../support/feeds.js'
+import { getIds, listItems, listPagedIds } from '../support/lists.js'
+import { addMember } from '../support/members.js'
+import { createSettlement } from '../support/settlements.js'
+import { completeStages } from '../support/stages.js'
 import { createTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 const getUnreadCount = async (member: Account) =>
   (await member.get('/notifications/unread-count').expect(200)).body.count
-
-const markRead = (member: Account, body: object) =>
-  member.post('/notifications/read', body).expect(204)
 
 /** The Buyer has one unread notification for each task. */
 const createInbox = async (taskCount: number) => {

@@ -1,18 +1,14 @@
 import { randomUUID } from 'node:crypto'
 
 import { createAccount } from '../support/accounts.js'
+import { dispatchAlertsAtHour } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
-import { dispatchAlertsAtHour } from '../support/feeds.js'
-import { redeemInvite } from '../support/membershipChanges.js'
-import {
-  cancelSettlement,
-  completeStages,
-  createInvite,
-  createTeam,
-  getStage,
-} from '../support/settlements.js'
+import { createInvite, redeemInvite } from '../support/members.js'
+import { cancelSettlement } from '../support/settlements.js'
 import { collectLiveMessages } from '../support/sockets.js'
+import { completeStages, getStage } from '../support/stages.js'
 import { createTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 const createChangeMessage = (
   settlement: { id: string },

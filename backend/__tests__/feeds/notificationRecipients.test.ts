@@ -1,15 +1,10 @@
 import { getTimeInHours } from '../support/clock.js'
-import { leaveSettlement, transferOwnership } from '../support/membershipChanges.js'
-import {
-  addMember,
-  cancelSettlement,
-  completeStages,
-  createTeam,
-  patchStage,
-  revokeMember,
-} from '../support/settlements.js'
-import { createTask, updateTask } from '../support/tasks.js'
-import { collectNotificationKinds } from '../support/teamNotifications.js'
+import { collectNotificationKinds } from '../support/feeds.js'
+import { addMember, leaveSettlement, revokeMember, transferOwnership } from '../support/members.js'
+import { cancelSettlement, reactivateSettlement } from '../support/settlements.js'
+import { completeStages, patchStage } from '../support/stages.js'
+import { createTask, requestDocument, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 describe('TaskUpdate', () => {
   /** The Lawyer creates the task for the Adviser. */
@@ -95,11 +90,7 @@ describe('TaskUpdate', () => {
 
 describe('DocumentRequest', () => {
   const requestIdentity = ({ buyer, lawyer, settlement }) =>
-    createTask(lawyer, settlement, {
-      kind: 'DocumentRequest',
-      linkedDocType: 'Identity',
-      assigneeId: buyer.id,
-    })
+    requestDocument(lawyer, settlement, buyer)
 
   it('tells the assignee of a request', async () => {
     const team = await createTeam()
@@ -173,7 +164,7 @@ describe('Critical', () => {
     await cancelSettlement(team.owner, team.settlement)
 
     const kinds = await collectNotificationKinds(team, () =>
-      team.owner.post(`/settlements/${team.settlement.id}/reactivate`),
+      reactivateSettlement(team.owner, team.settlement),
     )
 
     expect(kinds).toEqual({ Adviser: ['Critical'], Lawyer: ['Critical'], Agent: ['Critical'] })

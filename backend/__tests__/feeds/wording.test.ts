@@ -1,17 +1,22 @@
 import type { Account } from '../support/accounts.js'
-import { getTimeInHours } from '../support/clock.js'
-import { dispatchAlertsAtHour, listEvents, listUnreadNotifications } from '../support/feeds.js'
-import { leaveSettlement, redeemInvite, transferOwnership } from '../support/membershipChanges.js'
 import {
-  cancelSettlement,
-  completeStages,
+  DATE_DUE_AT_HOUR_80,
+  dispatchAlertsAtHour,
+  dispatchAlertsAtHours,
+} from '../support/alerts.js'
+import { getTimeInHours } from '../support/clock.js'
+import { listEvents, listUnreadNotifications } from '../support/feeds.js'
+import {
   createInvite,
-  createTeam,
-  patchStage,
+  joinSettlement,
+  leaveSettlement,
   revokeMember,
-} from '../support/settlements.js'
-import { createTask, updateTask } from '../support/tasks.js'
-import { DATE_DUE_AT_HOUR_80, dispatchAlertsAtHours } from '../support/teamAlerts.js'
+  transferOwnership,
+} from '../support/members.js'
+import { cancelSettlement } from '../support/settlements.js'
+import { completeStages, patchStage } from '../support/stages.js'
+import { createTask, requestDocument, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 /** Oldest first. */
 const listSummaries = async (viewer: Account, settlement: { id: string }, kind: string) =>
@@ -126,14 +131,10 @@ describe('people', () => {
 
   it('tells a returning member that their departure deleted a request', async () => {
     const { buyer, adviser, lawyer, settlement } = await createTeam()
-    await createTask(adviser, settlement, {
-      kind: 'DocumentRequest',
-      linkedDocType: 'Contract',
-      assigneeId: lawyer.id,
-    })
+    await requestDocument(adviser, settlement, lawyer)
     await leaveSettlement(lawyer, settlement)
 
-    await redeemInvite(lawyer, await createInvite(buyer, settlement, 'Lawyer'))
+    await joinSettlement(buyer, settlement, 'Lawyer', lawyer)
 
     expect(await listSummaries(lawyer, settlement, 'Task')).toContain(
       'A document request was deleted because you left',

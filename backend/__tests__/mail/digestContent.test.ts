@@ -1,11 +1,14 @@
+import { dispatchAlertsAtHour } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
 import { sendDigestsAtMinutes } from '../support/digests.js'
 import { uploadDocument } from '../support/documents.js'
-import { dispatchAlertsAtHour, listUnreadNotifications } from '../support/feeds.js'
+import { listUnreadNotifications } from '../support/feeds.js'
 import { listMail } from '../support/mailbox.js'
-import { completeStages, createTeam, revokeMember } from '../support/settlements.js'
-import { createTask, updateTask } from '../support/tasks.js'
-import { requestDocument } from '../support/vault.js'
+import { revokeMember } from '../support/members.js'
+import { openQuery } from '../support/propertyQueries.js'
+import { completeStages } from '../support/stages.js'
+import { createTask, requestDocument, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 describe('a digest of the four emailed kinds', () => {
   let mailText: string
@@ -89,7 +92,7 @@ it('does not email approvals, stage changes or queries', async () => {
   const { buyer, adviser, settlement } = await createTeam()
   await uploadDocument(buyer, settlement)
   await completeStages(buyer, settlement, 1)
-  await buyer.post('/queries', { settlementId: settlement.id, title: 'Boiler', body: 'Its age?' })
+  await openQuery(buyer, settlement)
 
   await sendDigestsAtMinutes([0, 2])
 

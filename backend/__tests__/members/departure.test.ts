@@ -1,25 +1,18 @@
 import {
-  dispatchAlertsAtHour,
-  listEvents,
-  listItems,
-  listUnreadNotifications,
-} from '../support/feeds.js'
-import { leaveSettlement, redeemInvite } from '../support/membershipChanges.js'
-import { createInvite, createTeam, revokeMember, type Team } from '../support/settlements.js'
-import { collectLiveMessages } from '../support/sockets.js'
-import { createTask, getTask, updateTask } from '../support/tasks.js'
-import {
   ALL_THRESHOLDS,
+  dispatchAlertsAtHour,
   dispatchAlertsAtHours,
   getThresholdsByRole,
-} from '../support/teamAlerts.js'
+} from '../support/alerts.js'
+import { listEvents, listUnreadNotifications } from '../support/feeds.js'
+import { listItems } from '../support/lists.js'
+import { joinSettlement, leaveSettlement, revokeMember } from '../support/members.js'
+import { collectLiveMessages } from '../support/sockets.js'
+import { createTask, getTask, requestDocument, updateTask } from '../support/tasks.js'
+import { createTeam, type Team } from '../support/team.js'
 
 const requestDocumentFromLawyer = ({ adviser, lawyer, settlement }: Team) =>
-  createTask(adviser, settlement, {
-    kind: 'DocumentRequest',
-    linkedDocType: 'Contract',
-    assigneeId: lawyer.id,
-  })
+  requestDocument(adviser, settlement, lawyer)
 
 describe.each([
   ['is revoked', ({ owner, lawyer, settlement }: Team) => revokeMember(owner, settlement, lawyer)],
@@ -141,7 +134,7 @@ describe('a former member', () => {
     const { owner, lawyer, settlement } = await createTeam()
     await revokeMember(owner, settlement, lawyer)
 
-    await redeemInvite(lawyer, await createInvite(owner, settlement, 'Adviser')).expect(200)
+    await joinSettlement(owner, settlement, 'Adviser', lawyer)
 
     expect(await listItems(lawyer, '/settlements')).toMatchObject([{ role: 'Adviser' }])
   })

@@ -1,16 +1,9 @@
 import type { Role } from '../../src/schemas/common.js'
 import { createAccount } from '../support/accounts.js'
 import { getTimeInHours, setClock } from '../support/clock.js'
-import { listItems } from '../support/feeds.js'
-import { redeemInvite } from '../support/membershipChanges.js'
-import {
-  addMember,
-  cancelSettlement,
-  createInvite,
-  createSettlement,
-  getSettlement,
-  revokeMember,
-} from '../support/settlements.js'
+import { listItems } from '../support/lists.js'
+import { addMember, createInvite, redeemInvite, revokeMember } from '../support/members.js'
+import { cancelSettlement, createSettlement, getSettlement } from '../support/settlements.js'
 import { database } from '../support/testServer.js'
 
 const createOpenInvite = async (role: Role = 'Adviser') => {

@@ -1,7 +1,15 @@
 import { createAccount } from '../support/accounts.js'
-import { listItems, listUnreadNotifications } from '../support/feeds.js'
-import { leaveSettlement, redeemInvite, transferOwnership } from '../support/membershipChanges.js'
-import { createInvite, createTeam, getSettlement, revokeMember } from '../support/settlements.js'
+import { listUnreadNotifications } from '../support/feeds.js'
+import { listItems } from '../support/lists.js'
+import {
+  createInvite,
+  leaveSettlement,
+  redeemInvite,
+  revokeMember,
+  transferOwnership,
+} from '../support/members.js'
+import { getSettlement } from '../support/settlements.js'
+import { createTeam } from '../support/team.js'
 
 it('refuses to let the owner leave', async () => {
   const { owner, settlement } = await createTeam()

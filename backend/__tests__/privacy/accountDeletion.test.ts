@@ -7,13 +7,12 @@ import {
   registerAccount,
   requestResetToken,
 } from '../support/auth.js'
-import { readDatabaseText } from '../support/databaseText.js'
-import { uploadDocument } from '../support/documents.js'
+import { readDatabaseText } from '../support/catalog.js'
+import { getDocument, postReview, uploadDocument } from '../support/documents.js'
 import { listEvents, listUnreadNotifications } from '../support/feeds.js'
 import { listMessages, openQuery } from '../support/propertyQueries.js'
-import { createTeam } from '../support/settlements.js'
 import { createTask, getTask } from '../support/tasks.js'
-import { getDocument, postReview } from '../support/vault.js'
+import { createTeam } from '../support/team.js'
 
 const FORMER_MEMBER = { displayName: 'Former member' }
 

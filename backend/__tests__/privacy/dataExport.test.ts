@@ -1,11 +1,17 @@
 import type { DataExport } from '../../src/schemas/privacy.js'
 import type { Account } from '../support/accounts.js'
 import { registerAccount } from '../support/auth.js'
-import { SAMPLE_FILE, uploadDocument } from '../support/documents.js'
+import {
+  postReview,
+  postVersion,
+  SAMPLE_FILE,
+  UPDATE_REQUIRED,
+  uploadDocument,
+} from '../support/documents.js'
+import { revokeMember } from '../support/members.js'
 import { openQuery, postReply } from '../support/propertyQueries.js'
-import { createTeam, revokeMember } from '../support/settlements.js'
-import { createTask } from '../support/tasks.js'
-import { postReview, postVersion, requestDocument, UPDATE_REQUIRED } from '../support/vault.js'
+import { createTask, requestDocument } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 const exportData = async (account: Account): Promise<DataExport> =>
   (await account.get('/me/export').expect(200)).body

@@ -2,22 +2,16 @@ import { existsSync } from 'node:fs'
 
 import type { Role } from '../../src/schemas/common.js'
 import { createAccount, type Account } from '../support/accounts.js'
+import { dispatchAlertsAtHour, listAlertThresholds } from '../support/alerts.js'
 import { deleteAccount } from '../support/auth.js'
-import { readDatabaseText } from '../support/databaseText.js'
-import { SAMPLE_FILE, uploadDocument } from '../support/documents.js'
-import { dispatchAlertsAtHour, listAlertThresholds } from '../support/feeds.js'
+import { readDatabaseText } from '../support/catalog.js'
+import { downloadFile, postVersion, SAMPLE_FILE, uploadDocument } from '../support/documents.js'
+import { addMember, createInvite, revokeMember } from '../support/members.js'
 import { openQuery } from '../support/propertyQueries.js'
-import {
-  addMember,
-  cancelSettlement,
-  createInvite,
-  createSettlement,
-  createTeam,
-  getSettlement,
-  revokeMember,
-} from '../support/settlements.js'
+import { cancelSettlement, createSettlement, getSettlement } from '../support/settlements.js'
+import { listFilePaths } from '../support/storedFiles.js'
 import { createTask, getTask } from '../support/tasks.js'
-import { downloadFile, listFilePaths, postVersion } from '../support/vault.js'
+import { createTeam } from '../support/team.js'
 
 const previewDeletion = async (account: Account) =>
   (await account.get('/me/deletion-preview').expect(200)).body.settlements

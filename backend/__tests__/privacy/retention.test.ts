@@ -1,10 +1,11 @@
 import { addMinutes } from 'date-fns'
 
 import { removeExpiredData } from '../../src/jobs/removeExpiredData.js'
-import { createAccount, type Account } from '../support/accounts.js'
-import { createEmail, postLogin, requestResetToken } from '../support/auth.js'
+import { createAccount, createEmail, type Account } from '../support/accounts.js'
+import { postLogin, requestResetToken } from '../support/auth.js'
 import { START_TIME } from '../support/clock.js'
-import { createInvite, createSettlement } from '../support/settlements.js'
+import { createInvite } from '../support/members.js'
+import { createSettlement } from '../support/settlements.js'
 import { createTask } from '../support/tasks.js'
 import { database, dependencies } from '../support/testServer.js'
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
 import { listMessages, openQuery, patchResolved, postReply } from '../support/propertyQueries.js'
-import { createTeam } from '../support/settlements.js'
 import { collectLiveMessages } from '../support/sockets.js'
+import { createTeam } from '../support/team.js'
 
 const { buyer, lawyer, agent, settlement } = await createTeam()
 let query: { id: string }

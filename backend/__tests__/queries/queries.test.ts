@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto'
 
 import { ROLES } from '../../src/schemas/common.js'
 import { createAccount, type Account } from '../support/accounts.js'
-import { listEvents, listItems } from '../support/feeds.js'
+import { listEvents, markRead } from '../support/feeds.js'
+import { listItems } from '../support/lists.js'
 import {
   listMessages,
   openQuery,
@@ -10,7 +11,8 @@ import {
   postQuery,
   postReply,
 } from '../support/propertyQueries.js'
-import { cancelSettlement, createSettlement, createTeam } from '../support/settlements.js'
+import { cancelSettlement, createSettlement } from '../support/settlements.js'
+import { createTeam } from '../support/team.js'
 
 const listQueries = (member: Account, settlement: { id: string }, filter = {}) =>
   listItems(member, '/queries', { settlementId: settlement.id, ...filter })
@@ -86,7 +88,7 @@ describe('the list', () => {
     const { buyer, lawyer, agent, settlement } = await createTeam()
     const query = await openQuery(buyer, settlement)
 
-    await lawyer.post('/notifications/read', { refId: query.id }).expect(204)
+    await markRead(lawyer, { refId: query.id })
 
     expect(await listQueries(agent, settlement)).toMatchObject([{ hasUnread: true }])
     expect(await listQueries(lawyer, settlement)).toMatchObject([{ hasUnread: false }])

@@ -1,7 +1,8 @@
 import { ROLES } from '../../src/schemas/common.js'
 import { listUnreadNotifications } from '../support/feeds.js'
+import { revokeMember } from '../support/members.js'
 import { openQuery, patchResolved, postReply } from '../support/propertyQueries.js'
-import { createTeam, revokeMember, type Team } from '../support/settlements.js'
+import { createTeam, type Team } from '../support/team.js'
 
 const listNotifiedRoles = async ({ members }: Team, eventType: string) => {
   const inboxes = await Promise.all(ROLES.map((role) => listUnreadNotifications(members[role])))

@@ -1,9 +1,14 @@
 import type { Account } from '../support/accounts.js'
-import { dispatchAlertsAtHour, listAlertThresholds, listEvents } from '../support/feeds.js'
-import { createTeam, getSettlement, getStage, patchStage } from '../support/settlements.js'
+import {
+  DATE_DUE_AT_HOUR_80,
+  dispatchAlertsAtHour,
+  listAlertThresholds,
+} from '../support/alerts.js'
+import { collectNotificationKinds, listEvents } from '../support/feeds.js'
+import { getSettlement } from '../support/settlements.js'
+import { getStage, patchStage } from '../support/stages.js'
 import { createTask, getTask, updateTask } from '../support/tasks.js'
-import { DATE_DUE_AT_HOUR_80 } from '../support/teamAlerts.js'
-import { collectNotificationKinds } from '../support/teamNotifications.js'
+import { createTeam } from '../support/team.js'
 
 /** By default it moves the settlement date by 7 days, from 30 September. */
 const postReschedule = (member: Account, settlement: { id: string }, fields = {}) =>
@@ -83,7 +88,7 @@ it('moves 26 March 17:00 in London by 7 days to 2 April 16:00 UTC', async () => 
   expect((await getTask(agent, task)).dueAt).toBe('2027-04-02T16:00:00.000Z')
 })
 
-it('moves only the ticked deadlines', async () => {
+it('moves only the selected deadlines', async () => {
   const { agent, settlement, task, stage } = await createTeamWithDeadlines()
 
   const { body } = await postReschedule(agent, settlement, { deadlineIds: [stage.id] }).expect(200)
@@ -164,7 +169,7 @@ it('records the reason and each old and new date', async () => {
   ])
 })
 
-it('starts a new set of alerts for the settlement date and the ticked deadlines', async () => {
+it('starts a new set of alerts for the settlement date and the selected deadlines', async () => {
   const { buyer, settlement } = await createTeam('Buyer', { targetDate: DATE_DUE_AT_HOUR_80 })
   const task = await createTask(buyer, settlement)
   await dispatchAlertsAtHour(80)

@@ -1,14 +1,9 @@
 import { listEvents } from '../support/feeds.js'
-import { leaveSettlement } from '../support/membershipChanges.js'
-import {
-  cancelSettlement,
-  completeStages,
-  createTeam,
-  getSettlement,
-  patchStage,
-  revokeMember,
-} from '../support/settlements.js'
+import { leaveSettlement, revokeMember } from '../support/members.js'
+import { cancelSettlement, getSettlement } from '../support/settlements.js'
+import { completeStages, patchStage } from '../support/stages.js'
 import { createTask, postTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 describe('editing', () => {
   it.each([{ address: '3 Mill Lane' }, { price: 39_000_000 }, { price: null }])(

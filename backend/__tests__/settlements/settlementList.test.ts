@@ -1,13 +1,9 @@
 import { createAccount } from '../support/accounts.js'
-import { listItems } from '../support/feeds.js'
-import { getIds, listPagedIds } from '../support/pagedIds.js'
-import {
-  cancelSettlement,
-  completeStages,
-  createSettlement,
-  createTeam,
-} from '../support/settlements.js'
+import { getIds, listItems, listPagedIds } from '../support/lists.js'
+import { cancelSettlement, createSettlement } from '../support/settlements.js'
+import { completeStages } from '../support/stages.js'
 import { createTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 it('is empty for a new account, whatever other users have', async () => {
   await createSettlement(await createAccount())

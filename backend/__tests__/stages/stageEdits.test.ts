@@ -1,5 +1,6 @@
 import { listEvents } from '../support/feeds.js'
-import { createTeam, patchStage } from '../support/settlements.js'
+import { patchStage } from '../support/stages.js'
+import { createTeam } from '../support/team.js'
 
 const QUEUED_COMPLETION = { status: 'Complete', expected: { status: 'Pending' } }
 

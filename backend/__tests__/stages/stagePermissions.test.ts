@@ -2,14 +2,10 @@ import { ROLES } from '../../src/schemas/common.js'
 import type { Settlement } from '../../src/schemas/settlements.js'
 import { STAGE_KEYS } from '../../src/schemas/stages.js'
 import { createAccount, type Account } from '../support/accounts.js'
-import {
-  addMember,
-  createSettlement,
-  createTeam,
-  getSettlement,
-  getStage,
-  patchStage,
-} from '../support/settlements.js'
+import { addMember } from '../support/members.js'
+import { createSettlement, getSettlement } from '../support/settlements.js'
+import { getStage, patchStage } from '../support/stages.js'
+import { createTeam } from '../support/team.js'
 
 const ROLE_STAGES = {
   Buyer: [],

@@ -1,4 +1,6 @@
-import { completeStages, createTeam, getSettlement, patchStage } from '../support/settlements.js'
+import { getSettlement } from '../support/settlements.js'
+import { completeStages, patchStage } from '../support/stages.js'
+import { createTeam } from '../support/team.js'
 
 const BLOCKED = { status: 'Blocked', blockedReason: 'Payslips are missing' }
 

@@ -11,6 +11,8 @@ import { anonymous, database, dependencies } from './testServer.js'
 export const PASSWORD = 'correct horse battery'
 const passwordHash = await hashPassword(PASSWORD)
 
+export const createEmail = () => `${randomUUID()}@example.com`
+
 /** Each method returns a supertest request that carries `accessToken`. */
 export const createClient = (accessToken: string) => {
   const createMethod =
@@ -30,7 +32,7 @@ export const createClient = (accessToken: string) => {
 /** A signed-in user without consents, whose access token outlasts any move of the clock. */
 export const createAccount = async (displayName = 'Erin Byrne') => {
   const now = readClock()
-  const email = `${randomUUID()}@example.com`
+  const email = createEmail()
   const user = await insertUser(database.system, {
     email,
     displayName,

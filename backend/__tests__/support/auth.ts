@@ -1,15 +1,11 @@
-import { randomUUID } from 'node:crypto'
-
 import { sendResetMail } from '../../src/jobs/sendResetMail.js'
 import type { Session } from '../../src/schemas/auth.js'
-import { createClient, PASSWORD, type Account } from './accounts.js'
+import { createClient, createEmail, PASSWORD, type Account } from './accounts.js'
 import { readClock } from './clock.js'
 import { listMail } from './mailbox.js'
 import { anonymous, dependencies } from './testServer.js'
 
 export const NEW_PASSWORD = 'a different passphrase'
-
-export const createEmail = () => `${randomUUID()}@example.com`
 
 const toAccount = ({ user, accessToken, refreshToken }: Session) =>
   ({ ...user, accessToken, refreshToken, ...createClient(accessToken) }) as Account

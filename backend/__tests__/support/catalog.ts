@@ -42,7 +42,7 @@ export const relations = await database.system.queryRows<Relation>(
 export const tables = relations.filter(({ isView }) => !isView)
 
 /** The rows of each relation as sorted JSON text, selected with no WHERE clause. */
-export const selectAllRows = async (client: Queryable, selectedRelations: Relation[]) => {
+const selectAllRows = async (client: Queryable, selectedRelations: Relation[]) => {
   const rowsByRelation: Record<string, string[]> = {}
   for (const { name } of selectedRelations) {
     const rows = await client.queryRows<{ json: string }>(
@@ -68,3 +68,7 @@ export const selectStoredRows = () =>
     database.system,
     tables.filter(({ name }) => name !== 'rate_limits'),
   )
+
+/** Every row of every table, as one string to search. */
+export const readDatabaseText = async () =>
+  Object.values(await selectAllRows(database.system, tables)).join()

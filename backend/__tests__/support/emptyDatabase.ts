@@ -1,21 +1,11 @@
-import { randomBytes } from 'node:crypto'
-
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  getSiblingDatabaseUrl,
-} from '../../dev/databaseAdmin.js'
-import { databaseSettingsSchema, readSettings } from '../../src/config/env.js'
+import { dropDatabase } from '../../dev/databaseAdmin.js'
+import { createTestDatabase } from './testDatabase.js'
 
 const databaseUrls: string[] = []
 
-/** Returns the URL of a new database without migrations. */
+/** Like `createTestDatabase`, and drops the database after the file's tests. */
 export const createEmptyDatabase = async () => {
-  const databaseUrl = getSiblingDatabaseUrl(
-    readSettings(databaseSettingsSchema).DATABASE_URL,
-    `keyday_test_${randomBytes(6).toString('hex')}`,
-  )
-  await createDatabaseIfMissing(databaseUrl)
+  const databaseUrl = await createTestDatabase()
   databaseUrls.push(databaseUrl)
   return databaseUrl
 }

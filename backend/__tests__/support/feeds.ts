@@ -1,18 +1,8 @@
-import { dispatchDueAlerts } from '../../src/jobs/dispatchDueAlerts.js'
 import type { ActivityEvent } from '../../src/schemas/activity.js'
 import type { Notification } from '../../src/schemas/notifications.js'
 import type { Account } from './accounts.js'
-import { getTimeInHours, setClock } from './clock.js'
-import { dependencies } from './testServer.js'
-
-/** The first 100 items of a list route. */
-export const listItems = async (member: Account, path: string, query = {}) =>
-  (
-    await member
-      .get(path)
-      .query({ limit: 100, ...query })
-      .expect(200)
-  ).body.items
+import { listItems } from './lists.js'
+import type { Team } from './team.js'
 
 /** Newest first. */
 export const listEvents = (
@@ -26,17 +16,25 @@ export const listEvents = (
 export const listUnreadNotifications = (member: Account): Promise<Notification[]> =>
   listItems(member, '/notifications', { unread: true })
 
-/** The thresholds that `member` was sent for a task, stage or settlement, oldest first. */
-export const listAlertThresholds = async (member: Account, deadline: { id: string }) => {
-  const alerts: Notification[] = await listItems(member, '/notifications', { kind: 'Deadline' })
-  return alerts
-    .filter(({ refId }) => refId === deadline.id)
-    .map(({ threshold }) => threshold)
-    .reverse()
-}
+export const markRead = (member: Account, selection: object = { all: true }) =>
+  member.post('/notifications/read', selection).expect(204)
 
-/** Sets the clock to `hourCount` hours after the start, and runs the alert job. */
-export const dispatchAlertsAtHour = (hourCount: number) => {
-  setClock(getTimeInHours(hourCount))
-  return dispatchDueAlerts(dependencies, getTimeInHours(hourCount))
+/** The kinds of notification that `action` sends to each role. A role with none is omitted. */
+export const collectNotificationKinds = async (
+  { members }: Team,
+  action: () => PromiseLike<unknown>,
+) => {
+  for (const member of Object.values(members)) {
+    await markRead(member)
+  }
+
+  await action()
+
+  const kindsByRole: Record<string, string[]> = {}
+  for (const [role, member] of Object.entries(members)) {
+    const notifications = await listUnreadNotifications(member)
+    if (notifications.length > 0)
+      kindsByRole[role] = notifications.map(({ kind }) => kind).reverse()
+  }
+  return kindsByRole
 }

@@ -1,64 +1,64 @@
 import { once } from 'node:events'
-import { request as createRequest } from 'node:http'
+import { existsSync } from 'node:fs'
+import { stat } from 'node:fs/promises'
+import http from 'node:http'
+import path from 'node:path'
 import { json } from 'node:stream/consumers'
-
-import { jest } from '@jest/globals'
 
 import type { Account } from './accounts.js'
 import { createPdf, MEGABYTE } from './fileContents.js'
-import { dependencies, serverUrl } from './testServer.js'
+import { createFilePart, createTextPart, FORM_CONTENT_TYPE, FORM_END } from './multipartBodies.js'
+import { pollUntil } from './polling.js'
+import { listStoredFiles } from './storedFiles.js'
+import { serverUrl, settings } from './testServer.js'
 
-const { fileStore } = dependencies
-const { writeFile, removeFile } = fileStore
+/** Returns the path of the first file that is not in `existingNames`, once it has content. */
+const waitForNewFile = async (existingNames: string[]) => {
+  const findNewName = async () =>
+    (await listStoredFiles()).find((name) => !existingNames.includes(name))
 
-const waitForWriteStart = () =>
-  new Promise<void>((resolve) => {
-    jest.spyOn(fileStore, 'writeFile').mockImplementationOnce((storagePath, content) => {
-      resolve()
-      return writeFile(storagePath, content)
-    })
-  })
-
-const waitForFileRemoval = () =>
-  new Promise<void>((resolve) => {
-    jest
-      .spyOn(fileStore, 'removeFile')
-      .mockImplementationOnce((storagePath) => removeFile(storagePath).then(resolve))
-  })
-
-const encodeForm = async (content: Buffer<ArrayBuffer>) => {
-  const form = new FormData()
-  form.set('type', 'DepositProof')
-  form.set('title', 'Savings statement')
-  form.set('file', new Blob([content]), 'statement.pdf')
-
-  const message = new Response(form)
-  const body = Buffer.from(await message.arrayBuffer())
-  return { contentType: message.headers.get('Content-Type')!, body }
+  await pollUntil(async () => Boolean(await findNewName()))
+  const filePath = path.join(settings.STORAGE_DIRECTORY, (await findNewName())!)
+  await pollUntil(async () => (await stat(filePath)).size > 0)
+  return filePath
 }
 
-/** Sends half of a DepositProof upload, and resolves once the server is writing its file. */
+/** Sends half of a DepositProof upload, and resolves once its first bytes reach the disk. */
 export const startPartialUpload = async (
   uploader: Account,
   settlement: { id: string },
-  content = createPdf(MEGABYTE),
+  { url = serverUrl, content = createPdf(MEGABYTE) } = {},
 ) => {
-  const { contentType, body } = await encodeForm(content)
+  const body = [
+    createTextPart('type', 'DepositProof'),
+    createTextPart('title', 'Savings statement'),
+    createFilePart('statement.pdf', content.toString('latin1')),
+    FORM_END,
+  ].join('')
   const splitIndex = Math.floor(body.length / 2)
-  const request = createRequest(`${serverUrl}/settlements/${settlement.id}/documents`, {
+  const existingNames = await listStoredFiles()
+
+  const request = http.request(`${url}/settlements/${settlement.id}/documents`, {
     method: 'POST',
-    agent: false,
-    headers: { Authorization: `Bearer ${uploader.accessToken}`, 'Content-Type': contentType },
+    agent: new http.Agent({ keepAlive: true }),
+    headers: { Authorization: `Bearer ${uploader.accessToken}`, 'Content-Type': FORM_CONTENT_TYPE },
   })
-  request.write(body.subarray(0, splitIndex))
-  await waitForWriteStart()
+  // Aborting the request or killing the server resets the connection.
+  request.on('error', () => {})
+  request.write(body.slice(0, splitIndex), 'latin1')
+  const filePath = await waitForNewFile(existingNames)
 
   return {
+    content,
+    filePath,
     sendRemainder: async () => {
-      const [response] = await once(request.end(body.subarray(splitIndex)), 'response')
+      const [response] = await once(request.end(body.slice(splitIndex), 'latin1'), 'response')
       return { status: response.statusCode, body: (await json(response)) as { id: string } }
     },
-    /** Resolves once the server has handled the lost connection. */
-    abortRequest: () => Promise.all([waitForFileRemoval(), once(request.destroy(), 'error')]),
+    /** Resolves once the server has removed the partial file. */
+    abortRequest: () => {
+      request.destroy()
+      return pollUntil(() => !existsSync(filePath))
+    },
   }
 }

@@ -1,8 +1,11 @@
 import { createAccount, type Account } from './accounts.js'
+import { dispatchAlertsAtHour } from './alerts.js'
 import { getTimeInHours } from './clock.js'
-import { uploadDocument } from './documents.js'
-import { dispatchAlertsAtHour } from './feeds.js'
-import { createInvite, createSettlement, getStage, revokeMember } from './settlements.js'
+import { postReview, uploadDocument } from './documents.js'
+import { createInvite, redeemInvite, revokeMember, transferOwnership } from './members.js'
+import { openQuery } from './propertyQueries.js'
+import { createSettlement } from './settlements.js'
+import { getStage } from './stages.js'
 import { createTask } from './tasks.js'
 
 /** Part of every text in a populated settlement, so that one search finds any leak. */
@@ -21,7 +24,7 @@ export const createPopulatedSettlement = async (owner: Account) => {
   const settlement = await createSettlement(owner, { role: 'Lawyer', address: `1 ${title} Road` })
   const buyer = await createAccount(`${title} Buyer`)
   const usedInvite = await createInvite(owner, settlement, 'Buyer')
-  await buyer.post(`/invites/${usedInvite.code}/join`).expect(200)
+  await redeemInvite(buyer, usedInvite).expect(200)
   const invite = await createInvite(owner, settlement, 'Agent')
 
   const stage = getStage(settlement, 'TitleSearch')
@@ -34,12 +37,8 @@ export const createPopulatedSettlement = async (owner: Account) => {
   await dispatchAlertsAtHour(0)
 
   const document = await uploadDocument(owner, settlement, { type: 'Contract', title })
-  await owner
-    .post(`/documents/${document.id}/reviews`, { version: 1, status: 'Verified', comment: title })
-    .expect(201)
-  const { body: propertyQuery } = await owner
-    .post('/queries', { settlementId: settlement.id, title, body: title })
-    .expect(201)
+  await postReview(owner, document, { comment: title }).expect(201)
+  const propertyQuery = await openQuery(owner, settlement, { title, body: title })
 
   return { owner, buyer, settlement, invite, usedInvite, stage, task, document, propertyQuery }
 }
@@ -48,9 +47,7 @@ export type PopulatedSettlement = Awaited<ReturnType<typeof createPopulatedSettl
 
 /** The Buyer takes over, revokes the author of every record, and replaces the deleted invite. */
 export const revokeFirstOwner = async ({ owner, buyer, settlement }: PopulatedSettlement) => {
-  await owner
-    .post(`/settlements/${settlement.id}/transfer-ownership`, { userId: buyer.id })
-    .expect(200)
+  await transferOwnership(owner, settlement, buyer).expect(200)
   await revokeMember(buyer, settlement, owner)
   await createInvite(buyer, settlement, 'Agent')
 }

@@ -1,5 +1,5 @@
 import type { Account } from './accounts.js'
-import { listItems } from './feeds.js'
+import { listItems } from './lists.js'
 
 export const postQuery = (asker: Account, settlement: { id: string }, fields = {}) =>
   asker.post('/queries', {

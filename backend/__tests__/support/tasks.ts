@@ -19,3 +19,17 @@ export const updateTask = async (member: Account, task: { id: string }, fields: 
 
 export const getTask = async (member: Account, task: { id: string }) =>
   (await member.get(`/tasks/${task.id}`).expect(200)).body
+
+export const requestDocument = (
+  requester: Account,
+  settlement: { id: string },
+  assignee: Account,
+  fields = {},
+) =>
+  createTask(requester, settlement, {
+    kind: 'DocumentRequest',
+    linkedDocType: 'DepositProof',
+    title: 'Send the gift letter',
+    assigneeId: assignee.id,
+    ...fields,
+  })

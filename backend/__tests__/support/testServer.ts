@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto'
 import { once } from 'node:events'
 import { mkdtemp, rm } from 'node:fs/promises'
 import { createServer } from 'node:http'
@@ -10,34 +9,26 @@ import { PassThrough } from 'node:stream'
 import supertest from 'supertest'
 import winston from 'winston'
 
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  getSiblingDatabaseUrl,
-} from '../../dev/databaseAdmin.js'
+import { dropDatabase } from '../../dev/databaseAdmin.js'
 import { DEV_SECRETS } from '../../dev/devSettings.js'
 import { createApp } from '../../src/app.js'
-import { databaseSettingsSchema, readSettings } from '../../src/config/env.js'
 import { migrateDatabase } from '../../src/database/migrate.js'
 import { createDependencies } from '../../src/dependencies.js'
 import { startLiveUpdates } from '../../src/realtime/liveUpdates.js'
 import { readClock } from './clock.js'
 import { smtpServer } from './mailbox.js'
+import { createTestDatabase } from './testDatabase.js'
 
 // Each test file that imports this module gets its own database, storage directory and server.
 // No background job runs: a test calls the job with the time that it needs.
 
 export const settings = {
   ...DEV_SECRETS,
-  DATABASE_URL: getSiblingDatabaseUrl(
-    readSettings(databaseSettingsSchema).DATABASE_URL,
-    `keyday_test_${randomBytes(6).toString('hex')}`,
-  ),
+  DATABASE_URL: await createTestDatabase(),
   DATABASE_POOL_SIZE: 4,
   STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'keyday-test-')),
   SMTP_URL: smtpServer.url,
 }
-await createDatabaseIfMissing(settings.DATABASE_URL)
 await migrateDatabase(settings.DATABASE_URL)
 
 export const logLines: string[] = []

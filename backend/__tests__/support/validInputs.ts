@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto'
-
 import { createSecretToken, hashToken } from '../../src/auth/secrets.js'
 import { insertResetToken } from '../../src/models/resetTokens.js'
-import { PASSWORD, type Account } from './accounts.js'
+import { createEmail, PASSWORD, type Account } from './accounts.js'
 import { getTimeInHours } from './clock.js'
 import { operations, type Operation, type OperationInput } from './openApi.js'
 import { CONFIDENTIAL_TEXT, type PopulatedSettlement } from './populatedSettlement.js'
@@ -28,7 +26,7 @@ const createInviteInput = ({ invite }: PopulatedSettlement) => ({ path: { code: 
 /** The operations that name no existing settlement record. */
 const ACCOUNT_INPUTS: InputFactories<Account> = {
   registerUser: () => ({
-    json: { email: `${randomUUID()}@example.com`, password: PASSWORD, displayName: 'Priya Nair' },
+    json: { email: createEmail(), password: PASSWORD, displayName: 'Priya Nair' },
   }),
   logIn: ({ email }) => ({ json: { email, password: PASSWORD } }),
   refreshSession: ({ refreshToken }) => ({ json: { refreshToken } }),

@@ -1,6 +1,6 @@
 import { createAccount } from '../support/accounts.js'
-import { createTeam } from '../support/settlements.js'
 import { createTask, getTask, postTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 import { database } from '../support/testServer.js'
 
 it('creates an open General task that every member can read', async () => {

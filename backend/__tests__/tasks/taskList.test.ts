@@ -1,7 +1,8 @@
 import { getTimeInHours } from '../support/clock.js'
-import { getIds, listPagedIds } from '../support/pagedIds.js'
-import { createSettlement, createTeam } from '../support/settlements.js'
+import { getIds, listPagedIds } from '../support/lists.js'
+import { createSettlement } from '../support/settlements.js'
 import { createTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 const createTasksDueAtHours = async (...hourCounts: number[]) => {
   const { buyer, settlement } = await createTeam()

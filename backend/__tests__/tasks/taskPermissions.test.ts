@@ -1,6 +1,6 @@
 import { getTimeInHours } from '../support/clock.js'
-import { createTeam } from '../support/settlements.js'
 import { createTask, getTask, postTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 it.each([
   [{ kind: 'General' }, { Buyer: 201, Adviser: 201, Lawyer: 201, Agent: 201 }],

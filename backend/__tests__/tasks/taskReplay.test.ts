@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto'
 
 import type { Account } from '../support/accounts.js'
 import { getTimeInHours } from '../support/clock.js'
-import { listEvents, listItems } from '../support/feeds.js'
-import { cancelSettlement, createSettlement, createTeam } from '../support/settlements.js'
+import { listEvents } from '../support/feeds.js'
+import { listItems } from '../support/lists.js'
+import { cancelSettlement, createSettlement, reactivateSettlement } from '../support/settlements.js'
 import { createTask, getTask, postTask, updateTask } from '../support/tasks.js'
+import { createTeam } from '../support/team.js'
 
 const sendCompletion = (member: Account, task: { id: string }) =>
   member
@@ -88,7 +90,7 @@ describe('a repeated Idempotency-Key', () => {
     const task = await createTask(buyer, settlement)
     await cancelSettlement(buyer, settlement)
     await sendCompletion(buyer, task).expect(409)
-    await buyer.post(`/settlements/${settlement.id}/reactivate`).expect(200)
+    await reactivateSettlement(buyer, settlement)
 
     const { body } = await sendCompletion(buyer, task)
 

@@ -1,5 +1,14 @@
 import type { Account } from './accounts.js'
 
+/** The first 100 items of a list route. */
+export const listItems = async (member: Account, path: string, query = {}) =>
+  (
+    await member
+      .get(path)
+      .query({ limit: 100, ...query })
+      .expect(200)
+  ).body.items
+
 export const getIds = (records: { id: string }[]) => records.map(({ id }) => id)
 
 /** The ids of a whole list route, read in pages of two. */
