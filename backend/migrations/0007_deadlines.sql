@@ -54,7 +54,7 @@ CROSS JOIN LATERAL (
         WHERE role_members.settlement_id = deadlines.settlement_id
           AND role_members.active AND role_members.role = owner_role
         OFFSET 0
-      ) THEN 'Owner'
+      ) THEN 'Waiting'
       ELSE 'Responsible'
     END
   END AS involvement

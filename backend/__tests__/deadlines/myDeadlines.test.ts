@@ -67,6 +67,15 @@ describe('GET /me/deadlines', () => {
     ])
   })
 
+  it('lists as Waiting a stage whose overdue alert the caller gets as the owner', async () => {
+    const { buyer, agent, settlement } = await createTeam()
+    await patchStage(agent, settlement, 'TitleSearch', { dueDate: '2027-02-01' }).expect(200)
+
+    expect(await listItems(buyer, '/me/deadlines', { involvement: 'Waiting' })).toMatchObject([
+      { kind: 'Stage', title: 'Title search' },
+    ])
+  })
+
   it('pages through deadlines with one due time, each once', async () => {
     const { buyer, settlement } = await createTeam()
     const tasks = await Promise.all(Array.from({ length: 5 }, () => createTask(buyer, settlement)))

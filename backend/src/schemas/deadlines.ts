@@ -28,7 +28,9 @@ export const deadlinePageSchema = createPageSchema(deadlineSchema, 'DeadlinePage
 const involvementSchema = z
   .enum(['Responsible', 'Waiting'])
   .default('Responsible')
-  .describe('Waiting selects open tasks that the caller created for someone else.')
+  .describe(
+    'Waiting selects open tasks that the caller created for someone else, and dated stages that others lead in settlements that the caller owns.',
+  )
 export type Involvement = z.output<typeof involvementSchema>
 
 export const deadlineListQuerySchema = timePageQuerySchema.extend({
