@@ -46,6 +46,21 @@ it('summarizes what arrived while the app was closed, and opens Notifications', 
   expect(getCurrentRoute()?.name).toBe('Notifications')
 })
 
+it('shows the count as a minimum when more than a page has arrived', async () => {
+  await renderLiveApp({ notifications: Array.from({ length: 101 }, () => buildNotification()) })
+
+  expect(getToast(/^100\+ new updates/)).toBeOnTheScreen()
+})
+
+it('hides the toast when the user opens another screen', async () => {
+  const { receiveNotifications } = await renderLiveApp()
+  await receiveNotifications(buildDeadlineAlert())
+
+  await pressButton('Legal hub')
+
+  expect(queryToastAction()).toBeNull()
+})
+
 it('shows 30 deadlines as one toast that opens My deadlines', async () => {
   const { receiveNotifications } = await renderLiveApp()
   await receiveNotifications(...Array.from({ length: 30 }, () => buildDeadlineAlert()))

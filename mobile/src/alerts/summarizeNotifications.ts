@@ -43,10 +43,11 @@ const pickMostUrgentByRecord = (notifications: Notification[]): Notification[] =
   return [...notificationsByRecord.values()]
 }
 
-/** Returns `undefined` for an empty list. */
+/** Returns `undefined` for an empty list. With `isTruncated`, each count is shown as a minimum. */
 export const summarizeNotifications = (
   notifications: Notification[],
   now: Date,
+  { isTruncated = false } = {},
 ): AlertSummary | undefined => {
   const items = pickMostUrgentByRecord(notifications)
   const [mostUrgent] = items
@@ -64,7 +65,11 @@ export const summarizeNotifications = (
     }
   }
 
-  const counts = { itemCount: items.length, otherCount: items.length - 1 }
+  const suffix = isTruncated ? '+' : ''
+  const counts = {
+    itemCount: `${items.length}${suffix}`,
+    otherCount: `${items.length - 1}${suffix}`,
+  }
   if (items.every(({ kind }) => kind === 'Deadline')) {
     return {
       ...symbol,

@@ -10,6 +10,8 @@ export const BURST_MS = 1500
 interface NewNotifications {
   /** Changes with each arrival, and is empty while nothing is new. */
   arrivalKey: string
+  /** Whether new notifications fill the loaded pages, so that the server may have more. */
+  isTruncated: boolean
   /** Logs all new notifications, and returns those that are neither turned off nor resolved. */
   takeNotifications: () => Notification[]
 }
@@ -23,6 +25,7 @@ export const useNewNotifications = (logName: string): NewNotifications => {
 
   return {
     arrivalKey: newNotifications.map(({ id }) => id).join(),
+    isTruncated: hasMore && newNotifications.length === unread.length,
     takeNotifications: () => {
       if (log) saveLog(recordPresented(log, unread, hasMore))
 

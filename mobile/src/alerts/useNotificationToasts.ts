@@ -1,18 +1,21 @@
 import { useEffect, useEffectEvent, useRef } from 'react'
 
-import { summarizeNotifications, type AlertSummary } from '@/alerts/summarizeNotifications'
+import { summarizeNotifications } from '@/alerts/summarizeNotifications'
 import { useLiveFilter } from '@/alerts/useLiveFilter'
 import { BURST_MS, useNewNotifications } from '@/alerts/useNewNotifications'
 import { useSyncEngine } from '@/context/SessionContext'
 import { useStore } from '@/hooks/useStore'
 import { translate } from '@/lang/i18n'
-import { isRecordOpen, openAlertTarget } from '@/navigation/rootNavigation'
+import { isRecordOpen, navigationRef, openAlertTarget } from '@/navigation/rootNavigation'
 import type { Notification } from '@/types/api'
-import { showToast } from '@/utils/toast'
+import { hideToastWithAction, showToast } from '@/utils/toast'
 
 interface ShownToast {
   shownAt: number
   notifications: Notification[]
+  /** The key of the screen on which it appeared. */
+  routeKey?: string
+  onPress?: () => void
 }
 
 /** After this long a toast counts as read, so the next one does not repeat its notifications. */
@@ -27,17 +30,14 @@ const isAlreadyOnScreen = (notification: Notification): boolean =>
 const isSameBurst = (first: Notification, second: Notification): boolean =>
   Math.abs(Date.parse(first.createdAt) - Date.parse(second.createdAt)) <= BURST_MS
 
-const showSummaryToast = ({ target, ...content }: AlertSummary): void => {
-  const onPress = (): void => openAlertTarget(target)
-  showToast({ ...content, onPress, action: { label: translate('common.view'), onPress } })
-}
+const getRouteKey = (): string | undefined => navigationRef.getCurrentRoute()?.key
 
 /**
  * Shows new notifications as one toast, once the app is in the foreground. When a batch spans several
  * responses, the toast is updated to cover all of it.
  */
 export const useNotificationToasts = (): void => {
-  const { arrivalKey, takeNotifications } = useNewNotifications('toastLog')
+  const { arrivalKey, isTruncated, takeNotifications } = useNewNotifications('toastLog')
   const isForeground = useStore(useSyncEngine().connection.isForeground)
   const isLive = useLiveFilter()
   const lastToastRef = useRef<ShownToast>({ shownAt: 0, notifications: [] })
@@ -55,14 +55,26 @@ export const useNotificationToasts = (): void => {
         isLastToastRecent && arrivals.some((arrival) => isSameBatch(arrival, earlierArrival)),
     )
     const notifications = [...arrivals, ...earlierArrivals]
-    const summary = summarizeNotifications(notifications, new Date())
+    const summary = summarizeNotifications(notifications, new Date(), { isTruncated })
     if (!summary) return
 
-    lastToastRef.current = { shownAt: Date.now(), notifications }
-    showSummaryToast(summary)
+    const { target, ...content } = summary
+    const onPress = (): void => openAlertTarget(target)
+    lastToastRef.current = { shownAt: Date.now(), notifications, routeKey: getRouteKey(), onPress }
+    showToast({ ...content, onPress, action: { label: translate('common.view'), onPress } })
   })
 
   useEffect(() => {
     if (arrivalKey && isForeground) presentNotifications()
   }, [arrivalKey, isForeground])
+
+  // On the next screen the toast would cover the first control, and take the tap meant for it.
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () => {
+        const { routeKey, onPress } = lastToastRef.current
+        if (routeKey !== getRouteKey()) hideToastWithAction(onPress)
+      }),
+    [],
+  )
 }
