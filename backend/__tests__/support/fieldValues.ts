@@ -83,7 +83,7 @@ export const listBoundaryValues = (fieldSchema: JsonSchema): unknown[] => {
   const { types, format = '', pattern, maxLength, maximum, items } = flattenSchema(fieldSchema)
   return [
     ...(BOUNDARY_VALUES_BY_FORMAT[format] ?? []),
-    ...(pattern ? [...BOUNDARY_CURSORS, 'Europe/Nowhere', 'Etc/GMT+99', 'XXX'] : []),
+    ...(pattern ? [...BOUNDARY_CURSORS, 'XXX'] : []),
     ...(maxLength ? ['🏠'.repeat(maxLength), `'"\\%_{}$1%{name}\\u0000`, ' '] : []),
     ...(isNumeric(types) ? [0, maximum ?? 2 ** 31 - 1] : []),
     ...(items ? [[], listBoundaryValues(items)] : []),

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { MAX_ADDRESS_LENGTH, MAX_NOTE_LENGTH, MAX_PRICE_CENTS } from '../config/limits.js'
+import { isTimeZoneName, normalizeTimeZone } from '../rules/timeZones.js'
 import {
   createLineSchema,
   createTextSchema,
@@ -114,14 +115,11 @@ const currencySchema = z
   .regex(/^[A-Za-z]{3}$/, 'must be a three-letter ISO 4217 code')
   .toUpperCase()
 
-/** Offsets and abbreviations are refused: PostgreSQL inverts the first and fixes the second. */
 const timeZoneSchema = z
   .string()
   .max(64)
-  .regex(
-    /^(UTC|GMT|Etc\/GMT[+-]\d{1,2}|[A-Za-z]+(\/[A-Za-z_-]+){1,2})$/,
-    'must be an IANA time zone name, such as Europe/Dublin',
-  )
+  .overwrite(normalizeTimeZone)
+  .refine(isTimeZoneName, 'must be an IANA time zone name, such as Europe/Dublin')
 
 export const createSettlementSchema = z
   .object({
@@ -130,7 +128,9 @@ export const createSettlementSchema = z
     price: priceSchema.default(null),
     currency: currencySchema.default('EUR'),
     targetDate: dateInputSchema,
-    timeZone: timeZoneSchema.default('UTC').describe('An IANA time zone name.'),
+    timeZone: timeZoneSchema
+      .default('UTC')
+      .describe('An IANA time zone name, or an offset from UTC.'),
     role: z.enum(ROLES).default('Buyer'),
   })
   .meta({ id: 'CreateSettlementBody' })
