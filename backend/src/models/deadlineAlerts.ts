@@ -11,6 +11,14 @@ export interface UpcomingAlertRow extends DeadlineRow {
 
 const THRESHOLDS = 'unnest(enum_range(NULL::alert_threshold)) AS threshold'
 
+/** The threshold of the last alert event of a row of `alerts` since its deadline last moved. */
+const LAST_RECORDED_THRESHOLD = `(
+  SELECT threshold FROM activity_events
+  WHERE (ref_id, kind) = (alerts.deadline_id, alerts.deadline_kind)
+    AND (threshold IS NOT NULL OR details ? 'dueChange')
+  ORDER BY id DESC LIMIT 1
+)`
+
 /** Call after any change to a deadline, a member, the owner or the settlement's status. */
 export const syncDeadlineAlerts = async (
   client: Queryable,
@@ -42,6 +50,9 @@ export const lockSettlementsWithDueAlerts = async (
 /**
  * Sends each due recipient the most urgent threshold that `now` has crossed: one event for each
  * deadline, and one notification for each recipient. Returns the number of notifications.
+ *
+ * An inbox is in event order, so a recipient who is added after an alert gets a new event for it.
+ * That event has `isRedelivery`, and the feed leaves it out.
  */
 export const insertDueAlerts = (
   client: Queryable,
@@ -60,7 +71,10 @@ export const insertDueAlerts = (
        INSERT INTO activity_events
          (settlement_id, kind, ref_id, type, threshold, due_at, created_at, details)
        SELECT settlement_id, kind, id, 'DeadlineAlert', threshold, due_at, $2, jsonb_strip_nulls(
-         jsonb_build_object('title', task_title, 'taskKind', task_kind, 'stageKey', stage_key)
+         jsonb_build_object(
+           'title', task_title, 'taskKind', task_kind, 'stageKey', stage_key,
+           'isRedelivery', threshold = ${LAST_RECORDED_THRESHOLD}
+         )
        )
        FROM (SELECT DISTINCT deadline_id, deadline_kind, threshold FROM sent) AS alerts,
          get_deadline(deadline_id, deadline_kind)

@@ -19,6 +19,8 @@ export interface EventDetails {
   documentType?: DocumentType
   version?: number
   isCausedByDeparture?: boolean
+  /** An alert that is already in the feed, sent to a recipient who was added later. */
+  isRedelivery?: boolean
 }
 
 export interface EventRow {
@@ -87,6 +89,7 @@ export const selectEvents = (
     `SELECT ${EVENT_COLUMNS} FROM activity_events AS events
      WHERE settlement_id = $1 AND id < $2 AND ($3::text IS NULL OR kind = $3)
        AND ${refId ? 'ref_id = $4' : '$4::uuid IS NULL'}
+       AND NOT details @> '{"isRedelivery": true}'
      ORDER BY id DESC LIMIT $5`,
     [settlementId, getSequenceBound(cursor), kind, refId, limit + 1],
   )
