@@ -72,14 +72,23 @@ WHEN (OLD.target_date <> NEW.target_date) EXECUTE FUNCTION reset_deadline_alerts
 
 CREATE FUNCTION end_former_member_alerts() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+  -- If a deadline's newest alert is deleted unread, it is sent again when the member returns.
+  DELETE FROM deadline_alerts
+  WHERE settlement_id = NEW.settlement_id AND recipient_id = NEW.user_id AND deadline_id IN (
+    SELECT ref_id FROM notifications
+    WHERE settlement_id = NEW.settlement_id AND user_id = NEW.user_id AND kind = 'Deadline'
+    GROUP BY ref_id HAVING max(event_id) = max(event_id) FILTER (WHERE read_at IS NULL)
+  );
+
   UPDATE deadline_alerts SET state = 'AccessEnded'
   WHERE settlement_id = NEW.settlement_id AND recipient_id = NEW.user_id;
 
   DELETE FROM settlement_list_entries
   WHERE settlement_id = NEW.settlement_id AND user_id = NEW.user_id;
-  RETURN NULL;
+  RETURN NEW;
 END $$;
-CREATE TRIGGER end_former_member_alerts AFTER UPDATE OF active ON memberships
+-- BEFORE, because an AFTER trigger deletes the notifications that this one reads.
+CREATE TRIGGER end_former_member_alerts BEFORE UPDATE OF active ON memberships
 FOR EACH ROW WHEN (OLD.active AND NOT NEW.active) EXECUTE FUNCTION end_former_member_alerts();
 
 -- Makes both tables match open_deadlines for one settlement. It runs with its owner's rights,

@@ -8,10 +8,12 @@ import {
   listAlertThresholds,
 } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
+import { markRead } from '../support/feeds.js'
+import { joinSettlement, revokeMember } from '../support/members.js'
 import { cancelSettlement, reactivateSettlement } from '../support/settlements.js'
 import { completeStages, patchStage } from '../support/stages.js'
 import { createTask } from '../support/tasks.js'
-import { createTeam } from '../support/team.js'
+import { createTeam, type Team } from '../support/team.js'
 
 /** The Buyer has a task, a stage and the settlement date, all due at hour 80. */
 const createTeamWithDeadlines = async () => {
@@ -86,5 +88,33 @@ describe('a Settled settlement', () => {
     await dispatchAlertsAtHour(80)
 
     expect(await listAlertThresholds(buyer, settlement)).toEqual(['Overdue'])
+  })
+})
+
+describe('a member who is revoked and returns in another role', () => {
+  const changeLawyerRole = async ({ owner, lawyer, settlement }: Team) => {
+    await revokeMember(owner, settlement, lawyer)
+    await joinSettlement(owner, settlement, 'Adviser', lawyer)
+  }
+
+  it('gets the alert that the revocation deleted unread', async () => {
+    const team = await createTeamWithDeadlines()
+    await dispatchAlertsAtHour(80)
+    await changeLawyerRole(team)
+
+    await dispatchAlertsAtHour(81)
+
+    expect(await listAlertThresholds(team.lawyer, team.settlement)).toEqual(['Overdue'])
+  })
+
+  it('does not get an alert that they had read', async () => {
+    const team = await createTeamWithDeadlines()
+    await dispatchAlertsAtHour(32)
+    await markRead(team.lawyer)
+    await changeLawyerRole(team)
+
+    await dispatchAlertsAtHours(33, 56)
+
+    expect(await listAlertThresholds(team.lawyer, team.settlement)).toEqual(['Due24h'])
   })
 })
