@@ -8,7 +8,11 @@ import {
 import { publishLiveMessage } from '../models/events.js'
 import { presentDocument } from '../presenters/documents.js'
 import { assertWritePermitted, getMemberIds, toVisibleRoles } from '../rules/access.js'
-import { DOCUMENT_TYPE_RULES, getDocumentPermissions } from '../rules/documents.js'
+import {
+  DOCUMENT_TYPE_RULES,
+  getDocumentPermissions,
+  isAwaitingReview,
+} from '../rules/documents.js'
 import type { Role } from '../schemas/common.js'
 import {
   documentTypeSchema,
@@ -20,6 +24,7 @@ import {
 } from '../schemas/documents.js'
 import { createPage, createSinglePage, encodeTimeCursor, type Page } from '../schemas/pagination.js'
 import { loadDocumentDetail, recordDocumentEvent } from '../services/documentRecords.js'
+import { changeLinkedRequests } from '../services/documentRequests.js'
 import { removeUnreferencedFile } from '../services/fileRemoval.js'
 import {
   readSettlement,
@@ -92,6 +97,7 @@ export const deleteDocument = async (context: UserContext, id: string): Promise<
 
     assertWritePermitted(scope, getDocumentPermissions(scope, document).canDelete)
     await recordDocumentEvent(scope, document, { type: 'DocumentDeleted' })
+    if (isAwaitingReview(scope, document)) await changeLinkedRequests(scope, id, { done: false })
     return markDocumentDeleted(scope.transaction, id, scope.now)
   })
 

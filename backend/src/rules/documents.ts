@@ -42,3 +42,7 @@ export const getDocumentPermissions = (
     canDelete: canWrite && isUploader,
   }
 }
+
+/** False once the purchase is Settled, when no review is expected. */
+export const isAwaitingReview = ({ settlement }: Access, document: DocumentRow): boolean =>
+  settlement.status === 'Active' && document.status === 'UnderReview'

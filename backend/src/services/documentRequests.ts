@@ -32,12 +32,12 @@ export const linkRequest = async (
 export const changeLinkedRequests = (
   scope: SettlementScope,
   documentId: string,
-  changes: { done: true } | { done: false; dueAt: Date },
+  changes: { done: boolean; dueAt?: Date },
 ): Promise<void> =>
   scope.transaction.bypassRowSecurity(async () => {
     for (const requestId of await selectFulfilledTaskIds(scope.transaction, documentId)) {
       const request = await findTask(scope.transaction, requestId)
-      if (request && request.done !== changes.done && hasActiveAssignee(scope, request)) {
+      if (request && hasActiveAssignee(scope, request)) {
         await changeTask(scope, request, changes)
         await syncDeadlineAlerts(scope.transaction, request.settlementId)
       }
