@@ -128,6 +128,16 @@ it('refuses a move whose preview is outdated', async () => {
   expect(body.code).toBe('EDIT_CONFLICT')
 })
 
+it('does not report deadlines as moved when another member chose the same date first', async () => {
+  const { buyer, agent, settlement, stage } = await createTeamWithDeadlines()
+  const fields = { deadlineIds: [stage.id], expectedTargetDate: settlement.targetDate }
+  await postReschedule(buyer, settlement).expect(200)
+
+  const { body } = await postReschedule(agent, settlement, fields)
+
+  expect(body.code).toBe('EDIT_CONFLICT')
+})
+
 it('needs a reason', async () => {
   const { agent, settlement } = await createTeam()
 

@@ -2,6 +2,7 @@ import { differenceInCalendarDays, parseISO } from 'date-fns'
 
 import type { UserContext } from '../context.js'
 import {
+  findLastReschedule,
   saveShiftedDeadline,
   selectShiftedDeadlines,
   type ShiftedDeadlineRow,
@@ -60,6 +61,14 @@ const moveDeadlines = async (
   }
 }
 
+/** Another member's move to the same date is not a repeat: it may have moved other deadlines. */
+const isRepeatedMove = async (
+  { transaction, settlement, userId }: SettlementScope,
+  targetDate: string,
+): Promise<boolean> =>
+  targetDate === settlement.targetDate &&
+  (await findLastReschedule(transaction, settlement.id))?.actorId === userId
+
 export const previewReschedule = (
   context: UserContext,
   id: string,
@@ -82,9 +91,11 @@ export const rescheduleSettlement = (
   writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
     assertWritePermitted(scope, getSettlementPermissions(scope).canReschedule)
     const currentDate = scope.settlement.targetDate
-    if (targetDate === currentDate) return loadSettlement(scope)
-    if (expectedTargetDate && expectedTargetDate !== currentDate)
+    const isOutdated = expectedTargetDate !== undefined && expectedTargetDate !== currentDate
+    if (isOutdated && !(await isRepeatedMove(scope, targetDate))) {
       throw new ApiError('EDIT_CONFLICT')
+    }
+    if (targetDate === currentDate) return loadSettlement(scope)
 
     await moveDeadlines(scope, deadlineIds, getDayOffset(scope, targetDate))
     await recordSettlementEvent(scope, {

@@ -33,3 +33,14 @@ export const saveShiftedDeadline = async (
     await client.execute('UPDATE stages SET due_date = $2 WHERE id = $1', [id, newDueDate])
   }
 }
+
+/** The actor of the last move of the settlement date. */
+export const findLastReschedule = (
+  client: Queryable,
+  settlementId: string,
+): Promise<{ actorId: string } | undefined> =>
+  client.queryOptionalRow(
+    `SELECT actor_id FROM activity_events WHERE ref_id = $1 AND type = 'SettlementRescheduled'
+     ORDER BY id DESC LIMIT 1`,
+    [settlementId],
+  )
