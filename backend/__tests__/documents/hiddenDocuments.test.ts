@@ -9,8 +9,9 @@ import {
   UPDATE_REQUIRED,
   uploadDocument,
 } from '../support/documents.js'
+import { listEvents } from '../support/feeds.js'
 import { collectLiveMessages } from '../support/sockets.js'
-import { requestDocument } from '../support/tasks.js'
+import { createTask, requestDocument } from '../support/tasks.js'
 import { createTeam, type Team } from '../support/team.js'
 
 /** Takes a DepositProof from its request to its deletion, and calls `onStep` after each step. */
@@ -100,4 +101,13 @@ describe('a DepositProof in a settlement that the Agent owns', () => {
 
     await agent[method](`/tasks/${id}`, body).expect(403, missingResponse.body)
   })
+})
+
+it('shows no event of a hidden document through a task with the same id', async () => {
+  const { buyer, agent, settlement } = await createTeam()
+  const { id } = await uploadDocument(buyer, settlement)
+
+  await createTask(agent, settlement, { id })
+
+  expect(await listEvents(agent, settlement, { refId: id })).toMatchObject([{ kind: 'Task' }])
 })

@@ -4,14 +4,18 @@ import pg from 'pg'
 
 import { getSiblingDatabaseUrl } from '../../dev/databaseAdmin.js'
 import type { LiveMessage } from '../../src/schemas/liveMessages.js'
-import { runDuringWrite, terminateChildConnections } from '../support/childConnections.js'
 import { pollUntil } from '../support/polling.js'
-import { startServerProcess, type ServerProcess } from '../support/serverProcess.js'
+import {
+  startServerProcess,
+  terminateChildConnections,
+  type ServerProcess,
+} from '../support/serverProcess.js'
 import { getSettlement } from '../support/settlements.js'
 import { connectSocket, waitForSocketEvent } from '../support/sockets.js'
 import { createTask } from '../support/tasks.js'
 import { createTeam } from '../support/team.js'
 import { database, settings } from '../support/testServer.js'
+import { runDuringWrite } from '../support/writeLock.js'
 
 const WRITER_COUNT = 8
 const TERMINATION_COUNT = 5

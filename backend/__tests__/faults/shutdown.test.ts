@@ -2,12 +2,12 @@ import { once } from 'node:events'
 import { connect } from 'node:net'
 
 import { MAX_FILE_BYTES } from '../../src/config/limits.js'
-import { runDuringWrite } from '../support/childConnections.js'
 import { listDocuments, uploadDocument } from '../support/documents.js'
 import { startPartialUpload } from '../support/partialUpload.js'
 import { startServerProcess, type ServerProcess } from '../support/serverProcess.js'
 import { connectSocket, waitForSocketEvent } from '../support/sockets.js'
 import { createTeam } from '../support/team.js'
+import { runDuringWrite } from '../support/writeLock.js'
 
 const CLEAN_EXIT = { exitCode: 0, stderr: '' }
 

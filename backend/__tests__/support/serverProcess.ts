@@ -8,12 +8,12 @@ import supertest from 'supertest'
 import type { Account } from './accounts.js'
 import { setClock } from './clock.js'
 import { pollUntil } from './polling.js'
-import { settings } from './testServer.js'
+import { database, settings } from './testServer.js'
 
 // Child processes that share the database, storage directory and secrets of the test server.
 
 /** The `application_name` of the child processes' database connections. */
-export const CHILD_APPLICATION_NAME = 'keyday-child-process'
+const CHILD_APPLICATION_NAME = 'keyday-child-process'
 
 const TSX_URL = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href
 
@@ -78,6 +78,14 @@ export const startServerProcess = async (overrides: NodeJS.ProcessEnv = {}) => {
 }
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>
+
+/** Ends the connections of child processes to this test file's database, and no others. */
+export const terminateChildConnections = () =>
+  database.system.execute(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = $1`,
+    [CHILD_APPLICATION_NAME],
+  )
 
 // A child process reads the system clock, so the sessions that a test creates must too.
 beforeEach(() => setClock(new Date()))
