@@ -36,8 +36,13 @@ export const FieldOutline = ({
     : { borderWidth: 1, borderColor: colors.outline }
 
   return (
-    <View style={[styles.field, { minHeight: rowHeight, marginTop: labelOverhang }]}>
-      <View style={[styles.outline, borderStyle, { backgroundColor: colors.surface }]} />
+    <View
+      style={[
+        styles.field,
+        { minHeight: rowHeight, marginTop: labelOverhang, backgroundColor: colors.surface },
+      ]}
+    >
+      <View style={[styles.outline, borderStyle]} />
       {children}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       <FloatingLabel
@@ -52,7 +57,7 @@ export const FieldOutline = ({
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row' },
+  field: { flexDirection: 'row', borderRadius: radii.control },
   // A separate layer, so that a thicker border moves nothing.
   outline: { position: 'absolute', inset: 0, borderRadius: radii.control, pointerEvents: 'none' },
   trailing: {
