@@ -48,5 +48,5 @@ test('document, as its uploader', async ({ openApp }) => {
 
   await page.context().setOffline(true)
   await pressButtons(page, 'Back', 'Back', 'Utility bill')
-  await captureWithText(page, 'The history will load', 'document-offline')
+  await captureWithText(page, 'Not saved on this phone', 'document-offline')
 })

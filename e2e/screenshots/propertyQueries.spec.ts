@@ -78,7 +78,7 @@ test('thread that is long, unloaded or read-only', async ({ openApp }) => {
   await captureWithText(page, 'Priya · Lawyer', 'query-thread-long')
 
   await cancelPurchase(purchase)
-  await captureWithText(page, 'takes no replies', 'query-thread-read-only')
+  await captureWithText(page, 'you can’t reply', 'query-thread-read-only')
   await pressButtons(page, 'Back')
   await waitForToastToHide(page)
   await captureWithText(page, 'read-only', 'queries-read-only')

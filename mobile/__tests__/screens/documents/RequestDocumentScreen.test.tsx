@@ -74,6 +74,15 @@ it('names each missing value beside its field', async () => {
   expect(screen.getByText('Choose a due date')).toBeOnTheScreen()
 })
 
+it('points to the due date beside the button when only that is missing', async () => {
+  await renderRequestForm()
+  await chooseType('Identity')
+
+  await pressButton('Send request')
+
+  expect(await screen.findByText('Check the due date and time')).toBeOnTheScreen()
+})
+
 it('warns a requester whose role is outside the type’s default visibility', async () => {
   await renderRequestForm()
 

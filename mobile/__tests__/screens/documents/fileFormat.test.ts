@@ -11,8 +11,8 @@ it.each([
 })
 
 it.each([
-  [1, 'JPEG · 1 KB'],
-  [2, 'JPEG · 1 KB · Version 2'],
-])('describes version %d as %s', (version, expected) => {
+  [1, 'JPEG · 1\u00a0KB'],
+  [2, 'JPEG · 1\u00a0KB · Version\u00a02'],
+])('describes version %d as %s, which wraps only between its parts', (version, expected) => {
   expect(describeFile({ mimeType: 'image/jpeg', sizeBytes: 1024, version })).toBe(expected)
 })

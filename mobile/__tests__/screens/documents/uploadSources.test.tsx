@@ -75,7 +75,7 @@ describe('camera', () => {
 
     await attachPhoto()
 
-    expect(await screen.findByLabelText('Preview of Photo.jpg')).toBeOnTheScreen()
+    expect(await screen.findByRole('img', { name: 'Preview of Photo.jpg' })).toBeOnTheScreen()
     expect(preparePhoto).toHaveBeenCalledWith(expect.anything(), 20 * 1024 * 1024)
   })
 
@@ -118,7 +118,7 @@ describe('camera', () => {
     await attachPhoto()
 
     expect(await screen.findByText('We couldn’t save the photo')).toBeOnTheScreen()
-    expect(screen.getByLabelText('The photo you took')).toBeOnTheScreen()
+    expect(screen.getByRole('img', { name: 'The photo you took' })).toBeOnTheScreen()
   })
 
   it('says so when the camera does not start', async () => {

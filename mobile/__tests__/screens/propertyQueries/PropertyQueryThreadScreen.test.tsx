@@ -50,6 +50,12 @@ it('shows another member’s reply live, with their role', async () => {
   expect(screen.getByText('Jack · Agent')).toBeOnTheScreen()
 })
 
+it('tells a screen reader that a message is the user’s own', async () => {
+  await renderThread()
+
+  expect(screen.getByLabelText(/^You, The shed was/)).toBeOnTheScreen()
+})
+
 describe('composer', () => {
   it('sends the trimmed reply and clears the field', async () => {
     const { server } = await renderThread()
@@ -101,7 +107,7 @@ describe('composer', () => {
   it('is absent from a read-only thread', async () => {
     await renderThread({ permissions: { canReply: false, canResolve: false } })
 
-    expect(screen.getByText('A cancelled settlement takes no replies.')).toBeOnTheScreen()
+    expect(screen.getByText('This settlement is cancelled, so you can’t reply.')).toBeOnTheScreen()
     expect(screen.queryByLabelText('Write a reply')).not.toBeOnTheScreen()
   })
 })

@@ -22,7 +22,7 @@ it('lists when each reminder was sent or will be', () => {
 })
 
 it('skips the 48 h reminder of a task created with 23 hours left', () => {
-  expect(listStepTexts({ reminders: [] })).toEqual(['Skipped', 'Sending now', 'Tomorrow, 09:00'])
+  expect(listStepTexts({ reminders: [] })).toEqual(['Not needed', 'Sending now', 'Tomorrow, 09:00'])
 })
 
 it('promises no reminder for a done task', () => {

@@ -10,7 +10,6 @@ export const activity = {
   },
   dueChange: '%{from} → %{to}',
   noDate: 'No date',
-  note: '“%{note}”',
   empty: {
     title: 'Nothing here yet',
     body: 'Every action is recorded here, with who did it and when.',
@@ -20,7 +19,5 @@ export const activity = {
   history: {
     title: 'History',
     showEarlier: 'Show earlier',
-    offline: 'The history will load when you’re back online.',
-    error: 'We couldn’t load the history.',
   },
 }

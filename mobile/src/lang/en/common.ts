@@ -12,6 +12,8 @@ export const common = {
   view: 'View',
   you: 'You',
   list: { and: '%{leadingItems} and %{lastItem}', or: '%{leadingItems} or %{lastItem}' },
+  openDeviceSettings: 'Open device settings',
+  quotation: '“%{text}”',
   percent: '%{percent}%',
   roles: { Buyer: 'Buyer', Adviser: 'Adviser', Lawyer: 'Lawyer', Agent: 'Agent' },
   header: {

@@ -45,7 +45,6 @@ export const notifications = {
       title: 'Notifications are off on this phone',
       body: 'You will still see alerts while Keyday is open. Turn them on to be reminded when it is closed.',
     },
-    openDeviceSettings: 'Open device settings',
     deviceSection: 'On this phone',
     deviceAlerts: 'Phone alerts',
     deviceAlertsHint: 'Reminders while Keyday is closed',

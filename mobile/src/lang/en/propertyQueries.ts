@@ -46,7 +46,7 @@ export const propertyQueries = {
     notSent: 'Not sent',
     retry: 'Retry message',
     discard: 'Discard message',
-    closed: 'A cancelled settlement takes no replies.',
+    closed: 'This settlement is cancelled, so you can’t reply.',
     offline: 'You can reply when you’re back online.',
   },
 }

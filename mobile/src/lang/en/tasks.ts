@@ -37,7 +37,6 @@ export const tasks = {
     reopenedToast: 'Task reopened',
     upload: 'Upload',
     uploadHint: 'Adding the file completes this request',
-    uploadOffline: 'You can upload when you’re back online',
     sentAnotherWay: 'Sent another way',
     sentAnotherWayHint: 'Mark it as done without uploading',
   },
@@ -60,7 +59,8 @@ export const tasks = {
     createdByYou: 'Created by you',
     location: 'Location',
     requestedDocument: 'Requested document',
-    cannotEdit: 'Only its creator, its assignee and the settlement’s owner can change this task',
+    cannotEdit:
+      'Only the person doing it, the person who created it and the settlement’s owner can change this task',
   },
   reminders: {
     title: 'Reminders',
@@ -72,12 +72,11 @@ export const tasks = {
     sent: 'Sent %{time}',
     sentYesterday: 'Sent yesterday',
     sending: 'Sending now',
-    skipped: 'Skipped',
-    cancelled: 'Not needed',
+    omitted: 'Not needed',
   },
   reminderPlan: {
     sentence: '%{recipients} will be reminded %{times}, and once more if it becomes overdue.',
-    withoutDate: '48 and 24 hours before',
+    withoutDate: '48 and 24 hours before it’s due',
     immediately: 'right away',
     onDate: 'on %{date}',
     onDateAtTime: 'on %{date} at %{time}',

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react'
 
 import { TextButton } from '@/components/buttons/TextButton'
-import { Card } from '@/components/layout/Card'
 import { Section } from '@/components/layout/Section'
 import { RowGroup } from '@/components/list/RowGroup'
-import { Notice } from '@/components/Notice'
-import { Skeleton } from '@/components/states/Skeleton'
-import { SkeletonRow } from '@/components/states/SkeletonRow'
+import { SectionFallback } from '@/components/sync/SectionFallback'
 import { useActivity } from '@/hooks/useActivity'
 import { translate } from '@/lang/i18n'
 import { HistoryRow } from '@/screens/activity/HistoryRow'
@@ -31,7 +28,7 @@ export const HistorySection = ({
 
   return (
     <Section title={translate('activity.history.title')}>
-      {events && (
+      {events ? (
         <RowGroup>
           {events.map((event) => (
             <HistoryRow key={event.id} event={event} members={settlement.members} />
@@ -44,24 +41,8 @@ export const HistorySection = ({
             />
           )}
         </RowGroup>
-      )}
-      {history.status === 'loading' && (
-        <Skeleton>
-          <Card>
-            <SkeletonRow />
-          </Card>
-        </Skeleton>
-      )}
-      {history.status === 'offline' && (
-        <Notice tone="neutral" icon="cloud-off" body={translate('activity.history.offline')} />
-      )}
-      {history.status === 'error' && (
-        <Notice
-          tone="neutral"
-          icon="sync-problem"
-          body={translate('activity.history.error')}
-          action={{ label: translate('common.retry'), onPress: history.refetch }}
-        />
+      ) : (
+        <SectionFallback query={history} />
       )}
     </Section>
   )

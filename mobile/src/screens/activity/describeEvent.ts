@@ -30,7 +30,7 @@ export const listEventDetails = (
   now: Date,
 ): string[] => [
   ...(dueChange ? [formatDueChange(dueChange, now)] : []),
-  ...(note ? [translate('activity.note', { note })] : []),
+  ...(note ? [translate('common.quotation', { text: note })] : []),
 ]
 
 /** Lists the record's title and the event's details, shortened for a feed row or a toast. */

@@ -17,7 +17,7 @@ interface DocumentRowProps {
 }
 
 /** Opens the document when pressed, and downloads it from its trailing button. */
-export const DocumentRow = memo(({ document }: DocumentRowProps): ReactElement => {
+export const DocumentRow = memo(function DocumentRow({ document }: DocumentRowProps): ReactElement {
   const navigation = useNavigation<RootNavigation>()
   const { id, settlementId, title, type, status } = document
   const fileDescription = describeFile(document)

@@ -1,6 +1,7 @@
 import { translate } from '@/lang/i18n'
 import type { Document } from '@/types/api'
 import { getLocaleTag } from '@/utils/locale'
+import { preventLineBreaks } from '@/utils/text'
 
 const BYTES_PER_KILOBYTE = 1024
 export const BYTES_PER_MEGABYTE = 1024 * BYTES_PER_KILOBYTE
@@ -22,9 +23,9 @@ type FileFacts = Pick<Document, 'mimeType' | 'sizeBytes'> & { version?: number }
 /** "PDF · 2.0 MB · Version 2". The first version is not named. */
 export const describeFile = ({ mimeType, sizeBytes, version = 1 }: FileFacts): string =>
   [
-    mimeType.split('/')[1]?.toUpperCase(),
+    mimeType.replace(/^.*\//, '').toUpperCase(),
     formatFileSize(sizeBytes),
-    version > 1 && translate('documents.version', { version }),
+    ...(version > 1 ? [translate('documents.version', { version })] : []),
   ]
-    .filter(Boolean)
+    .map(preventLineBreaks)
     .join(' · ')

@@ -1,7 +1,11 @@
 import type { Member, Role } from '@/types/api'
 
-export const listRoleMembers = (members: Member[], role: Role): Member[] =>
+export const listRoleMembers = (members: readonly Member[], role: Role): Member[] =>
   members.filter((member) => member.role === role)
 
-export const isRoleVacant = (members: Member[], role: Role): boolean =>
+export const isRoleVacant = (members: readonly Member[], role: Role): boolean =>
   listRoleMembers(members, role).length === 0
+
+/** Returns `undefined` for a former member. */
+export const findMemberRole = (members: readonly Member[], userId: string): Role | undefined =>
+  members.find((member) => member.userId === userId)?.role

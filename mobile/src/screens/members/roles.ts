@@ -14,3 +14,6 @@ export const roleIcons: Record<Role, IconName> = {
 
 /** Returns the name of `role` for use inside a sentence. */
 export const getRoleNoun = (role: Role): string => translate(`members.roleNouns.${role}`)
+
+export const listRoleLabels = (roles: readonly Role[]): string[] =>
+  roles.map((role) => translate(`common.roles.${role}`))

@@ -5,7 +5,7 @@ import { useDeviceAlertConsent } from '@/alerts/useDeviceAlertConsent'
 import { TextButton } from '@/components/buttons/TextButton'
 import { IconTile } from '@/components/IconTile'
 import { Card } from '@/components/layout/Card'
-import { RowText } from '@/components/list/RowText'
+import { DetailRow } from '@/components/list/DetailRow'
 import { spacing } from '@/config/theme'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
@@ -21,13 +21,11 @@ export const DeviceAlertPrompt = (): ReactElement | null => {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.message}>
-        <IconTile icon="notifications-active" />
-        <RowText
-          title={translate('notifications.prompt.title')}
-          subtitle={translate('notifications.prompt.body')}
-        />
-      </View>
+      <DetailRow
+        leading={<IconTile icon="notifications-active" />}
+        title={translate('notifications.prompt.title')}
+        subtitle={translate('notifications.prompt.body')}
+      />
       <View style={styles.actions}>
         <TextButton
           label={translate('notifications.prompt.dismiss')}
@@ -42,7 +40,6 @@ export const DeviceAlertPrompt = (): ReactElement | null => {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: spacing.xs },
-  message: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

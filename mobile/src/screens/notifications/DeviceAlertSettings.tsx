@@ -23,7 +23,7 @@ export const DeviceAlertSettings = (): ReactElement => {
   // The switch stays on while the device blocks alerts, so that the opt-in can still be withdrawn.
   const isOn = pushOptIn && permission !== 'undetermined'
   const settingsAction: Action = {
-    label: translate('notifications.settings.openDeviceSettings'),
+    label: translate('common.openDeviceSettings'),
     onPress: () => device.openSettings(),
   }
 

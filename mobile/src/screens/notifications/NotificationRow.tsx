@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { IconTile } from '@/components/IconTile'
 import { ListRow } from '@/components/list/ListRow'
 import { StatusChip } from '@/components/StatusChip'
-import { radii, spacing } from '@/config/theme'
+import { UnreadDot } from '@/components/UnreadDot'
+import { spacing } from '@/config/theme'
 import { useNow } from '@/context/ClockContext'
-import { useTheme } from '@/hooks/useTheme'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { translate } from '@/lang/i18n'
 import { openRecord } from '@/navigation/rootNavigation'
 import { AddressLine } from '@/screens/deadlines/AddressLine'
@@ -23,13 +24,21 @@ interface NotificationRowProps {
 export const NotificationRow = memo(function NotificationRow({
   notification,
 }: NotificationRowProps): ReactElement {
-  const { tones } = useTheme()
+  const isCompact = useIsCompactLayout()
   const { resolution, readAt, settlementAddress, createdAt } = notification
   const { headline, details, symbol } = describeNotification(notification, useNow())
   const address = splitAddress(settlementAddress).firstLine
   const time = formatTime(createdAt)
   const resolutionLabel = resolution && translate(`notifications.resolutions.${resolution}`)
   const unreadLabel = !readAt && translate('notifications.unread')
+  const resolutionChip = resolutionLabel && (
+    <StatusChip
+      label={resolutionLabel}
+      tone={resolution === 'Done' ? 'success' : 'neutral'}
+      icon={resolution === 'Done' ? 'check' : undefined}
+    />
+  )
+  const trailingChip = !isCompact && resolutionChip
 
   return (
     <ListRow
@@ -38,29 +47,22 @@ export const NotificationRow = memo(function NotificationRow({
       aria-label={joinLabels(headline, details, address, time, resolutionLabel, unreadLabel)}
       leading={<IconTile {...symbol} />}
       trailing={
-        (resolutionLabel || unreadLabel) && (
+        (unreadLabel || trailingChip) && (
           <View style={styles.status}>
-            {resolutionLabel && (
-              <StatusChip
-                label={resolutionLabel}
-                tone={resolution === 'Done' ? 'success' : 'neutral'}
-                icon={resolution === 'Done' ? 'check' : undefined}
-              />
-            )}
-            {unreadLabel && (
-              <View style={[styles.unreadDot, { backgroundColor: tones.primary.color }]} />
-            )}
+            {trailingChip}
+            {unreadLabel && <UnreadDot />}
           </View>
         )
       }
       onPress={() => openRecord(notification)}
     >
       <AddressLine address={address} detail={time} />
+      {isCompact && resolutionChip && <View style={styles.chipBelow}>{resolutionChip}</View>}
     </ListRow>
   )
 })
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  unreadDot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+  chipBelow: { paddingTop: spacing.xs },
 })

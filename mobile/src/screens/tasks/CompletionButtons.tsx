@@ -29,7 +29,7 @@ export const CompletionButtons = ({ task }: CompletionButtonsProps): ReactElemen
 
   return (
     <>
-      <OfflineNote text={translate('tasks.completion.uploadOffline')} />
+      <OfflineNote text={translate('documents.upload.offline')} />
       <View style={styles.row}>
         <Button
           variant="outlined"

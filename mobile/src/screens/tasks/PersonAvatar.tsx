@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { Avatar } from '@/components/Avatar'
+import { findMemberRole } from '@/screens/members/memberLookup'
 import type { Member, Person } from '@/types/api'
 
 interface PersonAvatarProps {
@@ -11,9 +12,5 @@ interface PersonAvatarProps {
 }
 
 export const PersonAvatar = ({ person, members, size }: PersonAvatarProps): ReactElement => (
-  <Avatar
-    name={person.displayName}
-    role={members.find(({ userId }) => userId === person.id)?.role}
-    size={size}
-  />
+  <Avatar name={person.displayName} role={findMemberRole(members, person.id)} size={size} />
 )

@@ -7,6 +7,7 @@ import { TimelineRow, type TimelineLine } from '@/components/list/TimelineRow'
 import { Marker } from '@/components/progress/Marker'
 import { Text } from '@/components/Text'
 import { useNow } from '@/context/ClockContext'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { translate } from '@/lang/i18n'
 import type { TaskView } from '@/offline/overlays/taskOverlay'
 import { listReminderSteps, type ReminderStep } from '@/screens/tasks/reminders'
@@ -21,11 +22,12 @@ const markers = {
   omitted: { tone: 'neutral', icon: 'remove' },
 } as const
 
-const getLineTo = ({ status }: ReminderStep): TimelineLine =>
+const getTimelineLine = ({ status }: ReminderStep): TimelineLine =>
   status === 'sent' ? 'complete' : 'pending'
 
 export const RemindersSection = ({ task }: RemindersSectionProps): ReactElement => {
   const steps = listReminderSteps(task, useNow())
+  const isCompact = useIsCompactLayout()
 
   return (
     <Section title={translate('tasks.reminders.title')}>
@@ -38,12 +40,15 @@ export const RemindersSection = ({ task }: RemindersSectionProps): ReactElement 
               key={step.threshold}
               title={translate(`tasks.reminders.thresholds.${step.threshold}`)}
               marker={<Marker {...markers[step.status]} />}
-              lineAbove={index > 0 ? getLineTo(step) : undefined}
-              lineBelow={nextStep && getLineTo(nextStep)}
+              lineAbove={index > 0 ? getTimelineLine(step) : undefined}
+              lineBelow={nextStep && getTimelineLine(nextStep)}
+              subtitle={isCompact && step.text}
               trailing={
-                <Text variant="caption" tone="neutral" style={styles.status}>
-                  {step.text}
-                </Text>
+                !isCompact && (
+                  <Text variant="caption" tone="neutral" style={styles.status}>
+                    {step.text}
+                  </Text>
+                )
               }
             />
           )

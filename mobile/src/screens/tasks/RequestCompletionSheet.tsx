@@ -29,7 +29,9 @@ export const RequestCompletionSheet = ({
       actions={[
         {
           label: translate('tasks.completion.upload'),
-          subtitle: translate(`tasks.completion.${isOnline ? 'uploadHint' : 'uploadOffline'}`),
+          subtitle: translate(
+            isOnline ? 'tasks.completion.uploadHint' : 'documents.upload.offline',
+          ),
           icon: 'upload',
           disabled: !isOnline,
           onPress: () => navigation.navigate('UploadDocument', { settlementId, requestId: id }),

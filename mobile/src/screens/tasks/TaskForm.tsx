@@ -2,8 +2,6 @@ import type { ReactElement } from 'react'
 import { FormProvider, useWatch } from 'react-hook-form'
 import type { TextInputProps } from 'react-native'
 
-import { Button } from '@/components/buttons/Button'
-import { FieldMessage } from '@/components/form/FieldMessage'
 import { FilterChips } from '@/components/form/FilterChips'
 import { TextField } from '@/components/form/TextField'
 import { FormScreen } from '@/components/layout/FormScreen'
@@ -12,6 +10,7 @@ import { translate } from '@/lang/i18n'
 import { AssigneeTiles } from '@/screens/tasks/AssigneeTiles'
 import { DueFields } from '@/screens/tasks/DueFields'
 import { ReminderPlanNotice } from '@/screens/tasks/ReminderPlanNotice'
+import { TaskFormFooter } from '@/screens/tasks/TaskFormFooter'
 import { TaskVisibilityNote } from '@/screens/tasks/TaskVisibilityNote'
 import { listTitleSuggestions } from '@/screens/tasks/titleSuggestions'
 import { useTaskForm } from '@/screens/tasks/useTaskForm'
@@ -41,30 +40,16 @@ const getInputProps = (
 export const TaskForm = ({ settlement, task }: TaskFormProps): ReactElement => {
   const { form, submitForm } = useTaskForm(settlement.id, task)
   const { control, setValue } = form
-  const { errors, dirtyFields, isSubmitSuccessful } = form.formState
+  const { dirtyFields } = form.formState
   const [kind, title, assigneeId] = useWatch({ control, name: ['kind', 'title', 'assigneeId'] })
 
   const assignee = settlement.members.find(({ userId }) => userId === assigneeId)
   const startsNewReminders = !task || dirtyFields.date || dirtyFields.time || dirtyFields.assigneeId
-  // On a small screen the due fields are out of view, and only the title scrolls to its own error.
-  const hasOnlyDueError = (errors.date || errors.time) && !errors.title
-  const dueHint = hasOnlyDueError ? translate('tasks.form.checkDue') : undefined
-
-  const footer = (
-    <>
-      <FieldMessage error={errors.root?.message ?? dueHint} />
-      <Button
-        label={translate(task ? 'tasks.form.save' : 'tasks.form.create')}
-        // The screen still takes taps while it closes.
-        isLoading={isSubmitSuccessful}
-        onPress={submitForm}
-      />
-    </>
-  )
+  const submitLabel = translate(task ? 'tasks.form.save' : 'tasks.form.create')
 
   return (
     <FormProvider {...form}>
-      <FormScreen footer={footer}>
+      <FormScreen footer={<TaskFormFooter label={submitLabel} onPress={submitForm} />}>
         {!task && settlement.permissions.canCreateInspection && (
           <FilterChips
             options={CREATABLE_KINDS.map((value) => ({

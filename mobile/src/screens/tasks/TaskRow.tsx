@@ -6,6 +6,7 @@ import { ListRow } from '@/components/list/ListRow'
 import { Text } from '@/components/Text'
 import { useNow } from '@/context/ClockContext'
 import { useUser } from '@/context/SessionContext'
+import { useCaptionSeparator } from '@/hooks/useCaptionSeparator'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import type { Syncable } from '@/offline/edits/types'
@@ -21,14 +22,13 @@ interface TaskRowProps {
   members: readonly Member[]
 }
 
-const NO_BREAK_SPACE = '\u00A0'
-
 export const TaskRow = memo(function TaskRow({ task, members }: TaskRowProps): ReactElement {
   const navigation = useNavigation<RootNavigation>()
   const syncText = useSyncText(task)
   const { tone, timeLeft, time } = describeTaskTiming(task, useNow())
   const kindNote = describeTaskKind(task, useUser().id)
   const assigneeText = translate('tasks.row.assignedTo', { name: task.assignee.displayName })
+  const separator = useCaptionSeparator()
   const hasTimingLine = !(task.done && syncText)
 
   return (
@@ -56,8 +56,8 @@ export const TaskRow = memo(function TaskRow({ task, members }: TaskRowProps): R
               {timeLeft}
             </Text>
           )}
-          {timeLeft && time && ' · '}
-          {timeLeft ? time?.replaceAll(' ', NO_BREAK_SPACE) : time}
+          {timeLeft && time && separator}
+          {time}
         </Text>
       )}
       {kindNote && !task.done && <FootNote {...kindNote} />}

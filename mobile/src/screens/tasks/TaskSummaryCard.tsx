@@ -7,6 +7,7 @@ import { IconButton } from '@/components/buttons/IconButton'
 import { FootNote } from '@/components/FootNote'
 import { IconTile } from '@/components/IconTile'
 import { Card } from '@/components/layout/Card'
+import { DetailRow } from '@/components/list/DetailRow'
 import { Text } from '@/components/Text'
 import { spacing } from '@/config/theme'
 import { translate } from '@/lang/i18n'
@@ -14,7 +15,6 @@ import type { RootNavigation } from '@/navigation/types'
 import type { Syncable } from '@/offline/edits/types'
 import { AssigneeRow } from '@/screens/tasks/AssigneeRow'
 import { DeleteTaskButton } from '@/screens/tasks/DeleteTaskButton'
-import { DetailRow } from '@/screens/tasks/DetailRow'
 import { DueRow } from '@/screens/tasks/DueRow'
 import { SettlementLink } from '@/screens/tasks/SettlementLink'
 import { TaskStatusChip } from '@/screens/tasks/TaskStatusChip'
@@ -28,6 +28,7 @@ interface TaskSummaryCardProps {
 }
 
 const LONG_TITLE_LENGTH = 60
+const UNLIMITED_LINE_COUNT = 0
 
 export const TaskSummaryCard = ({ task, settlement }: TaskSummaryCardProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
@@ -63,6 +64,7 @@ export const TaskSummaryCard = ({ task, settlement }: TaskSummaryCardProps): Rea
         <DetailRow
           leading={<IconTile icon="place" tone="neutral" />}
           title={location}
+          titleLineCount={UNLIMITED_LINE_COUNT}
           subtitle={translate('tasks.detail.location')}
         />
       ) : null}

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react'
 
 import { FootNote } from '@/components/FootNote'
 import { translate } from '@/lang/i18n'
+import { listRoleLabels } from '@/screens/members/roles'
 import type { Task } from '@/types/api'
 import { joinList } from '@/utils/text'
 
 interface TaskVisibilityNoteProps {
   /** Omit it for a task that is being created. */
-  task?: Task
+  task?: Pick<Task, 'kind' | 'visibleRoles'>
 }
 
 export const TaskVisibilityNote = ({ task }: TaskVisibilityNoteProps): ReactElement | null => {
@@ -17,6 +18,6 @@ export const TaskVisibilityNote = ({ task }: TaskVisibilityNoteProps): ReactElem
   // A queued request has no roles until the server has assigned them.
   if (task.visibleRoles.length === 0) return null
 
-  const roles = joinList(task.visibleRoles.map((role) => translate(`common.roles.${role}`)))
+  const roles = joinList(listRoleLabels(task.visibleRoles))
   return <FootNote icon="lock" text={translate('tasks.visibleToRoles', { roles })} isCentered />
 }

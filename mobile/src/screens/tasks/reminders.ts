@@ -31,14 +31,12 @@ const describeStep = (
 
   if (sentAt) return { status: 'sent', text: formatSentTime(sentAt, now) }
   if (!reminders && alertTime <= now) return { status: 'pending' }
-  if (done || !permissions.canComplete) {
-    return { status: 'omitted', text: translate('tasks.reminders.cancelled') }
+  if (done || !permissions.canComplete || isSuperseded(threshold, dueAt, now)) {
+    return { status: 'omitted', text: translate('tasks.reminders.omitted') }
   }
   if (alertTime > now) return { status: 'pending', text: formatDayAndTime(alertTime, now) }
 
-  return isSuperseded(threshold, dueAt, now)
-    ? { status: 'omitted', text: translate('tasks.reminders.skipped') }
-    : { status: 'pending', text: translate('tasks.reminders.sending') }
+  return { status: 'pending', text: translate('tasks.reminders.sending') }
 }
 
 export const listReminderSteps = (task: TaskView, now: Date): ReminderStep[] =>

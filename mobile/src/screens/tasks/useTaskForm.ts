@@ -5,7 +5,6 @@ import { useForm, type UseFormReturn } from 'react-hook-form'
 import { useUser } from '@/context/SessionContext'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useEditActions } from '@/hooks/useEdits'
-import { useOpenTasks } from '@/hooks/useTasks'
 import { translate } from '@/lang/i18n'
 import {
   defaultDueValues,
@@ -13,18 +12,16 @@ import {
   toDueValues,
   type DueValues,
 } from '@/screens/tasks/dueValues'
+import { useTaskLimitMessage } from '@/screens/tasks/useTaskLimitMessage'
 import type { Task, TaskKind } from '@/types/api'
-import { showToast } from '@/utils/toast'
+import { showSuccessToast } from '@/utils/toast'
 
-export interface TaskValues extends DueValues {
+interface TaskValues extends DueValues {
   kind: TaskKind
   title: string
   assigneeId: string
   location: string
 }
-
-/** The server's limit. A queued task is refused only after its form has closed, so check it here. */
-export const MAX_OPEN_TASK_COUNT = 500
 
 const buildDefaultValues = (userId: string, task?: Task): TaskValues => ({
   kind: task?.kind ?? 'General',
@@ -41,7 +38,7 @@ export const useTaskForm = (
 ): { form: UseFormReturn<TaskValues>; submitForm: () => Promise<void> } => {
   const navigation = useNavigation()
   const { createTask, updateTask } = useEditActions()
-  const openTaskCount = useOpenTasks(settlementId).data?.length ?? 0
+  const limitMessage = useTaskLimitMessage(settlementId)
   // Edits are relative to the task as the form first showed it, so a concurrent change is kept.
   const [seenTask] = useState(task)
   const form = useForm({ defaultValues: buildDefaultValues(useUser().id, seenTask) })
@@ -57,19 +54,11 @@ export const useTaskForm = (
     if (seenTask) return updateTask(seenTask, fields)
 
     const createdTask = createTask({ ...fields, settlementId, kind })
-    showToast({
-      title: translate('tasks.form.createdToast'),
-      body: createdTask.title,
-      tone: 'success',
-      icon: 'check-circle',
-    })
+    showSuccessToast(translate('tasks.form.createdToast'), createdTask.title)
   }
 
   const submitForm = form.handleSubmit((values) => {
-    if (!seenTask && openTaskCount >= MAX_OPEN_TASK_COUNT) {
-      const message = translate('tasks.form.limitReached', { limit: MAX_OPEN_TASK_COUNT })
-      return form.setError('root', { message })
-    }
+    if (!seenTask && limitMessage) return form.setError('root', { message: limitMessage })
 
     saveTask(values)
     releaseGuard()

@@ -51,6 +51,7 @@ export const PhotoReview = ({ photo, onRetake, onAccept }: PhotoReviewProps): Re
       <Image
         source={{ uri: photo.uri }}
         accessible
+        role="img"
         aria-label={translate('documents.camera.photo')}
         resizeMode="contain"
         style={StyleSheet.absoluteFill}

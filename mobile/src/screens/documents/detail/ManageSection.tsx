@@ -12,6 +12,7 @@ import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import type { Document } from '@/types/api'
+import { createExcerpt } from '@/utils/excerpt'
 import { showToast } from '@/utils/toast'
 
 interface ManageSectionProps {
@@ -43,7 +44,7 @@ export const ManageSection = ({ document, onUploadVersion }: ManageSectionProps)
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await confirm({
       title: translate('documents.detail.deleteTitle'),
-      body: translate('documents.detail.deleteBody', { title }),
+      body: translate('documents.detail.deleteBody', { title: createExcerpt(title) }),
       confirmLabel: translate('common.delete'),
       isDestructive: true,
     })

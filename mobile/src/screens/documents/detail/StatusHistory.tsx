@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react'
 
-import { FootNote } from '@/components/FootNote'
-import { Card } from '@/components/layout/Card'
 import { Section } from '@/components/layout/Section'
 import { RowGroup } from '@/components/list/RowGroup'
-import { Skeleton } from '@/components/states/Skeleton'
-import { SkeletonRow } from '@/components/states/SkeletonRow'
+import { SectionFallback } from '@/components/sync/SectionFallback'
 import type { DocumentView } from '@/hooks/useDocuments'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
@@ -14,24 +11,19 @@ import { StatusHistoryRow } from '@/screens/documents/detail/StatusHistoryRow'
 
 interface StatusHistoryProps {
   document: DocumentView
+  refetch: () => Promise<void>
 }
 
-export const StatusHistory = ({ document }: StatusHistoryProps): ReactElement => {
+export const StatusHistory = ({ document, refetch }: StatusHistoryProps): ReactElement => {
   const isOnline = useIsOnline()
   const entries = buildHistory(document.versions ?? [], document.reviews ?? [])
-
-  const placeholder = isOnline ? (
-    <Skeleton>
-      <SkeletonRow />
-    </Skeleton>
-  ) : (
-    <FootNote icon="cloud-off" text={translate('documents.history.offline')} />
-  )
 
   return (
     <Section title={translate('documents.history.title')}>
       {entries.length === 0 ? (
-        <Card>{placeholder}</Card>
+        <SectionFallback
+          query={{ status: isOnline ? 'loading' : 'offline', data: undefined, refetch }}
+        />
       ) : (
         <RowGroup hasDividers={false}>
           {entries.map((entry, index) => (

@@ -43,7 +43,7 @@ export const StatusHistoryRow = ({
     <TimelineRow
       title={translate(`documents.history.${kind}`, { name, version })}
       subtitle={[
-        isReview && entry.comment && translate('documents.quotation', { text: entry.comment }),
+        isReview && entry.comment && translate('common.quotation', { text: entry.comment }),
         isEarlierUpload && describeFile({ mimeType: entry.mimeType, sizeBytes: entry.sizeBytes }),
         formatDayAndTime(createdAt, now),
       ]}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
 
 import { Notice } from '@/components/Notice'
-import { useDocumentTypes } from '@/hooks/useDocuments'
+import { useDocumentTypeRule } from '@/hooks/useDocuments'
 import { translate } from '@/lang/i18n'
 import { NoVerifierNotice } from '@/screens/documents/visibility/NoVerifierNotice'
 import type { Document, Member } from '@/types/api'
+import { joinList } from '@/utils/text'
 
 interface VerifierNoticeProps {
   document: Document
@@ -14,7 +15,7 @@ interface VerifierNoticeProps {
 /** While a document is under review, tells a user who cannot review it who can, or why no one can. */
 export const VerifierNotice = ({ document, members }: VerifierNoticeProps): ReactElement | null => {
   const { type, status, permissions, verifierIds, visibleRoles } = document
-  const typeRule = useDocumentTypes().data?.find((rule) => rule.type === type)
+  const typeRule = useDocumentTypeRule(type)
   if (status !== 'UnderReview' || permissions.canReview) return null
 
   const verifiers = members.filter(({ userId }) => verifierIds.includes(userId))
@@ -28,14 +29,12 @@ export const VerifierNotice = ({ document, members }: VerifierNoticeProps): Reac
     ) : null
   }
 
-  const names = verifiers
-    .map(({ displayName }) => displayName)
-    .join(translate('documents.alternativeSeparator'))
+  const names = verifiers.map(({ displayName }) => displayName)
   return (
     <Notice
       tone="primary"
       icon="hourglass-top"
-      body={translate('documents.detail.waitingForReview', { names })}
+      body={translate('documents.detail.waitingForReview', { names: joinList(names, 'or') })}
     />
   )
 }

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays'
 
 import { translate } from '@/lang/i18n'
+import { defaultDueValues } from '@/screens/tasks/dueValues'
 import { formatTime } from '@/utils/dateFormat'
 import { combineDateAndTime, toDateOnly } from '@/utils/dates'
 
@@ -11,14 +12,14 @@ export interface UpdateRequestValues {
 }
 
 const DEFAULT_DUE_DAYS = 3
-const DUE_TIME = '17:00'
 
 export const getDefaultUpdateRequest = (now: Date): UpdateRequestValues => ({
   comment: '',
   dueDate: toDateOnly(addDays(now, DEFAULT_DUE_DAYS)),
 })
 
-export const getDueAt = (dueDate: string): Date => combineDateAndTime(dueDate, DUE_TIME)
+export const getDueAt = (dueDate: string): Date =>
+  combineDateAndTime(dueDate, defaultDueValues.time)
 
 export const validateDueDate = (dueDate: string): string | true => {
   const dueAt = getDueAt(dueDate)

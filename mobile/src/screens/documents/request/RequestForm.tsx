@@ -1,23 +1,20 @@
 import type { ReactElement } from 'react'
 import { FormProvider, useWatch } from 'react-hook-form'
 
-import { Button } from '@/components/buttons/Button'
-import { FootNote } from '@/components/FootNote'
-import { FieldMessage } from '@/components/form/FieldMessage'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { Section } from '@/components/layout/Section'
 import { Notice } from '@/components/Notice'
-import { useDocumentTypes } from '@/hooks/useDocuments'
+import { useDocumentTypeRule } from '@/hooks/useDocuments'
 import { translate } from '@/lang/i18n'
 import { DocumentTitleField } from '@/screens/documents/DocumentTitleField'
 import { DocumentTypeField } from '@/screens/documents/DocumentTypeField'
 import { useRequestForm } from '@/screens/documents/request/useRequestForm'
-import { listRoleLabels } from '@/screens/documents/visibility/describeVisibility'
 import { AssigneeTiles } from '@/screens/tasks/AssigneeTiles'
 import { DueFields } from '@/screens/tasks/DueFields'
 import { ReminderPlanNotice } from '@/screens/tasks/ReminderPlanNotice'
+import { TaskFormFooter } from '@/screens/tasks/TaskFormFooter'
+import { TaskVisibilityNote } from '@/screens/tasks/TaskVisibilityNote'
 import type { DocumentType, Member, Role, Settlement } from '@/types/api'
-import { joinList } from '@/utils/text'
 
 interface RequestFormProps {
   settlement: Settlement
@@ -36,9 +33,9 @@ export const RequestForm = ({
 }: RequestFormProps): ReactElement => {
   const { form, submitForm } = useRequestForm(settlement.id, defaultAssignee.userId)
   const { control, getValues, setValue } = form
-  const { errors, isSubmitted, isSubmitSuccessful } = form.formState
+  const { isSubmitted } = form.formState
   const [type, assigneeId] = useWatch({ control, name: ['type', 'assigneeId'] })
-  const typeRule = useDocumentTypes().data?.find((rule) => rule.type === type)
+  const typeRule = useDocumentTypeRule(type)
   const assignee = otherMembers.find(({ userId }) => userId === assigneeId) ?? defaultAssignee
   const visibleRoles = [...new Set<Role>(['Buyer', settlement.role, assignee.role])]
 
@@ -48,21 +45,13 @@ export const RequestForm = ({
       setValue('title', suggestRequestTitle(newType), { shouldValidate: isSubmitted })
   }
 
-  const footer = (
-    <>
-      <FieldMessage error={errors.root?.message} />
-      <Button
-        label={translate('documents.request.submit')}
-        // The screen still takes taps while it closes.
-        isLoading={isSubmitSuccessful}
-        onPress={submitForm}
-      />
-    </>
-  )
-
   return (
     <FormProvider {...form}>
-      <FormScreen footer={footer}>
+      <FormScreen
+        footer={
+          <TaskFormFooter label={translate('documents.request.submit')} onPress={submitForm} />
+        }
+      >
         <DocumentTypeField onChange={replaceSuggestedTitle} />
         {typeRule && !typeRule.defaultVisibleRoles.includes(settlement.role) && (
           <Notice
@@ -87,13 +76,7 @@ export const RequestForm = ({
           kind="DocumentRequest"
           assignee={{ id: assignee.userId, shortName: assignee.shortName }}
         />
-        <FootNote
-          icon="lock"
-          text={translate('tasks.visibleToRoles', {
-            roles: joinList(listRoleLabels(visibleRoles)),
-          })}
-          isCentered
-        />
+        <TaskVisibilityNote task={{ kind: 'DocumentRequest', visibleRoles }} />
       </FormScreen>
     </FormProvider>
   )

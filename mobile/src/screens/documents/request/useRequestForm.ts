@@ -4,12 +4,11 @@ import { useForm, type UseFormReturn } from 'react-hook-form'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useEditActions } from '@/hooks/useEdits'
 import { useIsOnline } from '@/hooks/useIsOnline'
-import { useOpenTasks } from '@/hooks/useTasks'
 import { translate } from '@/lang/i18n'
 import { defaultDueValues, resolveDueAt, type DueValues } from '@/screens/tasks/dueValues'
-import { MAX_OPEN_TASK_COUNT } from '@/screens/tasks/useTaskForm'
+import { useTaskLimitMessage } from '@/screens/tasks/useTaskLimitMessage'
 import type { DocumentType } from '@/types/api'
-import { showToast } from '@/utils/toast'
+import { showSuccessToast } from '@/utils/toast'
 
 interface RequestValues extends DueValues {
   type: DocumentType | null
@@ -25,17 +24,14 @@ export const useRequestForm = (
   const navigation = useNavigation()
   const isOnline = useIsOnline()
   const { createTask } = useEditActions()
-  const openTaskCount = useOpenTasks(settlementId).data?.length ?? 0
+  const limitMessage = useTaskLimitMessage(settlementId)
   const form = useForm<RequestValues>({
     defaultValues: { type: null, title: '', assigneeId: defaultAssigneeId, ...defaultDueValues },
   })
   const releaseGuard = useDiscardGuard(form.formState.isDirty)
 
   const submitForm = form.handleSubmit(({ type, title, assigneeId, ...dueValues }) => {
-    if (openTaskCount >= MAX_OPEN_TASK_COUNT) {
-      const message = translate('tasks.form.limitReached', { limit: MAX_OPEN_TASK_COUNT })
-      return form.setError('root', { message })
-    }
+    if (limitMessage) return form.setError('root', { message: limitMessage })
 
     const request = createTask({
       settlementId,
@@ -46,12 +42,7 @@ export const useRequestForm = (
       dueAt: resolveDueAt(dueValues),
     })
     const titleKey = isOnline ? 'documents.request.sent' : 'documents.vault.waitingToSync'
-    showToast({
-      title: translate(titleKey, { name: request.assignee.shortName }),
-      body: request.title,
-      tone: 'success',
-      icon: 'check-circle',
-    })
+    showSuccessToast(translate(titleKey, { name: request.assignee.shortName }), request.title)
     releaseGuard()
     navigation.goBack()
   })

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { Image, StyleSheet, View } from 'react-native'
+import { Image, StyleSheet } from 'react-native'
 
 import { IconButton } from '@/components/buttons/IconButton'
 import { IconTile } from '@/components/IconTile'
 import { Card } from '@/components/layout/Card'
-import { RowText } from '@/components/list/RowText'
-import { radii, spacing } from '@/config/theme'
+import { DetailRow } from '@/components/list/DetailRow'
+import { radii } from '@/config/theme'
 import type { LocalFile } from '@/gateways/types'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
@@ -27,28 +27,33 @@ export const FileCard = ({ file, disabled, onRemove }: FileCardProps): ReactElem
         <Image
           source={{ uri: file.uri }}
           accessible
+          role="img"
           aria-label={translate('documents.upload.preview', { name: file.name })}
           resizeMode="contain"
           style={[styles.preview, { backgroundColor: tones.neutral.tint }]}
         />
       )}
-      <View style={styles.row}>
-        {isImage ? <IconTile icon="image" /> : <IconTile icon="picture-as-pdf" tone="danger" />}
-        <RowText title={file.name} subtitle={describeFile(file)} />
-        <IconButton
-          icon="close"
-          tone="neutral"
-          label={translate('documents.upload.removeFile')}
-          isEndAligned
-          disabled={disabled}
-          onPress={onRemove}
-        />
-      </View>
+      <DetailRow
+        leading={
+          isImage ? <IconTile icon="image" /> : <IconTile icon="picture-as-pdf" tone="danger" />
+        }
+        title={file.name}
+        subtitle={describeFile(file)}
+        control={
+          <IconButton
+            icon="close"
+            tone="neutral"
+            label={translate('documents.upload.removeFile')}
+            isEndAligned
+            disabled={disabled}
+            onPress={onRemove}
+          />
+        }
+      />
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
   preview: { height: 160, borderRadius: radii.control },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 })

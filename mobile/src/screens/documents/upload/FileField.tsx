@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
 import { FieldMessage } from '@/components/form/FieldMessage'
 import { IconTile } from '@/components/IconTile'
 import { Card } from '@/components/layout/Card'
 import { Columns } from '@/components/layout/Columns'
-import { RowText } from '@/components/list/RowText'
+import { DetailRow } from '@/components/list/DetailRow'
 import { Notice } from '@/components/Notice'
-import { spacing } from '@/config/theme'
 import { useGateways } from '@/context/GatewaysContext'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
@@ -42,13 +41,11 @@ export const FileField = ({ disabled }: FileFieldProps): ReactElement => {
           <FileCard file={file} disabled={disabled} onRemove={removeFile} />
         ) : (
           <Card style={error && { borderColor: tones.danger.color }}>
-            <View style={styles.prompt}>
-              <IconTile icon="upload-file" />
-              <RowText
-                title={translate('documents.upload.addFile')}
-                subtitle={translate('documents.upload.limits', { limit: MAX_FILE_MEGABYTES })}
-              />
-            </View>
+            <DetailRow
+              leading={<IconTile icon="upload-file" />}
+              title={translate('documents.upload.addFile')}
+              subtitle={translate('documents.upload.limits', { limit: MAX_FILE_MEGABYTES })}
+            />
             <Columns>
               <Button
                 variant="outlined"
@@ -75,7 +72,7 @@ export const FileField = ({ disabled }: FileFieldProps): ReactElement => {
           body={translate(`documents.upload.denied.${deniedSource}.body`)}
           actionPosition="below"
           action={{
-            label: translate('documents.upload.denied.openSettings'),
+            label: translate('common.openDeviceSettings'),
             onPress: () => device.openSettings(),
           }}
         />
@@ -83,7 +80,3 @@ export const FileField = ({ disabled }: FileFieldProps): ReactElement => {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  prompt: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-})

@@ -7,6 +7,7 @@ import { CheckboxRow } from '@/components/list/CheckboxRow'
 import { RowGroup } from '@/components/list/RowGroup'
 import { Notice } from '@/components/Notice'
 import { useNow } from '@/context/ClockContext'
+import { useCaptionSeparator } from '@/hooks/useCaptionSeparator'
 import { translate } from '@/lang/i18n'
 import type { UploadValues } from '@/screens/documents/upload/uploadValues'
 import type { Member, Role, Task } from '@/types/api'
@@ -33,6 +34,7 @@ export const RequestField = ({
   onShare,
 }: RequestFieldProps): ReactElement | null => {
   const now = useNow()
+  const separator = useCaptionSeparator()
   const { value: requestId, onChange } = useController<UploadValues, 'requestId'>({
     name: 'requestId',
   }).field
@@ -49,10 +51,10 @@ export const RequestField = ({
           <CheckboxRow
             key={id}
             title={title}
-            subtitle={translate('documents.vault.requestedBy', {
-              name: creator.shortName,
-              due: formatDueStatus(dueAt, now),
-            })}
+            subtitle={[
+              translate('documents.vault.requestedBy', { name: creator.shortName }),
+              formatDueStatus(dueAt, now),
+            ].join(separator)}
             value={id === requestId}
             disabled={disabled}
             onChange={(isChecked) => onChange(isChecked ? id : null)}

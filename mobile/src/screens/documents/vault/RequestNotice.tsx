@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { Notice } from '@/components/Notice'
 import { useNow } from '@/context/ClockContext'
 import { useUser } from '@/context/SessionContext'
+import { useCaptionSeparator } from '@/hooks/useCaptionSeparator'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
@@ -23,7 +24,7 @@ export const RequestNotice = ({ request }: RequestNoticeProps): ReactElement => 
   const now = useNow()
   const isOnline = useIsOnline()
   const { id, settlementId, title, assignee, creator, dueAt, isWaitingToSync } = request
-  const due = formatDueStatus(dueAt, now)
+  const dueSuffix = useCaptionSeparator() + formatDueStatus(dueAt, now)
   const urgency = getUrgency(dueAt, now)
   const tone = urgency === 'later' ? 'primary' : urgencyTones[urgency]
 
@@ -34,7 +35,7 @@ export const RequestNotice = ({ request }: RequestNoticeProps): ReactElement => 
         icon="upload-file"
         title={title}
         titleLineCount={3}
-        body={translate('documents.vault.requestedBy', { name: creator.shortName, due })}
+        body={translate('documents.vault.requestedBy', { name: creator.shortName }) + dueSuffix}
         action={{
           label: translate('documents.vault.upload'),
           'aria-label': translate('documents.vault.uploadForRequest', { title }),
@@ -46,7 +47,9 @@ export const RequestNotice = ({ request }: RequestNoticeProps): ReactElement => 
   }
 
   const isQueued = isWaitingToSync && !isOnline
-  const bodyKey = isQueued ? 'documents.vault.waitingToSync' : 'documents.vault.waitingFor'
+  const body = isQueued
+    ? translate('documents.vault.waitingToSync', { name: assignee.shortName })
+    : translate('documents.vault.waitingFor', { name: assignee.shortName }) + dueSuffix
 
   return (
     <Notice
@@ -54,7 +57,7 @@ export const RequestNotice = ({ request }: RequestNoticeProps): ReactElement => 
       icon={isQueued ? 'sync' : 'hourglass-top'}
       title={title}
       titleLineCount={3}
-      body={translate(bodyKey, { name: assignee.shortName, due })}
+      body={body}
       onPress={() => navigation.navigate('TaskDetail', { settlementId, taskId: id })}
     />
   )

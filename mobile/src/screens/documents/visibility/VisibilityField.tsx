@@ -11,6 +11,8 @@ import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
 import { describeRoleMembers } from '@/screens/documents/visibility/describeVisibility'
 import { NoVerifierNotice } from '@/screens/documents/visibility/NoVerifierNotice'
+import { listRoleMembers } from '@/screens/members/memberLookup'
+import { ROLES } from '@/screens/members/roles'
 import type { Member, Role } from '@/types/api'
 
 interface VisibilityFieldProps {
@@ -20,8 +22,6 @@ interface VisibilityFieldProps {
   verifierRoles: readonly Role[]
   disabled?: boolean
 }
-
-const ROLES: Role[] = ['Buyer', 'Adviser', 'Lawyer', 'Agent']
 
 /** Edits `visibleRoles` of the enclosing form. */
 export const VisibilityField = ({
@@ -39,7 +39,7 @@ export const VisibilityField = ({
 
   const renderRole = (role: Role): ReactElement => {
     const title = translate(`common.roles.${role}`)
-    const roleMembers = members.filter((member) => member.role === role)
+    const roleMembers = listRoleMembers(members, role)
     const isVisible = visibleRoles.includes(role)
     const subtitle = describeRoleMembers(roleMembers, isVisible && verifierRoles.includes(role))
     const avatar = (

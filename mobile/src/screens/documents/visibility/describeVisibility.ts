@@ -1,4 +1,5 @@
 import { translate } from '@/lang/i18n'
+import { listRoleLabels } from '@/screens/members/roles'
 import type { Member, Role } from '@/types/api'
 import { joinList } from '@/utils/text'
 
@@ -7,9 +8,6 @@ export interface VerifierContext {
   visibleRoles: readonly Role[]
   members: readonly Member[]
 }
-
-export const listRoleLabels = (roles: readonly Role[]): string[] =>
-  roles.map((role) => translate(`common.roles.${role}`))
 
 /** "Visible to Buyer, Adviser and Lawyer" */
 export const describeVisibleRoles = (visibleRoles: readonly Role[]): string =>
@@ -36,12 +34,11 @@ export const describeMissingVerifier = ({
   const includedRoles = verifierRoles.filter((role) => visibleRoles.includes(role))
   if (members.some(({ role }) => includedRoles.includes(role))) return undefined
 
-  const separator = translate('documents.alternativeSeparator')
   return includedRoles.length === 0
     ? translate('documents.visibility.verifierExcluded', {
-        roles: listRoleLabels(verifierRoles).join(separator),
+        roles: joinList(listRoleLabels(verifierRoles), 'or'),
       })
     : translate('documents.visibility.verifierMissing', {
-        roles: listRoleLabels(includedRoles).join(separator),
+        roles: joinList(listRoleLabels(includedRoles), 'or'),
       })
 }

@@ -8,6 +8,7 @@ import { radii, roleTones, spacing } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
 import type { Person, Role } from '@/types/api'
+import { joinLabels } from '@/utils/text'
 
 interface MessageBubbleProps {
   body: string
@@ -26,6 +27,8 @@ export const MessageBubble = ({
   authorRole,
 }: MessageBubbleProps): ReactElement => {
   const theme = useTheme()
+  const authorName = author?.shortName ?? translate('common.you')
+  const roleLabel = author && authorRole && translate(`common.roles.${authorRole}`)
   const ownTextStyle = !author && { color: theme.colors.onPrimary }
   const bubbleStyle = author
     ? [styles.bordered, getSurfaceStyle(theme)]
@@ -34,11 +37,15 @@ export const MessageBubble = ({
   return (
     <View style={[styles.row, author ? styles.incomingRow : styles.ownRow]}>
       {author && <Avatar name={author.displayName} role={authorRole} />}
-      <View accessible style={[styles.bubble, bubbleStyle]}>
+      <View
+        accessible
+        aria-label={joinLabels(authorName, roleLabel, body, caption)}
+        style={[styles.bubble, bubbleStyle]}
+      >
         {author && (
           <Text variant="chip" tone={authorRole ? roleTones[authorRole] : 'neutral'}>
-            {author.shortName}
-            {authorRole && ` · ${translate(`common.roles.${authorRole}`)}`}
+            {authorName}
+            {roleLabel && ` · ${roleLabel}`}
           </Text>
         )}
         <Text selectable style={ownTextStyle}>
