@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationOptions } from '@tanstack/react-query'
 import { useEffect, useRef } from 'react'
 
-import { showErrorToast } from '@/utils/errorToast'
+import { useRetryToast, type FailureReporter } from '@/hooks/useRetryToast'
 
 /** Neither callback runs once the component has unmounted. */
 export interface MutationCallbacks<Variables, Result = void> {
@@ -13,10 +13,10 @@ export interface MutationCallbacks<Variables, Result = void> {
 
 export interface ServerMutation<Variables> {
   /**
-   * Resolves with whether the request succeeded. It never rejects. The toast's Retry calls
-   * `onRetry`, which defaults to resending `variables`.
+   * Resolves with whether the request succeeded. It never rejects. The toast's Retry resends
+   * `variables`, so a form passes the `reportFailure` of `useFormSubmit` instead.
    */
-  submit: (variables: Variables, onRetry?: () => void) => Promise<boolean>
+  submit: (variables: Variables, reportFailure?: FailureReporter) => Promise<boolean>
   isPending: boolean
 }
 
@@ -27,6 +27,7 @@ export const useServerMutation = <Variables, Result>(
   options?: Pick<UseMutationOptions, 'mutationKey' | 'scope'>,
 ): ServerMutation<Variables> => {
   const { mutateAsync, isPending } = useMutation({ ...options, mutationFn })
+  const startAttempt = useRetryToast()
   const callbacksRef = useRef(callbacks)
 
   useEffect(() => {
@@ -36,7 +37,10 @@ export const useServerMutation = <Variables, Result>(
     }
   })
 
-  const submit = (variables: Variables, onRetry?: () => void): Promise<boolean> =>
+  const submit = (
+    variables: Variables,
+    reportFailure = startAttempt(() => void submit(variables)),
+  ): Promise<boolean> =>
     mutateAsync(variables).then(
       (result) => {
         callbacksRef.current.onSuccess?.(result, variables)
@@ -44,7 +48,7 @@ export const useServerMutation = <Variables, Result>(
       },
       (error: unknown) => {
         const isShown = callbacksRef.current.onError?.(error, variables)
-        if (!isShown) showErrorToast(error, onRetry ?? (() => void submit(variables)))
+        if (!isShown) reportFailure(error)
         return false
       },
     )

@@ -15,11 +15,11 @@ export const describeError = (error: unknown): { title: string; body?: string } 
   }
 }
 
-/** Offers Retry unless `error` is a refusal. A cancellation or an ended session shows nothing. */
-export const showErrorToast = (error: unknown, onRetry: () => void): void => {
+/** Offers `onRetry` unless `error` is a refusal. A cancellation or ended session shows nothing. */
+export const showErrorToast = (error: unknown, onRetry?: () => void): void => {
   if (hasErrorKind(error, 'cancelled') || hasErrorCode(error, 'UNAUTHENTICATED')) return
 
-  if (hasErrorKind(error, 'refusal')) {
+  if (!onRetry || hasErrorKind(error, 'refusal')) {
     showToast({ ...describeError(error), tone: 'danger', icon: 'error' })
   } else {
     const action = { label: translate('common.retry'), onPress: onRetry }

@@ -6,6 +6,8 @@ import { TextField } from '@/components/form/TextField'
 import { BottomSheet, type SheetProps } from '@/components/overlays/BottomSheet'
 import { Text } from '@/components/Text'
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
+import type { FailureReporter } from '@/hooks/useRetryToast'
 import { translate } from '@/lang/i18n'
 import { buildTextRules, characterLimits } from '@/utils/validation'
 
@@ -19,7 +21,7 @@ export interface ReasonFormProps extends SheetProps {
   defaultValue?: string
   isDestructive?: boolean
   /** Receives the trimmed text. The button shows a spinner until a returned promise resolves. */
-  onSubmit: (text: string) => unknown
+  onSubmit: (text: string, reportFailure: FailureReporter) => unknown
 }
 
 export const ReasonForm = ({
@@ -35,11 +37,11 @@ export const ReasonForm = ({
   ...sheetProps
 }: ReasonFormProps): ReactElement => {
   const confirmDiscard = useConfirmDiscard()
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty, isSubmitting },
-  } = useForm({ defaultValues: { text: defaultValue } })
+  const form = useForm({ defaultValues: { text: defaultValue } })
+  const { isDirty, isSubmitting } = form.formState
+  const submitForm = useFormSubmit(form, ({ text }, reportFailure) =>
+    onSubmit(text.trim(), reportFailure),
+  )
   const requiredMessage =
     minLength > 1
       ? translate('common.form.tooShort', { limit: minLength })
@@ -63,13 +65,13 @@ export const ReasonForm = ({
           label={submitLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           isLoading={isSubmitting}
-          onPress={handleSubmit(({ text }) => onSubmit(text.trim()))}
+          onPress={submitForm}
         />
       }
     >
       {body ? <Text tone="neutral">{body}</Text> : null}
       <TextField
-        control={control}
+        control={form.control}
         name="text"
         rules={rules}
         label={label}

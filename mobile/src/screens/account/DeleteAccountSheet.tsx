@@ -7,6 +7,7 @@ import { OnlineButton } from '@/components/sync/OnlineButton'
 import { Text } from '@/components/Text'
 import { useUser } from '@/context/SessionContext'
 import { useDeleteAccount } from '@/hooks/useAccount'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import { CurrentPasswordField } from '@/screens/auth/CurrentPasswordField'
@@ -27,6 +28,7 @@ export const DeleteAccountSheet = ({ onClose }: DeleteAccountSheetProps): ReactE
       RATE_LIMITED: 'password',
     }),
   })
+  const submitForm = useFormSubmit(form, deleteAccount.submit)
 
   return (
     <BottomSheet
@@ -38,7 +40,7 @@ export const DeleteAccountSheet = ({ onClose }: DeleteAccountSheetProps): ReactE
           variant="danger"
           label={translate('account.deletion.submit')}
           isLoading={deleteAccount.isPending}
-          onPress={form.handleSubmit((values) => deleteAccount.submit(values))}
+          onPress={submitForm}
         />
       }
     >

@@ -6,6 +6,7 @@ import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useUser } from '@/context/SessionContext'
 import { useUpdateUser } from '@/hooks/useAccount'
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import { DisplayNameField } from '@/screens/auth/DisplayNameField'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
@@ -20,7 +21,7 @@ export const DisplayNameSheet = ({ onClose }: DisplayNameSheetProps): ReactEleme
   const form = useForm({ defaultValues: { displayName } })
   const { isDirty } = form.formState
   const updateUser = useUpdateUser({ onSuccess: onClose, onError: createFieldErrorHandler(form) })
-  const submitForm = form.handleSubmit((values) => updateUser.submit(values))
+  const submitForm = useFormSubmit(form, updateUser.submit)
 
   const closeSheet = async (): Promise<void> => {
     if (!isDirty || (await confirmDiscard())) onClose()

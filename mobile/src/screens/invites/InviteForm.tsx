@@ -1,8 +1,11 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
+import { AccessibilityInfo } from 'react-native'
+import { useForm, useWatch } from 'react-hook-form'
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen'
 import { Notice } from '@/components/Notice'
 import { OnlineButton } from '@/components/sync/OnlineButton'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { useCreateInvite } from '@/hooks/useInvites'
 import { translate } from '@/lang/i18n'
 import { getDefaultInviteRole, listInvitableRoles } from '@/screens/invites/inviteRoles'
@@ -21,8 +24,17 @@ export const InviteForm = ({
   initialRole = getDefaultInviteRole(members),
   onCreated,
 }: InviteFormProps): ReactElement => {
-  const [role, setRole] = useState(initialRole)
-  const creation = useCreateInvite(id, { onSuccess: (invite) => onCreated(invite) })
+  const form = useForm({ defaultValues: { role: initialRole } })
+  const role = useWatch({ control: form.control, name: 'role' })
+  const creation = useCreateInvite(id, {
+    onSuccess: (invite) => {
+      onCreated(invite)
+      AccessibilityInfo.announceForAccessibility(translate('members.invite.createdTitle'))
+    },
+  })
+  const submitForm = useFormSubmit(form, (values, reportFailure) =>
+    creation.submit(values.role, reportFailure),
+  )
 
   return (
     <ScrollScreen
@@ -30,7 +42,7 @@ export const InviteForm = ({
         <OnlineButton
           label={translate('members.invite.submit')}
           isLoading={creation.isPending}
-          onPress={() => creation.submit(role)}
+          onPress={submitForm}
         />
       }
     >
@@ -38,7 +50,7 @@ export const InviteForm = ({
         label={translate('members.invite.role')}
         roles={listInvitableRoles(members)}
         value={role}
-        onChange={setRole}
+        onChange={(newRole) => form.setValue('role', newRole)}
       />
       <Notice
         tone="primary"

@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/layout/FormScreen'
 import { Notice } from '@/components/Notice'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { useCreatePropertyQuery } from '@/hooks/usePropertyQueries'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
@@ -27,8 +28,8 @@ export const NewPropertyQueryScreen = ({
     },
     onError: createFieldErrorHandler(form),
   })
-  const submitForm = form.handleSubmit(({ title, body }) =>
-    creation.submit({ settlementId, title: title.trim(), body: body.trim() }),
+  const submitForm = useFormSubmit(form, ({ title, body }, reportFailure) =>
+    creation.submit({ settlementId, title: title.trim(), body: body.trim() }, reportFailure),
   )
 
   return (

@@ -9,25 +9,31 @@ import { useNow } from '@/context/ClockContext'
 import { useGateways } from '@/context/GatewaysContext'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useReviewDocument, type DocumentView } from '@/hooks/useDocuments'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
 import { UpdateRequestSheet } from '@/screens/documents/detail/UpdateRequestSheet'
 import { getDefaultUpdateRequest, getDueAt } from '@/screens/documents/detail/updateRequestValues'
 import { useOpenedVersion } from '@/screens/documents/detail/useOpenedVersion'
 import { hasErrorCode } from '@/services/http/ApiError'
-import { showToast } from '@/utils/toast'
+import { showSuccessToast } from '@/utils/toast'
 
 interface ReviewActionsProps {
   document: DocumentView
+  isFetchingOnMount: boolean
   /** Called when the server refuses a review because a newer version exists. */
   onOutdated: () => unknown
 }
 
-export const ReviewActions = ({ document, onOutdated }: ReviewActionsProps): ReactElement => {
+export const ReviewActions = ({
+  document,
+  isFetchingOnMount,
+  onOutdated,
+}: ReviewActionsProps): ReactElement => {
   const { device } = useGateways()
   const now = useNow()
   const isOnline = useIsOnline()
-  const { version, openNewestVersion } = useOpenedVersion(document)
+  const { version, openNewestVersion } = useOpenedVersion(document, isFetchingOnMount)
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   // The form outlives the sheet, so a comment survives closing it or a refused review.
   const form = useForm({ defaultValues: getDefaultUpdateRequest(now) })
@@ -36,12 +42,7 @@ export const ReviewActions = ({ document, onOutdated }: ReviewActionsProps): Rea
   const review = useReviewDocument(document.id, {
     onSuccess: ({ title }, { status }) => {
       if (status === 'Verified') void device.playCompletionHaptic()
-      showToast({
-        title: translate(`documents.review.saved.${status}`),
-        body: title,
-        tone: 'success',
-        icon: 'check-circle',
-      })
+      showSuccessToast(translate(`documents.review.saved.${status}`), title)
       setIsSheetVisible(false)
       form.reset()
     },
@@ -54,13 +55,16 @@ export const ReviewActions = ({ document, onOutdated }: ReviewActionsProps): Rea
     },
   })
 
-  const requestUpdate = form.handleSubmit(({ comment, dueDate }) =>
-    review.submit({
-      version,
-      status: 'RequiresUpdate',
-      comment: comment.trim(),
-      dueAt: getDueAt(dueDate).toISOString(),
-    }),
+  const requestUpdate = useFormSubmit(form, ({ comment, dueDate }, reportFailure) =>
+    review.submit(
+      {
+        version,
+        status: 'RequiresUpdate',
+        comment: comment.trim(),
+        dueAt: getDueAt(dueDate).toISOString(),
+      },
+      reportFailure,
+    ),
   )
 
   return (

@@ -5,13 +5,14 @@ import { FormProvider, useForm } from 'react-hook-form'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
-import { useDocumentTypes, useUpdateDocument } from '@/hooks/useDocuments'
+import { useDocumentTypeRule, useUpdateDocument } from '@/hooks/useDocuments'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import { DocumentTitleField } from '@/screens/documents/DocumentTitleField'
 import { VisibilityField } from '@/screens/documents/visibility/VisibilityField'
-import type { Document, Settlement, UpdateDocumentBody } from '@/types/api'
+import type { Document, Settlement } from '@/types/api'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
-import { showToast } from '@/utils/toast'
+import { showSuccessToast } from '@/utils/toast'
 
 interface EditDocumentFormProps {
   document: Document
@@ -20,7 +21,7 @@ interface EditDocumentFormProps {
 
 export const EditDocumentForm = ({ document, settlement }: EditDocumentFormProps): ReactElement => {
   const navigation = useNavigation()
-  const typeRule = useDocumentTypes().data?.find(({ type }) => type === document.type)
+  const typeRule = useDocumentTypeRule(document.type)
   const form = useForm({
     defaultValues: { title: document.title, visibleRoles: document.visibleRoles },
   })
@@ -28,21 +29,16 @@ export const EditDocumentForm = ({ document, settlement }: EditDocumentFormProps
 
   const update = useUpdateDocument(document.id, {
     onSuccess: ({ title }) => {
-      showToast({
-        title: translate('documents.edit.saved'),
-        body: title,
-        tone: 'success',
-        icon: 'check-circle',
-      })
+      showSuccessToast(translate('documents.edit.saved'), title)
       releaseGuard()
       navigation.goBack()
     },
     onError: createFieldErrorHandler(form),
   })
 
-  // Retry reads the form again, so it cannot share with a role that was switched off meanwhile.
-  const sendValues = ({ title, visibleRoles }: Required<UpdateDocumentBody>): Promise<boolean> =>
-    update.submit({ title: title.trim(), visibleRoles }, form.handleSubmit(sendValues))
+  const submitForm = useFormSubmit(form, ({ title, visibleRoles }, reportFailure) =>
+    update.submit({ title: title.trim(), visibleRoles }, reportFailure),
+  )
 
   return (
     <FormProvider {...form}>
@@ -51,7 +47,7 @@ export const EditDocumentForm = ({ document, settlement }: EditDocumentFormProps
           <OnlineButton
             label={translate('documents.edit.submit')}
             isLoading={update.isPending}
-            onPress={form.handleSubmit(sendValues)}
+            onPress={submitForm}
           />
         }
       >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 
 import { useUploadDocument } from '@/hooks/useDocumentFiles'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import { DocumentTitleField } from '@/screens/documents/DocumentTitleField'
 import { DocumentTypeField } from '@/screens/documents/DocumentTypeField'
@@ -26,7 +27,8 @@ export const NewDocumentForm = ({
   typeRules,
   requests,
 }: NewDocumentFormProps): ReactElement => {
-  const { control, handleSubmit, setValue } = useFormContext<UploadValues>()
+  const form = useFormContext<UploadValues>()
+  const { control, setValue } = form
   const [selectedType, selectedRoles] = useWatch({ control, name: ['type', 'visibleRoles'] })
   const upload = useUploadDocument(settlement.id, useUploadCallbacks())
   const typeRule = typeRules.find((rule) => rule.type === selectedType)
@@ -41,28 +43,22 @@ export const NewDocumentForm = ({
     setValue('visibleRoles', getDefaultVisibleRoles(typeRules, newType, settlement.role))
   }
 
-  // Retry reads the form again, so it cannot share with a role that was switched off meanwhile.
-  const sendValues = async ({
-    file,
-    type,
-    title,
-    visibleRoles,
-    requestId,
-  }: UploadValues): Promise<void> => {
+  const submitForm = useFormSubmit(form, async (values, reportFailure) => {
+    const { file, type, title, visibleRoles, requestId } = values
     if (!file || !type) return
 
     const request = listRequests(type).find(({ id }) => id === requestId)
     await upload.submit(
       { file, type, title: title.trim(), visibleRoles, requestId: request?.id },
-      handleSubmit(sendValues),
+      reportFailure,
     )
-  }
+  })
 
   return (
     <UploadLayout
       upload={upload}
       submitLabel={translate('documents.upload.submit')}
-      onSubmit={handleSubmit(sendValues)}
+      onSubmit={submitForm}
     >
       <FileField disabled={upload.isPending} />
       <DocumentTypeField

@@ -5,6 +5,7 @@ import { FieldMessage } from '@/components/form/FieldMessage'
 import { QueryScreen } from '@/components/sync/QueryScreen'
 import { useUploadDocumentVersion } from '@/hooks/useDocumentFiles'
 import { useDocument } from '@/hooks/useDocuments'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import { DocumentSummary } from '@/screens/documents/DocumentSummary'
 import { ReviewCommentNotice } from '@/screens/documents/ReviewCommentNotice'
@@ -27,19 +28,19 @@ export const NewVersionForm = ({
   documentId,
   requests,
 }: NewVersionFormProps): ReactElement => {
-  const { handleSubmit } = useFormContext<UploadValues>()
+  const form = useFormContext<UploadValues>()
   const documentQuery = useDocument(settlement.id, documentId)
   const upload = useUploadDocumentVersion(documentId, useUploadCallbacks())
   const matchingRequests = requests.filter(
     ({ linkedDocType }) => linkedDocType === documentQuery.data?.type,
   )
 
-  const sendValues = async ({ file, requestId }: UploadValues): Promise<void> => {
+  const submitForm = useFormSubmit(form, async ({ file, requestId }, reportFailure) => {
     if (!file) return
 
     const request = matchingRequests.find(({ id }) => id === requestId)
-    await upload.submit({ file, requestId: request?.id }, handleSubmit(sendValues))
-  }
+    await upload.submit({ file, requestId: request?.id }, reportFailure)
+  })
 
   return (
     <QueryScreen query={documentQuery}>
@@ -49,7 +50,7 @@ export const NewVersionForm = ({
           submitLabel={translate('documents.upload.submitVersion', {
             version: document.version + 1,
           })}
-          onSubmit={handleSubmit(sendValues)}
+          onSubmit={submitForm}
         >
           <DocumentSummary document={document} />
           <ReviewCommentNotice document={document} />

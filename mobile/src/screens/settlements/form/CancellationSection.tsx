@@ -47,7 +47,7 @@ export const CancellationSection = ({
         label={translate('settlements.cancellation.reason')}
         helperText={translate('settlements.cancellation.reasonHelp')}
         submitLabel={translate('settlements.cancellation.submit')}
-        onSubmit={(reason) => cancellation.submit({ reason })}
+        onSubmit={(reason, reportFailure) => cancellation.submit({ reason }, reportFailure)}
         onClose={() => setIsSheetVisible(false)}
         isDestructive
       />

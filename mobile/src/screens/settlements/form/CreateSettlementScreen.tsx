@@ -8,6 +8,7 @@ import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useNow } from '@/context/ClockContext'
 import { useGateways } from '@/context/GatewaysContext'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { useCreateSettlement } from '@/hooks/useSettlementMutations'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
@@ -48,13 +49,16 @@ export const CreateSettlementScreen = ({
     onError: createFieldErrorHandler(form),
   })
 
-  const submitForm = form.handleSubmit(({ targetDate, role, ...values }) =>
-    creation.submit({
-      ...toPropertyBody(values),
-      targetDate,
-      role,
-      timeZone: device.getTimeZone(),
-    }),
+  const submitForm = useFormSubmit(form, ({ targetDate, role, ...values }, reportFailure) =>
+    creation.submit(
+      {
+        ...toPropertyBody(values),
+        targetDate,
+        role,
+        timeZone: device.getTimeZone(),
+      },
+      reportFailure,
+    ),
   )
 
   return (

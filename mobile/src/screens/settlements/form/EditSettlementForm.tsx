@@ -5,6 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { useUpdateSettlement } from '@/hooks/useSettlementMutations'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
@@ -25,7 +26,8 @@ export const EditSettlementForm = ({ settlement }: EditSettlementFormProps): Rea
   const navigation = useNavigation<RootNavigation>()
   const { id, address, price, currency, permissions } = settlement
   const form = useForm<PropertyValues>({
-    defaultValues: { address, price: formatPriceInput(price), currency },
+    values: { address, price: formatPriceInput(price), currency },
+    resetOptions: { keepDirtyValues: true },
   })
   const releaseGuard = useDiscardGuard(form.formState.isDirty)
 
@@ -41,6 +43,9 @@ export const EditSettlementForm = ({ settlement }: EditSettlementFormProps): Rea
     },
     onError: createFieldErrorHandler(form),
   })
+  const submitForm = useFormSubmit(form, (values, reportFailure) =>
+    update.submit(toPropertyBody(values), reportFailure),
+  )
 
   return (
     <FormScreen
@@ -48,7 +53,7 @@ export const EditSettlementForm = ({ settlement }: EditSettlementFormProps): Rea
         <OnlineButton
           label={translate('settlements.edit.submit')}
           isLoading={update.isPending}
-          onPress={form.handleSubmit((values) => update.submit(toPropertyBody(values)))}
+          onPress={submitForm}
         />
       }
     >

@@ -9,6 +9,7 @@ import { ReasonSheet } from '@/components/overlays/ReasonSheet'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useNow } from '@/context/ClockContext'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import type { FailureReporter } from '@/hooks/useRetryToast'
 import { useRescheduleSettlement } from '@/hooks/useSettlementMutations'
 import { useReschedulePreview } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
@@ -49,10 +50,10 @@ export const RescheduleForm = ({ settlement }: RescheduleFormProps): ReactElemen
     },
   })
 
-  const submitReason = (reason: string): Promise<boolean> => {
+  const submitReason = (reason: string, reportFailure: FailureReporter): Promise<boolean> => {
     // The server refuses the move if the date that the preview was computed from has changed.
     const expectedTargetDate = toDateOnly(subDays(parseDate(targetDate), dayOffset))
-    return reschedule.submit({ targetDate, expectedTargetDate, deadlineIds, reason })
+    return reschedule.submit({ targetDate, expectedTargetDate, deadlineIds, reason }, reportFailure)
   }
 
   return (
