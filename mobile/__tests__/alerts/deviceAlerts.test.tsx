@@ -2,9 +2,15 @@ import { act } from '@testing-library/react-native'
 
 import { buildScheduledAlert, getScheduledAlertId } from '@/alerts/buildDeviceAlerts'
 
-import { buildNotification, buildTask, buyer, getTimeInHours } from '../../dev/server/builders'
+import {
+  buildNotification,
+  buildTask,
+  buyer,
+  getTimeInHours,
+  SETTLEMENT_ID,
+} from '../../dev/server/builders'
 import { pressButton } from '../components/pressButton'
-import { pressCheckbox, selectOption, settlementId } from '../screens/tasks/helpers'
+import { pressCheckbox, selectRadio } from '../components/selectionControls'
 import { advanceClock, setAppState } from '../support/deviceState'
 import { getCurrentRoute } from '../support/renderApp'
 import { buildConsentOptions, buildDeadlineAlert, toScheduledAlert } from './builders'
@@ -31,7 +37,7 @@ describe('the schedule', () => {
     const { push, setOnline } = await renderWithAlerts({
       tasks: [task],
       scheduledAlerts: [toScheduledAlert([buildDeadlineAlert({ refId: task.id })])],
-      route: ['Settlement', { settlementId, screen: 'Tasks' }],
+      route: ['Settlement', { settlementId: SETTLEMENT_ID, screen: 'Tasks' }],
     })
     await setOnline(false)
     expect(push.scheduledAlerts).toHaveLength(1)
@@ -97,10 +103,10 @@ describe('the schedule', () => {
 
 describe('a task created offline', () => {
   const createTaskOffline = async () => {
-    const app = await renderWithAlerts({ route: ['TaskForm', { settlementId }] })
+    const app = await renderWithAlerts({ route: ['TaskForm', { settlementId: SETTLEMENT_ID }] })
     await app.setOnline(false)
-    await selectOption('Book a survey')
-    await selectOption('In 3 days')
+    await selectRadio('Book a survey')
+    await selectRadio('In 3 days')
     await pressButton('Create task')
     await flushAlerts()
     return app

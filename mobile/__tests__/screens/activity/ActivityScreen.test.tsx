@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native'
 
-import { buildActivityEvent, getStageId } from '../../../dev/server/builders'
+import { buildActivityEvent, getStageId, SETTLEMENT_ID } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
+import { selectRadio } from '../../components/selectionControls'
+import { failOperation } from '../../support/failOperation'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
-import { failOperation, selectOption, settlementId } from '../tasks/helpers'
 
 const taskEvent = buildActivityEvent()
 const stageEvent = buildActivityEvent({
@@ -18,7 +19,7 @@ const stageEvent = buildActivityEvent({
 const renderActivity = async () => {
   const app = await renderApp({
     activity: [stageEvent, taskEvent],
-    route: ['Settlement', { settlementId, screen: 'Activity' }],
+    route: ['Settlement', { settlementId: SETTLEMENT_ID, screen: 'Activity' }],
   })
   await screen.findByText(taskEvent.summary)
   return app
@@ -38,7 +39,7 @@ it('opens the record of an event that names its actor, record and reason', async
 it('filters the feed by kind', async () => {
   await renderActivity()
 
-  await selectOption('Stages')
+  await selectRadio('Stages')
 
   expect(await screen.findByText(stageEvent.summary)).toBeVisible()
   expect(screen.queryByText(taskEvent.summary)).toBeNull()
@@ -46,7 +47,7 @@ it('filters the feed by kind', async () => {
 
 it('returns to the whole feed from a filter without results', async () => {
   await renderActivity()
-  await selectOption('Queries')
+  await selectRadio('Queries')
 
   await pressButton('Show all activity')
 
@@ -57,7 +58,7 @@ it('offers Retry when a filter fails to load', async () => {
   const { server } = await renderActivity()
   failOperation(server, 'listActivity')
 
-  await selectOption('Stages')
+  await selectRadio('Stages')
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible()
 })
@@ -75,7 +76,7 @@ it('filters the saved feed offline', async () => {
   const { setOnline } = await renderActivity()
   await setOnline(false)
 
-  await selectOption('Stages')
+  await selectRadio('Stages')
 
   expect(await screen.findByText(stageEvent.summary)).toBeVisible()
   expect(screen.queryByText(taskEvent.summary)).toBeNull()

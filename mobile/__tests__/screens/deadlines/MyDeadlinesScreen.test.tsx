@@ -10,9 +10,11 @@ import {
 } from '../../../dev/server/builders'
 import { InMemoryServer } from '../../../dev/server/InMemoryServer'
 import { pressButton } from '../../components/pressButton'
+import { pressCheckbox, selectRadio } from '../../components/selectionControls'
+import { failOperation } from '../../support/failOperation'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
 import type { DeviceOptions } from '../../support/testDevice'
-import { buildRequest, failOperation, pressCheckbox, selectOption } from '../tasks/helpers'
+import { buildRequest } from '../documents/fixtures'
 
 const task = buildTask()
 
@@ -74,7 +76,7 @@ it('names the assignee under Waiting on others', async () => {
     tasks: [buildTask({ creator: toPerson(buyer), assignee: toPerson(lawyer) })],
   })
 
-  await selectOption('Waiting on others')
+  await selectRadio('Waiting on others')
 
   expect(await screen.findByText('Waiting on Priya Nair')).toBeVisible()
 })

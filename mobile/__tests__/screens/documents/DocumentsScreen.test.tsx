@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import {
   adviser,
@@ -11,6 +11,7 @@ import {
 } from '../../../dev/server/builders'
 import { InMemoryServer } from '../../../dev/server/InMemoryServer'
 import { pressButton } from '../../components/pressButton'
+import { selectRadio } from '../../components/selectionControls'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
 import { buildRequest } from './fixtures'
 
@@ -35,7 +36,7 @@ it('groups documents by type, in the order of the types', async () => {
 it('filters by status', async () => {
   await renderVault()
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Verified' }))
+  await selectRadio('Verified')
 
   expect(screen.getByRole('button', { name: /^Passport.*Verified$/ })).toBeOnTheScreen()
   expect(screen.queryByText('Savings statement')).not.toBeOnTheScreen()
@@ -43,7 +44,7 @@ it('filters by status', async () => {
 
 it('offers to clear a filter that matches nothing', async () => {
   await renderVault()
-  await userEvent.press(await screen.findByRole('radio', { name: 'Requires Update' }))
+  await selectRadio('Requires Update')
 
   await pressButton('Show all documents')
 

@@ -11,6 +11,7 @@ import {
   toMember,
 } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
+import { selectRadio } from '../../components/selectionControls'
 import { renderApp } from '../../support/renderApp'
 import { chooseType } from './fixtures'
 
@@ -28,7 +29,7 @@ const renderRequestForm = async (overrides: Parameters<typeof buildSettlement>[0
 
 const fillForm = async () => {
   await chooseType('Identity')
-  await userEvent.press(screen.getByRole('radio', { name: 'In 3 days' }))
+  await selectRadio('In 3 days')
 }
 
 it('creates a document request for the Buyer', async () => {

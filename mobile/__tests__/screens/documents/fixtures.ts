@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import type { TaskDetail } from '@/types/api'
 
 import { buildTask } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
+import { selectRadio } from '../../components/selectionControls'
 
 /** Defaults to the Adviser's request to the Buyer for proof of deposit. */
 export const buildRequest = (overrides: Partial<TaskDetail> = {}) =>
@@ -16,7 +17,7 @@ export const buildRequest = (overrides: Partial<TaskDetail> = {}) =>
 
 export const chooseType = async (label: string) => {
   await pressButton(/^Type/)
-  await userEvent.press(await screen.findByRole('radio', { name: new RegExp(`^${label}`) }))
+  await selectRadio(new RegExp(`^${label}`))
 }
 
 export const getRoleSwitch = (role: string) =>

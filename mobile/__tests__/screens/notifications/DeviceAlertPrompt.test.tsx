@@ -1,18 +1,17 @@
 import { screen } from '@testing-library/react-native'
 
-import { adviser, buildTask, toPerson } from '../../../dev/server/builders'
+import { adviser, buildTask, SETTLEMENT_ID, toPerson } from '../../../dev/server/builders'
 import { buildConsentOptions, buildDeadlineAlert, toScheduledAlert } from '../../alerts/builders'
 import { flushAlerts, renderLiveApp } from '../../alerts/liveApp'
 import { pressButton } from '../../components/pressButton'
 import type { DeviceOptions } from '../../support/testDevice'
-import { settlementId } from '../tasks/helpers'
 
 const renderTasks = (options?: DeviceOptions) =>
   renderLiveApp({
     tasks: [buildTask()],
     scheduledAlerts: [toScheduledAlert([buildDeadlineAlert()])],
     ...options,
-    route: ['Settlement', { settlementId, screen: 'Tasks' }],
+    route: ['Settlement', { settlementId: SETTLEMENT_ID, screen: 'Tasks' }],
   })
 
 const queryPrompt = () => screen.queryByText('Never miss a deadline')

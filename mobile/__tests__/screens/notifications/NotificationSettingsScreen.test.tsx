@@ -3,9 +3,9 @@ import { Platform } from 'react-native'
 
 import { buildConsentOptions, buildDeadlineAlert, toScheduledAlert } from '../../alerts/builders'
 import { pressButton } from '../../components/pressButton'
+import { failOperation } from '../../support/failOperation'
 import { renderApp } from '../../support/renderApp'
 import type { DeviceOptions } from '../../support/testDevice'
-import { failOperation } from '../tasks/helpers'
 
 const renderSettings = (options?: DeviceOptions) =>
   renderApp({

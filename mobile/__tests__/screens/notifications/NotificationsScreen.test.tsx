@@ -5,8 +5,9 @@ import type { Notification } from '@/types/api'
 import { buildNotification, buildTask, getTimeInHours } from '../../../dev/server/builders'
 import { buildDeadlineAlert } from '../../alerts/builders'
 import { pressButton } from '../../components/pressButton'
+import { selectRadio } from '../../components/selectionControls'
+import { failOperation } from '../../support/failOperation'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
-import { failOperation, selectOption } from '../tasks/helpers'
 
 const task = buildTask()
 const readAt = getTimeInHours(0)
@@ -29,7 +30,7 @@ it.each(['Unread', 'Deadlines'])('leaves a read task update out of %s', async (f
   await renderNotifications()
   await screen.findByText(readUpdate.summary)
 
-  await selectOption(filter)
+  await selectRadio(filter)
 
   expect(await screen.findByRole('button', { name: UNREAD_ROW_NAME })).toBeVisible()
   expect(screen.queryByText(readUpdate.summary)).toBeNull()
@@ -43,7 +44,7 @@ it('marks a resolved alert', async () => {
 
 it('marks all notifications read', async () => {
   await renderNotifications()
-  await selectOption('Unread')
+  await selectRadio('Unread')
 
   await pressButton('Mark all read')
 

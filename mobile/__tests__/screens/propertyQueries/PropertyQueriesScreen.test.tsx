@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import {
   agent,
@@ -8,6 +8,7 @@ import {
   toPerson,
 } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
+import { selectRadio } from '../../components/selectionControls'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
 
 const openQuery = buildPropertyQuery({ author: toPerson(agent), hasUnread: true })
@@ -33,7 +34,7 @@ it('shows an open query with its unread mark and last message', async () => {
 it('lists only resolved queries under Resolved', async () => {
   await renderList()
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Resolved' }))
+  await selectRadio('Resolved')
 
   expect(await screen.findByText(resolvedQuery.title)).toBeOnTheScreen()
   expect(screen.queryByText(openQuery.title)).not.toBeOnTheScreen()

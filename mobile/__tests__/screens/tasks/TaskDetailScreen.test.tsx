@@ -10,17 +10,20 @@ import {
   getDateInDays,
   getTimeInHours,
   lawyer,
+  SETTLEMENT_ID,
 } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
+import { selectRadio } from '../../components/selectionControls'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
 import type { DeviceOptions } from '../../support/testDevice'
-import { buildCancelledRecords, buildRequest, selectOption, settlementId } from './helpers'
+import { buildRequest } from '../documents/fixtures'
+import { buildCancelledRecords } from './fixtures'
 
 const renderDetail = async (task: TaskDetail = buildTask(), options?: DeviceOptions) => {
   const app = await renderApp({
     tasks: [task],
     ...options,
-    route: ['TaskDetail', { settlementId, taskId: task.id }],
+    route: ['TaskDetail', { settlementId: SETTLEMENT_ID, taskId: task.id }],
   })
   await screen.findByRole('heading', { name: task.title })
   return app
@@ -48,7 +51,7 @@ it('moves the task to another day at the same time', async () => {
   const { server } = await renderDetail(buildTask({ dueAt: getDueAt(2) }))
 
   await pressButton('Change due date')
-  await selectOption('Next week')
+  await selectRadio('Next week')
   await pressButton('Save due date')
 
   await waitFor(() => expect(server.records.tasks).toMatchObject([{ dueAt: getDueAt(7) }]))
@@ -58,7 +61,7 @@ it('reassigns the task', async () => {
   const { server } = await renderDetail()
 
   await pressButton('Reassign')
-  await selectOption('Priya Nair, Lawyer')
+  await selectRadio('Priya Nair, Lawyer')
 
   await waitFor(() => expect(server.records.tasks).toMatchObject([{ assigneeId: lawyer.id }]))
 })
@@ -68,7 +71,7 @@ it('shows a reassignment made offline as waiting to sync', async () => {
   await setOnline(false)
 
   await pressButton('Reassign')
-  await selectOption('Priya Nair, Lawyer')
+  await selectRadio('Priya Nair, Lawyer')
 
   expect(await screen.findByText('Will sync when you’re online')).toBeVisible()
   expect(screen.getByText('Priya Nair')).toBeVisible()
@@ -123,7 +126,10 @@ it('opens the settlement from its address', async () => {
 
   await userEvent.press(screen.getByRole('link', { name: 'Open 14 Harbour View' }))
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'SettlementHome', params: { settlementId } })
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'SettlementHome',
+    params: { settlementId: SETTLEMENT_ID },
+  })
 })
 
 it('opens the upload form from a document request', async () => {

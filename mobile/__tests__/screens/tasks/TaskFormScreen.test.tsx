@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { combineDateAndTime } from '@/utils/dates'
 
@@ -11,13 +11,16 @@ import {
   buyer,
   getDateInDays,
   getTimeInHours,
+  SETTLEMENT_ID,
   toMember,
 } from '../../../dev/server/builders'
+import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
-import { actAndFlush } from '../../support/actAndFlush'
+import { selectRadio } from '../../components/selectionControls'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
 import type { DeviceOptions } from '../../support/testDevice'
-import { buildRequest, renderTasks, selectOption, settlementId } from './helpers'
+import { buildRequest } from '../documents/fixtures'
+import { renderTasks } from './fixtures'
 
 const agentOptions = {
   user: agent,
@@ -25,26 +28,24 @@ const agentOptions = {
 }
 
 const renderForm = async ({ taskId, ...options }: DeviceOptions & { taskId?: string } = {}) => {
-  const app = await renderApp({ ...options, route: ['TaskForm', { settlementId, taskId }] })
+  const app = await renderApp({
+    ...options,
+    route: ['TaskForm', { settlementId: SETTLEMENT_ID, taskId }],
+  })
   await screen.findByLabelText('Title')
   return app
 }
 
-const fillField = async (label: string, text: string) => {
-  const field = await screen.findByLabelText(label)
-  await actAndFlush(() => fireEvent.changeText(field, text))
-}
-
 const fillRequiredFields = async () => {
   await fillField('Title', 'Call the bank')
-  await selectOption('In 3 days')
+  await selectRadio('In 3 days')
 }
 
 describe('a new task', () => {
   it('is created for the chosen member, due at 17:00 by default', async () => {
     const { server } = await renderForm()
     await fillRequiredFields()
-    await selectOption('Tom')
+    await selectRadio('Tom')
 
     await pressButton('Create task')
 
@@ -107,12 +108,17 @@ describe('a new task', () => {
     expect(getCurrentRoute()?.name).toBe('TaskForm')
   })
 
-  it('says who is reminded and who can see it', async () => {
+  it('says who is reminded', async () => {
     await renderForm()
 
-    await selectOption('Priya')
+    await selectRadio('Priya')
 
     expect(screen.getByText(/^Priya will be reminded 48 and 24 hours before/)).toBeVisible()
+  })
+
+  it('says who can see it', async () => {
+    await renderForm()
+
     expect(screen.getByText('All members can see this task')).toBeVisible()
   })
 
@@ -123,7 +129,7 @@ describe('a new task', () => {
   ] as const)('takes its title from a suggestion for the %s', async (role, title) => {
     await renderForm({ settlements: [buildSettlement({ role })] })
 
-    await selectOption(title)
+    await selectRadio(title)
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue(title)
   })
@@ -151,7 +157,7 @@ describe('an inspection', () => {
   it('is created with its time and location', async () => {
     const dueAt = combineDateAndTime(getDateInDays(3), '11:00')
     const { server, gateways } = await renderForm(agentOptions)
-    await selectOption('Inspection')
+    await selectRadio('Inspection')
     await fillRequiredFields()
     await fillField('Location note', 'Meet at the side gate')
     gateways.datePicker.queueDate(dueAt)
@@ -169,8 +175,8 @@ describe('an inspection', () => {
   it('reminds its creator too', async () => {
     await renderForm(agentOptions)
 
-    await selectOption('Inspection')
-    await selectOption('Erin')
+    await selectRadio('Inspection')
+    await selectRadio('Erin')
 
     expect(screen.getByText(/^You and Erin will be reminded/)).toBeVisible()
   })

@@ -3,8 +3,10 @@ import { act, screen } from '@testing-library/react-native'
 import { adviser, buildTask, getTimeInHours, toPerson } from '../../../dev/server/builders'
 import { InMemoryServer } from '../../../dev/server/InMemoryServer'
 import { pressButton } from '../../components/pressButton'
+import { selectRadio } from '../../components/selectionControls'
+import { failOperation } from '../../support/failOperation'
 import { getCurrentRoute } from '../../support/renderApp'
-import { buildCancelledRecords, failOperation, renderTasks, selectOption } from './helpers'
+import { buildCancelledRecords, renderTasks } from './fixtures'
 
 it('groups open tasks into Overdue, Due soon and Later', async () => {
   await renderTasks({
@@ -29,7 +31,7 @@ it('lists only the user’s own tasks under Mine', async () => {
   })
   await screen.findByRole('checkbox', { name: 'Confirm the valuation' })
 
-  await selectOption('Mine')
+  await selectRadio('Mine')
 
   expect(screen.getByRole('checkbox')).toHaveAccessibleName('Arrange home insurance')
 })
@@ -38,7 +40,7 @@ it('lists only completed tasks under Done', async () => {
   const doneTask = buildTask({ title: 'Book a survey', done: true, doneAt: getTimeInHours(-30) })
   await renderTasks({ tasks: [buildTask(), doneTask] })
 
-  await selectOption('Done')
+  await selectRadio('Done')
 
   expect(await screen.findByRole('checkbox')).toHaveAccessibleName('Book a survey')
 })

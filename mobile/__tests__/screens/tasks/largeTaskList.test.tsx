@@ -3,8 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native'
 import * as describeTask from '@/screens/tasks/describeTask'
 
 import { buildTask, getTimeInHours } from '../../../dev/server/builders'
+import { pressCheckbox } from '../../components/selectionControls'
 import { advanceClock } from '../../support/deviceState'
-import { pressCheckbox, renderTasks } from './helpers'
+import { renderTasks } from './fixtures'
 
 const renderLargeList = () =>
   renderTasks({

@@ -3,9 +3,12 @@ import { Animated } from 'react-native'
 
 import { buildTask, getTimeInHours } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
+import { pressCheckbox, selectRadio } from '../../components/selectionControls'
 import { actAndFlush } from '../../support/actAndFlush'
+import { failOperation } from '../../support/failOperation'
 import { getCurrentRoute } from '../../support/renderApp'
-import { buildRequest, failOperation, pressCheckbox, renderTasks, selectOption } from './helpers'
+import { buildRequest } from '../documents/fixtures'
+import { renderTasks } from './fixtures'
 
 const task = buildTask()
 const request = buildRequest()
@@ -55,7 +58,7 @@ it('reopens a done task from its checkbox', async () => {
   const { server } = await renderTasks({
     tasks: [{ ...task, done: true, doneAt: getTimeInHours(-30) }],
   })
-  await selectOption('Done')
+  await selectRadio('Done')
 
   await pressCheckbox(task.title)
 

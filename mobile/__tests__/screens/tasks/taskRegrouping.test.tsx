@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { buildTask } from '../../../dev/server/builders'
 import { advanceClock } from '../../support/deviceState'
-import { renderTasks } from './helpers'
+import { renderTasks } from './fixtures'
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:59:00Z') }))
 afterEach(() => jest.useRealTimers())

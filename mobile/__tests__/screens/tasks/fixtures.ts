@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native'
+
+import { buildSettlement, buildTask, SETTLEMENT_ID } from '../../../dev/server/builders'
+import { renderApp } from '../../support/renderApp'
+import type { DeviceOptions } from '../../support/testDevice'
+
+export const buildCancelledRecords = () => ({
+  settlements: [buildSettlement({ status: 'Cancelled', permissions: { canCreateTask: false } })],
+  tasks: [
+    buildTask({
+      permissions: { canComplete: false, canEdit: false, canReassign: false, canDelete: false },
+    }),
+  ],
+})
+
+export const renderTasks = (options?: DeviceOptions) =>
+  renderApp({ ...options, route: ['Settlement', { settlementId: SETTLEMENT_ID, screen: 'Tasks' }] })
