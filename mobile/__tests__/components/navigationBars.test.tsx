@@ -1,8 +1,8 @@
 import { render, screen, userEvent } from '@testing-library/react-native'
 
 import { Header } from '@/components/navigation/Header'
-import { OfflineBanner } from '@/components/navigation/OfflineBanner'
 import { TabBar } from '@/components/navigation/TabBar'
+import { OfflineBanner } from '@/components/sync/OfflineBanner'
 
 it('offers only the legal hub in a signed-out header', () => {
   render(<Header onOpenLegal={jest.fn()} />)

@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native'
 
-import { sizes, type Theme } from '@/config/theme'
+import { sizes, spacing, type Theme } from '@/config/theme'
 
 /** The smallest allowed touch target, with its content centred. */
 export const squareTouchTarget = {
@@ -8,6 +8,14 @@ export const squareTouchTarget = {
   height: sizes.touchTarget,
   alignItems: 'center',
   justifyContent: 'center',
+} as const satisfies ViewStyle
+
+/** A one-line banner below the header. */
+export const bannerRow = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.sm,
+  paddingHorizontal: spacing.lg,
 } as const satisfies ViewStyle
 
 /** Returns the fill and border colour of cards and bars. */

@@ -27,7 +27,7 @@ import type {
   UpdateUserBody,
   User,
 } from '@/types/api'
-import { showToast } from '@/utils/toast'
+import { showSuccessToast } from '@/utils/toast'
 
 const EXPORT_FILE_NAME = 'keyday-data.json'
 
@@ -115,6 +115,6 @@ export const useDeleteAccount = (
     await manager.signOut()
     // The closed socket can expire the session first, and an expired session keeps its queue.
     await storage.erase()
-    showToast({ title: translate('sync.accountDeleted'), tone: 'success', icon: 'check-circle' })
+    showSuccessToast(translate('sync.accountDeleted'))
   }, callbacks)
 }

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { TextButton } from '@/components/buttons/TextButton'
 import { Icon } from '@/components/Icon'
+import { bannerRow } from '@/components/styles'
 import { Text } from '@/components/Text'
-import { MAX_COMPACT_FONT_SCALE, spacing } from '@/config/theme'
+import { MAX_COMPACT_FONT_SCALE } from '@/config/theme'
 import { useConfirm } from '@/context/ConfirmContext'
 import { useSyncEngine } from '@/context/SessionContext'
 import { useTheme } from '@/hooks/useTheme'
@@ -33,7 +34,7 @@ export const FailedEditBanner = ({ edit, canDiscard }: FailedEditBannerProps): R
   }
 
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: tint }]}>
+    <View aria-live="polite" style={[bannerRow, { backgroundColor: tint }]}>
       <Icon name="sync-problem" color={color} size={18} />
       <Text
         variant="captionStrong"
@@ -61,11 +62,5 @@ export const FailedEditBanner = ({ edit, canDiscard }: FailedEditBannerProps): R
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
   message: { flex: 1 },
 })

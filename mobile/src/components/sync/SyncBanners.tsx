@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import { OfflineBanner } from '@/components/navigation/OfflineBanner'
 import { FailedEditBanner } from '@/components/sync/FailedEditBanner'
 import { NoticeBanner } from '@/components/sync/NoticeBanner'
+import { OfflineBanner } from '@/components/sync/OfflineBanner'
 import { useSyncEngine } from '@/context/SessionContext'
 import { usePendingEdits } from '@/hooks/useEdits'
 import { useIsOnline } from '@/hooks/useIsOnline'

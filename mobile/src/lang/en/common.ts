@@ -4,7 +4,6 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
-  edit: 'Edit',
   loading: 'Loading',
   retry: 'Retry',
   save: 'Save',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Icon } from '@/components/Icon'
+import { bannerRow } from '@/components/styles'
 import { Text } from '@/components/Text'
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
@@ -40,12 +41,6 @@ export const OfflineBanner = ({ pendingCount }: OfflineBannerProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  banner: { ...bannerRow, paddingVertical: spacing.sm },
   message: { flex: 1 },
 })
