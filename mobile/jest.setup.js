@@ -1,12 +1,8 @@
-/* global jest */
-const { configure } = require('@testing-library/react-native')
+/* global afterEach, beforeEach, expect, jest */
 const { Platform } = require('react-native')
 
 // Animations then finish synchronously, instead of on a timer that fires outside `act`.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true })
-
-// The default of 1 s is too short for a full-screen render on a busy 2-core machine.
-configure({ asyncUtilTimeout: 10_000 })
 
 jest.mock(
   'react-native-safe-area-context',
@@ -19,3 +15,12 @@ jest.mock('expo-font', () => ({
   loadAsync: async () => undefined,
   useFonts: () => [true, null],
 }))
+
+// A warning, such as React's for an update outside `act`, fails the test that caused it.
+for (const methodName of ['error', 'warn']) {
+  const consoleSpy = jest.fn()
+  beforeEach(() => {
+    console[methodName] = consoleSpy.mockClear()
+  })
+  afterEach(() => expect(consoleSpy).not.toHaveBeenCalled())
+}

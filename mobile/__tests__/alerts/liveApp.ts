@@ -4,8 +4,7 @@ import { SETTLEMENT_ID } from '../../dev/server/builders'
 import { advanceClock } from '../support/deviceState'
 import { renderApp } from '../support/renderApp'
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T10:00') }))
-afterEach(() => jest.useRealTimers())
+beforeEach(() => jest.setSystemTime(new Date('2027-01-08T10:00')))
 
 /** Runs the pending refetch, then the wait that precedes a device alert. A toast outlasts both. */
 export const flushAlerts = async () => {
@@ -15,7 +14,7 @@ export const flushAlerts = async () => {
 
 export const expireToast = () => advanceClock(10_000)
 
-/** Starts the app on fake timers, with a way to deliver notifications to it. */
+/** Starts the app, with a way to deliver notifications to it. */
 export const renderLiveApp = async (options?: Parameters<typeof renderApp>[0]) => {
   const app = await renderApp(options)
   await flushAlerts()

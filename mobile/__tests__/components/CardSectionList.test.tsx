@@ -14,11 +14,12 @@ const Row = memo(({ item }: { item: Item }) => renderRow(item))
 
 const buildItem = (index: number) => ({ id: String(index), title: `Task ${index}` })
 
-const buildList = (sections: CardSection<Item>[]) => (
+const buildList = (sections: CardSection<Item>[], isLoadingMore = false) => (
   <CardSectionList
     sections={sections}
     keyExtractor={(item) => item.id}
     renderItem={(item) => <Row item={item} />}
+    isLoadingMore={isLoadingMore}
     empty={<Text>No tasks</Text>}
   />
 )
@@ -38,6 +39,12 @@ it('shows the empty slot when every section is empty', () => {
   render(buildList([{ key: 'overdue', title: 'Overdue', data: [] }]))
 
   expect(screen.getByText('No tasks')).toBeOnTheScreen()
+})
+
+it('labels the next-page spinner for screen readers', () => {
+  render(buildList([{ key: 'all', data: [buildItem(1)] }], true))
+
+  expect(screen.getByLabelText('Loading')).toHaveProp('accessible', true)
 })
 
 it('mounts only the first rows of 500', () => {

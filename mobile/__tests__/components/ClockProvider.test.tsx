@@ -3,8 +3,7 @@ import { AppState } from 'react-native'
 
 import { ClockProvider, useNow } from '@/context/ClockContext'
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:59:40Z') }))
-afterEach(() => jest.useRealTimers())
+beforeEach(() => jest.setSystemTime(new Date('2027-01-08T09:59:40Z')))
 
 it('advances at the start of each minute', () => {
   const { result } = renderHook(useNow, { wrapper: ClockProvider })

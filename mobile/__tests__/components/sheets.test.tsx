@@ -26,6 +26,27 @@ it('exposes only the topmost sheet to screen readers', async () => {
   expect(await screen.findByText(/content/)).toHaveTextContent('Upper content')
 })
 
+it('keeps a lower sheet covered when its content changes', () => {
+  const upperSheet = (
+    <BottomSheet isVisible title="Upper" onClose={jest.fn()}>
+      <Text>Upper content</Text>
+    </BottomSheet>
+  )
+  const buildSheets = (lowerText: string) => (
+    <>
+      <BottomSheet isVisible title="Lower" onClose={jest.fn()}>
+        <Text>{lowerText}</Text>
+      </BottomSheet>
+      {upperSheet}
+    </>
+  )
+  renderComponent(buildSheets('Old content'))
+
+  screen.rerender(buildSheets('New content'))
+
+  expect(screen.getByText('New content', { includeHiddenElements: true })).not.toBeVisible()
+})
+
 it('closes an action sheet before running the action', async () => {
   const calls: string[] = []
   const actions = [{ label: 'Make owner', onPress: () => calls.push('action') }]
@@ -91,7 +112,7 @@ describe('ReasonSheet', () => {
 
     await pressButton('Block')
 
-    expect(onSubmit).toHaveBeenCalledWith('No boundary map')
+    expect(onSubmit).toHaveBeenCalledWith('No boundary map', expect.any(Function))
   })
 
   it('closes without asking when nothing was typed', async () => {

@@ -5,7 +5,6 @@ import { io } from 'socket.io-client'
 import { createServerGateway } from '@/gateways/serverGateway'
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }))
-jest.useFakeTimers()
 
 const connectLive = (getAccessToken = async () => 'access-token') => {
   const socket = Object.assign(new EventEmitter(), {

@@ -105,9 +105,6 @@ const createSimulation = async () => {
   return { server, gateways, expectedEdits, runSteps }
 }
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.useRealTimers())
-
 it('applies each edit once and in order, despite lost responses and restarts', async () => {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { maxLength: 30, size: 'max' }),

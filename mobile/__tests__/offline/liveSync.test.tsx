@@ -30,10 +30,8 @@ const renderLists = async () => {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers()
   jest.mocked(AppState.addEventListener).mockClear()
 })
-afterEach(() => jest.useRealTimers())
 
 it('refetches the record and the unread count after a live message', async () => {
   const app = await renderLists()

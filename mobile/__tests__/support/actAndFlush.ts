@@ -1,11 +1,8 @@
 import { act } from '@testing-library/react-native'
-import { setImmediate } from 'node:timers/promises'
 
-/**
- * Runs `callback`, then the promise callbacks that it queued. An async `act` does the same, but
- * warns about any library timer that sets state while it is exiting.
- */
-export const actAndFlush = async (callback: () => unknown) => {
-  act(() => void callback())
-  await setImmediate()
-}
+/** Runs `callback`, then the promise callbacks and zero-delay timers that it queued. */
+export const actAndFlush = (callback: () => unknown) =>
+  act(async () => {
+    callback()
+    await jest.advanceTimersByTimeAsync(0)
+  })

@@ -8,6 +8,6 @@ export const setAppState = (state: AppStateStatus) =>
     jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
   )
 
-/** Requires fake timers. React renders only at the end, so its effects' timers need a second call. */
+/** React renders only at the end, so its effects' timers need a second call. */
 export const advanceClock = (durationMs: number) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs))

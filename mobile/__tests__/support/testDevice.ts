@@ -1,6 +1,3 @@
-import { notifyManager } from '@tanstack/react-query'
-import { act } from '@testing-library/react-native'
-
 import { SessionStore } from '@/services/http/SessionStore'
 import type { User } from '@/types/api'
 
@@ -10,15 +7,6 @@ import { InMemoryServer } from '../../dev/server/InMemoryServer'
 import type { Records } from '../../dev/server/records'
 import { createSession } from '../../dev/server/sessions'
 import { actAndFlush } from './actAndFlush'
-
-// TanStack Query notifies components from a timer, which can fire outside `act`.
-notifyManager.setNotifyFunction((notify) => act(notify))
-
-// VirtualizedList and the tab navigator set state from real timers that no test can wrap in `act`.
-// These tests wait for the result instead, so React must not require `act` around every update.
-beforeAll(() => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
-})
 
 export interface DeviceOptions extends Partial<Records> {
   /** The user whose session is saved on the device. Defaults to the Buyer; `null` is signed out. */

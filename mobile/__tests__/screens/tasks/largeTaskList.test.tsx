@@ -15,8 +15,7 @@ const renderLargeList = () =>
   })
 
 // A new minute renders every row, so the clock starts on a whole one.
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T10:00:00Z') }))
-afterEach(() => jest.useRealTimers())
+beforeEach(() => jest.setSystemTime(new Date('2027-01-08T10:00:00Z')))
 
 it('mounts only the rows near the viewport', async () => {
   await renderLargeList()
