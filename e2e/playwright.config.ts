@@ -30,5 +30,6 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'acceptance' },
     { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testDir: 'benchmarks', workers: 1, timeout: 600_000 },
   ],
 })
