@@ -9,7 +9,7 @@ test('registers an account and records both consents', async ({ openApp }) => {
   await page.getByRole('textbox', { name: 'Your name' }).fill('Erin Byrne')
   await page.getByRole('textbox', { name: 'Email' }).fill(`${randomUUID()}@example.com`)
   await page.getByRole('textbox', { name: 'Password' }).fill(randomUUID())
-  await page.getByRole('checkbox', { name: 'I accept the terms of use' }).click()
+  await page.getByRole('checkbox', { name: 'I accept the terms' }).click()
   await page.getByRole('checkbox', { name: 'I’ve read the privacy notice' }).click()
   await page.getByRole('button', { name: 'Create account' }).click()
 

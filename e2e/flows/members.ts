@@ -12,7 +12,7 @@ export const submitRegistration = async (page: Page, displayName: string): Promi
   await page.getByRole('textbox', { name: 'Your name' }).fill(displayName)
   await page.getByRole('textbox', { name: 'Email' }).fill(`${randomUUID()}@example.com`)
   await page.getByRole('textbox', { name: 'Password' }).fill(randomUUID())
-  await page.getByRole('checkbox', { name: 'I accept the terms of use' }).click()
+  await page.getByRole('checkbox', { name: 'I accept the terms' }).click()
   await page.getByRole('checkbox', { name: 'I’ve read the privacy notice' }).click()
   await pressButtons(page, 'Create account')
   await expect(page.getByRole('heading', { name: 'No settlements yet' })).toBeVisible()

@@ -19,3 +19,6 @@ export type OptionalText = string | false | null | undefined
 /** Joins the non-empty `parts` into one accessibility label. */
 export const joinLabels = (...parts: (OptionalText | OptionalText[])[]): string =>
   parts.flat().filter(Boolean).join(', ')
+
+/** Replaces spaces with no-break spaces, so that a short phrase such as a date wraps as a whole. */
+export const preventLineBreaks = (text: string): string => text.replaceAll(' ', '\u00a0')

@@ -1,23 +1,22 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { LEGAL_VERSION } from '@/config/legal'
 
 import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
+import { pressCheckbox } from '../../components/selectionControls'
 import { renderApp } from '../../support/renderApp'
 
-const TERMS_LABEL = 'I accept the terms of use'
+const TERMS_LABEL = 'I accept the terms'
 const PRIVACY_LABEL = 'I’ve read the privacy notice'
-
-const toggleCheckbox = (name: string) => userEvent.press(screen.getByRole('checkbox', { name }))
 
 const renderCompletedForm = async () => {
   const app = await renderApp({ user: null, route: ['Register'] })
   await fillField('Your name', 'Aoife Walsh')
   await fillField('Email', 'aoife@example.com')
   await fillField('Password', 'blue door garden')
-  await toggleCheckbox(TERMS_LABEL)
-  await toggleCheckbox(PRIVACY_LABEL)
+  await pressCheckbox(TERMS_LABEL)
+  await pressCheckbox(PRIVACY_LABEL)
   return app
 }
 
@@ -46,7 +45,7 @@ it.each([
   [PRIVACY_LABEL, 'Confirm that you’ve read the privacy notice'],
 ])('sends nothing while "%s" is unchecked', async (label, expectedError) => {
   const { server } = await renderCompletedForm()
-  await toggleCheckbox(label)
+  await pressCheckbox(label)
 
   await pressButton('Create account')
 

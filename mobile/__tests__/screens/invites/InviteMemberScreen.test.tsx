@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { adviser, buyer, lawyer, toMember } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
-import { NON_OWNER_PERMISSIONS, renderSettlementRoute, selectRadio } from '../settlements/support'
+import { selectRadio } from '../../components/selectionControls'
+import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from '../settlements/renderSettlementRoute'
 
 it('creates a code for the chosen role', async () => {
   const { server } = await renderSettlementRoute('InviteMember')
@@ -23,6 +25,15 @@ it.each([
   await selectRadio(role)
 
   expect(await screen.findByText(expectedTypes)).toBeOnTheScreen()
+})
+
+it('announces a created code to screen readers', async () => {
+  await renderSettlementRoute('InviteMember')
+
+  await pressButton('Create invite code')
+
+  await screen.findByRole('img', { name: /^Invite code/ })
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('The code is ready')
 })
 
 it('starts with the first vacant role', async () => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { buildInvite, buildSettlement, buyer, lawyer, toMember } from '../../../dev/server/builders'
 import { fillField } from '../../components/fillField'
@@ -26,6 +27,17 @@ it('previews the property and the role without joining', async () => {
   expect(await screen.findByRole('heading', { name: '14 Harbour View' })).toBeOnTheScreen()
   expect(screen.getByText('Lawyer')).toBeOnTheScreen()
   expect(server.listRequests('joinSettlement')).toEqual([])
+})
+
+it('announces the preview to screen readers', async () => {
+  await renderJoin()
+
+  await submitCode()
+
+  await screen.findByRole('button', { name: 'Join settlement' })
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '14 Harbour View, Erin Byrne invited you as, Lawyer',
+  )
 })
 
 it('opens the settlement after confirmation', async () => {

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 
 import { buildInvite, getTimeInHours } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
-import { renderSettlementRoute } from '../settlements/support'
+import { renderSettlementRoute } from '../settlements/renderSettlementRoute'
 
 const renderInvites = (invites = [buildInvite()]) =>
   renderSettlementRoute('Members', {}, { invites })
@@ -12,7 +12,7 @@ it('copies the code, offline too', async () => {
   await screen.findByText('For the lawyer')
   await setOnline(false)
 
-  await pressButton('Copy')
+  await pressButton('Copy the lawyer’s code')
 
   expect(gateways.device.copiedTexts).toEqual(['K7M4XP'])
 })
@@ -20,7 +20,7 @@ it('copies the code, offline too', async () => {
 it('shares a message with the role, the address and the code', async () => {
   const { gateways } = await renderInvites()
 
-  await pressButton('Share')
+  await pressButton('Share the lawyer’s code')
 
   expect(gateways.device.sharedTexts).toEqual([
     expect.stringMatching(/lawyer for 14 Harbour View.*K7M4XP/),

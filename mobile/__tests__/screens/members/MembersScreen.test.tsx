@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native'
 
 import { adviser, lawyer } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
-import { NON_OWNER_PERMISSIONS, renderSettlementRoute, SERVER_ERROR } from '../settlements/support'
+import { SERVER_ERROR } from '../../support/failOperation'
+import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from '../settlements/renderSettlementRoute'
 
 const renderAsLawyer = () =>
   renderSettlementRoute(
@@ -76,9 +77,7 @@ it('lets a member leave', async () => {
 it('says who manages the members when the user cannot', async () => {
   await renderAsLawyer()
 
-  expect(
-    await screen.findByText('Erin, the owner, can invite and remove members'),
-  ).toBeOnTheScreen()
+  expect(await screen.findByText('Erin can invite and remove members')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /^(Options for|Invite)/ })).not.toBeOnTheScreen()
 })
 
@@ -91,4 +90,13 @@ it('says why a member’s options do not open offline', async () => {
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen()
   expect(screen.queryByText('Revoke access')).not.toBeOnTheScreen()
+})
+
+it('names leaving as the only action that a non-owner lacks offline', async () => {
+  const { setOnline } = await renderAsLawyer()
+  await screen.findByText('Tom Keane')
+
+  await setOnline(false)
+
+  expect(screen.getByText(/back online/)).toHaveTextContent('You can leave when you’re back online')
 })

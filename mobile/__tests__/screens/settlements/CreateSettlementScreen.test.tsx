@@ -7,7 +7,8 @@ import { getDateInDays } from '../../../dev/server/builders'
 import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
-import { selectRadio, SERVER_ERROR } from './support'
+import { selectRadio } from '../../components/selectionControls'
+import { SERVER_ERROR } from '../../support/failOperation'
 
 const renderForm = (gateways = createFakeGateways()) =>
   renderApp({ gateways, settlements: [], route: ['CreateSettlement'] })
@@ -59,6 +60,12 @@ it('saves the chosen price, currency and role', async () => {
   expect(server.records.settlements).toMatchObject([
     { price: 385_000_50, currency: 'GBP', role: 'Lawyer' },
   ])
+})
+
+it('does not autofill the user’s current address', async () => {
+  await renderForm()
+
+  expect(screen.getByLabelText('Property address')).toHaveProp('autoComplete', 'off')
 })
 
 it('shows the parsed price before saving', async () => {

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
 import { getCurrentRoute } from '../../support/renderApp'
-import { NON_OWNER_PERMISSIONS, renderSettlementRoute, SERVER_ERROR } from './support'
+import { SERVER_ERROR } from '../../support/failOperation'
+import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from './renderSettlementRoute'
 
 const submitCancellation = async (reason: string) => {
   await pressButton(/^Cancel settlement/)
@@ -21,6 +22,27 @@ it('saves a new address and keeps the price', async () => {
   expect(server.records.settlements).toMatchObject([
     { address: '16 Harbour View', price: 385_000_50 },
   ])
+})
+
+describe('when the price changes on another device during an edit', () => {
+  beforeEach(async () => {
+    const { server } = await renderSettlementRoute('EditSettlement')
+    await fillField('Property address', '16 Harbour View')
+
+    const { id } = Object.assign(server.records.settlements[0], { price: 390_000_00 })
+    await act(async () => server.emitChange('Settlement', { id, settlementId: id }))
+    await screen.findByText('Will be saved as €390,000')
+  })
+
+  it('keeps the typed address', () => {
+    expect(screen.getByLabelText('Property address')).toHaveDisplayValue('16 Harbour View')
+  })
+
+  it('still asks before discarding the typed address', async () => {
+    await pressButton('Back')
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
+  })
 })
 
 it('removes the price when its field is emptied', async () => {

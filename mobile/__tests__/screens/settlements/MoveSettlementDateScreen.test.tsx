@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import type { RescheduleItem } from '@/types/api'
 import { parseDate } from '@/utils/dates'
@@ -6,7 +6,8 @@ import { parseDate } from '@/utils/dates'
 import { createId, getTimeInHours } from '../../../dev/server/builders'
 import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
-import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from './support'
+import { pressCheckbox } from '../../components/selectionControls'
+import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from './renderSettlementRoute'
 
 const CURRENT_DATE = '2090-02-10'
 const NEXT_FRIDAY = '2090-02-17'
@@ -84,7 +85,7 @@ it('moves the date with its stages, but not its tasks, by default', async () => 
 
 it('moves only the ticked deadlines', async () => {
   const { server } = await renderWithNewDate()
-  await userEvent.press(await screen.findByRole('checkbox', { name: /^Title search/ }))
+  await pressCheckbox(/^Title search/)
   await pressButton('Tick all tasks')
 
   await submitMove()
@@ -117,7 +118,7 @@ it('shows a conflict and keeps the reason', async () => {
 it('says who can move the date when the user cannot', async () => {
   await renderSettlementRoute('MoveSettlementDate', { permissions: NON_OWNER_PERMISSIONS })
 
-  expect(await screen.findByText(/^The agent or the owner can/)).toBeOnTheScreen()
+  expect(await screen.findByText(/^The agent or the settlement’s owner can/)).toBeOnTheScreen()
 })
 
 it('cannot be continued offline', async () => {
@@ -127,4 +128,14 @@ it('cannot be continued offline', async () => {
   await setOnline(false)
 
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled()
+})
+
+it('says why a date chosen offline has no preview', async () => {
+  const { gateways, setOnline } = await renderWithNewDate()
+  await setOnline(false)
+  gateways.datePicker.queueDate(parseDate(NEXT_SATURDAY))
+
+  await pressButton(/^New settlement date/)
+
+  expect(await screen.findByText(/^The deadlines that can move will show/)).toBeOnTheScreen()
 })

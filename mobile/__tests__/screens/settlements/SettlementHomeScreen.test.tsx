@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { parseDate } from '@/utils/dates'
 
 import {
+  buildDeadline,
   buildTask,
   buyer,
   getDateInDays,
@@ -12,8 +13,9 @@ import {
   toMember,
 } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
+import { pressCheckbox } from '../../components/selectionControls'
 import { getCurrentRoute } from '../../support/renderApp'
-import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from './support'
+import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from './renderSettlementRoute'
 
 const cancellation = { status: 'Cancelled', cancellationReason: 'The seller withdrew' } as const
 
@@ -38,6 +40,14 @@ it('opens Stages from the stepper', async () => {
   await pressButton('All stages, 0 of 9 complete')
 
   expect(getCurrentRoute()?.name).toBe('Stages')
+})
+
+it('counts the blocked stages in the stepper’s label', async () => {
+  await renderSettlementRoute('Settlement', { stages: { TitleSearch: { status: 'Blocked' } } })
+
+  expect(
+    await screen.findByRole('button', { name: 'All stages, 0 of 9 complete, 1 blocked' }),
+  ).toBeOnTheScreen()
 })
 
 it('sets the current stage’s missing date from its prompt', async () => {
@@ -84,6 +94,25 @@ it('lists the three earliest open tasks, with a link to all of them', async () =
   expect(screen.queryByText('Task 4')).not.toBeOnTheScreen()
 })
 
+it.each([
+  ['task', { tasks: [buildTask()] }],
+  ['dated stage', { deadlines: [buildDeadline({ kind: 'Stage' })] }],
+])('offers device alerts to a user with an open %s', async (_description, records) => {
+  await renderSettlementRoute('Settlement', {}, records)
+
+  expect(await screen.findByRole('button', { name: 'Turn on alerts' })).toBeOnTheScreen()
+})
+
+it('stops offering device alerts when only the settlement date is left', async () => {
+  const records = { tasks: [buildTask()], deadlines: [buildDeadline({ kind: 'Settlement' })] }
+  await renderSettlementRoute('Settlement', {}, records)
+  const acceptButton = await screen.findByRole('button', { name: 'Turn on alerts' })
+
+  await pressCheckbox(/Arrange home insurance/)
+
+  await waitFor(() => expect(acceptButton).not.toBeOnTheScreen())
+})
+
 it('starts an invite for any vacant role from the members card', async () => {
   await renderSettlementRoute('Settlement', { members: [toMember(buyer, 'Buyer')] })
 
@@ -100,7 +129,7 @@ it('opens Members', async () => {
   expect(getCurrentRoute()?.name).toBe('Members')
 })
 
-it('celebrates the day on which the funds are released', async () => {
+it('shows the key day heading on the day that the funds are released', async () => {
   await renderSettlementRoute('Settlement', {
     status: 'Settled',
     stages: { FundsReleased: { status: 'Complete', completedAt: getTimeInHours(0) } },
@@ -126,4 +155,11 @@ it('reactivates a cancelled settlement after confirmation', async () => {
   await pressButton('Reactivate')
 
   expect(await screen.findByText('35 days')).toBeOnTheScreen()
+})
+
+it('shows no target date beside the price of a cancelled settlement', async () => {
+  await renderSettlementRoute('Settlement', cancellation)
+
+  await screen.findByText('This purchase is')
+  expect(screen.queryByText(/ · €385,000$/)).not.toBeOnTheScreen()
 })

@@ -9,11 +9,11 @@ import {
   SETTLEMENT_ID,
 } from '../../../dev/server/builders'
 import { InMemoryServer } from '../../../dev/server/InMemoryServer'
-import { HttpError } from '../../../dev/server/types'
 import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
-import { selectRadio, SERVER_ERROR } from './support'
+import { selectRadio } from '../../components/selectionControls'
+import { failOperation } from '../../support/failOperation'
 
 const settlements = [
   buildSettlement(),
@@ -90,13 +90,10 @@ it('points to Closed when every settlement is closed', async () => {
 
 it('loads the cards on Retry after a failure', async () => {
   const server = new InMemoryServer()
-  const { listSettlements } = server.handlers
-  server.handlers.listSettlements = () => {
-    throw new HttpError(500, SERVER_ERROR)
-  }
+  const restoreOperation = failOperation(server, 'listSettlements')
   await renderApp({ server })
   await screen.findByText('We couldn’t load this')
-  server.handlers.listSettlements = listSettlements
+  restoreOperation()
 
   await pressButton('Retry')
 

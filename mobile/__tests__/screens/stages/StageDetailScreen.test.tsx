@@ -5,10 +5,12 @@ import { parseDate } from '@/utils/dates'
 import {
   buildActivityEvent,
   buildDocument,
+  buyer,
   getDateInDays,
   getStageId,
   getTimeInHours,
   lawyer,
+  toMember,
 } from '../../../dev/server/builders'
 import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
@@ -36,6 +38,17 @@ it('shows a professional no bank warning', async () => {
   await renderStage('DepositPaid', { role: 'Lawyer' }, { user: lawyer })
 
   expect(screen.queryByText('Confirm bank details by phone')).not.toBeOnTheScreen()
+})
+
+it.each([
+  ['You lead it for now', buyer],
+  ['Erin leads it for now', lawyer],
+])('names who acts for a vacant role with "%s"', async (expectedText, user) => {
+  const members = [toMember(buyer, 'Buyer'), toMember(lawyer, 'Lawyer')]
+
+  await renderStage('PreApproval', { members }, { user })
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
 it('changes the due date', async () => {

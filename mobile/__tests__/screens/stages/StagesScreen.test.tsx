@@ -9,7 +9,10 @@ import {
 } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
 import { getCurrentRoute, renderApp } from '../../support/renderApp'
-import { NON_OWNER_PERMISSIONS, type SettlementOverrides } from '../settlements/support'
+import {
+  NON_OWNER_PERMISSIONS,
+  type SettlementOverrides,
+} from '../settlements/renderSettlementRoute'
 
 const overdueStages = { PreApproval: { dueDate: getDateInDays(-3), dueAt: getTimeInHours(-72) } }
 
@@ -67,6 +70,6 @@ it('opens Move date', async () => {
 it('says who can move the date when the user cannot', async () => {
   await renderStages({ permissions: NON_OWNER_PERMISSIONS })
 
-  expect(await screen.findByText(/^The agent or the owner can move/)).toBeOnTheScreen()
+  expect(await screen.findByText(/^The agent or the settlement’s owner can move/)).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Move date' })).not.toBeOnTheScreen()
 })

@@ -52,8 +52,8 @@ it('gives the reason of a blocked stage, and who can resume it', () => {
 })
 
 it.each([
-  ['2027-01-15', 'Due Fri Jan 15.', 'primary'],
-  ['2027-01-05', 'Overdue since Tue Jan 5.', 'danger'],
+  ['2027-01-15', 'Due Fri\u00a0Jan\u00a015.', 'primary'],
+  ['2027-01-05', 'Overdue since Tue\u00a0Jan\u00a05.', 'danger'],
 ])('describes the due date %s as "%s"', (dueDate, sentence, tone) => {
   const description = describePreApproval({ dueDate, dueAt: `${dueDate}T17:00:00Z` })
 

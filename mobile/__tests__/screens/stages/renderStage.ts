@@ -5,7 +5,7 @@ import type { StageKey } from '@/types/api'
 import { buildSettlement, getStageId, SETTLEMENT_ID } from '../../../dev/server/builders'
 import { renderApp } from '../../support/renderApp'
 import type { DeviceOptions } from '../../support/testDevice'
-import type { SettlementOverrides } from '../settlements/support'
+import type { SettlementOverrides } from '../settlements/renderSettlementRoute'
 
 /** Opens Stage detail for `key`, and waits until it has loaded. */
 export const renderStage = async (

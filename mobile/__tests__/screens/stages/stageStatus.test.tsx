@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { adviser, buildSettlement, buyer, getStageId, lawyer } from '../../../dev/server/builders'
 import { fillField } from '../../components/fillField'
@@ -24,6 +25,16 @@ it('starts a stage', async () => {
   await pressButton('Start stage')
 
   await waitFor(() => expect(getSavedStage()?.status).toBe('InProgress'))
+})
+
+it('announces a started stage to screen readers', async () => {
+  await renderStage('Inspection')
+
+  await pressButton('Start stage')
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Inspection is in progress',
+  )
 })
 
 it('completes a stage with a haptic tick', async () => {

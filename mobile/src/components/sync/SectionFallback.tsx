@@ -9,6 +9,7 @@ import { translate } from '@/lang/i18n'
 
 interface SectionFallbackProps {
   query: QueryState<unknown>
+  skeletonRowCount?: number
   /** Shown once the query has data. */
   children?: ReactElement
 }
@@ -16,6 +17,7 @@ interface SectionFallbackProps {
 /** A compact `QueryFallback`, for one section of a screen whose other content has loaded. */
 export const SectionFallback = ({
   query: { status, refetch },
+  skeletonRowCount = 1,
   children,
 }: SectionFallbackProps): ReactElement | undefined => {
   if (status === 'ready') return children
@@ -23,7 +25,9 @@ export const SectionFallback = ({
     return (
       <Skeleton>
         <Card>
-          <SkeletonRow />
+          {Array.from({ length: skeletonRowCount }, (_, index) => (
+            <SkeletonRow key={index} />
+          ))}
         </Card>
       </Skeleton>
     )

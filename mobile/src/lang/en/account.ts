@@ -30,7 +30,7 @@ export const account = {
     withdraw: 'Withdraw consent',
     withdrawTitle: 'Stop phone alerts?',
     withdrawBody:
-      'Your phone won’t remind you of deadlines while Keyday is closed. Updates in the app and by email carry on.',
+      'Your phone won’t remind you of deadlines while Keyday is closed. You’ll still get updates in the app and by email.',
     withdrawConfirm: 'Stop alerts',
     withdrawCancel: 'Keep alerts',
   },
@@ -44,7 +44,7 @@ export const account = {
     title: 'Delete account',
     hint: 'What goes, what stays',
     warningTitle: 'This can’t be undone',
-    warningBody: 'Export your data and download any documents you need first.',
+    warningBody: 'First export your data and download any documents you need.',
     removedSection: 'What goes',
     retainedSection: 'What stays',
     accountTitle: 'Your account',

@@ -23,7 +23,7 @@ export const auth = {
     title: 'Create an account',
     heading: 'Welcome to Keyday',
     intro: 'One account for every purchase, whether you’re buying or helping someone buy.',
-    acceptTerms: 'I accept the terms of use',
+    acceptTerms: 'I accept the terms',
     termsRequired: 'Accept the terms of use to continue',
     acceptPrivacy: 'I’ve read the privacy notice',
     privacyRequired: 'Confirm that you’ve read the privacy notice',

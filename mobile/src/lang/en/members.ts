@@ -5,7 +5,8 @@ export const members = {
   roleDescriptions: {
     Buyer: 'The buyer is purchasing the property, and sees every document.',
     Adviser: 'The mortgage adviser arranges the loan and checks the deposit.',
-    Lawyer: 'The lawyer or conveyancer handles the title, the contract and the final payment.',
+    Lawyer:
+      'The lawyer or conveyancer handles the legal checks, the contract and the final payment.',
     Agent: 'The estate agent handles the offer, the inspections and the dates.',
   },
   row: {
@@ -15,7 +16,7 @@ export const members = {
     options: 'Options for %{name}',
   },
   offline: 'You can change members when you’re back online',
-  ownerManages: '%{name}, the owner, can invite and remove members',
+  ownerManages: '%{name} can invite and remove members',
   transferBeforeLeaving: 'To leave, first make another member the owner',
   noInvitesWhileCancelled: 'Nobody can be invited to a cancelled settlement',
   alone: {
@@ -31,7 +32,7 @@ export const members = {
   },
   transfer: {
     action: 'Make owner',
-    help: 'They manage the members and the details',
+    help: 'Hands this settlement over to them',
     title: 'Make %{name} the owner?',
     body: 'You stay a member, but only they can invite people, remove members, or edit or cancel this settlement.',
     done: '%{name} is now the owner',
@@ -41,13 +42,14 @@ export const members = {
     title: 'Leave this settlement?',
     body: 'You lose access at once, and your open tasks pass to %{name}. You need a new invite to come back.',
     confirm: 'Leave',
+    offline: 'You can leave when you’re back online',
   },
   invite: {
     open: 'Invite',
     title: 'Invite someone',
     role: 'Who are you inviting?',
     visibleTypes: 'Documents they will see',
-    hiddenTypes: 'Hidden unless shared with them',
+    hiddenTypes: 'Hidden unless shared',
     access: 'What the %{role} can see',
     sharedRecords: 'Visible to every member',
     sharedRecordsList: 'Address, price, stages, tasks and queries',
@@ -65,8 +67,10 @@ export const members = {
     expiry: 'Works once · Expires %{date}',
     codeLabel: 'Invite code %{characters}',
     copy: 'Copy',
+    copyLabel: 'Copy the %{role}’s code',
     copied: 'Code copied',
     share: 'Share',
+    shareLabel: 'Share the %{role}’s code',
     shareMessage:
       'Join me on Keyday as the %{role} for %{address}. Tap “Enter invite code” in the app and use %{code}. It works once, until %{date}.',
     cancelLabel: 'Cancel the %{role}’s invite',
@@ -84,7 +88,7 @@ export const members = {
     codeHelp: '6 letters and numbers, such as K7M4XP',
     codeRequired: 'Enter the code that you were sent',
     codeInvalid: 'A code has exactly 6 letters and numbers',
-    newCodeHelp: 'A code works once, for 7 days. The settlement’s owner can send you a new one.',
+    newCodeHelp: 'A code works once, for 7 days. Whoever invited you can send a new one.',
     continue: 'Continue',
     invitation: '%{name} invited you as',
     submit: 'Join settlement',

@@ -77,7 +77,7 @@ export const settlements = {
   },
   create: {
     title: 'New settlement',
-    ownerNote: 'You’ll be the owner, and can invite the others next',
+    ownerNote: 'You can invite the others next',
     submit: 'Create settlement',
   },
   edit: {
@@ -113,7 +113,6 @@ export const settlements = {
     imminent: 'Settlement is',
     overdue: 'Settlement is overdue by',
     closed: 'This purchase is',
-    dateAndPrice: '%{date} · %{price}',
   },
   settled: {
     title: 'It’s key day!',
@@ -127,7 +126,7 @@ export const settlements = {
       setDueDate: 'Set a due date',
       setDueDateReason: '%{stage} has no date, so nobody gets reminders.',
       invite: 'Invite the %{role}',
-      inviteReason: 'They look after %{stage}.',
+      inviteReason: 'They lead this stage.',
     },
     tasks: {
       title: 'Open tasks',
@@ -169,8 +168,9 @@ export const settlements = {
       title: 'No other deadlines',
       body: 'Only the settlement date will move.',
     },
+    offline: 'The deadlines that can move will show when you’re back online.',
     continue: 'Continue',
-    confirmTitle: 'Move settlement to %{date}?',
+    confirmTitle: 'Move to %{date}?',
     confirmBody: {
       zero: 'No other deadline moves. All members are notified.',
       one: '1 deadline moves with it. All members are notified.',
@@ -181,7 +181,7 @@ export const settlements = {
     submit: 'Move settlement date',
     done: 'Settlement moved to %{date}',
     forbiddenTitle: 'You can’t move this date',
-    forbiddenBody: 'The agent or the owner can, while the settlement is active.',
-    permittedRoles: 'The agent or the owner can move the settlement date',
+    forbiddenBody: 'The agent or the settlement’s owner can, while it is active.',
+    permittedRoles: 'The agent or the settlement’s owner can move the date',
   },
 }

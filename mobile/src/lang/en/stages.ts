@@ -1,13 +1,16 @@
 export const stages = {
   title: 'Stage',
-  position: 'Stage %{order} of %{stageCount} · %{address}',
+  position: 'Stage %{order} of %{stageCount}',
   statuses: {
     Pending: 'Pending',
     InProgress: 'In Progress',
     Complete: 'Complete',
     Blocked: 'Blocked',
   },
-  stepper: 'All stages, %{completeCount} of %{stageCount} complete',
+  stepper: {
+    label: 'All stages, %{completeCount} of %{stageCount} complete',
+    blocked: '%{blockedCount} blocked',
+  },
   list: {
     headings: {
       Active: 'Settles %{date}',
@@ -108,7 +111,7 @@ export const stages = {
   owner: {
     role: '%{role} · Leads this stage',
     vacant: 'No %{role} yet',
-    vacantHelp: 'The owner fills in',
+    substitute: { user: 'You lead it for now', member: '%{name} leads it for now' },
     invite: 'Invite',
   },
   completion: {
@@ -134,6 +137,7 @@ export const stages = {
     complete: 'Mark as complete',
     start: 'Start stage',
     resume: 'Resume',
+    started: '%{stage} is in progress',
     block: 'Mark as blocked',
     editReason: 'Edit reason',
     reopen: 'Reopen stage',
@@ -171,7 +175,7 @@ export const stages = {
   noMortgage: {
     action: 'No mortgage needed',
     title: 'Buying without a loan?',
-    body: 'Say so, and this stage is marked complete.',
+    body: 'Then this stage can be completed now.',
     note: 'No mortgage needed',
   },
   bankWarning: {
@@ -190,6 +194,6 @@ export const stages = {
     title: 'Linked documents',
     upload: 'Upload',
     seeAll: 'See all %{documentCount}',
-    empty: 'Nothing shared with you yet',
+    empty: 'Nothing to show yet',
   },
 }

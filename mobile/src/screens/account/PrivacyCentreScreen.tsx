@@ -20,7 +20,7 @@ export const PrivacyCentreScreen = ({
   return (
     <ScrollScreen onRefresh={consents.refetch}>
       <Section title={translate('account.privacy.consentsSection')}>
-        <SectionFallback query={consents}>
+        <SectionFallback query={consents} skeletonRowCount={3}>
           <ConsentList consents={consents.data ?? []} />
         </SectionFallback>
       </Section>

@@ -52,9 +52,15 @@ export const InviteCard = ({ invite, address, headerControl }: InviteCardProps):
           variant="outlined"
           icon="content-copy"
           label={translate('members.openInvites.copy')}
+          aria-label={translate('members.openInvites.copyLabel', { role })}
           onPress={copyCode}
         />
-        <Button icon="share" label={translate('members.openInvites.share')} onPress={shareCode} />
+        <Button
+          icon="share"
+          label={translate('members.openInvites.share')}
+          aria-label={translate('members.openInvites.shareLabel', { role })}
+          onPress={shareCode}
+        />
       </Columns>
     </Card>
   )

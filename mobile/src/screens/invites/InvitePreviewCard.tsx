@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useEffect, type ReactElement } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 
 import { HouseIllustration } from '@/components/illustrations/HouseIllustration'
 import { Card } from '@/components/layout/Card'
@@ -7,9 +7,11 @@ import { RoleChip } from '@/components/RoleChip'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { Text } from '@/components/Text'
 import { spacing } from '@/config/theme'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import { translate } from '@/lang/i18n'
 import type { InvitePreview } from '@/types/api'
 import { splitAddress } from '@/utils/address'
+import { joinLabels } from '@/utils/text'
 
 interface InvitePreviewCardProps {
   preview: InvitePreview
@@ -23,12 +25,19 @@ export const InvitePreviewCard = ({
   isJoining,
   onJoin,
 }: InvitePreviewCardProps): ReactElement => {
+  const isShortWindow = useIsShortWindow()
   const { firstLine, locality } = splitAddress(address)
+  const invitation = translate('members.join.invitation', { name: inviter.displayName })
+  const announcement = joinLabels(firstLine, invitation, translate(`common.roles.${role}`))
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement)
+  }, [announcement])
 
   return (
     <Card>
       <View style={styles.property}>
-        <HouseIllustration />
+        {!isShortWindow && <HouseIllustration />}
         <Text role="heading" variant="title" style={styles.text}>
           {firstLine}
         </Text>
@@ -39,9 +48,7 @@ export const InvitePreviewCard = ({
         ) : null}
       </View>
       <View style={styles.invitation}>
-        <Text style={styles.text}>
-          {translate('members.join.invitation', { name: inviter.displayName })}
-        </Text>
+        <Text style={styles.text}>{invitation}</Text>
         <RoleChip role={role} />
       </View>
       <OnlineButton

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/buttons/Button'
+import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useConfirm } from '@/context/ConfirmContext'
-import { useIsOnline } from '@/hooks/useIsOnline'
 import { useLeaveSettlement } from '@/hooks/useMembers'
 import { translate } from '@/lang/i18n'
 import { getOwnerName } from '@/screens/members/memberNames'
@@ -14,7 +13,6 @@ interface LeaveButtonProps {
 
 export const LeaveButton = ({ settlement }: LeaveButtonProps): ReactElement => {
   const confirm = useConfirm()
-  const isOnline = useIsOnline()
   const leaveMutation = useLeaveSettlement(settlement.id)
 
   const leaveSettlement = async (): Promise<void> => {
@@ -28,11 +26,11 @@ export const LeaveButton = ({ settlement }: LeaveButtonProps): ReactElement => {
   }
 
   return (
-    <Button
+    <OnlineButton
       variant="dangerOutlined"
       icon="logout"
       label={translate('members.leave.action')}
-      disabled={!isOnline}
+      offlineReason={translate('members.leave.offline')}
       isLoading={leaveMutation.isPending}
       onPress={leaveSettlement}
     />

@@ -30,7 +30,9 @@ export const MembersScreen = ({ navigation, route }: RootScreenProps<'Members'>)
             renderItem={(member) => <MemberRow member={member} settlement={settlement} />}
             footer={
               <>
-                <OfflineNote text={translate('members.offline')} />
+                {settlement.permissions.canRevoke && (
+                  <OfflineNote text={translate('members.offline')} />
+                )}
                 {settlement.permissions.canInvite && <OpenInvitesSection settlement={settlement} />}
                 <MembershipNote settlement={settlement} />
                 {settlement.permissions.canLeave && <LeaveButton settlement={settlement} />}

@@ -16,7 +16,7 @@ import { useSyncText } from '@/screens/tasks/useSyncText'
 import type { Stage } from '@/types/api'
 import { formatDate, formatDayTitle } from '@/utils/dateFormat'
 import { formatDueStatus } from '@/utils/relativeTime'
-import { joinLabels } from '@/utils/text'
+import { joinLabels, preventLineBreaks } from '@/utils/text'
 import { urgencyTones } from '@/utils/urgency'
 
 const getLineAfter = (stage: Stage): TimelineLine =>
@@ -27,8 +27,9 @@ const describeRoleAndDate = ({ ownerRole, completedAt, dueDate }: Stage, now: Da
   if (completedAt) {
     return translate('stages.list.completed', { role, date: formatDayTitle(completedAt, now) })
   }
+  if (!dueDate) return role
 
-  return dueDate ? translate('stages.list.due', { role, date: formatDate(dueDate, now) }) : role
+  return translate('stages.list.due', { role, date: preventLineBreaks(formatDate(dueDate, now)) })
 }
 
 export const StageRow = ({ settlement, stage }: StageProps): ReactElement => {

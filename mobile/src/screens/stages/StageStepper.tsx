@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
 import { findCurrentStage, isStageComplete, STAGE_COUNT } from '@/screens/stages/stageOrder'
 import type { Settlement } from '@/types/api'
+import { joinLabels } from '@/utils/text'
 
 interface StageStepperProps {
   settlement: Settlement
@@ -18,10 +19,12 @@ interface StageStepperProps {
 export const StageStepper = ({ settlement, onPress }: StageStepperProps): ReactElement => {
   const { colors, tones } = useTheme()
   const currentStage = findCurrentStage(settlement)
-  const label = translate('stages.stepper', {
-    completeCount: settlement.stages.filter(isStageComplete).length,
-    stageCount: STAGE_COUNT,
-  })
+  const completeCount = settlement.stages.filter(isStageComplete).length
+  const blockedCount = settlement.stages.filter(({ status }) => status === 'Blocked').length
+  const label = joinLabels(
+    translate('stages.stepper.label', { completeCount, stageCount: STAGE_COUNT }),
+    blockedCount > 0 && translate('stages.stepper.blocked', { blockedCount }),
+  )
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.stepper}>

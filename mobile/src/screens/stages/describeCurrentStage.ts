@@ -7,7 +7,7 @@ import { getStageUrgency } from '@/screens/stages/getStageUrgency'
 import type { Member, Settlement, Stage } from '@/types/api'
 import { formatDate } from '@/utils/dateFormat'
 import { createExcerpt } from '@/utils/excerpt'
-import { joinList } from '@/utils/text'
+import { joinList, preventLineBreaks } from '@/utils/text'
 
 interface StageDescription {
   title: string
@@ -51,7 +51,7 @@ export const describeCurrentStage = (
   const isOverdue = getStageUrgency(settlement, stage, now) === 'overdue'
   const sentences = [describeNextActor(settlement.members, stage, userId)]
   if (stage.dueDate) {
-    const date = formatDate(stage.dueDate, now)
+    const date = preventLineBreaks(formatDate(stage.dueDate, now))
     sentences.push(translate(isOverdue ? 'stages.current.overdue' : 'stages.current.due', { date }))
   }
 

@@ -6,6 +6,7 @@ import { translate } from '@/lang/i18n'
 import type { PropertyValues } from '@/screens/settlements/form/propertyValues'
 import { buildTextRules, characterLimits } from '@/utils/validation'
 
+/** Autofill is off, because it would insert the user's current address. */
 export const AddressField = (): ReactElement => {
   const { control } = useFormContext<PropertyValues>()
 
@@ -19,7 +20,7 @@ export const AddressField = (): ReactElement => {
         maxCharacters: characterLimits.address,
       })}
       autoCapitalize="words"
-      autoComplete="street-address"
+      autoComplete="off"
       autoCorrect={false}
       multiline
     />

@@ -16,17 +16,25 @@ import { getSettlementDate, settlementTones } from '@/screens/settlements/settle
 import { describeCurrentStage } from '@/screens/stages/describeCurrentStage'
 import { findCurrentStage } from '@/screens/stages/stageOrder'
 import { StageStepper } from '@/screens/stages/StageStepper'
+import type { Settlement } from '@/types/api'
 import { formatDate } from '@/utils/dateFormat'
 import { formatMoney } from '@/utils/money'
+
+/** Omits the date under "Cancelled", where it would read as the date of the cancellation. */
+const describeDateAndPrice = (settlement: Settlement, now: Date): string => {
+  const { status, price, currency } = settlement
+  const date = status !== 'Cancelled' && formatDate(getSettlementDate(settlement), now)
+
+  return [date, price && formatMoney(price, currency)].filter(Boolean).join(' · ')
+}
 
 export const ProgressCard = ({ settlement }: HomeSectionProps): ReactElement => {
   const navigation = useNavigation<HomeNavigation>()
   const now = useNow()
   const user = useUser()
-  const { id: settlementId, status, progress, price, currency } = settlement
+  const { id: settlementId, status, progress } = settlement
   const countdown = describeCountdown(settlement, now)
   const currentStage = findCurrentStage(settlement)
-  const date = formatDate(getSettlementDate(settlement), now)
 
   return (
     <Card>
@@ -39,12 +47,7 @@ export const ProgressCard = ({ settlement }: HomeSectionProps): ReactElement => 
             {countdown.value}
           </Text>
           <Text variant="caption" tone="neutral">
-            {price
-              ? translate('settlements.countdown.dateAndPrice', {
-                  date,
-                  price: formatMoney(price, currency),
-                })
-              : date}
+            {describeDateAndPrice(settlement, now)}
           </Text>
         </View>
         <ProgressRing

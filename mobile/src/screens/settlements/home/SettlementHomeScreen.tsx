@@ -5,6 +5,7 @@ import { QueryScreen } from '@/components/sync/QueryScreen'
 import { useMarkReadOnOpen } from '@/hooks/useNotifications'
 import { useSettlement } from '@/hooks/useSettlements'
 import type { SettlementTabProps } from '@/navigation/types'
+import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
 import { CancelledCard } from '@/screens/settlements/home/CancelledCard'
 import { MembersSection } from '@/screens/settlements/home/MembersSection'
 import { OpenTasksSection } from '@/screens/settlements/home/OpenTasksSection'
@@ -12,6 +13,7 @@ import { ProgressCard } from '@/screens/settlements/home/ProgressCard'
 import { PropertySection } from '@/screens/settlements/home/PropertySection'
 import { SettledCard } from '@/screens/settlements/home/SettledCard'
 import { StagePromptsSection } from '@/screens/settlements/home/StagePromptsSection'
+import { useHasOwnDeadline } from '@/screens/settlements/home/useHasOwnDeadline'
 import { BankDetailsWarning } from '@/screens/stages/BankDetailsWarning'
 import { findCurrentStage } from '@/screens/stages/stageOrder'
 import type { Settlement } from '@/types/api'
@@ -21,6 +23,7 @@ export const SettlementHomeScreen = ({
 }: SettlementTabProps<'SettlementHome'>): ReactElement => {
   const { settlementId } = route.params
   const query = useSettlement(settlementId)
+  const hasOwnDeadline = useHasOwnDeadline(settlementId)
   useMarkReadOnOpen(settlementId)
 
   const renderSettlement = (settlement: Settlement): ReactElement => {
@@ -39,6 +42,7 @@ export const SettlementHomeScreen = ({
           </>
         )}
         {settlement.status !== 'Cancelled' && <OpenTasksSection settlement={settlement} />}
+        {hasOwnDeadline && <DeviceAlertPrompt />}
         <MembersSection settlement={settlement} />
         <PropertySection settlement={settlement} />
       </ScrollScreen>

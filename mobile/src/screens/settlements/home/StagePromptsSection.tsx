@@ -29,7 +29,7 @@ export const StagePromptsSection = ({ settlement, stage }: StageProps): ReactEle
         {needsMember && (
           <ListRow
             title={translate('settlements.home.prompts.invite', { role: getRoleNoun(role) })}
-            subtitle={translate('settlements.home.prompts.inviteReason', { stage: stage.label })}
+            subtitle={translate('settlements.home.prompts.inviteReason')}
             leading={<IconTile icon="person-add" tone={roleTones[role]} />}
             onPress={() =>
               navigation.navigate('InviteMember', { settlementId: settlement.id, role })

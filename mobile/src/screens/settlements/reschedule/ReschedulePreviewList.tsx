@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 
-import { CalendarIllustration } from '@/components/illustrations/CalendarIllustration'
 import { CardSectionList, type CardSection } from '@/components/list/CardSectionList'
 import { Notice } from '@/components/Notice'
-import { EmptyState } from '@/components/states/EmptyState'
-import { QueryFallback } from '@/components/sync/QueryFallback'
 import type { QueryState } from '@/hooks/queryState'
 import { translate } from '@/lang/i18n'
+import { EmptyPreview } from '@/screens/settlements/reschedule/EmptyPreview'
 import { RescheduleRow } from '@/screens/settlements/reschedule/RescheduleRow'
 import type { DeadlineSelection } from '@/screens/settlements/reschedule/useDeadlineSelection'
 import type { RescheduleItem, ReschedulePreview } from '@/types/api'
@@ -41,15 +39,6 @@ export const ReschedulePreviewList = ({
     }
   }
 
-  const emptyReason = query ? 'noDeadlines' : 'noDate'
-  const emptyState = (
-    <EmptyState
-      illustration={<CalendarIllustration />}
-      title={translate(`settlements.reschedule.${emptyReason}.title`)}
-      body={translate(`settlements.reschedule.${emptyReason}.body`)}
-    />
-  )
-
   return (
     <CardSectionList
       sections={[buildSection('Stage'), buildSection('Task')]}
@@ -73,7 +62,7 @@ export const ReschedulePreviewList = ({
           )}
         </>
       }
-      empty={query ? <QueryFallback query={query}>{emptyState}</QueryFallback> : emptyState}
+      empty={<EmptyPreview query={query} />}
     />
   )
 }

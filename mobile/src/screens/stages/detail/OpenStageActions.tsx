@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
 import { TextButton } from '@/components/buttons/TextButton'
@@ -20,6 +20,13 @@ export const OpenStageActions = ({ settlement, stage }: StageProps): ReactElemen
   const [seenStage, setSeenStage] = useState<Stage | null>(null)
   const isBlocked = stage.status === 'Blocked'
 
+  const startStage = (): void => {
+    updateStage(stage, { status: 'InProgress' })
+    AccessibilityInfo.announceForAccessibility(
+      translate('stages.actions.started', { stage: stage.label }),
+    )
+  }
+
   return (
     <>
       <View style={styles.secondaryActions}>
@@ -27,7 +34,7 @@ export const OpenStageActions = ({ settlement, stage }: StageProps): ReactElemen
           <TextButton
             icon="play-arrow"
             label={translate(isBlocked ? 'stages.actions.resume' : 'stages.actions.start')}
-            onPress={() => updateStage(stage, { status: 'InProgress' })}
+            onPress={startStage}
           />
         )}
         <TextButton

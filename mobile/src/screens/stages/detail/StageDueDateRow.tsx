@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { TextButton } from '@/components/buttons/TextButton'
 import { IconTile } from '@/components/IconTile'
@@ -66,6 +66,7 @@ export const StageDueDateRow = ({ settlement, stage }: StageProps): ReactElement
               aria-label={translate(
                 dueDate ? 'stages.dueDate.changeLabel' : 'stages.dueDate.setLabel',
               )}
+              style={styles.dateButton}
               onPress={() => setOverlay(dueDate ? 'menu' : 'picker')}
             />
           )
@@ -81,3 +82,7 @@ export const StageDueDateRow = ({ settlement, stage }: StageProps): ReactElement
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  dateButton: { justifyContent: 'flex-end' },
+})

@@ -13,12 +13,14 @@ export const StageGuideSection = ({ settlement, stage }: StageProps): ReactEleme
   <Section title={translate('stages.guide.title')}>
     <Card>
       <View style={styles.paragraph}>
-        <Text variant="bodyStrong">{translate('stages.guide.whatHappens')}</Text>
+        <Text role="heading" variant="bodyStrong">
+          {translate('stages.guide.whatHappens')}
+        </Text>
         <Text tone="neutral">{translate(`stages.descriptions.${stage.key}.whatHappens`)}</Text>
       </View>
       <Divider />
       <View style={styles.paragraph}>
-        <Text variant="bodyStrong">
+        <Text role="heading" variant="bodyStrong">
           {translate(
             settlement.role === 'Buyer' ? 'stages.guide.yourPart' : 'stages.guide.buyerPart',
           )}

@@ -9,7 +9,7 @@ import { useUser } from '@/context/SessionContext'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import { listRoleMembers } from '@/screens/members/memberLookup'
-import { formatMemberName } from '@/screens/members/memberNames'
+import { formatMemberName, getOwnerName } from '@/screens/members/memberNames'
 import { getRoleNoun, roleIcons } from '@/screens/members/roles'
 import type { StageProps } from '@/screens/stages/types'
 import { joinList } from '@/utils/text'
@@ -18,6 +18,7 @@ export const StageOwnerRow = ({ settlement, stage }: StageProps): ReactElement =
   const navigation = useNavigation<RootNavigation>()
   const user = useUser()
   const role = stage.ownerRole
+  const substitute = settlement.ownerId === user.id ? 'user' : 'member'
   const roleTile = <IconTile icon={roleIcons[role]} tone={roleTones[role]} />
   const names = listRoleMembers(settlement.members, role).map((member) =>
     formatMemberName(member, user.id),
@@ -33,7 +34,9 @@ export const StageOwnerRow = ({ settlement, stage }: StageProps): ReactElement =
     <DetailRow
       leading={roleTile}
       title={translate('stages.owner.vacant', { role: getRoleNoun(role) })}
-      subtitle={translate('stages.owner.vacantHelp')}
+      subtitle={translate(`stages.owner.substitute.${substitute}`, {
+        name: getOwnerName(settlement),
+      })}
       control={
         settlement.permissions.canInvite && (
           <TextButton

@@ -2,6 +2,7 @@ import type { ConfirmOptions } from '@/components/overlays/ConfirmDialog'
 import { translate } from '@/lang/i18n'
 import { isStageComplete } from '@/screens/stages/stageOrder'
 import type { Stage } from '@/types/api'
+import { preventLineBreaks } from '@/utils/text'
 
 const describeUnfinishedStages = (stages: Stage[]): string =>
   [
@@ -9,7 +10,7 @@ const describeUnfinishedStages = (stages: Stage[]): string =>
     ...stages.map(({ label, status }) =>
       translate('stages.release.unfinishedStage', {
         stage: label,
-        status: translate(`stages.statuses.${status}`),
+        status: preventLineBreaks(translate(`stages.statuses.${status}`)),
       }),
     ),
   ].join('\n')

@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native'
-
 import type { Settlement } from '@/types/api'
 
 import { buildSettlement, SETTLEMENT_ID } from '../../../dev/server/builders'
@@ -7,8 +5,6 @@ import { renderApp } from '../../support/renderApp'
 import type { DeviceOptions } from '../../support/testDevice'
 
 export type SettlementOverrides = NonNullable<Parameters<typeof buildSettlement>[0]>
-
-export const SERVER_ERROR = { code: 'INTERNAL_ERROR', message: 'Something went wrong.' } as const
 
 export const NON_OWNER_PERMISSIONS: Partial<Settlement['permissions']> = {
   canEdit: false,
@@ -30,6 +26,3 @@ export const renderSettlementRoute = (
     route: [routeName, { settlementId: SETTLEMENT_ID }],
     ...options,
   })
-
-export const selectRadio = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('radio', { name }))
