@@ -1,23 +1,16 @@
-import { act, screen, waitFor } from '@testing-library/react-native'
-import { AppState, type AppStateStatus } from 'react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { useMarkReadOnOpen, useUnreadCount } from '@/hooks/useNotifications'
 import { useSettlements } from '@/hooks/useSettlements'
 import { useOpenTasks } from '@/hooks/useTasks'
 
 import { buildNotification, buildTask, SETTLEMENT_ID } from '../../dev/server/builders'
+import { advanceClock, setAppState } from '../support/deviceState'
 import { renderDataHook } from '../support/renderDataHook'
 
 const OFFLINE_MESSAGE = 'Offline – showing saved data'
 
 const task = buildTask()
-
-const advanceClock = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs))
-
-const setAppState = (state: AppStateStatus) =>
-  act(async () =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
-  )
 
 const renderLists = async () => {
   const app = await renderDataHook(() => ({
@@ -28,10 +21,6 @@ const renderLists = async () => {
   await advanceClock(5000)
   return app
 }
-
-beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockClear()
-})
 
 it('refetches the record and the unread count after a live message', async () => {
   const app = await renderLists()

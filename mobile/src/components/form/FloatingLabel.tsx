@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useMemo, type ReactElement } from 'react'
 import { Animated, StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/Text'
@@ -30,14 +30,17 @@ export const FloatingLabel = ({
 }: FloatingLabelProps): ReactElement => {
   const { colors } = useTheme()
   const progress = useAnimatedNumber(isRaised ? 1 : 0, TRANSITION_MS)
-  const interpolateProgress = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
-    progress.interpolate({ inputRange: [0, 1], outputRange })
 
-  // The text is laid out at its final size, so each transition ends at scale 1.
-  const transform = [
-    { translateY: interpolateProgress([0, -rowHeight / 2]) },
-    { scale: interpolateProgress(isRaised ? [1 / RAISED_SCALE, 1] : [1, RAISED_SCALE]) },
-  ]
+  const transform = useMemo(() => {
+    const inputRange = [0, 1]
+    // The text is laid out at its final size, so each transition ends at scale 1.
+    const scales = isRaised ? [1 / RAISED_SCALE, 1] : [1, RAISED_SCALE]
+
+    return [
+      { translateY: progress.interpolate({ inputRange, outputRange: [0, -rowHeight / 2] }) },
+      { scale: progress.interpolate({ inputRange, outputRange: scales }) },
+    ]
+  }, [isRaised, progress, rowHeight])
   const right = isRaised ? spacing.md : Math.max(spacing.md, trailingWidth)
 
   return (
