@@ -22,6 +22,7 @@ import { readAllPages } from '@/services/http/requests'
 import type {
   Document,
   DocumentDetail,
+  DocumentType,
   DocumentTypeRule,
   ReviewDocumentBody,
   UpdateDocumentBody,
@@ -30,12 +31,20 @@ import type {
 export type DocumentView = Document & Partial<Pick<DocumentDetail, 'versions' | 'reviews'>>
 export type DocumentCallbacks<Variables> = MutationCallbacks<Variables, DocumentDetail>
 
+interface DocumentState extends QueryState<DocumentView> {
+  /** Whether `data` comes from the cache and its first refetch is in flight. */
+  isFetchingOnMount: boolean
+}
+
 export const useDocumentTypes = (): QueryState<DocumentTypeRule[]> => {
   const http = useHttp()
   return toQueryState(
     useQuery({ queryKey: queryKeys.documentTypes(), queryFn: () => listDocumentTypes(http) }),
   )
 }
+
+export const useDocumentTypeRule = (type: DocumentType | null): DocumentTypeRule | undefined =>
+  useDocumentTypes().data?.find((rule) => rule.type === type)
 
 /** Returns every document that the user can see, newest first. */
 export const useDocuments = (settlementId: string): QueryState<Document[]> => {
@@ -50,18 +59,20 @@ export const useDocuments = (settlementId: string): QueryState<Document[]> => {
 }
 
 /** Until the server responds, and offline, it comes from the list: no `versions` or `reviews`. */
-export const useDocument = (settlementId: string, documentId: string): QueryState<DocumentView> => {
+export const useDocument = (settlementId: string, documentId: string): DocumentState => {
   const http = useHttp()
   const queryClient = useQueryClient()
+  const result = useQuery({
+    queryKey: queryKeys.document(settlementId, documentId),
+    queryFn: (): Promise<DocumentView> => getDocument(http, documentId),
+    placeholderData: () =>
+      findCachedRow<Document>(queryClient, queryKeys.documents(settlementId), documentId),
+  })
 
-  return toQueryState(
-    useQuery({
-      queryKey: queryKeys.document(settlementId, documentId),
-      queryFn: (): Promise<DocumentView> => getDocument(http, documentId),
-      placeholderData: () =>
-        findCachedRow<Document>(queryClient, queryKeys.documents(settlementId), documentId),
-    }),
-  )
+  return {
+    ...toQueryState(result),
+    isFetchingOnMount: result.isFetching && !result.isFetchedAfterMount,
+  }
 }
 
 /** A write whose response is the whole document, which replaces the cached one. */

@@ -4,6 +4,7 @@ import { combineDateAndTime, parseDate } from '@/utils/dates'
 
 import { adviser, buildDocument, getDateInDays } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
+import { navigateTo } from '../../support/renderApp'
 import { renderDocument } from './renderDocument'
 
 const document = buildDocument({
@@ -78,6 +79,25 @@ it('withholds Verify until the reviewer turns to a version that arrived live', a
   await pressButton('Verify')
   await screen.findByText('Document verified')
   expect(server.listRequests('reviewDocument')[0].body.version).toBe(2)
+})
+
+it('offers Verify at once on returning to a rejected document that has a new version', async () => {
+  const { server } = await renderDocument(
+    { ...document, status: 'RequiresUpdate' },
+    { user: adviser },
+  )
+  await screen.findByRole('button', { name: 'Verify' })
+  await pressButton('Back')
+  Object.assign(server.records.documents[0], { version: 2, status: 'UnderReview' })
+  act(() => server.emitChange('Document', document))
+
+  await navigateTo('DocumentDetail', {
+    settlementId: document.settlementId,
+    documentId: document.id,
+  })
+
+  await screen.findByText(/· Version 2$/)
+  expect(screen.getByRole('button', { name: 'Verify' })).toBeOnTheScreen()
 })
 
 it('lets a reviewer verify their own new version at once', async () => {

@@ -41,20 +41,26 @@ export const DocumentDetailScreen = ({
         onPress={openVersionForm}
       />
     ) : (
-      canReview && <ReviewActions document={document} onOutdated={documentQuery.refetch} />
+      canReview && (
+        <ReviewActions
+          document={document}
+          isFetchingOnMount={documentQuery.isFetchingOnMount}
+          onOutdated={documentQuery.refetch}
+        />
+      )
     )
 
     return (
       <ScrollScreen footer={footer} onRefresh={documentQuery.refetch}>
         {isReadOnly && <ReadOnlyNotice />}
-        <DocumentSummary document={document}>
+        <DocumentSummary document={document} settlement={settlement}>
           <DownloadButton document={document} />
         </DocumentSummary>
         <ReviewCommentNotice document={document} />
         {settlement && !isReadOnly && (
           <VerifierNotice document={document} members={settlement.members} />
         )}
-        <StatusHistory document={document} />
+        <StatusHistory document={document} refetch={documentQuery.refetch} />
         {!isReadOnly && (
           <ManageSection
             document={document}
