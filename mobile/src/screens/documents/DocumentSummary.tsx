@@ -11,31 +11,44 @@ import { DocumentStatusChip } from '@/screens/documents/DocumentStatusChip'
 import { documentTypeIcons } from '@/screens/documents/documentTypes'
 import { describeFile } from '@/screens/documents/fileFormat'
 import { describeVisibleRoles } from '@/screens/documents/visibility/describeVisibility'
-import type { Document } from '@/types/api'
+import { SettlementLink } from '@/screens/tasks/SettlementLink'
+import type { Document, Settlement } from '@/types/api'
 
 interface DocumentSummaryProps {
   document: Document
+  /** Adds a link to the settlement below the title. */
+  settlement?: Settlement
   /** Shown at the end of the card. */
   children?: ReactNode
 }
 
-/** A longer title uses smaller type, so that it does not fill a narrow screen. */
+/** A longer title takes the card's full width in smaller type, so that it does not fill the screen. */
 const MAX_LARGE_TITLE_LENGTH = 40
 
-export const DocumentSummary = ({ document, children }: DocumentSummaryProps): ReactElement => {
+export const DocumentSummary = ({
+  document,
+  settlement,
+  children,
+}: DocumentSummaryProps): ReactElement => {
   const { title, type, status, fileName, visibleRoles } = document
+  const isLongTitle = title.length > MAX_LARGE_TITLE_LENGTH
 
   return (
     <Card>
+      {isLongTitle && (
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+      )}
       <View style={styles.row}>
         <IconTile icon={documentTypeIcons[type]} size={56} />
         <View style={styles.lines}>
-          <Text
-            role="heading"
-            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-          >
-            {title}
-          </Text>
+          {!isLongTitle && (
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+          )}
+          {settlement && <SettlementLink settlement={settlement} />}
           <Text variant="caption" tone="neutral">
             {translate(`documents.types.${type}`)}
           </Text>

@@ -16,7 +16,7 @@ interface SettlementLinkProps {
   settlement: Pick<Settlement, 'id' | 'address'>
 }
 
-/** A task opened from an alert or My deadlines has no settlement screen to go back to. */
+/** A record opened from an alert or My deadlines has no settlement screen to go back to. */
 export const SettlementLink = ({ settlement }: SettlementLinkProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
   const { tones } = useTheme()

@@ -37,7 +37,7 @@ export const Thread = ({ propertyQuery }: ThreadProps): ReactElement => {
 
   return (
     <KeyboardScreen>
-      <ThreadHeader propertyQuery={propertyQuery} />
+      <ThreadHeader propertyQuery={propertyQuery} settlement={settlement} />
       <QueryScreen query={messagesQuery} skeleton={<MessagesSkeleton />}>
         {() => (
           <MessageList

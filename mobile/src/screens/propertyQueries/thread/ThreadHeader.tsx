@@ -11,16 +11,18 @@ import { useIsOnline } from '@/hooks/useIsOnline'
 import { useSetPropertyQueryResolved } from '@/hooks/usePropertyQueries'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
-import type { PropertyQuery } from '@/types/api'
+import { SettlementLink } from '@/screens/tasks/SettlementLink'
+import type { PropertyQuery, Settlement } from '@/types/api'
 import { joinLabels } from '@/utils/text'
-import { showToast } from '@/utils/toast'
+import { showSuccessToast } from '@/utils/toast'
 
 interface ThreadHeaderProps {
   propertyQuery: PropertyQuery
+  settlement: Settlement | undefined
 }
 
 /** A tap shows the whole title, which is otherwise truncated to leave room for the messages. */
-export const ThreadHeader = ({ propertyQuery }: ThreadHeaderProps): ReactElement => {
+export const ThreadHeader = ({ propertyQuery, settlement }: ThreadHeaderProps): ReactElement => {
   const theme = useTheme()
   const { device } = useGateways()
   const isOnline = useIsOnline()
@@ -40,33 +42,36 @@ export const ThreadHeader = ({ propertyQuery }: ThreadHeaderProps): ReactElement
       const titleKey = isResolved
         ? 'propertyQueries.thread.resolved'
         : 'propertyQueries.thread.reopened'
-      showToast({ title: translate(titleKey), tone: 'success', icon: 'check-circle' })
+      showSuccessToast(translate(titleKey))
     },
   })
 
   return (
     <View style={[styles.header, getSurfaceStyle(theme)]}>
-      <Touchable
-        aria-label={joinLabels(title, statusText, visibilityText, resolverHint)}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.lines}
-      >
-        <Text variant="heading" numberOfLines={isExpanded ? undefined : 2}>
-          {title}
-        </Text>
-        <Text variant="caption" tone="neutral">
-          <Text variant="captionStrong" tone={resolved ? 'success' : 'neutral'}>
-            {statusText}
+      <View style={styles.details}>
+        <Touchable
+          aria-label={joinLabels(title, statusText, visibilityText, resolverHint)}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.lines}
+        >
+          <Text variant="heading" numberOfLines={isExpanded ? undefined : 2}>
+            {title}
           </Text>
-          {` · ${visibilityText}`}
-        </Text>
-        {resolverHint ? (
           <Text variant="caption" tone="neutral">
-            {resolverHint}
+            <Text variant="captionStrong" tone={resolved ? 'success' : 'neutral'}>
+              {statusText}
+            </Text>
+            {` · ${visibilityText}`}
           </Text>
-        ) : null}
-      </Touchable>
+          {resolverHint ? (
+            <Text variant="caption" tone="neutral">
+              {resolverHint}
+            </Text>
+          ) : null}
+        </Touchable>
+        {settlement && <SettlementLink settlement={settlement} />}
+      </View>
       {permissions.canResolve && (
         <TextButton
           label={translate(
@@ -88,5 +93,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderBottomWidth: 1,
   },
-  lines: { flex: 1, paddingVertical: spacing.md },
+  details: { flex: 1, paddingBottom: spacing.md },
+  lines: { paddingTop: spacing.md },
 })

@@ -13,12 +13,11 @@ import { StageOwnerRow } from '@/screens/stages/detail/StageOwnerRow'
 import { STAGE_COUNT } from '@/screens/stages/stageOrder'
 import { StageStatusChip } from '@/screens/stages/StageStatusChip'
 import type { StageProps } from '@/screens/stages/types'
+import { SettlementLink } from '@/screens/tasks/SettlementLink'
 import { useSyncText } from '@/screens/tasks/useSyncText'
-import { splitAddress } from '@/utils/address'
 
 export const StageSummaryCard = ({ settlement, stage }: StageProps): ReactElement => {
   const syncText = useSyncText(stage)
-  const address = splitAddress(settlement.address).firstLine
 
   return (
     <Card>
@@ -31,8 +30,9 @@ export const StageSummaryCard = ({ settlement, stage }: StageProps): ReactElemen
           {stage.label}
         </Text>
         <Text variant="caption" tone="neutral" numberOfLines={2}>
-          {translate('stages.position', { order: stage.order, stageCount: STAGE_COUNT, address })}
+          {translate('stages.position', { order: stage.order, stageCount: STAGE_COUNT })}
         </Text>
+        <SettlementLink settlement={settlement} />
       </View>
       {stage.blockedReason && (
         <Notice
