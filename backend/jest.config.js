@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 import { createDefaultEsmPreset } from 'ts-jest'
 
 /** @type {import('jest').Config} */
@@ -7,4 +9,6 @@ export default {
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
   globalSetup: '<rootDir>/__tests__/support/checkSettings.js',
   testTimeout: 60_000,
+  // A worker holds up to 15 connections, and PostgreSQL allows 100 by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
 }

@@ -1,5 +1,7 @@
 import pg from 'pg'
 
+import { CONNECTION_OPTIONS } from '../src/database/connectionOptions.js'
+
 const getDatabaseName = (databaseUrl: string): string =>
   decodeURIComponent(new URL(databaseUrl).pathname.slice(1))
 
@@ -11,7 +13,7 @@ export const getSiblingDatabaseUrl = (databaseUrl: string, databaseName: string)
 const runAdminSql = async (databaseUrl: string, sql: string): Promise<number> => {
   const client = new pg.Client({
     connectionString: getSiblingDatabaseUrl(databaseUrl, 'postgres'),
-    connectionTimeoutMillis: 10_000,
+    ...CONNECTION_OPTIONS,
   })
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new Error(

@@ -9,6 +9,7 @@ import { migrateDatabase } from '../src/database/migrate.js'
 import { createDependencies } from '../src/dependencies.js'
 import { startServer } from '../src/server.js'
 import { createLogger } from '../src/utils/logger.js'
+import { runOrExit } from '../src/utils/runOrExit.js'
 import { createDatabaseIfMissing } from './databaseAdmin.js'
 import { DEV_SECRETS, devSettingsSchema } from './devSettings.js'
 import { seedEmptyDatabase } from './seed/index.js'
@@ -19,10 +20,7 @@ import { TEST_LOGINS } from './testLogins.js'
 const PROXY_COUNT = 1
 
 const settings = readSettings(devSettingsSchema)
-await createDatabaseIfMissing(settings.DATABASE_URL).catch((error: Error) => {
-  console.error(error.message)
-  process.exit(1)
-})
+await runOrExit('Cannot start', () => createDatabaseIfMissing(settings.DATABASE_URL))
 await migrateDatabase(settings.DATABASE_URL)
 
 const smtpServer = await startSmtpServer(({ to, subject, text }) => {

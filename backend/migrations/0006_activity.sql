@@ -28,7 +28,7 @@ CREATE TABLE notifications (
     'Deadline', 'TaskUpdate', 'DocumentRequest', 'Approval', 'StageChange', 'Query', 'Critical'
   )),
   read_at timestamptz(3),
-  -- False once the digest job has emailed the notification or passed over it.
+  -- False once the digest job has emailed the notification or skipped it.
   is_digest_pending boolean NOT NULL DEFAULT true,
   PRIMARY KEY (user_id, event_id),
   FOREIGN KEY (settlement_id, event_id) REFERENCES activity_events ON DELETE CASCADE

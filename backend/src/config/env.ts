@@ -23,7 +23,7 @@ export const databaseSettingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 })
 
-export const vaultSettingsSchema = databaseSettingsSchema.extend({
+const vaultSettingsSchema = databaseSettingsSchema.extend({
   MASTER_KEYS: masterKeysSchema,
   ACTIVE_MASTER_KEY_VERSION: z.coerce.number().int().optional(),
 })

@@ -3,6 +3,7 @@ import { RateLimiterPostgres, type IRateLimiterOptions } from 'rate-limiter-flex
 import type { Logger } from 'winston'
 
 import { describeError } from '../utils/logger.js'
+import { CONNECTION_OPTIONS } from './connectionOptions.js'
 import { startListener, type Listener, type ListenerOptions } from './listener.js'
 import { createQueryable, throwDriverError, type Queryable } from './queryable.js'
 
@@ -28,7 +29,6 @@ export interface Database {
   close: () => Promise<void>
 }
 
-const CONNECTION_TIMEOUT_MS = 10_000
 const ASSUME_APP_ROLE = 'SET LOCAL ROLE keyday_app'
 
 const createPool = (connectionString: string, poolSize: number, logger: Logger): pg.Pool => {
@@ -39,11 +39,9 @@ const createPool = (connectionString: string, poolSize: number, logger: Logger):
   const pool = new pg.Pool({
     connectionString,
     max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...CONNECTION_OPTIONS,
     // Idle connections stay open, because each holds its prepared statements.
     idleTimeoutMillis: 0,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     pipeline: true,
     types,
     // Every statement is an index lookup, and planning its policies costs more than running it.

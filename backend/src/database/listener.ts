@@ -4,6 +4,7 @@ import pg from 'pg'
 import type { Logger } from 'winston'
 
 import { describeError } from '../utils/logger.js'
+import { CONNECTION_OPTIONS } from './connectionOptions.js'
 
 export interface ListenerOptions {
   /** The payload handler of each NOTIFY channel. */
@@ -17,7 +18,6 @@ export interface Listener {
 }
 
 const RECONNECT_DELAY_MS = 500
-const CONNECTION_TIMEOUT_MS = 10_000
 
 /** Holds one connection in LISTEN, and replaces it whenever it ends. */
 export const startListener = async (
@@ -36,9 +36,7 @@ export const startListener = async (
   const connect = async (): Promise<void> => {
     client = new pg.Client({
       connectionString,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+      ...CONNECTION_OPTIONS,
     })
     client.on('error', logError)
     client.on('notification', ({ channel, payload = '' }) => channels[channel]?.(payload))

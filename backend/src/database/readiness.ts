@@ -1,9 +1,8 @@
 import pg from 'pg'
 
 import { unwrapFileKey, type MasterKeys, type WrappedKey } from '../storage/keyWrapping.js'
+import { CONNECTION_OPTIONS } from './connectionOptions.js'
 import { listPendingMigrations } from './migrate.js'
-
-const CONNECTION_TIMEOUT_MS = 10_000
 
 const assertMigrated = async (client: pg.Client): Promise<void> => {
   const [pendingName] = await listPendingMigrations(client)
@@ -43,7 +42,7 @@ export const assertDatabaseReady = async (
   connectionString: string,
   masterKeys: MasterKeys,
 ): Promise<void> => {
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS })
+  const client = new pg.Client({ connectionString, ...CONNECTION_OPTIONS })
   await client.connect()
   try {
     await assertMigrated(client)

@@ -30,17 +30,17 @@ export const sendOrDiscardMail = async (
   }
 }
 
-/** Calls `deliver` for each due row of `kind`. One that throws is retried with exponential backoff. */
+/** Calls `deliverMail` for each due row of `kind`. One that throws is retried with exponential backoff. */
 export const processOutbox = async (
   { database, logger }: Dependencies,
   kind: MailKind,
   now: Date,
-  deliver: (row: OutboxRow) => Promise<void>,
+  deliverMail: (row: OutboxRow) => Promise<void>,
 ): Promise<void> => {
   /** Returns false during an outage, when the rest of the queue would fail too. */
   const tryDelivery = async (row: OutboxRow): Promise<boolean> => {
     try {
-      await deliver(row)
+      await deliverMail(row)
       return true
     } catch (error) {
       const refusal = parseMailRefusal(error)

@@ -28,8 +28,8 @@ export const syncDeadlineAlerts = async (
 }
 
 /**
- * Takes the write lock of the settlements that hold the first `alertCount` due alerts. It passes
- * over those locked by a request or by another process.
+ * Takes the write lock of the settlements that hold the first `alertCount` due alerts. It skips
+ * those locked by a request or by another process.
  */
 export const lockSettlementsWithDueAlerts = async (
   client: Queryable,

@@ -3,7 +3,7 @@ import type { SettlementRow } from '../models/settlements.js'
 import { ROLES, type Role } from '../schemas/common.js'
 import { ApiError } from '../utils/ApiError.js'
 
-/** A member's standing in a settlement: the input of every permission rule. */
+/** A member's role and settlement: the input of every permission rule. */
 export interface Access {
   userId: string
   role: Role

@@ -24,7 +24,7 @@ export const newPasswordSchema = limitLength(
 )
 export const currentPasswordSchema = limitLength(normalizedPassword, 1, MAX_PASSWORD_LENGTH)
 
-export const notificationPreferencesSchema = z
+const notificationPreferencesSchema = z
   .object({
     Deadline: z.boolean(),
     TaskUpdate: z.boolean(),

@@ -13,7 +13,7 @@ import { createPageSchema, sequencePageQuerySchema } from './pagination.js'
 export const thresholdSchema = z.enum(['Due48h', 'Due24h', 'Overdue']).meta({ id: 'Threshold' })
 export type Threshold = z.output<typeof thresholdSchema>
 
-export const eventTypeSchema = z
+const eventTypeSchema = z
   .enum([
     'DeadlineAlert',
     'SettlementCreated',

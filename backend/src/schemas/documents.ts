@@ -26,15 +26,14 @@ export const documentTypeSchema = z
   .meta({ id: 'DocumentType' })
 export type DocumentType = z.output<typeof documentTypeSchema>
 
-export const documentStatusSchema = z
+const documentStatusSchema = z
   .enum(['UnderReview', 'Verified', 'RequiresUpdate'])
   .meta({ id: 'DocumentStatus' })
-export type DocumentStatus = z.output<typeof documentStatusSchema>
 
 const reviewStatusSchema = z.enum(['Verified', 'RequiresUpdate']).meta({ id: 'ReviewStatus' })
 export type ReviewStatus = z.output<typeof reviewStatusSchema>
 
-export const documentTypeRuleSchema = z
+const documentTypeRuleSchema = z
   .object({
     type: documentTypeSchema,
     defaultVisibleRoles: z.array(roleSchema).describe("The uploader's role is added to these."),

@@ -5,7 +5,7 @@ import { activityEventSchema } from './activity.js'
 import { booleanQuerySchema, idInputSchema, recordKindSchema, timestampSchema } from './common.js'
 import { createPageSchema, sequenceIdSchema, sequencePageQuerySchema } from './pagination.js'
 
-export const notificationKindSchema = z
+const notificationKindSchema = z
   .enum([
     'Deadline',
     'TaskUpdate',
@@ -23,7 +23,7 @@ const alertResolutionSchema = z
   .meta({ id: 'AlertResolution', description: 'Why a deadline alert no longer applies.' })
 export type AlertResolution = z.output<typeof alertResolutionSchema>
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     ...activityEventSchema.shape,
     kind: notificationKindSchema,

@@ -32,7 +32,6 @@ const memberSchema = z
     joinedAt: timestampSchema,
   })
   .meta({ id: 'Member' })
-export type Member = z.output<typeof memberSchema>
 
 const settlementFields = {
   id: idSchema,

@@ -23,10 +23,10 @@ export const STAGE_KEYS = [
   'StatementIssued',
   'FundsReleased',
 ] as const
-export const stageKeySchema = z.enum(STAGE_KEYS).meta({ id: 'StageKey' })
+const stageKeySchema = z.enum(STAGE_KEYS).meta({ id: 'StageKey' })
 export type StageKey = z.output<typeof stageKeySchema>
 
-export const stageStatusSchema = z
+const stageStatusSchema = z
   .enum(['Pending', 'InProgress', 'Complete', 'Blocked'])
   .meta({ id: 'StageStatus' })
 export type StageStatus = z.output<typeof stageStatusSchema>
