@@ -13,9 +13,8 @@ import {
   registerAccount,
   test,
   updateStages,
+  NEXT_YEAR,
 } from '../support'
-
-const NEXT_YEAR = new Date().getFullYear() + 1
 
 test('check 1: a new settlement has one card at 0% and nine Pending stages', async ({
   openApp,

@@ -7,11 +7,11 @@ import {
   getVisibleText,
   openFirstSettlement,
   pressButtons,
+  sendRequest,
   test,
   updateStages,
+  NEXT_YEAR,
 } from '../support'
-
-const NEXT_YEAR = new Date().getFullYear() + 1
 
 test('check 3: the Lawyer cannot complete Title search while Pre-approval is Pending', async ({
   openApp,
@@ -28,6 +28,16 @@ test('check 3: the Lawyer cannot complete Title search while Pre-approval is Pen
   await page.getByRole('alertdialog').getByRole('button', { name: 'Close' }).click()
   await pressButtons(page, 'Back')
   await expect(page.getByRole('button', { name: /^Title search, Pending/ })).toBeVisible()
+})
+
+test('check 3: the server refuses the same change without the app’s own check', async () => {
+  const purchase = await createPurchase()
+  const { lawyer } = await addProfessionals(purchase)
+  const titleSearch = purchase.settlement.stages.find(({ key }) => key === 'TitleSearch')
+
+  const request = sendRequest(lawyer, 'PATCH', `/stages/${titleSearch?.id}`, { status: 'Complete' })
+
+  await expect(request).rejects.toThrow(/returned 409: .*Complete earlier stages first/)
 })
 
 test('check 4: completing the first three stages gives 33%', async ({ openApp }) => {

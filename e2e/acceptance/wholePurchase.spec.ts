@@ -28,9 +28,8 @@ import {
   pickDateOrTime,
   pressButtons,
   test,
+  NEXT_YEAR,
 } from '../support'
-
-const NEXT_YEAR = new Date().getFullYear() + 1
 
 test('takes a purchase from registration to the release of funds', async ({ openApp }) => {
   test.slow()

@@ -14,7 +14,9 @@ import {
   LONG_ADDRESS,
   LONG_NAME,
   SERVER_ERROR,
+  SETTLEMENT_URL,
 } from './settlementScenes'
+import { captureUnloadedStates } from './taskScenes'
 
 test('members as the owner', async ({ openApp }) => {
   const { buyer, settlement } = await createPurchaseInProgress()
@@ -47,6 +49,27 @@ test('members as a professional', async ({ openApp }) => {
   await pressButtons(page, 'Cancel')
   await page.context().setOffline(true)
   await captureWithText(page, 'back online', 'members-long-offline')
+})
+
+test('members before they load', async ({ openApp }) => {
+  const { buyer, settlement } = await createPurchase()
+  await addMember(buyer, settlement, 'Adviser', 'Tom Keane')
+  const page = await openApp(buyer)
+  await pressButtons(page, 'Notifications')
+  await expect(page.getByRole('alert')).toBeHidden()
+
+  await captureUnloadedStates(page, 'members', SETTLEMENT_URL, () =>
+    page.getByRole('button', { name: 'joined' }).click(),
+  )
+})
+
+test('invite before the document types load', async ({ openApp }) => {
+  const page = await openApp((await createPurchase()).buyer)
+
+  await captureUnloadedStates(page, 'invite', /\/document-types/, async () => {
+    await openFirstSettlement(page)
+    await pressButtons(page, 'Invite the adviser')
+  })
 })
 
 test('invite', async ({ openApp }) => {

@@ -16,14 +16,19 @@ import {
   createPurchaseInProgress,
   LONG_ADDRESS,
   SERVER_ERROR,
+  SETTLEMENT_URL,
 } from './settlementScenes'
-
-const SETTLEMENT_URL = /\/settlements\/[\w-]+$/
 
 test('settlement home', async ({ openApp }) => {
   const purchase = await createPurchaseInProgress()
   const page = await openApp(purchase.buyer)
   await openFirstSettlement(page)
+  const acceptButton = page.getByRole('button', { name: 'Turn on alerts' })
+  await acceptButton.evaluate((button) => button.scrollIntoView())
+  await captureScreen(page, 'settlement-home-alert-prompt')
+
+  await pressButtons(page, 'Not now')
+  await page.getByText('Settlement in').scrollIntoViewIfNeeded()
   await captureWithText(page, 'Confirm the valuation', 'settlement-home')
 
   await cancelPurchase(purchase)
@@ -74,6 +79,9 @@ test('settlement not loaded', async ({ openApp }) => {
   await page.route(SETTLEMENT_URL, (route) => route.fulfill(SERVER_ERROR))
   await openFirstSettlement(page)
   await captureWithText(page, 'We couldn’t load this', 'settlement-home-error')
+
+  await page.getByRole('tab', { name: 'Stages' }).click()
+  await captureWithText(page, 'We couldn’t load this', 'stages-error')
 
   await page.context().setOffline(true)
   await pressButtons(page, 'Back')

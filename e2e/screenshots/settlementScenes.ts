@@ -21,6 +21,8 @@ export const LONG_ADDRESS =
 export const LONG_NAME =
   'Aoibheann Maria-Magdalena Fitzwilliam-Featherstonehaugh de la Cruz Ní Mhurchadha'
 
+export const SETTLEMENT_URL = /\/settlements\/[\w-]+$/
+
 export const SERVER_ERROR = {
   status: 500,
   json: { code: 'INTERNAL_ERROR', message: 'Something went wrong on our side. Try again.' },

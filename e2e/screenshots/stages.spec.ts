@@ -2,12 +2,19 @@ import {
   cancelPurchase,
   completeFirstStages,
   createPurchase,
+  getDateInDays,
   openFirstSettlement,
   pressButtons,
   test,
   updateStages,
 } from '../support'
-import { captureWithText, createPurchaseInProgress, LONG_ADDRESS } from './settlementScenes'
+import {
+  captureWithText,
+  createPurchaseInProgress,
+  LONG_ADDRESS,
+  SETTLEMENT_URL,
+} from './settlementScenes'
+import { captureUnloadedStates } from './taskScenes'
 
 test('stages', async ({ openApp }) => {
   const page = await openApp((await createPurchaseInProgress()).buyer)
@@ -54,6 +61,17 @@ test('stages of a new settlement', async ({ openApp }) => {
   await page.getByRole('textbox', { name: 'Reason' }).fill('Bank')
   await pressButtons(page, 'Mark as blocked')
   await captureWithText(page, 'Use at least 5 characters', 'stage-block-sheet')
+})
+
+test('stage detail before it loads', async ({ openApp }) => {
+  const purchase = await createPurchase()
+  await updateStages(purchase, { PreApproval: { dueDate: getDateInDays(7) } })
+  const page = await openApp(purchase.buyer)
+  await page.getByRole('tab', { name: /^My deadlines/ }).click()
+
+  await captureUnloadedStates(page, 'stage-detail', SETTLEMENT_URL, () =>
+    pressButtons(page, 'Pre-approval'),
+  )
 })
 
 test('stages waiting to sync', async ({ openApp }) => {

@@ -113,8 +113,7 @@ export const captureUnloadedStates = async (
   await captureLoading(page, name)
 
   failRequests()
-  await expect(page.getByRole('heading', { name: 'We couldn’t load this' })).toBeVisible()
-  await captureScreen(page, `${name}-error`)
+  await captureWithText(page, 'We couldn’t load this', `${name}-error`)
 
   await page.context().setOffline(true)
   await page.getByRole('button', { name: 'Retry' }).click()

@@ -16,3 +16,5 @@ export const splitTimestamp = (timestamp: string): { date: string; time: string 
 /** Returns 'YYYY-MM-DD'. */
 export const getDateInDays = (dayCount: number): string =>
   splitTimestamp(getTimestampInHours(dayCount * 24)).date
+
+export const NEXT_YEAR = new Date().getFullYear() + 1
