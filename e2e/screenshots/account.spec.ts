@@ -9,7 +9,8 @@ import {
   sendRequest,
   test,
 } from '../support'
-import { LONG_ADDRESS, LONG_NAME, SERVER_ERROR } from './settlementScenes'
+import { SERVER_ERROR } from './captureStates'
+import { LONG_ADDRESS, LONG_NAME } from './settlementScenarios'
 
 test('account', async ({ openApp }) => {
   const page = await openApp(await registerAccount('Erin Byrne'))

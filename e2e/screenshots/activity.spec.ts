@@ -1,6 +1,6 @@
 import { createPurchase, openFirstSettlement, test, updateStages } from '../support'
-import { captureWithText } from './settlementScenes'
-import { captureUnloadedStates, createBusyPurchase } from './taskScenes'
+import { captureUnloadedStates, captureWithText } from './captureStates'
+import { createBusyPurchase } from './taskScenarios'
 
 test('activity', async ({ openApp }) => {
   const purchase = await createBusyPurchase()

@@ -1,6 +1,6 @@
 import { createPurchase, signIn, test } from '../support'
-import { captureWithText } from './settlementScenes'
-import { captureUnloadedStates, createBusyPurchase } from './taskScenes'
+import { captureUnloadedStates, captureWithText } from './captureStates'
+import { createBusyPurchase } from './taskScenarios'
 
 const tabOptions = { name: /^My deadlines/ }
 

@@ -8,8 +8,8 @@ import {
   test,
   uploadVersion,
 } from '../support'
-import { createVault, waitForToastToHide } from './documentScenes'
-import { captureWithText } from './settlementScenes'
+import { captureWithText } from './captureStates'
+import { createVault, waitForToastToHide } from './documentScenarios'
 
 test('document, as its verifier', async ({ openApp }) => {
   const { buyer, adviser, statement } = await createVault()

@@ -8,8 +8,8 @@ import {
   pressButtons,
   test,
 } from '../support'
-import { createVault, LONG_TITLE, waitForToastToHide } from './documentScenes'
-import { captureWithText, SERVER_ERROR } from './settlementScenes'
+import { captureWithText, SERVER_ERROR } from './captureStates'
+import { createVault, LONG_TITLE, waitForToastToHide } from './documentScenarios'
 
 test('upload of a file', async ({ openApp }) => {
   const page = await openApp((await createVault()).buyer)

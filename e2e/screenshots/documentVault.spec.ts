@@ -11,8 +11,8 @@ import {
   test,
   uploadDocument,
 } from '../support'
-import { createVault, LONG_TITLE, waitForToastToHide } from './documentScenes'
-import { captureWithText, SERVER_ERROR } from './settlementScenes'
+import { captureWithText, SERVER_ERROR } from './captureStates'
+import { createVault, LONG_TITLE, waitForToastToHide } from './documentScenarios'
 
 const LIST_URL = '**/documents?*'
 

@@ -8,15 +8,13 @@ import {
   registerAccount,
   test,
 } from '../support'
+import { captureUnloadedStates, captureWithText, SERVER_ERROR } from './captureStates'
 import {
-  captureWithText,
   createPurchaseInProgress,
   LONG_ADDRESS,
   LONG_NAME,
-  SERVER_ERROR,
   SETTLEMENT_URL,
-} from './settlementScenes'
-import { captureUnloadedStates } from './taskScenes'
+} from './settlementScenarios'
 
 test('members as the owner', async ({ openApp }) => {
   const { buyer, settlement } = await createPurchaseInProgress()

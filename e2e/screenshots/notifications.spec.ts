@@ -6,14 +6,9 @@ import {
   test,
   updateStages,
 } from '../support'
-import { waitForToastToHide } from './documentScenes'
-import { captureWithText } from './settlementScenes'
-import {
-  captureUnloadedStates,
-  createBusyPurchase,
-  updateTask,
-  waitForDeadlineAlert,
-} from './taskScenes'
+import { captureUnloadedStates, captureWithText } from './captureStates'
+import { waitForToastToHide } from './documentScenarios'
+import { createBusyPurchase, updateTask, waitForDeadlineAlert } from './taskScenarios'
 
 test('notifications', async ({ openApp }) => {
   const { buyer, adviser, lawyer, settlement, insuranceTask } = await createBusyPurchase()

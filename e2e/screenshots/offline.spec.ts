@@ -10,7 +10,7 @@ import {
   sendRequest,
   test,
 } from '../support'
-import { captureWithText } from './settlementScenes'
+import { captureWithText } from './captureStates'
 
 const createPurchaseWithTasks = async () => {
   const { buyer, settlement } = await createPurchase()

@@ -8,8 +8,8 @@ import {
   sendRequest,
   test,
 } from '../support'
-import { LONG_TITLE, markAllRead, waitForToastToHide } from './documentScenes'
-import { captureWithText, SERVER_ERROR } from './settlementScenes'
+import { captureWithText, SERVER_ERROR } from './captureStates'
+import { LONG_TITLE, markAllRead, waitForToastToHide } from './documentScenarios'
 
 const LIST_URL = '**/queries?*'
 const MESSAGES_URL = '**/queries/*/messages*'

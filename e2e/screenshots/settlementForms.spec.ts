@@ -10,13 +10,8 @@ import {
   registerAccount,
   test,
 } from '../support'
-import {
-  captureWithText,
-  createPurchaseInProgress,
-  LONG_ADDRESS,
-  SERVER_ERROR,
-  SETTLEMENT_URL,
-} from './settlementScenes'
+import { captureLoading, captureWithText, SERVER_ERROR } from './captureStates'
+import { createPurchaseInProgress, LONG_ADDRESS, SETTLEMENT_URL } from './settlementScenarios'
 
 test('create settlement', async ({ openApp }) => {
   const page = await openApp(await registerAccount('Erin Byrne'))
@@ -92,8 +87,7 @@ test('move settlement date without a preview', async ({ openApp }) => {
 
   await page.route(/reschedule-preview/, () => {})
   await pickDateOrTime(dateField, getDateInDays(38))
-  await expect(page.getByLabel('Loading')).toBeVisible()
-  await captureScreen(page, 'settlement-move-loading')
+  await captureLoading(page, 'settlement-move')
 
   await page.route(/reschedule-preview/, (route) => route.fulfill(SERVER_ERROR))
   await pickDateOrTime(dateField, getDateInDays(39))

@@ -11,13 +11,8 @@ import {
   test,
   updateStages,
 } from '../support'
-import {
-  captureWithText,
-  createPurchaseInProgress,
-  LONG_ADDRESS,
-  SERVER_ERROR,
-  SETTLEMENT_URL,
-} from './settlementScenes'
+import { captureLoading, captureWithText, SERVER_ERROR } from './captureStates'
+import { createPurchaseInProgress, LONG_ADDRESS, SETTLEMENT_URL } from './settlementScenarios'
 
 test('settlement home', async ({ openApp }) => {
   const purchase = await createPurchaseInProgress()
@@ -90,8 +85,7 @@ test('settlement not loaded', async ({ openApp }) => {
 
   await page.route(SETTLEMENT_URL, () => {})
   await page.context().setOffline(false)
-  await expect(page.getByLabel('Loading')).toBeVisible()
-  await captureScreen(page, 'settlement-home-loading')
+  await captureLoading(page, 'settlement-home')
 
   await page.getByRole('tab', { name: 'Stages' }).click()
   await captureScreen(page, 'stages-loading')

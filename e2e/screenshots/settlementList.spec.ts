@@ -9,7 +9,8 @@ import {
   signIn,
   test,
 } from '../support'
-import { captureWithText, LONG_ADDRESS, SERVER_ERROR } from './settlementScenes'
+import { captureLoading, captureWithText, SERVER_ERROR } from './captureStates'
+import { LONG_ADDRESS } from './settlementScenarios'
 
 const LIST_URL = /\/settlements\?/
 
@@ -47,8 +48,7 @@ test('settlements loading', async ({ openApp }) => {
   const page = await openApp()
   await page.route(LIST_URL, () => {})
   await signIn(page, await registerAccount('Erin Byrne'))
-  await expect(page.getByLabel('Loading')).toBeVisible()
-  await captureScreen(page, 'settlements-loading')
+  await captureLoading(page, 'settlements')
 })
 
 test('settlements not loaded', async ({ openApp }) => {

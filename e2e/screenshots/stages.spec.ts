@@ -8,13 +8,8 @@ import {
   test,
   updateStages,
 } from '../support'
-import {
-  captureWithText,
-  createPurchaseInProgress,
-  LONG_ADDRESS,
-  SETTLEMENT_URL,
-} from './settlementScenes'
-import { captureUnloadedStates } from './taskScenes'
+import { captureUnloadedStates, captureWithText } from './captureStates'
+import { createPurchaseInProgress, LONG_ADDRESS, SETTLEMENT_URL } from './settlementScenarios'
 
 test('stages', async ({ openApp }) => {
   const page = await openApp((await createPurchaseInProgress()).buyer)

@@ -6,9 +6,9 @@ import {
   sendRequest,
   test,
 } from '../support'
-import { waitForToastToHide } from './documentScenes'
-import { captureWithText } from './settlementScenes'
-import { captureUnloadedStates, createBusyPurchase } from './taskScenes'
+import { captureUnloadedStates, captureWithText } from './captureStates'
+import { waitForToastToHide } from './documentScenarios'
+import { createBusyPurchase } from './taskScenarios'
 
 test('task detail', async ({ openApp }) => {
   const { buyer, insuranceTask } = await createBusyPurchase()

@@ -7,9 +7,9 @@ import {
   pressButtons,
   test,
 } from '../support'
-import { waitForToastToHide } from './documentScenes'
-import { captureWithText } from './settlementScenes'
-import { captureUnloadedStates, createBusyPurchase, createLongTextPurchase } from './taskScenes'
+import { captureUnloadedStates, captureWithText } from './captureStates'
+import { waitForToastToHide } from './documentScenarios'
+import { createBusyPurchase, createLongTextPurchase } from './taskScenarios'
 
 test('task list', async ({ openApp }) => {
   const page = await openApp((await createBusyPurchase()).buyer)

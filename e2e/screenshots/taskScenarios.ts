@@ -1,10 +1,7 @@
-import type { Page } from '@playwright/test'
-
 import type { NotificationPage, Task, UpdateTaskBody } from '@/types/api'
 
 import {
   addProfessionals,
-  captureScreen,
   createPurchase,
   createTask,
   expect,
@@ -15,8 +12,9 @@ import {
   updateStages,
   type Account,
 } from '../support'
-import { LONG_TITLE, markAllRead } from './documentScenes'
-import { captureWithText, LONG_ADDRESS, SERVER_ERROR } from './settlementScenes'
+import { captureWithText, SERVER_ERROR } from './captureStates'
+import { LONG_TITLE, markAllRead } from './documentScenarios'
+import { LONG_ADDRESS } from './settlementScenarios'
 
 export const updateTask = (member: Account, task: Task, body: UpdateTaskBody) =>
   sendRequest(member, 'PATCH', `/tasks/${task.id}`, body)
@@ -92,30 +90,4 @@ export const createLongTextPurchase = async () => {
   await waitForDeadlineAlert(buyer, task)
   await markAllRead(buyer)
   return purchase
-}
-
-const captureLoading = async (page: Page, name: string) => {
-  await expect(page.getByLabel('Loading').filter({ visible: true }).last()).toBeVisible()
-  await captureScreen(page, `${name}-loading`)
-}
-
-/** Captures a screen while its request to `url` is pending, then failed, then retried offline. */
-export const captureUnloadedStates = async (
-  page: Page,
-  name: string,
-  url: RegExp,
-  openScreen: () => Promise<void>,
-) => {
-  let failRequests = () => {}
-  const failure = new Promise<void>((resolve) => (failRequests = resolve))
-  await page.route(url, (route) => failure.then(() => route.fulfill(SERVER_ERROR)))
-  await openScreen()
-  await captureLoading(page, name)
-
-  failRequests()
-  await captureWithText(page, 'We couldn’t load this', `${name}-error`)
-
-  await page.context().setOffline(true)
-  await page.getByRole('button', { name: 'Retry' }).click()
-  await captureWithText(page, 'Not saved on this phone yet', `${name}-never-loaded`)
 }
