@@ -145,6 +145,7 @@ test('removes the settlement and its edits from a member revoked while offline',
   await expect(getTaskCheckbox(page)).toBeVisible()
   await page.context().setOffline(true)
   await getTaskCheckbox(page).click()
+  await expect(getVisibleText(page, '1 to sync')).toBeVisible()
   await sendRequest(buyer, 'DELETE', `/settlements/${settlement.id}/members/${adviser.id}`)
 
   await page.context().setOffline(false)

@@ -1,7 +1,7 @@
 import type { Notification } from '@/types/api'
 
 /** Records which notifications a channel has already presented. */
-export interface PresentationLog {
+interface PresentationLog {
   /** A set and not a highest id, because notifications can commit out of id order. */
   ids: string[]
   /** Notifications created up to this time lay beyond a full page, whose summary covered them. */

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native'
-
 import { buildSettlement, buildTask, SETTLEMENT_ID } from '../../../dev/server/builders'
 import { renderApp } from '../../support/renderApp'
 import type { DeviceOptions } from '../../support/testDevice'
