@@ -12,7 +12,6 @@ import {
   updateStages,
   type Account,
 } from '../support'
-import { captureWithText, SERVER_ERROR } from './captureStates'
 import { LONG_TITLE, markAllRead } from './documentScenarios'
 import { LONG_ADDRESS } from './settlementScenarios'
 
