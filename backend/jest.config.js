@@ -9,6 +9,8 @@ export default {
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
   globalSetup: '<rootDir>/__tests__/support/checkSettings.js',
   testTimeout: 60_000,
+  // On a busy machine, a worker can take longer than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   // A worker holds up to 15 connections, and PostgreSQL allows 100 by default.
   maxWorkers: Math.min(availableParallelism(), 4),
 }
