@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 
 import { FieldOutline, fieldPadding } from '@/components/form/FieldOutline'
-import { DISABLED_OPACITY, typography } from '@/config/theme'
+import { DISABLED_OPACITY, spacing, typography } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 
 interface OutlinedInputProps extends Omit<TextInputProps, 'editable' | 'onFocus' | 'style'> {
@@ -68,10 +68,12 @@ const styles = StyleSheet.create({
     fontFamily: typography.field.fontFamily,
     fontSize: typography.field.fontSize,
   },
+  // The margin keeps scrolled text clear of the label and the outline.
   multiline: {
-    minHeight: 104,
-    maxHeight: 160,
-    paddingVertical: fieldPadding.vertical,
+    minHeight: 88,
+    maxHeight: 144,
+    marginVertical: spacing.sm,
+    paddingVertical: fieldPadding.vertical - spacing.sm,
     textAlignVertical: 'top',
   },
 })
