@@ -14,6 +14,7 @@ import type { SessionManager, SignedInState } from '@/offline/SessionManager'
 import type { User } from '@/types/api'
 
 import { createSession } from '../../dev/server/sessions'
+import { advanceClock } from './deviceState'
 import { createTestDevice, type DeviceOptions } from './testDevice'
 
 /** Runs `useResult`, while signed in, on the real data layer with its banners and toasts. */
@@ -73,7 +74,7 @@ export const renderDataHook = async <Result,>(useResult: () => Result, options?:
       screen.unmount()
       await launchApp()
     },
-    /** Waits until the queue is empty, and every mounted query is current and saved. */
+    /** Waits until the queue is empty, and every mounted query is current, saved and rendered. */
     waitForSync: async () => {
       await waitFor(() => {
         const pendingQueries = getManager()
@@ -87,6 +88,8 @@ export const renderDataHook = async <Result,>(useResult: () => Result, options?:
         expect(pendingQueries.map(({ queryKey }) => queryKey)).toEqual([])
       })
       await getEngine().persister.flush()
+      // TanStack Query notifies components from a zero-delay timer.
+      await advanceClock(0)
     },
   }
 }
