@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import {
   buildNotification,
@@ -64,4 +65,15 @@ it('opens a saved settlement under the offline banner after a restart with no ne
 
   expect(screen.getByRole('heading', { name: '14 Harbour View' })).toBeVisible()
   expect(screen.getByText('Offline – showing saved data')).toBeVisible()
+})
+
+it('tells a screen reader when the app goes offline', async () => {
+  const { setOnline } = await renderApp()
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear()
+
+  await setOnline(false)
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Offline – showing saved data',
+  )
 })

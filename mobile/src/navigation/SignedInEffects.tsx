@@ -1,6 +1,9 @@
 import { useAlertTaps } from '@/alerts/useAlertTaps'
 import { useDeviceAlerts } from '@/alerts/useDeviceAlerts'
 import { useNotificationToasts } from '@/alerts/useNotificationToasts'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { useIsOnline } from '@/hooks/useIsOnline'
+import { translate } from '@/lang/i18n'
 
 /**
  * Runs the notification toasts and device alerts from sign-in to sign-out. It mounts after the
@@ -10,6 +13,10 @@ export const SignedInEffects = (): null => {
   useAlertTaps()
   useNotificationToasts()
   useDeviceAlerts()
+
+  // Every mounted screen has an offline banner, so its text is announced from here, once.
+  const isOnline = useIsOnline()
+  useAnnouncement(isOnline ? undefined : translate('common.offlineBanner.message'))
 
   return null
 }

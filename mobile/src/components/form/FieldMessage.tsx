@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/Text'
 import { spacing } from '@/config/theme'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 
 interface FieldMessageProps {
   error?: string
@@ -19,9 +20,7 @@ export const FieldMessage = ({
   const message = error || helperText
   const tone = error ? 'danger' : 'neutral'
 
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error)
-  }, [error])
+  useAnnouncement(error)
 
   if (!message && !counterText) return null
 

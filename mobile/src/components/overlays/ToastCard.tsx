@@ -42,7 +42,7 @@ export const ToastCard = ({
       >
         <IconTile icon={icon} tone={tone} />
         <View style={styles.lines}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={4}>
             {title}
           </Text>
           {body ? (

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/buttons/IconButton'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/config/theme'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
 import { joinLabels } from '@/utils/text'
@@ -26,9 +27,8 @@ export const NoticeBanner = ({
   onDismiss,
 }: NoticeBannerProps): ReactElement => {
   const { color, tint } = useTheme().tones[tone]
-  const announcement = joinLabels(title, body, caption)
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement])
+  useAnnouncement(joinLabels(title, body, caption))
 
   return (
     <View style={[styles.banner, { backgroundColor: tint }]}>

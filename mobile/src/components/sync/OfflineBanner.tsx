@@ -23,12 +23,7 @@ export const OfflineBanner = ({ pendingCount }: OfflineBannerProps): ReactElemen
   const { color, tint } = useTheme().tones.warning
 
   return (
-    <View
-      accessible
-      role="status"
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: tint }]}
-    >
+    <View accessible role="status" style={[styles.banner, { backgroundColor: tint }]}>
       <Icon name="cloud-off" color={color} size={18} />
       <Text {...textProps} style={styles.message}>
         {translate('common.offlineBanner.message')}

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { HouseIllustration } from '@/components/illustrations/HouseIllustration'
 import { Card } from '@/components/layout/Card'
@@ -7,6 +7,7 @@ import { RoleChip } from '@/components/RoleChip'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { Text } from '@/components/Text'
 import { spacing } from '@/config/theme'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import { translate } from '@/lang/i18n'
 import type { InvitePreview } from '@/types/api'
@@ -28,11 +29,8 @@ export const InvitePreviewCard = ({
   const isShortWindow = useIsShortWindow()
   const { firstLine, locality } = splitAddress(address)
   const invitation = translate('members.join.invitation', { name: inviter.displayName })
-  const announcement = joinLabels(firstLine, invitation, translate(`common.roles.${role}`))
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement)
-  }, [announcement])
+  useAnnouncement(joinLabels(firstLine, invitation, translate(`common.roles.${role}`)))
 
   return (
     <Card>
