@@ -9,7 +9,8 @@ CREATE TABLE mail_outbox (
   created_at timestamptz(3) NOT NULL,
   sent_at timestamptz(3)
 );
-CREATE INDEX ON mail_outbox (user_id, kind, sent_at);
+CREATE INDEX ON mail_outbox (user_id);
+CREATE INDEX ON mail_outbox (sent_at);
 CREATE INDEX ON mail_outbox (kind, next_attempt_at) WHERE sent_at IS NULL;
 CREATE UNIQUE INDEX one_unsent_digest ON mail_outbox (user_id)
   WHERE kind = 'Digest' AND sent_at IS NULL;

@@ -31,18 +31,24 @@ export const deleteUnsentResetMail = async (client: Queryable, userId: string): 
   )
 }
 
-/** Enqueues a digest for each user who has pending notifications and no unsent digest. */
+/**
+ * Enqueues a digest for each user who has pending notifications and no unsent digest. It groups
+ * instead of joining: a join planned while the outbox is empty would rescan it for every user.
+ */
 export const enqueueDigests = async (client: Queryable, now: Date): Promise<void> => {
   await client.execute(
     `INSERT INTO mail_outbox (user_id, kind, created_at, next_attempt_at)
-     SELECT user_id, 'Digest', $1, greatest($2, last_sent_at + make_interval(mins => $3))
-     FROM (SELECT DISTINCT user_id FROM notifications WHERE is_digest_pending AND read_at IS NULL)
-       AS recipients,
-       LATERAL (
-         SELECT max(sent_at) AS last_sent_at, count(*) - count(sent_at) AS unsent_count
-         FROM mail_outbox WHERE user_id = recipients.user_id AND kind = 'Digest'
-       ) AS digests
-     WHERE unsent_count = 0
+     SELECT user_id, 'Digest', $1, greatest($2, max(sent_at) + make_interval(mins => $3))
+     FROM (
+       SELECT user_id, 'Notification' AS source, NULL AS sent_at FROM notifications
+       WHERE is_digest_pending AND read_at IS NULL
+       UNION ALL
+       SELECT user_id, 'Digest', sent_at FROM mail_outbox
+       WHERE kind = 'Digest'
+         AND (sent_at IS NULL OR sent_at > $1::timestamptz - make_interval(mins => $3))
+     ) AS candidates
+     GROUP BY user_id
+     HAVING bool_or(source = 'Notification') AND NOT bool_or(source = 'Digest' AND sent_at IS NULL)
      ORDER BY user_id
      ON CONFLICT DO NOTHING`,
     [now, addSeconds(now, DIGEST_DELAY_SECONDS), DIGEST_INTERVAL_MINUTES],
