@@ -4,6 +4,7 @@ import {
   createInvite,
   createSettlement,
   expect,
+  getVisibleText,
   pressButtons,
   registerAccount,
   sendRequest,
@@ -112,7 +113,7 @@ test('privacy screens offline', async ({ openApp }) => {
   const page = await openApp(await registerAccount('Erin Byrne'))
   await page.context().setOffline(true)
   await pressButtons(page, 'Account', 'Privacy centre')
-  await expect(page.getByText('Not saved on this phone yet')).toBeVisible()
+  await expect(getVisibleText(page, 'Not saved on this phone yet')).toBeVisible()
   await captureScreen(page, 'privacy-centre-offline')
 
   await pressButtons(page, 'Delete account')
