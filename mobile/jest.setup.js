@@ -16,6 +16,12 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }))
 
+// Tests provoke failures on purpose, and the real logger would report each as a warning.
+jest.mock('@/utils/logger', () => {
+  const logError = jest.fn()
+  return { logError, logRejection: (message) => (error) => void logError(message, error) }
+})
+
 // A warning, such as React's for an update outside `act`, fails the test that caused it.
 for (const methodName of ['error', 'warn']) {
   const consoleSpy = jest.fn()

@@ -9,6 +9,7 @@ import {
 import { summarizeNotifications } from '@/alerts/summarizeNotifications'
 import type { PushGateway } from '@/gateways/types'
 import type { Notification, ScheduledAlert } from '@/types/api'
+import { logRejection } from '@/utils/logger'
 
 const coversNotification = (alert: ScheduledAlert, notification: Notification): boolean =>
   alert.deadlines.some(
@@ -96,7 +97,7 @@ export class DeviceAlertDispatcher {
         // Sign-out cancels every alert, but an operation in flight can add more afterwards.
         if (!this.isSignedIn()) await this.push.cancelAll()
       })
-      .catch(noop)
+      .catch(logRejection('A device alert operation failed'))
 
     return this.lastOperation
   }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { noop, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useCallback, useEffect } from 'react'
 
 import { useHttp, useSyncEngine } from '@/context/SessionContext'
@@ -17,6 +17,7 @@ import {
   markNotificationsRead,
 } from '@/services/notificationService'
 import type { MarkReadBody, Notification, NotificationKind } from '@/types/api'
+import { logRejection } from '@/utils/logger'
 
 interface NotificationFilter {
   kind?: NotificationKind
@@ -90,6 +91,6 @@ export const useMarkReadOnOpen = (refId: string): void => {
 
   useEffect(() => {
     // After a failure they stay unread, and the next visit marks them.
-    if (shouldMark) markRead({ refId }).catch(noop)
+    if (shouldMark) markRead({ refId }).catch(logRejection('Marking notifications read failed'))
   }, [shouldMark, markRead, refId, newestUnreadId])
 }

@@ -1,8 +1,9 @@
-import { noop, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { useSyncEngine } from '@/context/SessionContext'
 import { transientQueryOptions } from '@/offline/cache/createQueryClient'
 import { queryKeys } from '@/offline/cache/queryKeys'
+import { logRejection } from '@/utils/logger'
 
 /**
  * A small value in the user's encrypted storage, shared by every caller with the same `name`. It is
@@ -26,7 +27,7 @@ export const useStoredValue = <Value extends object | boolean>(
 
   const saveValue = (value: Value): void => {
     queryClient.setQueryData(queryKey, value)
-    storage.write(name, value).catch(noop)
+    storage.write(name, value).catch(logRejection('Saving a stored value failed'))
   }
 
   return [data, saveValue]

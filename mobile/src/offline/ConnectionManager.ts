@@ -7,6 +7,7 @@ import { checkHealth } from '@/services/healthService'
 import { hasErrorKind } from '@/services/http/ApiError'
 import type { SessionSource } from '@/services/http/createHttpClient'
 import type { LiveMessage } from '@/types/api'
+import { logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
 
 const PROBE_INTERVAL_MS = 3000
@@ -129,7 +130,9 @@ export class ConnectionManager {
     if (this.reauthorizeTimer !== undefined) return
     this.reauthorizeTimer = setTimeout(async () => {
       // After a failed refresh the handshake is refused again, which schedules the next attempt.
-      await this.options.sessionSource.refreshSession().catch(noop)
+      await this.options.sessionSource
+        .refreshSession()
+        .catch(logRejection('Refreshing the session failed'))
       this.reauthorizeTimer = undefined
       this.liveConnection?.reconnect()
     }, this.reauthorizeDelayMs)

@@ -1,4 +1,4 @@
-import { noop, onlineManager } from '@tanstack/react-query'
+import { onlineManager } from '@tanstack/react-query'
 import type { AxiosInstance } from 'axios'
 
 import type { Gateways } from '@/gateways/types'
@@ -11,6 +11,7 @@ import { ApiError, hasErrorCode } from '@/services/http/ApiError'
 import { createHttpClient, type SessionSource } from '@/services/http/createHttpClient'
 import { SessionStore } from '@/services/http/SessionStore'
 import type { Session, User } from '@/types/api'
+import { logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
 import { hideToast, showToast } from '@/utils/toast'
 
@@ -42,7 +43,7 @@ export class SessionManager implements SessionSource {
 
   /** Opens the saved session, if any, without a request. */
   async start(): Promise<void> {
-    this.gateways.files.clearLocalCopies().catch(noop)
+    this.gateways.files.clearLocalCopies().catch(logRejection('Deleting local file copies failed'))
     await this.sessionStore.restore()
 
     const session = this.getSession()
@@ -85,7 +86,10 @@ export class SessionManager implements SessionSource {
   /** Erases the user's data from the device. Offline, the server's session is left to expire. */
   async signOut(): Promise<void> {
     const session = this.getSession()
-    if (session) logOut(this.http, session.refreshToken).catch(noop)
+    if (session)
+      logOut(this.http, session.refreshToken).catch(
+        logRejection('Ending the server session failed'),
+      )
     await this.endSession((engine) => engine.storage.erase())
   }
 

@@ -1,4 +1,4 @@
-import { noop, onlineManager, type QueryClient } from '@tanstack/react-query'
+import { onlineManager, type QueryClient } from '@tanstack/react-query'
 import type { AxiosInstance } from 'axios'
 
 import type { Gateways, Unsubscribe } from '@/gateways/types'
@@ -19,6 +19,7 @@ import { hasErrorKind, type ApiError } from '@/services/http/ApiError'
 import type { SessionSource } from '@/services/http/createHttpClient'
 import type { LiveMessage, RecordKind, User } from '@/types/api'
 import { showErrorToast } from '@/utils/errorToast'
+import { logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
 import { showToast, type ToastContent } from '@/utils/toast'
 
@@ -98,7 +99,10 @@ export class SyncEngine {
 
   /** Unreadable storage leaves the app working from the server alone. */
   async restore(): Promise<void> {
-    await Promise.all([this.queue.restore().catch(noop), this.persister.restore().catch(noop)])
+    await Promise.all([
+      this.queue.restore().catch(logRejection('Restoring the edit queue failed')),
+      this.persister.restore().catch(logRejection('Restoring the cache failed')),
+    ])
   }
 
   start(): void {
@@ -189,7 +193,7 @@ export class SyncEngine {
   private resynchronize(): void {
     void this.queue.flush()
     this.scheduler.scheduleAll()
-    this.access.verifyCachedSettlements().catch(noop)
-    this.options.refetchUser().catch(noop)
+    this.access.verifyCachedSettlements().catch(logRejection('Verifying settlement access failed'))
+    this.options.refetchUser().catch(logRejection('Refetching the user failed'))
   }
 }

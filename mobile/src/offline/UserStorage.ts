@@ -1,6 +1,5 @@
-import { noop } from '@tanstack/react-query'
-
 import type { Gateways } from '@/gateways/types'
+import { logRejection } from '@/utils/logger'
 
 type StorageGateways = Pick<Gateways, 'storage' | 'secureStorage' | 'crypto'>
 
@@ -45,7 +44,7 @@ export class UserStorage {
   ) {
     this.prefix = `${ENTRY_PREFIX}${userId}:`
     this.encryptionKey = loadEncryptionKey(gateways, userId)
-    this.lastWrite = this.encryptionKey.catch(noop)
+    this.lastWrite = this.encryptionKey.catch(logRejection('Loading the encryption key failed'))
   }
 
   async listNames(namePrefix: string): Promise<string[]> {
@@ -102,7 +101,7 @@ export class UserStorage {
   private async enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
     if (this.isClosed) throw new Error('UserStorage cannot be written after erase()')
     const result = this.lastWrite.then(write)
-    this.lastWrite = result.catch(noop)
+    this.lastWrite = result.catch(logRejection('A storage write failed'))
     return result
   }
 }

@@ -1,14 +1,10 @@
-import {
-  noop,
-  type QueryCacheNotifyEvent,
-  type QueryClient,
-  type QueryKey,
-} from '@tanstack/react-query'
+import { type QueryCacheNotifyEvent, type QueryClient, type QueryKey } from '@tanstack/react-query'
 
 import type { Unsubscribe } from '@/gateways/types'
 import { getScopeSettlementId } from '@/offline/cache/queryKeys'
 import { isPaged } from '@/offline/cache/rows'
 import type { UserStorage } from '@/offline/UserStorage'
+import { logRejection } from '@/utils/logger'
 
 /** Increment when a query key or the shape of cached data changes. Other versions are deleted. */
 const CACHE_VERSION = 1
@@ -79,7 +75,9 @@ export class CachePersister {
 
   /** Resolves when every change so far is in storage. A storage failure costs only saved data. */
   flush(): Promise<void> {
-    this.lastFlush = this.lastFlush.then(() => this.saveChangedQueries()).catch(noop)
+    this.lastFlush = this.lastFlush
+      .then(() => this.saveChangedQueries())
+      .catch(logRejection('Saving the cache failed'))
     return this.lastFlush
   }
 

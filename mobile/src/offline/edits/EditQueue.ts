@@ -1,9 +1,8 @@
-import { noop } from '@tanstack/react-query'
-
 import { dependsOnEdit } from '@/offline/edits/changedFields'
 import type { Edit } from '@/offline/edits/types'
 import type { UserStorage } from '@/offline/UserStorage'
 import { ApiError } from '@/services/http/ApiError'
+import { logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
 
 /** A change to the shape of `Edit` needs a new version and a migration of the saved entries. */
@@ -108,7 +107,9 @@ export class EditQueue {
     this.edits.setState(remainingEdits)
 
     // An entry that stays in storage is replayed at the next launch, which the server ignores.
-    await this.options.storage.remove(removedEdits.map(getEntryName)).catch(noop)
+    await this.options.storage
+      .remove(removedEdits.map(getEntryName))
+      .catch(logRejection('Removing queue entries failed'))
   }
 
   /** Saved edits stay in storage, including one in flight. */
