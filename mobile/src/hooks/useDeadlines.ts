@@ -15,15 +15,15 @@ import { usePendingEdits } from '@/hooks/useEdits'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listUniqueRows } from '@/offline/cache/rows'
 import type { Syncable } from '@/offline/edits/types'
-import { applyEditsToAlerts } from '@/offline/overlays/alertOverlay'
+import { applyEditsToAlerts } from '@/offline/predictions/alertPredictions'
 import {
   applyEditsToDeadlinePages,
   applyEditsToDeadlines,
   countDeadlines,
   type CountedDeadlinePage,
   type DeadlinePages,
-} from '@/offline/overlays/deadlineOverlay'
-import { markWaitingRows } from '@/offline/overlays/markWaitingRows'
+} from '@/offline/predictions/deadlinePredictions'
+import { markWaitingRows } from '@/offline/predictions/markWaitingRows'
 import {
   getDeadlineCounts,
   listDeadlines,

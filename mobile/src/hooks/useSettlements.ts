@@ -16,8 +16,11 @@ import { transientQueryOptions } from '@/offline/cache/createQueryClient'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listCachedRows, listUniqueRows, type PagedRows } from '@/offline/cache/rows'
 import type { Syncable } from '@/offline/edits/types'
-import { markWaitingRows } from '@/offline/overlays/markWaitingRows'
-import { applyEditsToCards, applyEditsToSettlement } from '@/offline/overlays/settlementOverlay'
+import { markWaitingRows } from '@/offline/predictions/markWaitingRows'
+import {
+  applyEditsToCards,
+  applyEditsToSettlement,
+} from '@/offline/predictions/settlementPredictions'
 import { MAX_PAGE_SIZE } from '@/services/http/requests'
 import {
   getSettlement,

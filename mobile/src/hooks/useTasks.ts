@@ -13,13 +13,13 @@ import { usePendingEdits } from '@/hooks/useEdits'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { findCachedRow, listUniqueRows, type PagedRows } from '@/offline/cache/rows'
 import type { Syncable } from '@/offline/edits/types'
-import { markWaitingRow, markWaitingRows } from '@/offline/overlays/markWaitingRows'
+import { markWaitingRow, markWaitingRows } from '@/offline/predictions/markWaitingRows'
 import {
   applyEditsToDoneTasks,
   applyEditsToOpenTasks,
   applyEditsToTask,
   type TaskView,
-} from '@/offline/overlays/taskOverlay'
+} from '@/offline/predictions/taskPredictions'
 import { readAllPages } from '@/services/http/requests'
 import { getTask, listTasks } from '@/services/taskService'
 import type { Task } from '@/types/api'

@@ -1,4 +1,4 @@
-import type { TaskView } from '@/offline/overlays/taskOverlay'
+import type { TaskView } from '@/offline/predictions/taskPredictions'
 import { describeReminderPlan, listReminderSteps } from '@/screens/tasks/reminders'
 
 import { buildTask } from '../../../dev/server/builders'

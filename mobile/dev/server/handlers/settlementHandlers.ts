@@ -1,4 +1,4 @@
-import { summarizeStages } from '@/offline/overlays/settlementOverlay'
+import { summarizeStages } from '@/offline/predictions/settlementPredictions'
 import type { Invite, Settlement, SettlementSummary } from '@/types/api'
 import { matchesSearch } from '@/utils/search'
 

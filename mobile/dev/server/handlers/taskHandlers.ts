@@ -1,7 +1,7 @@
 import { buildStagePatch } from '@/offline/edits/stageEdits'
 import { getInvolvement, toDeadline } from '@/offline/edits/taskEdits'
-import { compareByDueTime, countDeadlines } from '@/offline/overlays/deadlineOverlay'
-import { summarizeStages } from '@/offline/overlays/settlementOverlay'
+import { compareByDueTime, countDeadlines } from '@/offline/predictions/deadlinePredictions'
+import { summarizeStages } from '@/offline/predictions/settlementPredictions'
 import type { Involvement } from '@/services/deadlineService'
 import type { Deadline } from '@/types/api'
 

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query'
 
 import { getScopeSettlementId, queryKeys } from '@/offline/cache/queryKeys'
 import { listCachedRows, updateCachedRows } from '@/offline/cache/rows'
-import { filterAlertDeadlines } from '@/offline/overlays/alertOverlay'
+import { filterAlertDeadlines } from '@/offline/predictions/alertPredictions'
 import type {
   Deadline,
   Notification,

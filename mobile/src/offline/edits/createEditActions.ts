@@ -13,7 +13,7 @@ import {
   type TaskEditContext,
 } from '@/offline/edits/taskEdits'
 import type { Syncable } from '@/offline/edits/types'
-import { applyEditsToSettlement } from '@/offline/overlays/settlementOverlay'
+import { applyEditsToSettlement } from '@/offline/predictions/settlementPredictions'
 import type { CreateTaskBody, Deadline, Stage, Task, TaskFields, User } from '@/types/api'
 
 /** Each action shows on every screen at once, and reaches the server through the edit queue. */

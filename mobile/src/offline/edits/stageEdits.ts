@@ -1,6 +1,6 @@
 import { pickChangedFields, pickExpectedValues } from '@/offline/edits/changedFields'
 import type { UpdateStageEdit } from '@/offline/edits/types'
-import { summarizeStages } from '@/offline/overlays/settlementOverlay'
+import { summarizeStages } from '@/offline/predictions/settlementPredictions'
 import type { Deadline, Settlement, Stage, UpdateStageBody } from '@/types/api'
 import { combineDateAndTime } from '@/utils/dates'
 

@@ -3,15 +3,21 @@ import type { QueryClient } from '@tanstack/react-query'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listCachedRows, updateCachedRows } from '@/offline/cache/rows'
 import type { Edit } from '@/offline/edits/types'
-import { applyEditsToAlerts } from '@/offline/overlays/alertOverlay'
-import { applyEditsToDeadlinePages, type DeadlinePages } from '@/offline/overlays/deadlineOverlay'
-import { applyEditsToCards, applyEditsToSettlement } from '@/offline/overlays/settlementOverlay'
+import { applyEditsToAlerts } from '@/offline/predictions/alertPredictions'
+import {
+  applyEditsToDeadlinePages,
+  type DeadlinePages,
+} from '@/offline/predictions/deadlinePredictions'
+import {
+  applyEditsToCards,
+  applyEditsToSettlement,
+} from '@/offline/predictions/settlementPredictions'
 import {
   applyEditsToDoneTasks,
   applyEditsToOpenTasks,
   applyEditsToTask,
   type TaskView,
-} from '@/offline/overlays/taskOverlay'
+} from '@/offline/predictions/taskPredictions'
 import type { Deadline, ScheduledAlert, Settlement, SettlementSummary, Task } from '@/types/api'
 
 const writeTaskDetail = (queryClient: QueryClient, edit: Edit): void => {

@@ -1,5 +1,5 @@
 import type { Edit } from '@/offline/edits/types'
-import { compareByDueTime } from '@/offline/overlays/deadlineOverlay'
+import { compareByDueTime } from '@/offline/predictions/deadlinePredictions'
 import type { Reminder, Task } from '@/types/api'
 
 /** `reminders` is absent until the server has sent them for the current due time and assignee. */

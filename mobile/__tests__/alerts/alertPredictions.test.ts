@@ -1,6 +1,6 @@
 import { buildUpdateStageEdit } from '@/offline/edits/stageEdits'
 import { buildCreateTaskEdit, buildUpdateTaskEdit } from '@/offline/edits/taskEdits'
-import { applyEditsToAlerts } from '@/offline/overlays/alertOverlay'
+import { applyEditsToAlerts } from '@/offline/predictions/alertPredictions'
 import type { CreateTaskBody, ScheduledAlert } from '@/types/api'
 
 import {

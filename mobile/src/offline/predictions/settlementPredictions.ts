@@ -1,5 +1,5 @@
 import type { Edit, StageSummary } from '@/offline/edits/types'
-import { applyEditsToDeadlines } from '@/offline/overlays/deadlineOverlay'
+import { applyEditsToDeadlines } from '@/offline/predictions/deadlinePredictions'
 import type { Deadline, Settlement, SettlementStatus, SettlementSummary, Stage } from '@/types/api'
 
 /** Predicts the figures that the server derives from `stages`. */
