@@ -64,6 +64,6 @@ export const createOpenApiDocument = (routes: Route[]): object => {
 
   return new OpenApiGeneratorV31([...registry.definitions, liveMessageSchema]).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Keyday API', version: '1.0.0' },
+    info: { title: 'Keyday API', version: '1.1.0' },
   })
 }
