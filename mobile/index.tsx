@@ -1,5 +1,5 @@
 import { readEnv } from '@/config/env'
 import { createDeviceGateways } from '@/gateways/createDeviceGateways'
-import { registerApp } from '@/gateways/registerApp'
+import { registerApp } from '@/registerApp'
 
 registerApp(createDeviceGateways(readEnv()))

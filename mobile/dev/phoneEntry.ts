@@ -1,7 +1,7 @@
 import Constants from 'expo-constants'
 
 import { createDeviceGateways } from '@/gateways/createDeviceGateways'
-import { registerApp } from '@/gateways/registerApp'
+import { registerApp } from '@/registerApp'
 
 import { devOperator } from './devOperator'
 import { FakePushGateway } from './FakePushGateway'

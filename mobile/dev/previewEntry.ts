@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { cryptoGateway } from '@/gateways/cryptoGateway'
-import { registerApp } from '@/gateways/registerApp'
 import { createServerGateway } from '@/gateways/serverGateway'
+import { registerApp } from '@/registerApp'
 
 import { devOperator } from './devOperator'
 import { FakePushGateway } from './FakePushGateway'

@@ -2,6 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
+import { DatePickerSheet } from '@/components/form/DatePickerSheet'
+import { lightTheme } from '@/config/theme'
 import { OverlayProvider } from '@/context/OverlayProvider'
 import { ThemeProvider } from '@/context/ThemeProvider'
 import { AndroidDatePicker } from '@/gateways/AndroidDatePicker'
@@ -74,7 +76,7 @@ describe('IosDatePicker', () => {
     render(
       <ThemeProvider>
         <OverlayProvider>
-          <IosDatePicker {...props} {...overrides} />
+          <IosDatePicker {...props} {...overrides} theme={lightTheme} Sheet={DatePickerSheet} />
         </OverlayProvider>
       </ThemeProvider>,
     )

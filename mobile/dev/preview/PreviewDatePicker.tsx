@@ -2,9 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat'
 import { useRef, type CSSProperties, type ReactElement } from 'react'
 
 import { fontFamilies, radii, sizes, spacing, typography } from '@/config/theme'
-import { DatePickerSheet } from '@/gateways/DatePickerSheet'
-import type { DatePickerProps } from '@/gateways/types'
-import { useTheme } from '@/hooks/useTheme'
+import type { PlatformDatePickerProps } from '@/gateways/types'
 
 const DATE_PATTERN = 'yyyy-MM-dd'
 const TIME_PATTERN = 'HH:mm'
@@ -17,8 +15,10 @@ export const PreviewDatePicker = ({
   label,
   onConfirm,
   onDismiss,
-}: DatePickerProps): ReactElement => {
-  const { colors, isDark, tones } = useTheme()
+  theme,
+  Sheet,
+}: PlatformDatePickerProps): ReactElement => {
+  const { colors, isDark, tones } = theme
   const inputRef = useRef<HTMLInputElement>(null)
   const initialParts = {
     date: lightFormat(value, DATE_PATTERN),
@@ -32,7 +32,7 @@ export const PreviewDatePicker = ({
   }
 
   return (
-    <DatePickerSheet label={label} onConfirm={confirmInput} onDismiss={onDismiss}>
+    <Sheet label={label} onConfirm={confirmInput} onDismiss={onDismiss}>
       <input
         ref={inputRef}
         type={mode}
@@ -49,7 +49,7 @@ export const PreviewDatePicker = ({
           colorScheme: isDark ? 'dark' : 'light',
         }}
       />
-    </DatePickerSheet>
+    </Sheet>
   )
 }
 

@@ -1,9 +1,9 @@
 import type { AlertTarget } from '@/gateways/types'
 import { translate } from '@/lang/i18n'
-import type { EventSymbol } from '@/screens/activity/eventSymbols'
-import { describeNotification } from '@/screens/notifications/describeNotification'
 import type { Notification, NotificationKind, Threshold } from '@/types/api'
 import { splitAddress } from '@/utils/address'
+import { describeNotification } from '@/utils/describeNotification'
+import type { EventSymbol } from '@/utils/eventSymbols'
 
 /** The content of one toast or one device alert. */
 export interface AlertSummary extends EventSymbol {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { Icon, type IconName } from '@/components/Icon'
+import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { spacing, typography, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
+import type { IconName } from '@/types/ui'
 
 interface FootNoteProps {
   icon: IconName

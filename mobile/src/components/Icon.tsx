@@ -1,7 +1,7 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import type { ReactElement } from 'react'
 
-export type IconName = keyof typeof MaterialIcons.glyphMap
+import type { IconName } from '@/types/ui'
 
 interface IconProps {
   name: IconName

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, type IconName } from '@/components/Icon'
+import { Icon } from '@/components/Icon'
 import type { Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
+import type { IconName } from '@/types/ui'
 
 interface IconTileProps {
   icon: IconName

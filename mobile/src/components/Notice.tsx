@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native'
 
 import { TextButton } from '@/components/buttons/TextButton'
 import { Touchable } from '@/components/buttons/Touchable'
-import { Icon, type IconName } from '@/components/Icon'
+import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
-import type { Action } from '@/components/types'
 import { radii, spacing, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
+import type { Action, IconName } from '@/types/ui'
 import { joinLabels } from '@/utils/text'
 
 interface NoticeProps {

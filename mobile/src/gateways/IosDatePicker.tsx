@@ -3,9 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { DatePickerSheet } from '@/gateways/DatePickerSheet'
-import type { DatePickerProps } from '@/gateways/types'
-import { useTheme } from '@/hooks/useTheme'
+import type { PlatformDatePickerProps } from '@/gateways/types'
 
 /** UIDatePicker highlights `firstDay` in place of an earlier value, but reports no change. */
 const clampToFirstDay = (date: Date, firstDay: Date | undefined): Date => {
@@ -20,13 +18,15 @@ export const IosDatePicker = ({
   label,
   onConfirm,
   onDismiss,
-}: DatePickerProps): ReactElement => {
-  const { isDark, tones } = useTheme()
+  theme,
+  Sheet,
+}: PlatformDatePickerProps): ReactElement => {
+  const { isDark, tones } = theme
   const firstDay = mode === 'date' && minimumDate ? startOfDay(minimumDate) : undefined
   const [selectedDate, setSelectedDate] = useState(() => clampToFirstDay(value, firstDay))
 
   return (
-    <DatePickerSheet label={label} onConfirm={() => onConfirm(selectedDate)} onDismiss={onDismiss}>
+    <Sheet label={label} onConfirm={() => onConfirm(selectedDate)} onDismiss={onDismiss}>
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
@@ -38,7 +38,7 @@ export const IosDatePicker = ({
         style={styles.picker}
         testID="date-time-picker"
       />
-    </DatePickerSheet>
+    </Sheet>
   )
 }
 

@@ -1,7 +1,8 @@
 import type { AxiosRequestConfig } from 'axios'
-import type { ComponentType, Ref } from 'react'
+import type { ComponentType, ReactNode, Ref } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
 
+import type { Theme } from '@/config/theme'
 import type { LiveMessage } from '@/types/api'
 
 export type Unsubscribe = () => void
@@ -136,9 +137,22 @@ export interface DatePickerProps {
   onDismiss: () => void
 }
 
+export interface DatePickerSheetProps {
+  label: string
+  onConfirm: () => void
+  onDismiss: () => void
+  children: ReactNode
+}
+
+export interface PlatformDatePickerProps extends DatePickerProps {
+  theme: Theme
+  /** Wraps a picker that has no system dialog. */
+  Sheet: ComponentType<DatePickerSheetProps>
+}
+
 export interface DatePickerGateway {
   /** Open while it is mounted. Unmount it from `onConfirm` and `onDismiss`. */
-  Picker: ComponentType<DatePickerProps>
+  Picker: ComponentType<PlatformDatePickerProps>
 }
 
 export interface ConnectivityGateway {

@@ -1,9 +1,8 @@
 import { AccessibilityInfo } from 'react-native'
 import Toast from 'react-native-toast-message'
 
-import type { IconName } from '@/components/Icon'
-import type { Action } from '@/components/types'
 import type { Tone } from '@/config/theme'
+import type { Action, IconName } from '@/types/ui'
 import { Store } from '@/utils/Store'
 import { joinLabels } from '@/utils/text'
 

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants'
 
-import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/config/theme'
+import type { IconName } from '@/types/ui'
 import { parseDate, type DateInput } from '@/utils/dates'
 
 export type Urgency = 'overdue' | 'dueSoon' | 'later'

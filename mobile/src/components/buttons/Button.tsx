@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Touchable } from '@/components/buttons/Touchable'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
-import type { Action } from '@/components/types'
 import { radii, sizes, spacing, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
+import type { Action } from '@/types/ui'
 
 type ButtonVariant = 'primary' | 'outlined' | 'danger' | 'dangerOutlined'
 

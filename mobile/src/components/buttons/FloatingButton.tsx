@@ -2,12 +2,11 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
-import type { IconName } from '@/components/Icon'
 import { getShadowStyle, getSurfaceStyle } from '@/components/styles'
-import type { Action } from '@/components/types'
 import { radii, spacing } from '@/config/theme'
 import { useBottomInset } from '@/hooks/useBottomInset'
 import { useTheme } from '@/hooks/useTheme'
+import type { Action, IconName } from '@/types/ui'
 
 interface FloatingButtonProps extends Action {
   icon: IconName

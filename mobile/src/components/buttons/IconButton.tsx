@@ -2,11 +2,11 @@ import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
 import { Touchable } from '@/components/buttons/Touchable'
-import { Icon, type IconName } from '@/components/Icon'
+import { Icon } from '@/components/Icon'
 import { squareTouchTarget } from '@/components/styles'
-import type { Action } from '@/components/types'
 import { radii, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
+import type { Action, IconName } from '@/types/ui'
 
 interface IconButtonProps extends Action {
   icon: IconName

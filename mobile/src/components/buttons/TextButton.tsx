@@ -4,9 +4,9 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { Touchable } from '@/components/buttons/Touchable'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
-import type { Action } from '@/components/types'
 import { sizes, spacing, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
+import type { Action } from '@/types/ui'
 
 interface TextButtonProps extends Action {
   tone?: Tone

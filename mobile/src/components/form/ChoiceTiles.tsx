@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Touchable } from '@/components/buttons/Touchable'
 import { getSurfaceStyle } from '@/components/styles'
 import { Text } from '@/components/Text'
-import type { Option, SelectionProps } from '@/components/types'
 import { radii, spacing } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
+import type { Option, SelectionProps } from '@/types/ui'
 
 interface ChoiceTilesProps<Value> extends SelectionProps<Value> {
   /** Names the group for screen readers. */

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { DatePicker } from '@/components/form/DatePicker'
 import { PickerInput, type PickerInputProps } from '@/components/form/PickerInput'
-import { useGateways } from '@/context/GatewaysContext'
 import type { DatePickerProps } from '@/gateways/types'
 
 interface DateTimeInputProps
@@ -16,7 +16,6 @@ export const DateTimeInput = ({
   onConfirm,
   ...inputProps
 }: DateTimeInputProps): ReactElement => {
-  const { Picker } = useGateways().datePicker
   const [isOpen, setIsOpen] = useState(false)
 
   const confirmSelection = (date: Date): void => {
@@ -32,7 +31,7 @@ export const DateTimeInput = ({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Picker
+        <DatePicker
           mode={mode}
           label={inputProps.label}
           value={value}

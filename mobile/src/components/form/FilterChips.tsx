@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { TextButton } from '@/components/buttons/TextButton'
 import { FilterChip } from '@/components/form/FilterChip'
-import type { Action, Option, SelectionProps } from '@/components/types'
 import { spacing } from '@/config/theme'
+import type { Action, Option, SelectionProps } from '@/types/ui'
 
 interface FilterChipsProps<Value> extends SelectionProps<Value> {
   options: readonly Option<Value>[]

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import type { IconName } from '@/components/Icon'
 import { IconTile } from '@/components/IconTile'
 import { Text } from '@/components/Text'
 import { spacing } from '@/config/theme'
+import type { IconName } from '@/types/ui'
 
 interface FormIntroProps {
   icon: IconName

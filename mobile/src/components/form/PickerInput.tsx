@@ -4,9 +4,10 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 import { Touchable } from '@/components/buttons/Touchable'
 import { FieldMessage } from '@/components/form/FieldMessage'
 import { FieldOutline, fieldPadding } from '@/components/form/FieldOutline'
-import { Icon, type IconName } from '@/components/Icon'
+import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { useTheme } from '@/hooks/useTheme'
+import type { IconName } from '@/types/ui'
 import { joinLabels } from '@/utils/text'
 
 export interface PickerInputProps {

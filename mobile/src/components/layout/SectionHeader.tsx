@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { TextButton } from '@/components/buttons/TextButton'
 import { Text } from '@/components/Text'
-import type { Action } from '@/components/types'
 import { sizes, spacing, typography, type Tone } from '@/config/theme'
+import type { Action } from '@/types/ui'
 
 export interface SectionHeaderProps {
   title: string

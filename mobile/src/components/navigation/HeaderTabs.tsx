@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native'
 import { Touchable } from '@/components/buttons/Touchable'
 import { CountBadge } from '@/components/CountBadge'
 import { Text } from '@/components/Text'
-import type { Option, SelectionProps } from '@/components/types'
 import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
+import type { Option, SelectionProps } from '@/types/ui'
 import { joinLabels } from '@/utils/text'
 
 interface HeaderTabsProps<Value> extends SelectionProps<Value> {

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Touchable } from '@/components/buttons/Touchable'
-import { Icon, type IconName } from '@/components/Icon'
+import { Icon } from '@/components/Icon'
 import { getSurfaceStyle } from '@/components/styles'
 import { Text } from '@/components/Text'
-import type { Option, SelectionProps } from '@/components/types'
 import { radii, spacing } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
+import type { IconName, Option, SelectionProps } from '@/types/ui'
 
 interface TabBarProps<Value> extends SelectionProps<Value> {
   tabs: readonly (Option<Value> & { icon: IconName })[]

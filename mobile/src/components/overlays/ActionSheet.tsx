@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { IconTile } from '@/components/IconTile'
 import { ListRow } from '@/components/list/ListRow'
 import { BottomSheet, type SheetProps } from '@/components/overlays/BottomSheet'
-import type { Action } from '@/components/types'
+import type { Action } from '@/types/ui'
 
 export interface SheetAction extends Action {
   subtitle?: string

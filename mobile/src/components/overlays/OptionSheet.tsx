@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 
 import { RadioRow } from '@/components/list/RadioRow'
 import { BottomSheet, type SheetProps } from '@/components/overlays/BottomSheet'
-import type { Option, SelectionProps } from '@/components/types'
+import type { Option, SelectionProps } from '@/types/ui'
 
 export interface SheetOption<Value> extends Option<Value> {
   subtitle?: string

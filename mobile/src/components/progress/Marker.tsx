@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, type IconName } from '@/components/Icon'
+import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { fontFamilies, radii, sizes, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
+import type { IconName } from '@/types/ui'
 
 interface MarkerProps {
   tone: Tone

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
 import { Text } from '@/components/Text'
-import type { Action } from '@/components/types'
 import { spacing } from '@/config/theme'
+import type { Action } from '@/types/ui'
 
 interface EmptyStateProps {
   illustration: ReactNode

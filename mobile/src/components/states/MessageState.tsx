@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react'
 
-import type { IconName } from '@/components/Icon'
 import { IconTile } from '@/components/IconTile'
 import { EmptyState } from '@/components/states/EmptyState'
-import type { Action } from '@/components/types'
 import type { Tone } from '@/config/theme'
 import { translate } from '@/lang/i18n'
+import type { Action, IconName } from '@/types/ui'
 
 export type MessageKind = 'error' | 'offline' | 'unavailable' | 'noResults'
 

@@ -1,8 +1,8 @@
-import type { IconName } from '@/components/Icon'
 import type { CardSection } from '@/components/list/CardSectionList'
 import type { Tone } from '@/config/theme'
 import { translate } from '@/lang/i18n'
 import type { DeletionPreview } from '@/types/api'
+import type { IconName } from '@/types/ui'
 
 type Outcome = DeletionPreview['settlements'][number]['outcome']
 

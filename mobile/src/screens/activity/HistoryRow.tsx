@@ -3,11 +3,11 @@ import type { ReactElement } from 'react'
 import { IconTile } from '@/components/IconTile'
 import { ListRow } from '@/components/list/ListRow'
 import { useNow } from '@/context/ClockContext'
-import { listEventDetails } from '@/screens/activity/describeEvent'
-import { getEventSymbol } from '@/screens/activity/eventSymbols'
 import { PersonAvatar } from '@/screens/tasks/PersonAvatar'
 import type { ActivityEvent, Member } from '@/types/api'
 import { formatDayAndTime } from '@/utils/dateFormat'
+import { listEventDetails } from '@/utils/describeEvent'
+import { getEventSymbol } from '@/utils/eventSymbols'
 
 interface HistoryRowProps {
   event: ActivityEvent

@@ -7,7 +7,6 @@ import { Screen } from '@/components/layout/Screen'
 import { CardSectionList } from '@/components/list/CardSectionList'
 import { EmptyState } from '@/components/states/EmptyState'
 import { QueryFallback } from '@/components/sync/QueryFallback'
-import type { Option } from '@/components/types'
 import { useNow } from '@/context/ClockContext'
 import { useDeadlineCounts, useDeadlines } from '@/hooks/useDeadlines'
 import { translate } from '@/lang/i18n'
@@ -18,6 +17,7 @@ import { buildDeadlineSections } from '@/screens/deadlines/deadlineSections'
 import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
 import type { Involvement } from '@/services/deadlineService'
 import type { DeadlineCounts } from '@/types/api'
+import type { Option } from '@/types/ui'
 
 /** An overdue alert can be about either list, and opens the screen on the first. */
 const listFilterOptions = (waitingCounts?: DeadlineCounts): Option<Involvement>[] => [

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import type { IconName } from '@/components/Icon'
 import { StatusChip } from '@/components/StatusChip'
 import { spacing, type Tone } from '@/config/theme'
 import { translate } from '@/lang/i18n'
 import type { DocumentStatus } from '@/types/api'
+import type { IconName } from '@/types/ui'
 
 interface DocumentStatusChipProps {
   status: DocumentStatus

@@ -1,5 +1,5 @@
-import type { IconName } from '@/components/Icon'
 import type { DocumentType } from '@/types/api'
+import type { IconName } from '@/types/ui'
 
 export const documentTypeIcons: Record<DocumentType, IconName> = {
   DepositProof: 'savings',

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import type { IconName } from '@/components/Icon'
 import { IconTile } from '@/components/IconTile'
 import { ListRow, type ListRowProps } from '@/components/list/ListRow'
 import type { Tone } from '@/config/theme'
 import { translate } from '@/lang/i18n'
 import type { LegalTextKey, RootNavigation } from '@/navigation/types'
+import type { IconName } from '@/types/ui'
 
 interface LegalTextRowProps {
   textKey: LegalTextKey

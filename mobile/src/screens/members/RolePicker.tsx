@@ -3,11 +3,11 @@ import type { ReactElement } from 'react'
 import { ChoiceTiles } from '@/components/form/ChoiceTiles'
 import { IconTile } from '@/components/IconTile'
 import { Section } from '@/components/layout/Section'
-import type { SelectionProps } from '@/components/types'
 import { roleTones } from '@/config/theme'
 import { translate } from '@/lang/i18n'
 import { roleIcons } from '@/screens/members/roles'
 import type { Role } from '@/types/api'
+import type { SelectionProps } from '@/types/ui'
 
 interface RolePickerProps extends SelectionProps<Role> {
   label: string

@@ -1,6 +1,6 @@
-import type { IconName } from '@/components/Icon'
 import { translate } from '@/lang/i18n'
 import type { Role } from '@/types/api'
+import type { IconName } from '@/types/ui'
 
 /** In display order. */
 export const ROLES: readonly Role[] = ['Buyer', 'Adviser', 'Lawyer', 'Agent']

@@ -7,11 +7,11 @@ import { Section } from '@/components/layout/Section'
 import { RowGroup } from '@/components/list/RowGroup'
 import { SwitchRow } from '@/components/list/SwitchRow'
 import { Notice } from '@/components/Notice'
-import type { Action } from '@/components/types'
 import { useGateways } from '@/context/GatewaysContext'
 import { useOptimisticUser } from '@/hooks/useAccount'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
+import type { Action } from '@/types/ui'
 
 export const DeviceAlertSettings = (): ReactElement => {
   const { device } = useGateways()

@@ -11,10 +11,10 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { translate } from '@/lang/i18n'
 import { openRecord } from '@/navigation/rootNavigation'
 import { AddressLine } from '@/screens/deadlines/AddressLine'
-import { describeNotification } from '@/screens/notifications/describeNotification'
 import type { Notification } from '@/types/api'
 import { splitAddress } from '@/utils/address'
 import { formatTime } from '@/utils/dateFormat'
+import { describeNotification } from '@/utils/describeNotification'
 import { joinLabels } from '@/utils/text'
 
 interface NotificationRowProps {

@@ -6,7 +6,6 @@ import { Screen } from '@/components/layout/Screen'
 import { CardSectionList } from '@/components/list/CardSectionList'
 import { EmptyState } from '@/components/states/EmptyState'
 import { QueryFallback } from '@/components/sync/QueryFallback'
-import type { Action } from '@/components/types'
 import { useNow } from '@/context/ClockContext'
 import {
   useMarkNotificationsRead,
@@ -17,6 +16,7 @@ import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import { fillFromSavedRows } from '@/screens/activity/fillFromSavedRows'
 import { NotificationRow } from '@/screens/notifications/NotificationRow'
+import type { Action } from '@/types/ui'
 import { groupByDay } from '@/utils/daySections'
 import { requireOnline } from '@/utils/requireOnline'
 

@@ -8,12 +8,12 @@ import { CardSectionList } from '@/components/list/CardSectionList'
 import { Notice } from '@/components/Notice'
 import { EmptyState } from '@/components/states/EmptyState'
 import { QueryFallback } from '@/components/sync/QueryFallback'
-import type { Action } from '@/components/types'
 import { usePropertyQueries } from '@/hooks/usePropertyQueries'
 import { useSettlement } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
 import type { SettlementTabProps } from '@/navigation/types'
 import { PropertyQueryRow } from '@/screens/propertyQueries/PropertyQueryRow'
+import type { Action } from '@/types/ui'
 import { requireOnline } from '@/utils/requireOnline'
 
 const STATUSES = ['open', 'resolved'] as const

@@ -2,8 +2,8 @@ import { max } from 'date-fns/max'
 import { startOfDay } from 'date-fns/startOfDay'
 import { useState, type ReactElement } from 'react'
 
+import { DatePicker } from '@/components/form/DatePicker'
 import { useNow } from '@/context/ClockContext'
-import { useGateways } from '@/context/GatewaysContext'
 import { useEditActions } from '@/hooks/useEdits'
 import { translate } from '@/lang/i18n'
 import type { Stage } from '@/types/api'
@@ -16,7 +16,6 @@ interface StageDatePickerProps {
 
 /** Open while mounted. It saves the picked day as the stage's due date. */
 export const StageDatePicker = ({ stage, onClose }: StageDatePickerProps): ReactElement => {
-  const { Picker } = useGateways().datePicker
   const { updateStage } = useEditActions()
   const [seenStage] = useState(stage)
   const today = startOfDay(useNow())
@@ -27,7 +26,7 @@ export const StageDatePicker = ({ stage, onClose }: StageDatePickerProps): React
   }
 
   return (
-    <Picker
+    <DatePicker
       mode="date"
       label={translate('stages.dueDate.label')}
       value={max([today, parseDate(seenStage.dueDate ?? today)])}

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react'
 import { Avatar } from '@/components/Avatar'
 import { ChoiceTiles } from '@/components/form/ChoiceTiles'
 import { Section } from '@/components/layout/Section'
-import type { SelectionProps } from '@/components/types'
 import { useUser } from '@/context/SessionContext'
 import { translate } from '@/lang/i18n'
 import type { Member } from '@/types/api'
+import type { SelectionProps } from '@/types/ui'
 
 interface AssigneeTilesProps extends SelectionProps<string> {
   members: readonly Member[]

@@ -3,9 +3,9 @@ import { useFormState } from 'react-hook-form'
 
 import { Button } from '@/components/buttons/Button'
 import { FieldMessage } from '@/components/form/FieldMessage'
-import type { Action } from '@/components/types'
 import { translate } from '@/lang/i18n'
 import type { DueValues } from '@/screens/tasks/dueValues'
+import type { Action } from '@/types/ui'
 
 /** The submit button of the enclosing task or request form, below the form's own error. */
 export const TaskFormFooter = (submitAction: Action): ReactElement => {

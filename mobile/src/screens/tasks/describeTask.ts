@@ -1,7 +1,7 @@
-import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/config/theme'
 import { translate } from '@/lang/i18n'
 import type { Task } from '@/types/api'
+import type { IconName } from '@/types/ui'
 import { formatDayAndTime } from '@/utils/dateFormat'
 import { createExcerpt } from '@/utils/excerpt'
 import { formatTimeAgo, formatTimeLeft } from '@/utils/relativeTime'

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native'
 
 import { Touchable } from '@/components/buttons/Touchable'
 import { Icon } from '@/components/Icon'
-import type { Action } from '@/components/types'
 import { radii, spacing } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
+import type { Action } from '@/types/ui'
 
 export const ShutterButton = (pressProps: Pick<Action, 'onPress' | 'disabled'>): ReactElement => {
   const { colors, tones } = useTheme()

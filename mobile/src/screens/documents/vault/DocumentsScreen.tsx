@@ -12,7 +12,6 @@ import { EmptyState } from '@/components/states/EmptyState'
 import { MessageState } from '@/components/states/MessageState'
 import { OfflineNote } from '@/components/sync/OfflineNote'
 import { QueryFallback } from '@/components/sync/QueryFallback'
-import type { Action } from '@/components/types'
 import { useDocuments } from '@/hooks/useDocuments'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useSettlement } from '@/hooks/useSettlements'
@@ -23,6 +22,7 @@ import { ReadOnlyNotice } from '@/screens/documents/ReadOnlyNotice'
 import { groupDocumentsByType } from '@/screens/documents/vault/groupDocumentsByType'
 import { OpenRequests } from '@/screens/documents/vault/OpenRequests'
 import type { DocumentStatus } from '@/types/api'
+import type { Action } from '@/types/ui'
 
 const STATUSES: DocumentStatus[] = ['UnderReview', 'RequiresUpdate', 'Verified']
 

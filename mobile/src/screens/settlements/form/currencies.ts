@@ -1,5 +1,5 @@
-import type { Option } from '@/components/types'
 import { translate } from '@/lang/i18n'
+import type { Option } from '@/types/ui'
 import { formatMoney } from '@/utils/money'
 
 /** The offered currencies in display order. Hermes has no `Intl.supportedValuesOf`. */

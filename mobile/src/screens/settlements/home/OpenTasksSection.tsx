@@ -6,11 +6,11 @@ import { Section } from '@/components/layout/Section'
 import { ListRow } from '@/components/list/ListRow'
 import { RowGroup } from '@/components/list/RowGroup'
 import { SectionFallback } from '@/components/sync/SectionFallback'
-import type { Action } from '@/components/types'
 import { useOpenTasks } from '@/hooks/useTasks'
 import { translate } from '@/lang/i18n'
 import type { HomeNavigation, HomeSectionProps } from '@/screens/settlements/home/types'
 import { TaskRow } from '@/screens/tasks/TaskRow'
+import type { Action } from '@/types/ui'
 
 const MAX_ROW_COUNT = 3
 

@@ -7,12 +7,12 @@ import { Screen } from '@/components/layout/Screen'
 import { CardSectionList } from '@/components/list/CardSectionList'
 import { CardListSkeleton } from '@/components/states/CardListSkeleton'
 import { QueryFallback } from '@/components/sync/QueryFallback'
-import type { Action } from '@/components/types'
 import { useSettlements } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
 import { NoMatchingSettlements } from '@/screens/settlements/list/NoMatchingSettlements'
 import { SettlementCard } from '@/screens/settlements/list/SettlementCard'
 import type { SettlementListStatus } from '@/services/settlementService'
+import type { Action } from '@/types/ui'
 
 interface SettlementListProps {
   createAction: Action

@@ -6,11 +6,11 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen'
 import { CardListSkeleton } from '@/components/states/CardListSkeleton'
 import { EmptyState } from '@/components/states/EmptyState'
 import { QueryScreen } from '@/components/sync/QueryScreen'
-import type { Action } from '@/components/types'
 import { useHasSettlements } from '@/hooks/useHasSettlements'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import { SettlementList } from '@/screens/settlements/list/SettlementList'
+import type { Action } from '@/types/ui'
 
 export const SettlementsScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>()

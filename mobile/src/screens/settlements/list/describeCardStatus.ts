@@ -1,8 +1,8 @@
-import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/config/theme'
 import { translate } from '@/lang/i18n'
 import { settlementTones } from '@/screens/settlements/settlementStatus'
 import type { Deadline, SettlementSummary } from '@/types/api'
+import type { IconName } from '@/types/ui'
 import { formatDay, formatDayAndTime } from '@/utils/dateFormat'
 import { getUrgency, urgencyIcons, urgencyTones, type Urgency } from '@/utils/urgency'
 

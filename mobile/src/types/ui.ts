@@ -1,4 +1,6 @@
-import type { IconName } from '@/components/Icon'
+import type MaterialIcons from '@expo/vector-icons/MaterialIcons'
+
+export type IconName = keyof typeof MaterialIcons.glyphMap
 
 export interface Action {
   label: string

@@ -1,8 +1,8 @@
 import { max } from 'date-fns/max'
 
-import { listEventExcerpts } from '@/screens/activity/describeEvent'
-import { getEventSymbol, type EventSymbol } from '@/screens/activity/eventSymbols'
 import type { Notification } from '@/types/api'
+import { listEventExcerpts } from '@/utils/describeEvent'
+import { getEventSymbol, type EventSymbol } from '@/utils/eventSymbols'
 import { formatDueStatus } from '@/utils/relativeTime'
 import { getAlertTime, isSuperseded } from '@/utils/thresholds'
 

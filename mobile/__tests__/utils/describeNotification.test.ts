@@ -1,7 +1,7 @@
-import { describeNotification } from '@/screens/notifications/describeNotification'
+import { describeNotification } from '@/utils/describeNotification'
 
-import { buildNotification } from '../../../dev/server/builders'
-import { buildDeadlineAlert } from '../../alerts/builders'
+import { buildNotification } from '../../dev/server/builders'
+import { buildDeadlineAlert } from '../alerts/builders'
 
 const now = new Date('2027-01-08T10:00')
 const overdueFields = {

@@ -1,4 +1,4 @@
-import { formatDueChange } from '@/screens/activity/describeEvent'
+import { formatDueChange } from '@/utils/describeEvent'
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-IE' }] }))
 

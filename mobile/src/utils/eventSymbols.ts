@@ -1,6 +1,6 @@
-import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/config/theme'
 import type { ActivityEvent, EventType } from '@/types/api'
+import type { IconName } from '@/types/ui'
 import { urgencyIcons, urgencyTones } from '@/utils/urgency'
 
 export interface EventSymbol {

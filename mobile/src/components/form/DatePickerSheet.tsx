@@ -1,15 +1,9 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 
 import { Button } from '@/components/buttons/Button'
 import { BottomSheet } from '@/components/overlays/BottomSheet'
+import type { DatePickerSheetProps } from '@/gateways/types'
 import { translate } from '@/lang/i18n'
-
-interface DatePickerSheetProps {
-  label: string
-  onConfirm: () => void
-  onDismiss: () => void
-  children: ReactNode
-}
 
 /** Full-bleed, since the iOS calendar needs the whole width of a 320-point screen. */
 export const DatePickerSheet = ({
