@@ -41,6 +41,17 @@ it('opens a version 1 cache with its version 1 edits applied', async () => {
   ])
 })
 
+it('keeps a migrated version 1 cache after a restart', async () => {
+  const app = await renderStoredEntries(version1Entries)
+
+  await app.restartApp()
+
+  expect(app.getResult().data).toMatchObject([{ id: 'task-1' }])
+  expect(await app.gateways.storage.getAllKeys()).not.toContainEqual(
+    expect.stringContaining('cache.v1'),
+  )
+})
+
 it('replays a version 1 queue in the order of its sequence numbers', async () => {
   const app = await renderStoredEntries(version1Entries)
 
@@ -53,7 +64,7 @@ it('replays a version 1 queue in the order of its sequence numbers', async () =>
   ])
 })
 
-it('deletes a cache entry of another version without reading it', async () => {
+it('deletes a cache entry of an unknown version without reading it', async () => {
   const [key, entry] = Object.entries(version1Entries)[0]
 
   const app = await renderStoredEntries({ [key.replace('cache.v1', 'cache.v0')]: entry })

@@ -1,4 +1,4 @@
-import { SessionStore } from '@/services/http/SessionStore'
+import { SessionStore } from '@/offline/SessionStore'
 import type { User } from '@/types/api'
 
 import { createFakeGateways, type FakeGateways } from '../../dev/createFakeGateways'

@@ -1,26 +1,22 @@
-import { type QueryCacheNotifyEvent, type QueryClient, type QueryKey } from '@tanstack/react-query'
+import { hashKey, type QueryCacheNotifyEvent, type QueryClient } from '@tanstack/react-query'
 
 import type { Unsubscribe } from '@/gateways/types'
 import { getScopeSettlementId } from '@/offline/cache/queryKeys'
 import { isPaged } from '@/offline/cache/rows'
+import type { CacheEntry } from '@/offline/cache/types'
 import type { UserStorage } from '@/offline/UserStorage'
+import { migrateCacheEntry } from '@/offline/version1/migrateCacheEntry'
 import { logRejection } from '@/utils/logger'
 
-/** Increment when a query key or the shape of cached data changes. Other versions are deleted. */
-const CACHE_VERSION = 1
+/** A release that changes a query key or the shape of cached data needs a new version. */
+const ENTRY_PREFIX = 'cache.v2:'
+const VERSION_1_PREFIX = 'cache.v1:'
 const ANY_VERSION_PREFIX = 'cache.'
-const ENTRY_PREFIX = `${ANY_VERSION_PREFIX}v${CACHE_VERSION}:`
 
 /** Android allows about 2 MB an entry and 6 MB in all. The rest is for the queue and SQLite. */
 const MAX_ENTRY_BYTES = 1_500_000
 const MAX_TOTAL_BYTES = 3_500_000
 const MAX_SAVED_PAGE_COUNT = 5
-
-interface CacheEntry {
-  queryKey: QueryKey
-  updatedAt: number
-  data: unknown
-}
 
 interface EntryStats {
   sizeBytes: number
@@ -56,8 +52,10 @@ export class CachePersister {
   /** Loads the saved queries as stale data, and deletes entries that it cannot use. */
   async restore(): Promise<void> {
     const names = await this.storage.listNames(ANY_VERSION_PREFIX)
+    const version1Names = names.filter((name) => name.startsWith(VERSION_1_PREFIX))
     const currentNames = names.filter((name) => name.startsWith(ENTRY_PREFIX))
     await Promise.all(currentNames.map((name) => this.restoreEntry(name)))
+    for (const name of version1Names) await this.migrateEntry(name)
     await this.queryClient.invalidateQueries({ refetchType: 'none' })
     await this.storage.remove(names.filter((name) => !this.statsByName.has(name)))
   }
@@ -92,6 +90,17 @@ export class CachePersister {
     const { queryKey, data, updatedAt } = entry.value
     this.queryClient.setQueryData(queryKey, data, { updatedAt })
     this.recordStats(name, entry.value, entry.sizeBytes)
+  }
+
+  /** Deletes each old entry at once, because storage has no room for two copies of the cache. */
+  private async migrateEntry(name: string): Promise<void> {
+    const savedEntry = await this.storage.read<CacheEntry>(name)
+    const entry = savedEntry && migrateCacheEntry(savedEntry.value)
+    if (entry) {
+      this.queryClient.setQueryData(entry.queryKey, entry.data, { updatedAt: entry.updatedAt })
+      await this.saveQuery(hashKey(entry.queryKey))
+    }
+    await this.storage.remove([name])
   }
 
   private handleCacheEvent(event: QueryCacheNotifyEvent): void {

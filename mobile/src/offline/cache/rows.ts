@@ -30,10 +30,10 @@ export const upsertRow = <Row extends { id: string }>(rows: Row[], row: Row): Ro
     : [row, ...rows]
 
 /** Applies `transform` to the rows of each page. */
-const mapPages = <Row>(
+export const mapPages = <Row, Result>(
   list: RowList<Row>,
-  transform: (rows: Row[], pageIndex: number) => Row[],
-): RowList<Row> =>
+  transform: (rows: Row[], pageIndex: number) => Result[],
+): RowList<Result> =>
   Array.isArray(list)
     ? transform(list, 0)
     : {

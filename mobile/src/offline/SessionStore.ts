@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
 
 import type { KeyValueStorage } from '@/gateways/types'
+import { migrateUser } from '@/offline/version1/migrateRecords'
 import type { Session, User } from '@/types/api'
 import { Store } from '@/utils/Store'
 
@@ -15,7 +16,10 @@ export class SessionStore extends Store<Session | null> {
   /** An unreadable entry counts as signed out. */
   async restore(): Promise<void> {
     try {
-      this.setState(JSON.parse((await this.secureStorage.getItem(SESSION_KEY)) ?? 'null'))
+      const session: Session | null = JSON.parse(
+        (await this.secureStorage.getItem(SESSION_KEY)) ?? 'null',
+      )
+      this.setState(session && { ...session, user: migrateUser(session.user) })
     } catch {
       this.setState(null)
     }

@@ -1,0 +1,53 @@
+// Converts the records that 1.0.0 stored to the current API types. When a response gains a required
+// field, its function here stops compiling until it supplies the value to show before a refetch.
+import type { DocumentView, TaskView } from '@/offline/cache/types'
+import type * as version1 from '@/offline/version1/records'
+import type * as api from '@/types/api'
+
+/** The saved session has no version, so `user` can be current: put new fields before the spread. */
+export const migrateUser = (user: version1.User): api.User => ({ ...user })
+
+const migrateMember = (member: version1.Member): api.Member => member
+
+const migrateStage = (stage: version1.Stage): api.Stage => stage
+
+export const migrateSettlement = (settlement: version1.Settlement): api.Settlement => ({
+  ...settlement,
+  stages: settlement.stages.map(migrateStage),
+  members: settlement.members.map(migrateMember),
+})
+
+export const migrateDeadline = (deadline: version1.Deadline): api.Deadline => deadline
+
+export const migrateCard = (card: version1.SettlementSummary): api.SettlementSummary => ({
+  ...card,
+  nextDeadline: card.nextDeadline && migrateDeadline(card.nextDeadline),
+})
+
+export const migrateScheduledAlert = (alert: version1.ScheduledAlert): api.ScheduledAlert => alert
+
+export const migrateTask = (task: version1.Task): TaskView => task
+
+export const migrateDocument = (document: version1.Document): DocumentView => document
+
+export const migrateDocumentTypeRule = (rule: version1.DocumentTypeRule): api.DocumentTypeRule =>
+  rule
+
+export const migrateQueryMessage = (message: version1.QueryMessage): api.QueryMessage => message
+
+export const migratePropertyQuery = (query: version1.PropertyQuery): api.PropertyQuery => ({
+  ...query,
+  lastMessage: migrateQueryMessage(query.lastMessage),
+})
+
+export const migrateEvent = (event: version1.ActivityEvent): api.ActivityEvent => event
+
+export const migrateNotification = (notification: version1.Notification): api.Notification =>
+  notification
+
+export const migrateInvite = (invite: version1.Invite): api.Invite => invite
+
+export const migrateConsent = (consent: version1.Consent): api.Consent => consent
+
+export const migrateUnreadCount = (unreadCount: version1.UnreadCount): api.UnreadCount =>
+  unreadCount
