@@ -24,6 +24,11 @@ export const errors = {
   TASK_LIMIT_REACHED: 'A settlement can have up to %{limit} open tasks.',
   DOCUMENT_LIMIT_REACHED: 'A settlement can have up to %{limit} documents.',
   DOCUMENT_VERSION_OUTDATED: 'The newest version is version %{version}. Review that one instead.',
+  VERSION_LIMIT_REACHED:
+    'A document can have up to %{limit} versions. Upload this file as a new document.',
+  DAILY_UPLOAD_LIMIT_REACHED: 'You can upload up to %{limit} GB in 24 hours. Try again tomorrow.',
+  UPLOAD_CANCELLED: 'This upload was cancelled.',
+  FILE_MISSING: 'This file is missing from Keyday’s storage. Ask for it to be uploaded again.',
   BODY_TOO_LARGE: 'The request is larger than %{limit} KB.',
   FILE_TOO_LARGE: 'This file is larger than %{limit} MB.',
   FILE_TYPE_UNSUPPORTED: 'This file is not a PDF, JPEG or PNG.',
@@ -31,8 +36,11 @@ export const errors = {
     one: 'Too many %{attempts}. Try again in a minute.',
     other: 'Too many %{attempts}. Try again in %{count} minutes.',
   },
+  TOO_MANY_UPLOADS: 'You can upload up to %{limit} files at once. Wait for one to finish.',
   INTERNAL_ERROR: 'Something went wrong on our side. Try again.',
   FILE_CORRUPT: 'The stored file is damaged. Ask for it to be uploaded again.',
+  STORAGE_UNAVAILABLE: 'Keyday’s file storage isn’t working. Try again later.',
+  STORAGE_FULL: 'Keyday’s storage is full, so your file wasn’t saved. Try again later.',
   SERVICE_UNAVAILABLE: 'Keyday is briefly unavailable. Try again in a moment.',
 }
 
