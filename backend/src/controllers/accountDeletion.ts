@@ -10,7 +10,11 @@ import type { DeletionPreview } from '../schemas/privacy.js'
 import { runPasswordTransaction } from '../services/accountChecks.js'
 import { removeDueFiles } from '../services/fileRemoval.js'
 import { changeOwner, endMembership } from '../services/membershipChanges.js'
-import { findScope, lockScope, type SettlementScope } from '../services/settlementScope.js'
+import {
+  findScope,
+  writeSettlementIfMember,
+  type SettlementScope,
+} from '../services/settlementScope.js'
 
 const listSettlementRefs = async (client: Queryable, userId: string): Promise<RecordRef[]> =>
   (await selectUserMemberships(client, userId))
@@ -50,8 +54,7 @@ export const previewAccountDeletion = (context: UserContext): Promise<DeletionPr
 export const deleteAccount = async (context: UserContext, password: string): Promise<void> => {
   await runPasswordTransaction(context, password, async (transaction) => {
     for (const ref of await listSettlementRefs(transaction, context.userId)) {
-      const scope = await lockScope(context, transaction, ref)
-      if (scope) await departFromSettlement(scope)
+      await writeSettlementIfMember(context, transaction, ref, departFromSettlement)
     }
     await eraseUser(transaction, context.userId, context.getNow())
   })

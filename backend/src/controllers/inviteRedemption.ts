@@ -1,7 +1,6 @@
 import type { UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
 import { translate } from '../lang/i18n.js'
-import { syncDeadlineAlerts } from '../models/deadlineAlerts.js'
 import { hasBuyerRecords } from '../models/documents.js'
 import { findInvite, markInviteUsed, type InviteRow } from '../models/invites.js'
 import { findLastBuyer, insertMembership, selectMembers } from '../models/memberships.js'
@@ -13,7 +12,7 @@ import type { Settlement } from '../schemas/settlements.js'
 import { lockAccount } from '../services/accountChecks.js'
 import { recordMemberEvent } from '../services/recordEvent.js'
 import { loadSettlement } from '../services/settlementChanges.js'
-import { findScope } from '../services/settlementScope.js'
+import { writeSettlementInTransaction } from '../services/settlementScope.js'
 import { ApiError, requireRecord } from '../utils/ApiError.js'
 
 /** The code is the caller's only authority, so guesses are limited. */
@@ -82,13 +81,13 @@ export const joinSettlement = (context: UserContext, code: string): Promise<Sett
       role: invite.role,
       joinedAt: getNow(),
     })
-    await syncDeadlineAlerts(transaction, settlementId)
 
-    const scope = requireRecord(await findScope(context, transaction, ref))
-    await recordMemberEvent(scope, {
-      type: 'MemberJoined',
-      details: { role: invite.role },
-      notify: { kind: 'Critical' },
+    return writeSettlementInTransaction(context, transaction, ref, async (scope) => {
+      await recordMemberEvent(scope, {
+        type: 'MemberJoined',
+        details: { role: invite.role },
+        notify: { kind: 'Critical' },
+      })
+      return loadSettlement(scope)
     })
-    return loadSettlement(scope)
   })

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
 import type { UserContext } from '../context.js'
-import { syncDeadlineAlerts } from '../models/deadlineAlerts.js'
 import { insertMembership } from '../models/memberships.js'
 import { selectSettlementList } from '../models/settlementList.js'
 import { insertSettlement, isKnownTimeZone } from '../models/settlements.js'
@@ -21,8 +20,12 @@ import type {
 import { lockAccount } from '../services/accountChecks.js'
 import { recordSettlementEvent } from '../services/recordEvent.js'
 import { changeSettlement, loadSettlement } from '../services/settlementChanges.js'
-import { findScope, readSettlement, writeSettlement } from '../services/settlementScope.js'
-import { createInputError, requireRecord } from '../utils/ApiError.js'
+import {
+  readSettlement,
+  writeSettlement,
+  writeSettlementInTransaction,
+} from '../services/settlementScope.js'
+import { createInputError } from '../utils/ApiError.js'
 
 export const listSettlements = async (
   { database, userId }: UserContext,
@@ -59,11 +62,12 @@ export const createSettlement = async (
 
     await insertMembership(transaction, id, { userId, role, joinedAt: now })
     await insertStages(transaction, id)
-    await syncDeadlineAlerts(transaction, id)
 
-    const scope = requireRecord(await findScope(context, transaction, { kind: 'Settlement', id }))
-    await recordSettlementEvent(scope, { type: 'SettlementCreated' })
-    return loadSettlement(scope)
+    const ref = { kind: 'Settlement', id } as const
+    return writeSettlementInTransaction(context, transaction, ref, async (scope) => {
+      await recordSettlementEvent(scope, { type: 'SettlementCreated' })
+      return loadSettlement(scope)
+    })
   })
   return createdSettlement ?? getSettlement(context, id)
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { MAX_OPEN_TASK_COUNT } from '../config/limits.js'
 import type { UserContext } from '../context.js'
-import { selectTaskReminders, syncDeadlineAlerts } from '../models/deadlineAlerts.js'
+import { selectTaskReminders } from '../models/deadlineAlerts.js'
 import {
   countOpenTasks,
   findTask,
@@ -87,7 +87,6 @@ export const createTask = (context: UserContext, body: CreateTaskBody): Promise<
       }),
     )
     await recordTaskCreation(scope, task)
-    await syncDeadlineAlerts(scope.transaction, task.settlementId)
     return presentTask(scope, task)
   })
 
@@ -109,7 +108,6 @@ export const updateTask = (
     if (changes.done === false) await assertBelowTaskLimit(scope)
 
     const changedTask = await changeTask(scope, task, ensureActiveAssignee(scope, task, changes))
-    await syncDeadlineAlerts(scope.transaction, task.settlementId)
     return presentTask(scope, changedTask)
   })
 
@@ -121,5 +119,4 @@ export const deleteTask = (context: UserContext, id: string): Promise<void> =>
 
     assertWritePermitted(scope, getTaskPermissions(scope, task).canDelete)
     await removeTask(scope, task)
-    await syncDeadlineAlerts(scope.transaction, task.settlementId)
   })

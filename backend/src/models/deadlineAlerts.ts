@@ -19,14 +19,6 @@ const LAST_RECORDED_THRESHOLD = `(
   ORDER BY id DESC LIMIT 1
 )`
 
-/** Call after any change to a deadline, a member, the owner or the settlement's status. */
-export const syncDeadlineAlerts = async (
-  client: Queryable,
-  settlementId: string,
-): Promise<void> => {
-  await client.execute('SELECT sync_deadline_alerts($1)', [settlementId])
-}
-
 /**
  * Takes the write lock of the settlements that hold the first `alertCount` due alerts. It skips
  * those locked by a request or by another process.

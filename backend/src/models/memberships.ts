@@ -52,7 +52,6 @@ export const insertMembership = async (
   )
 }
 
-/** Triggers then delete the member's notifications and stop their alerts. */
 export const deactivateMembership = async (
   client: Queryable,
   settlementId: string,

@@ -59,18 +59,41 @@ export const countUnreadNotifications = (
     [userId],
   )
 
+/**
+ * A condition for an UPDATE or DELETE of the notifications that match `condition`. It locks them
+ * in one order, so that two such statements cannot deadlock.
+ */
+export const getOrderedLockSql = (condition: string): string => `(user_id, event_id) IN (
+  SELECT user_id, event_id FROM notifications WHERE ${condition}
+  ORDER BY settlement_id, user_id, event_id FOR UPDATE
+)`
+
 export const saveNotificationsRead = async (
   client: Queryable,
   userId: string,
   { ids, refId }: MarkReadBody,
   now: Date,
 ): Promise<void> => {
-  const markAllSql = 'UPDATE notifications SET read_at = $2 WHERE user_id = $1 AND read_at IS NULL'
+  const getUpdateSql = (filter = ''): string =>
+    `UPDATE notifications SET read_at = $2
+     WHERE ${getOrderedLockSql(`user_id = $1 AND read_at IS NULL ${filter}`)}`
+
   if (ids) {
-    await client.execute(`${markAllSql} AND event_id = ANY ($3)`, [userId, now, ids])
+    await client.execute(getUpdateSql('AND event_id = ANY ($3)'), [userId, now, ids])
   } else if (refId) {
-    await client.execute(`${markAllSql} AND ref_id = $3`, [userId, now, refId])
+    await client.execute(getUpdateSql('AND ref_id = $3'), [userId, now, refId])
   } else {
-    await client.execute(markAllSql, [userId, now])
+    await client.execute(getUpdateSql(), [userId, now])
   }
+}
+
+export const deleteMemberNotifications = async (
+  client: Queryable,
+  settlementId: string,
+  userId: string,
+): Promise<void> => {
+  await client.execute(
+    `DELETE FROM notifications WHERE ${getOrderedLockSql('settlement_id = $1 AND user_id = $2')}`,
+    [settlementId, userId],
+  )
 }

@@ -50,3 +50,11 @@ export const selectSettlementList = (
       ...(status === 'Active' ? getLowerBound(cursor) : getUpperBound(cursor)),
     ],
   )
+
+/** Recomputes the settlement's sort key and next deadline in each member's list. */
+export const rebuildSettlementListEntries = async (
+  client: Queryable,
+  settlementId: string,
+): Promise<void> => {
+  await client.execute('SELECT rebuild_settlement_list_entries($1)', [settlementId])
+}

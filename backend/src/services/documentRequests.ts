@@ -1,4 +1,3 @@
-import { syncDeadlineAlerts } from '../models/deadlineAlerts.js'
 import type { NewDocument } from '../models/documents.js'
 import { saveFulfillment, selectFulfilledTaskIds } from '../models/requestFulfillments.js'
 import { findTask } from '../models/tasks.js'
@@ -39,7 +38,6 @@ export const changeLinkedRequests = (
       const request = await findTask(scope.transaction, requestId)
       if (request && hasActiveAssignee(scope, request)) {
         await changeTask(scope, request, changes)
-        await syncDeadlineAlerts(scope.transaction, request.settlementId)
       }
     }
   })

@@ -1,8 +1,8 @@
-import { syncDeadlineAlerts } from '../models/deadlineAlerts.js'
 import { publishLiveMessage } from '../models/events.js'
 import { deleteDisclosedInvites, markInvitesDisclosed } from '../models/invites.js'
 import { deactivateMembership } from '../models/memberships.js'
 import { selectOpenAssignedTasks } from '../models/tasks.js'
+import { endMemberAlerts } from './alertLifecycle.js'
 import { recordMemberEvent } from './recordEvent.js'
 import { changeSettlement } from './settlementChanges.js'
 import type { SettlementScope } from './settlementScope.js'
@@ -23,7 +23,10 @@ export const changeOwner = async (
 }
 
 /** A document request cannot be reassigned, so it is deleted. Other tasks go to the owner. */
-const releaseOpenTasks = async (scope: SettlementScope, assigneeId: string): Promise<void> => {
+const reassignOrDeleteOpenTasks = async (
+  scope: SettlementScope,
+  assigneeId: string,
+): Promise<void> => {
   const { transaction, settlement } = scope
   const options = { isCausedByDeparture: true }
 
@@ -48,13 +51,13 @@ export const endMembership = (scope: SettlementScope, userId: string): Promise<v
     }
 
     await deactivateMembership(transaction, settlementId, userId)
+    await endMemberAlerts(transaction, settlementId, userId)
     await deleteDisclosedInvites(transaction, settlementId, userId)
     await recordMemberEvent(remainingScope, {
       type: userId === scope.userId ? 'MemberLeft' : 'MemberRevoked',
       subjectId: userId,
       notify: { kind: 'Critical' },
     })
-    await releaseOpenTasks(remainingScope, userId)
-    await syncDeadlineAlerts(transaction, settlementId)
+    await reassignOrDeleteOpenTasks(remainingScope, userId)
     await publishLiveMessage(transaction, [userId], { type: 'AccessEnded', settlementId })
   })

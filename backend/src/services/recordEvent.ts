@@ -21,8 +21,9 @@ export type RecordEventInput = Omit<EventInput, 'refKind' | 'refId' | 'visibleRo
 export const recordEvent = (
   scope: SettlementScope,
   { visibleRoles, notify, ...event }: EventInput,
-): Promise<void> =>
-  insertEvent(scope.transaction, {
+): Promise<void> => {
+  scope.changedKinds.add(event.refKind)
+  return insertEvent(scope.transaction, {
     ...event,
     settlementId: scope.settlement.id,
     actorId: scope.userId,
@@ -34,6 +35,7 @@ export const recordEvent = (
         .filter((memberId) => !notify.recipientIds || notify.recipientIds.includes(memberId)),
     },
   })
+}
 
 export const recordSettlementEvent = (
   scope: SettlementScope,

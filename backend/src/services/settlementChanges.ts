@@ -1,18 +1,16 @@
-import { syncDeadlineAlerts } from '../models/deadlineAlerts.js'
 import { saveSettlement, type SettlementRow } from '../models/settlements.js'
 import { selectStages } from '../models/stages.js'
 import { presentSettlement } from '../presenters/settlements.js'
 import type { Settlement } from '../schemas/settlements.js'
 import type { SettlementScope } from './settlementScope.js'
 
-/** Saves `changes`, updates the alerts, and returns the scope with the changed settlement. */
+/** Saves `changes` and returns the scope with the changed settlement. */
 export const changeSettlement = async (
   scope: SettlementScope,
   changes: Partial<SettlementRow>,
 ): Promise<SettlementScope> => {
   const settlement = { ...scope.settlement, ...changes }
   await saveSettlement(scope.transaction, settlement)
-  await syncDeadlineAlerts(scope.transaction, settlement.id)
   return { ...scope, settlement }
 }
 

@@ -3,21 +3,22 @@ import type { Transaction } from '../database/database.js'
 import { selectMembers } from '../models/memberships.js'
 import { findSettlement, lockSettlement, type RecordRef } from '../models/settlements.js'
 import type { Access } from '../rules/access.js'
+import type { RecordKind } from '../schemas/common.js'
 import { requireRecord } from '../utils/ApiError.js'
+import { syncAlertsAndListEntries } from './alertLifecycle.js'
 
 /** One member's transaction on one settlement. */
 export interface SettlementScope extends Access {
   transaction: Transaction
   now: Date
+  /** The record kind of each event so far. `recordEvent` adds to it, and copies of a scope share it. */
+  changedKinds: Set<RecordKind>
 }
 
-type ScopeLoader = (
-  context: UserContext,
-  transaction: Transaction,
-  ref: RecordRef,
-) => Promise<SettlementScope | undefined>
-
 type ScopeCallback<Result> = (scope: SettlementScope) => Promise<Result>
+
+/** The records that decide what is due, and who is alerted. */
+const ALERT_SOURCE_KINDS: RecordKind[] = ['Task', 'Stage', 'Settlement', 'Member']
 
 const loadScope = async (
   { userId, getNow }: UserContext,
@@ -31,16 +32,29 @@ const loadScope = async (
     selectMembers(transaction, ref),
   ])
   const role = members.find((member) => member.userId === userId)?.role
-  return settlement && role && { transaction, now: getNow(), userId, role, settlement, members }
+  if (!settlement || !role) return undefined
+
+  return { transaction, now: getNow(), changedKinds: new Set(), userId, role, settlement, members }
 }
 
-/** The scope of the settlement that holds `ref`, or undefined if the user cannot see `ref`. */
-export const findScope: ScopeLoader = (context, transaction, ref) =>
-  loadScope(context, transaction, ref, findSettlement)
+/** Runs `callback`, then syncs the alerts once if it changed a deadline or a member. */
+const runWrite = async <Result>(
+  scope: SettlementScope,
+  callback: ScopeCallback<Result>,
+): Promise<Result> => {
+  const result = await callback(scope)
+  if (ALERT_SOURCE_KINDS.some((kind) => scope.changedKinds.has(kind))) {
+    await syncAlertsAndListEntries(scope.transaction, scope.settlement.id)
+  }
+  return result
+}
 
-/** Like `findScope`, and takes the settlement's write lock. */
-export const lockScope: ScopeLoader = (context, transaction, ref) =>
-  loadScope(context, transaction, ref, lockSettlement)
+/** For reading: the scope of the settlement that holds `ref`, if the user can see `ref`. */
+export const findScope = (
+  context: UserContext,
+  transaction: Transaction,
+  ref: RecordRef,
+): Promise<SettlementScope | undefined> => loadScope(context, transaction, ref, findSettlement)
 
 /** Runs `callback` as the user, or throws RECORD_UNAVAILABLE if they cannot see `ref`. */
 export const readSettlement = <Result>(
@@ -52,12 +66,32 @@ export const readSettlement = <Result>(
     callback(requireRecord(await findScope(context, transaction, ref))),
   )
 
-/** Like `readSettlement`, under the settlement's write lock. */
+/** Like `writeSettlement`, in the caller's transaction. */
+export const writeSettlementInTransaction = async <Result>(
+  context: UserContext,
+  transaction: Transaction,
+  ref: RecordRef,
+  callback: ScopeCallback<Result>,
+): Promise<Result> =>
+  runWrite(requireRecord(await loadScope(context, transaction, ref, lockSettlement)), callback)
+
+/** Like `writeSettlementInTransaction`, but does nothing if the user is no longer a member. */
+export const writeSettlementIfMember = async (
+  context: UserContext,
+  transaction: Transaction,
+  ref: RecordRef,
+  callback: ScopeCallback<void>,
+): Promise<void> => {
+  const scope = await loadScope(context, transaction, ref, lockSettlement)
+  if (scope) await runWrite(scope, callback)
+}
+
+/** Like `readSettlement`, under the settlement's write lock. It keeps the alerts in sync. */
 export const writeSettlement = <Result>(
   context: UserContext,
   ref: RecordRef,
   callback: ScopeCallback<Result>,
 ): Promise<Result> =>
-  context.database.runUserTransaction(context.userId, async (transaction) =>
-    callback(requireRecord(await lockScope(context, transaction, ref))),
+  context.database.runUserTransaction(context.userId, (transaction) =>
+    writeSettlementInTransaction(context, transaction, ref, callback),
   )

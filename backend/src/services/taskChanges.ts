@@ -61,7 +61,7 @@ const listChangeEvents = (
   return events
 }
 
-/** Saves authorized `changes` and records an event for each. The caller syncs the alerts. */
+/** Saves authorized `changes` and records an event for each. */
 export const changeTask = async (
   scope: SettlementScope,
   task: TaskRow,
@@ -81,7 +81,7 @@ export const changeTask = async (
   return changedTask
 }
 
-/** Deletes the task and records the event. The caller syncs the alerts. */
+/** Deletes the task and records the event. */
 export const removeTask = async (
   scope: SettlementScope,
   task: TaskRow,
