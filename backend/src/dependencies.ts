@@ -12,7 +12,11 @@ export const createDependencies = async (
   settings: Omit<ServerSettings, 'PORT'>,
   logger: Logger,
 ): Promise<Dependencies> => {
-  const database = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger)
+  const database = createDatabase(
+    settings.DATABASE_URL,
+    { size: settings.DATABASE_POOL_SIZE },
+    logger,
+  )
   return {
     database,
     accessTokens: await createAccessTokens(settings.ACCESS_TOKEN_SECRET),

@@ -11,6 +11,8 @@ import { runOrExit } from './utils/runOrExit.js'
 const REQUEST_TIMEOUT_MS = 30 * 60_000
 /** Above a proxy's usual 60 s, so that it never reuses a connection that the server is closing. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000
+/** Docker sends SIGKILL 10 seconds after SIGTERM. */
+const EXIT_TIMEOUT_MS = 8000
 
 /** A second SIGINT ends the process at once. A second SIGTERM, as npm forwards it, does not. */
 const waitForStopSignal = (): Promise<unknown> =>
@@ -18,7 +20,7 @@ const waitForStopSignal = (): Promise<unknown> =>
 
 /**
  * Starts `httpServer` with live updates and the background jobs. On SIGTERM or SIGINT, it accepts
- * no more connections and lets the requests and jobs in progress finish.
+ * no more connections and gives the requests and jobs in progress a few seconds to finish.
  */
 export const startServer = async (
   dependencies: Dependencies,
@@ -35,8 +37,15 @@ export const startServer = async (
   )
   const stopJobs = startJobs(dependencies)
 
+  // PostgreSQL rolls back the open transactions, so this loses no acknowledged write.
+  const forceExit = (): void => {
+    dependencies.logger.warn('Exiting with work in progress')
+    process.exit()
+  }
+
   const stopServer = async (): Promise<void> => {
     dependencies.logger.info('Shutting down')
+    setTimeout(forceExit, EXIT_TIMEOUT_MS).unref()
     drainConnections()
     await Promise.all([liveUpdates.closeServer(), stopJobs()])
     await dependencies.database.close()

@@ -44,6 +44,16 @@ it('finishes an upload in flight at SIGTERM, then exits', async () => {
   ])
 })
 
+it('exits despite a stalled upload', async () => {
+  const { buyer, settlement } = await createTeam()
+  const server = await startServerProcess()
+  await startPartialUpload(buyer, settlement, { url: server.url })
+
+  await beginShutdown(server)
+
+  expect(await server.exit).toMatchObject(CLEAN_EXIT)
+})
+
 it('finishes a download in flight at SIGTERM, then exits', async () => {
   const { buyer, settlement } = await createTeam()
   const content = Buffer.alloc(MAX_FILE_BYTES, '%PDF-1.4')

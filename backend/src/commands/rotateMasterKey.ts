@@ -10,7 +10,7 @@ const { DATABASE_URL, MASTER_KEYS } = readSettings(keyRotationSettingsSchema)
 await runOrExit('Cannot use the database at DATABASE_URL', () =>
   assertDatabaseReady(DATABASE_URL, MASTER_KEYS),
 )
-const database = createDatabase(DATABASE_URL, 1, createLogger())
+const database = createDatabase(DATABASE_URL, { size: 1 }, createLogger())
 
 const keyCount = await rotateMasterKey(database, MASTER_KEYS)
 await database.close()

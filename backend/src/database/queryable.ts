@@ -15,8 +15,8 @@ export interface Queryable {
   execute: (sql: string, values?: unknown[]) => Promise<number>
 }
 
-/** The SQLSTATE classes for a lost or refused connection, a rollback, a shortage and a shutdown. */
-const TRANSIENT_CODE_PATTERN = /^(08|28|3D|40|53|55|57)/
+/** The SQLSTATEs of a lost or refused connection, a rollback, a shortage, a timeout and a shutdown. */
+const TRANSIENT_CODE_PATTERN = /^(08|25P03|28|3D|40|53|55|57)/
 
 /** Turns a failure that a retry can cure into SERVICE_UNAVAILABLE. */
 export const throwDriverError = (error: unknown): never => {
@@ -50,14 +50,14 @@ const toObjects = <Row>({ fields, rows }: pg.QueryArrayResult<unknown[]>): Row[]
 
 /** No statement yields a result unless `precondition`, sent ahead of it, has succeeded. */
 export const createQueryable = (
-  client: pg.Pool | pg.PoolClient,
+  sendQuery: (query: pg.QueryArrayConfig) => Promise<pg.QueryArrayResult<unknown[]>>,
   precondition?: Promise<unknown>,
 ): Queryable => {
   const runQuery = async (
     sql: string,
     values?: unknown[],
   ): Promise<pg.QueryArrayResult<unknown[]>> => {
-    const query = client.query({ name: getStatementName(sql), text: sql, values, rowMode: 'array' })
+    const query = sendQuery({ name: getStatementName(sql), text: sql, values, rowMode: 'array' })
     const [, result] = await Promise.all([precondition, query]).catch(throwDriverError)
     return result
   }

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises'
 
 import type { Dependencies } from '../context.js'
+import type { PoolOptions } from '../database/pool.js'
 import { describeError } from '../utils/logger.js'
 import { dispatchDueAlerts } from './dispatchDueAlerts.js'
 import { removeExpiredData } from './removeExpiredData.js'
@@ -8,7 +9,8 @@ import { sendDigests } from './sendDigests.js'
 import { sendResetMail } from './sendResetMail.js'
 
 interface Job {
-  run: (dependencies: Dependencies, now: Date) => Promise<unknown>
+  /** `signal` aborts at shutdown, after which a run starts no further batch. */
+  run: (dependencies: Dependencies, now: Date, signal: AbortSignal) => Promise<unknown>
   intervalMs: number
 }
 
@@ -20,13 +22,16 @@ const JOBS: Job[] = [
   { run: removeExpiredData, intervalMs: 15 * 60_000 },
 ]
 
+/** Requests cannot use up these connections. A job's statement may cover a whole table. */
+const JOB_POOL_OPTIONS: PoolOptions = { size: 4, statementTimeoutMs: 60_000 }
+
 const repeatJob = async (
   dependencies: Dependencies,
   { run, intervalMs }: Job,
   signal: AbortSignal,
 ): Promise<void> => {
   while (!signal.aborted) {
-    await run(dependencies, dependencies.getNow()).catch((error: unknown) => {
+    await run(dependencies, dependencies.getNow(), signal).catch((error: unknown) => {
       dependencies.logger.error('Job failed', { job: run.name, error: describeError(error) })
     })
     // It rejects only on abort, which the loop condition handles.
@@ -37,10 +42,12 @@ const repeatJob = async (
 /** Every process runs every job. The returned function waits for the runs in progress. */
 export const startJobs = (dependencies: Dependencies): (() => Promise<void>) => {
   const controller = new AbortController()
-  const loops = JOBS.map((job) => repeatJob(dependencies, job, controller.signal))
+  const database = dependencies.database.createSeparatePool(JOB_POOL_OPTIONS)
+  const loops = JOBS.map((job) => repeatJob({ ...dependencies, database }, job, controller.signal))
 
   return async () => {
     controller.abort()
     await Promise.all(loops)
+    await database.close()
   }
 }

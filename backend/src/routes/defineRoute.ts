@@ -2,6 +2,7 @@ import type { Request, Response } from 'express'
 import { z } from 'zod'
 
 import { authenticateToken } from '../auth/authenticateToken.js'
+import { normalizeClientAddress } from '../auth/clientAddress.js'
 import type { Dependencies, PublicContext, UserContext } from '../context.js'
 import { parseInput } from '../schemas/parseInput.js'
 
@@ -22,6 +23,8 @@ interface Contract<Params, Query, Headers, Body, Result> {
   response?: z.ZodType<Result>
   /** Replaces `response` in a route that answers with a file. */
   sendFile?: (response: Response, result: Result) => Promise<void>
+  /** Describes a JSON document that `sendFile` streams. The controller validates its parts. */
+  streamedResponse?: z.ZodType
   status?: 200 | 201
 }
 
@@ -84,10 +87,16 @@ const createRouteFactory =
     return { ...definition, isPublic, isDownload: Boolean(definition.sendFile), serve }
   }
 
-const createPublicContext = (dependencies: Dependencies, request: Request): PublicContext => ({
-  ipAddress: request.ip ?? 'unknown',
-  ...dependencies,
-})
+/** A user has one share of the database pool, and so has an IP address without a session. */
+const createPublicContext = (
+  dependencies: Dependencies,
+  request: Request,
+  userId?: string,
+): PublicContext => {
+  const ipAddress = normalizeClientAddress(request.ip)
+  const database = dependencies.database.limitToCaller(userId ?? ipAddress)
+  return { ipAddress, ...dependencies, database }
+}
 
 const createUserContext = async (
   dependencies: Dependencies,
@@ -95,7 +104,7 @@ const createUserContext = async (
 ): Promise<UserContext> => {
   const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? ''
   const { userId, sessionId } = await authenticateToken(dependencies, accessToken)
-  return { userId, sessionId, ...createPublicContext(dependencies, request) }
+  return { userId, sessionId, ...createPublicContext(dependencies, request, userId) }
 }
 
 /** Defines a route that requires a bearer token with a live session. */

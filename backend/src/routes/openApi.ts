@@ -20,18 +20,14 @@ const describeRequestBody = ({ body, multipartFields }: Route): ZodRequestBody |
   return body && { required: true, content: { 'application/json': { schema: body } } }
 }
 
-const describeSuccess = ({
-  response,
-  status = 200,
-  isDownload,
-}: Route): RouteConfig['responses'] => {
+const describeSuccess = (route: Route): RouteConfig['responses'] => {
+  const { status = 200, isDownload } = route
+  const schema = route.response ?? route.streamedResponse
+  if (schema) {
+    return { [status]: { description: 'Success', content: { 'application/json': { schema } } } }
+  }
   if (isDownload) {
     return { 200: { description: 'The file', content: { '*/*': { schema: binarySchema } } } }
-  }
-  if (response) {
-    return {
-      [status]: { description: 'Success', content: { 'application/json': { schema: response } } },
-    }
   }
   return { 204: { description: 'Success' } }
 }
