@@ -83,3 +83,20 @@ it('lets the first Buyer join after the Adviser has uploaded a LoanOffer', async
 
   expect((await joinAsBuyer({ owner, settlement }, await createAccount())).status).toBe(200)
 })
+
+describe('a Buyer invite after the former Buyer has deleted their account', () => {
+  const inviteAfterDeletion = async (ownerRole: 'Adviser' | 'Agent') => {
+    const { owner, buyer, settlement } = await createTeam(ownerRole)
+    await uploadDocument(buyer, settlement, { type: 'DepositProof' })
+    await deleteAccount(buyer)
+    return owner.post('/invites', { settlementId: settlement.id, role: 'Buyer' })
+  }
+
+  it('is refused to an owner who can see the former Buyer’s document', async () => {
+    expect(await inviteAfterDeletion('Adviser')).toMatchObject(REFUSAL)
+  })
+
+  it('is created for an owner from whom that document is hidden', async () => {
+    expect((await inviteAfterDeletion('Agent')).status).toBe(201)
+  })
+})

@@ -139,7 +139,25 @@ describe('open invites', () => {
 
     await owner.delete(`/invites/${invite.code}`).expect(204)
 
-    expect((await redeemInvite(invitee, invite)).body.message).toBe('Code not found')
+    expect((await redeemInvite(invitee, invite)).body.message).toBe('Code cancelled')
+  })
+
+  it('do not count as guesses once cancelled', async () => {
+    const { owner, settlement, invite, invitee } = await createOpenInvite()
+    await owner.delete(`/invites/${invite.code}`).expect(204)
+    for (let index = 0; index < 10; index++) await redeemInvite(invitee, invite).expect(409)
+
+    const response = await redeemInvite(invitee, await createInvite(owner, settlement, 'Adviser'))
+
+    expect(response.status).toBe(200)
+  })
+
+  it('are not listed once cancelled', async () => {
+    const { owner, settlement, invite } = await createOpenInvite()
+
+    await owner.delete(`/invites/${invite.code}`).expect(204)
+
+    expect(await listItems(owner, '/invites', { settlementId: settlement.id })).toEqual([])
   })
 
   it('cannot be listed, created or cancelled by another member', async () => {

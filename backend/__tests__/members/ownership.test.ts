@@ -95,5 +95,16 @@ it('does not let a revoked previous owner return with a code that they created',
 
   await revokeMember(buyer, settlement, agent)
 
-  expect((await redeemInvite(agent, invite)).body.message).toBe('Code not found')
+  expect((await redeemInvite(agent, invite)).body.message).toBe('Code cancelled')
+})
+
+it('tells the owner that an invite ended with the previous owner’s membership', async () => {
+  const { buyer, agent, settlement } = await createTeam('Agent')
+  await createInvite(agent, settlement, 'Adviser')
+  await transferOwnership(agent, settlement, buyer).expect(200)
+
+  await leaveSettlement(agent, settlement).expect(204)
+
+  const [newestNotification] = await listUnreadNotifications(buyer)
+  expect(newestNotification?.summary).toBe('The Adviser invite was cancelled because Jack left')
 })

@@ -11,10 +11,13 @@ it('lets the owner resolve a query whose asker and Buyer are gone', async () => 
   expect((await patchResolved(owner, query, true)).body.resolved).toBe(true)
 })
 
-it.each(['lawyer', 'buyer'] as const)('refuses the owner when only the %s is gone', async (name) => {
-  const team = await createTeam('Agent')
-  const query = await openQuery(team.lawyer, team.settlement)
-  await revokeMember(team.owner, team.settlement, team[name])
+it.each(['lawyer', 'buyer'] as const)(
+  'refuses the owner when only the %s is gone',
+  async (name) => {
+    const team = await createTeam('Agent')
+    const query = await openQuery(team.lawyer, team.settlement)
+    await revokeMember(team.owner, team.settlement, team[name])
 
-  expect((await patchResolved(team.owner, query, true)).body.code).toBe('ACTION_FORBIDDEN')
-})
+    expect((await patchResolved(team.owner, query, true)).body.code).toBe('ACTION_FORBIDDEN')
+  },
+)

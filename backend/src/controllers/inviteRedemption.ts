@@ -1,15 +1,14 @@
 import type { UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
-import { translate } from '../lang/i18n.js'
-import { hasBuyerRecords } from '../models/documents.js'
 import { findInvite, markInviteUsed, type InviteRow } from '../models/invites.js'
-import { findLastBuyer, insertMembership, selectMembers } from '../models/memberships.js'
+import { insertMembership, selectMembers } from '../models/memberships.js'
 import { findSettlement, lockSettlement, type SettlementRow } from '../models/settlements.js'
 import { presentPerson } from '../presenters/people.js'
 import { assertRoleAvailable, requireOpenInvite } from '../rules/invites.js'
 import type { InvitePreview } from '../schemas/invites.js'
 import type { Settlement } from '../schemas/settlements.js'
 import { lockAccount } from '../services/accountChecks.js'
+import { assertUserCanJoinAsBuyer } from '../services/buyerChange.js'
 import { recordMemberEvent } from '../services/recordEvent.js'
 import { loadSettlement } from '../services/settlementChanges.js'
 import { writeSettlementInTransaction } from '../services/settlementScope.js'
@@ -26,21 +25,6 @@ const runCodeTransaction = <Result>(
     () => database.runSystemTransaction(callback),
   )
 
-/** A Buyer sees every document, so a new one must not inherit the records of the last. */
-const assertBuyerChangePermitted = async (
-  transaction: Transaction,
-  settlementId: string,
-  userId: string,
-): Promise<void> => {
-  const lastBuyer = await findLastBuyer(transaction, settlementId)
-  if (!lastBuyer || lastBuyer.userId === userId) return
-
-  if (await hasBuyerRecords(transaction, settlementId, lastBuyer.userId)) {
-    const detail = translate('errorDetails.formerBuyerRecords')
-    throw new ApiError('BUYER_CHANGE_FORBIDDEN', { detail })
-  }
-}
-
 const requireRedeemableInvite = async (
   { userId, getNow }: UserContext,
   transaction: Transaction,
@@ -52,9 +36,10 @@ const requireRedeemableInvite = async (
   const members = await selectMembers(transaction, ref)
 
   if (members.some((member) => member.userId === userId)) throw new ApiError('ALREADY_MEMBER')
+  if (invite.revokedUserIds.includes(userId)) throw new ApiError('INVITE_PREDATES_REVOCATION')
   if (settlement.status === 'Cancelled') throw new ApiError('SETTLEMENT_CANCELLED')
   assertRoleAvailable(members, invite.role)
-  if (invite.role === 'Buyer') await assertBuyerChangePermitted(transaction, settlement.id, userId)
+  if (invite.role === 'Buyer') await assertUserCanJoinAsBuyer(transaction, settlement.id, userId)
   return { invite, settlement }
 }
 

@@ -3,9 +3,9 @@ import { addHours } from 'date-fns'
 import { INVITE_LIFETIME_DAYS } from '../config/durations.js'
 import type { UserContext } from '../context.js'
 import {
-  deleteUnusedInvite,
   findInvite,
   insertInvite,
+  markInviteCancelled,
   selectOpenInvites,
 } from '../models/invites.js'
 import { assertPermitted, assertWritePermitted, isOwner } from '../rules/access.js'
@@ -14,13 +14,14 @@ import { getSettlementPermissions } from '../rules/settlements.js'
 import type { Role } from '../schemas/common.js'
 import type { CreateInviteBody, Invite } from '../schemas/invites.js'
 import { createSinglePage, type Page } from '../schemas/pagination.js'
+import { assertAnyoneCanJoinAsBuyer } from '../services/buyerChange.js'
 import { recordMemberEvent } from '../services/recordEvent.js'
 import {
   readSettlement,
   writeSettlement,
   type SettlementScope,
 } from '../services/settlementScope.js'
-import { ApiError } from '../utils/ApiError.js'
+import { ApiError, requireRecord } from '../utils/ApiError.js'
 
 const insertInviteWithUniqueCode = async (scope: SettlementScope, role: Role): Promise<Invite> => {
   const expiresAt = addHours(scope.now, INVITE_LIFETIME_DAYS * 24)
@@ -48,6 +49,7 @@ export const createInvite = (
   writeSettlement(context, { kind: 'Settlement', id: settlementId }, async (scope) => {
     assertWritePermitted(scope, getSettlementPermissions(scope).canInvite)
     assertRoleAvailable(scope.members, role)
+    if (role === 'Buyer') await assertAnyoneCanJoinAsBuyer(scope.transaction, settlementId)
 
     await recordMemberEvent(scope, { type: 'MemberInvited', details: { role } })
     return insertInviteWithUniqueCode(scope, role)
@@ -61,10 +63,11 @@ export const cancelInvite = async (context: UserContext, code: string): Promise<
   if (!invite) return
 
   await writeSettlement(context, { kind: 'Settlement', id: invite.settlementId }, async (scope) => {
-    if (await deleteUnusedInvite(scope.transaction, code)) {
-      await recordMemberEvent(scope, { type: 'InviteCancelled', details: { role: invite.role } })
-    } else if (await findInvite(scope.transaction, code)) {
-      throw new ApiError('INVITE_USED')
-    }
+    const { role, usedBy, cancelledAt } = requireRecord(await findInvite(scope.transaction, code))
+    if (usedBy) throw new ApiError('INVITE_USED')
+    if (cancelledAt) return
+
+    await markInviteCancelled(scope.transaction, code, scope.now)
+    await recordMemberEvent(scope, { type: 'InviteCancelled', details: { role } })
   })
 }

@@ -1,4 +1,5 @@
 import type { UserContext } from '../context.js'
+import { excludeFromOpenInvites } from '../models/invites.js'
 import { isFormerMember } from '../models/memberships.js'
 import { assertPermitted, getMemberIds, requireMember } from '../rules/access.js'
 import { getSettlementPermissions } from '../rules/settlements.js'
@@ -21,6 +22,8 @@ const leaveSettlement = async (context: UserContext, id: string): Promise<void> 
 const revokeMember = (context: UserContext, id: string, userId: string): Promise<void> =>
   writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
     assertPermitted(getSettlementPermissions(scope).canRevoke)
+    // Also for a member who has just left, since they may hold another code.
+    await excludeFromOpenInvites(scope.transaction, id, userId, scope.now)
     if (getMemberIds(scope).includes(userId)) await endMembership(scope, userId)
   })
 

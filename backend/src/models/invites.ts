@@ -6,10 +6,16 @@ export interface InviteRow extends Invite {
   createdBy: string
   creatorName: string | null
   usedBy: string | null
+  cancelledAt: Date | null
+  revokedUserIds: string[]
 }
 
 const INVITE_COLUMNS = `code, settlement_id, role, expires_at, created_by,
-  get_display_name(created_by) AS creator_name, used_by`
+  get_display_name(created_by) AS creator_name, used_by, cancelled_at, revoked_user_ids`
+
+/** Matches the open invites of the settlement $1 at the time $2. */
+const OPEN_INVITES_SQL =
+  'settlement_id = $1 AND expires_at > $2 AND used_by IS NULL AND cancelled_at IS NULL'
 
 /** Returns false if the code exists. */
 export const insertInvite = async (
@@ -34,8 +40,7 @@ export const selectOpenInvites = (
   now: Date,
 ): Promise<InviteRow[]> =>
   client.queryRows(
-    `SELECT ${INVITE_COLUMNS} FROM invites
-     WHERE settlement_id = $1 AND expires_at > $2 AND used_by IS NULL
+    `SELECT ${INVITE_COLUMNS} FROM invites WHERE ${OPEN_INVITES_SQL}
      ORDER BY expires_at DESC LIMIT ${MAX_PAGE_SIZE}`,
     [settlementId, now],
   )
@@ -48,9 +53,13 @@ export const markInviteUsed = async (
   await client.execute('UPDATE invites SET used_by = $2 WHERE code = $1', [code, userId])
 }
 
-/** Returns false if the invite is used or already deleted. */
-export const deleteUnusedInvite = async (client: Queryable, code: string): Promise<boolean> =>
-  (await client.execute('DELETE FROM invites WHERE code = $1 AND used_by IS NULL', [code])) > 0
+export const markInviteCancelled = async (
+  client: Queryable,
+  code: string,
+  now: Date,
+): Promise<void> => {
+  await client.execute('UPDATE invites SET cancelled_at = $2 WHERE code = $1', [code, now])
+}
 
 export const markInvitesDisclosed = async (
   client: Queryable,
@@ -64,13 +73,30 @@ export const markInvitesDisclosed = async (
   )
 }
 
-export const deleteDisclosedInvites = async (
+/** Cancels the open invites whose codes the user has seen as an owner, and returns them. */
+export const cancelDisclosedInvites = (
   client: Queryable,
   settlementId: string,
   userId: string,
+  now: Date,
+): Promise<InviteRow[]> =>
+  client.queryRows(
+    `UPDATE invites SET cancelled_at = $2 WHERE ${OPEN_INVITES_SQL} AND $3 = ANY (disclosed_to)
+     RETURNING ${INVITE_COLUMNS}`,
+    [settlementId, now, userId],
+  )
+
+/** Makes the open invites refuse `userId`, who is a current or former member. */
+export const excludeFromOpenInvites = async (
+  client: Queryable,
+  settlementId: string,
+  userId: string,
+  now: Date,
 ): Promise<void> => {
   await client.execute(
-    'DELETE FROM invites WHERE settlement_id = $1 AND used_by IS NULL AND $2 = ANY (disclosed_to)',
-    [settlementId, userId],
+    `UPDATE invites SET revoked_user_ids = revoked_user_ids || $3::uuid
+     WHERE ${OPEN_INVITES_SQL} AND $3 <> ALL (revoked_user_ids)
+       AND EXISTS (SELECT FROM memberships WHERE settlement_id = $1 AND user_id = $3)`,
+    [settlementId, now, userId],
   )
 }

@@ -78,9 +78,10 @@ export const isFormerMember = async (
 export const findLastBuyer = (
   client: Queryable,
   settlementId: string,
-): Promise<{ userId: string } | undefined> =>
+): Promise<{ userId: string; isDeleted: boolean } | undefined> =>
   client.queryOptionalRow(
-    `SELECT user_id FROM memberships WHERE settlement_id = $1 AND role = 'Buyer'
+    `SELECT user_id, get_display_name(user_id) IS NULL AS is_deleted
+     FROM memberships WHERE settlement_id = $1 AND role = 'Buyer'
      ORDER BY joined_at DESC, id DESC LIMIT 1`,
     [settlementId],
   )

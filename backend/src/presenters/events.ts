@@ -1,4 +1,4 @@
-import { headlines } from '../lang/en/events.js'
+import { events, headlines } from '../lang/en/events.js'
 import { translate, type TranslationKey } from '../lang/i18n.js'
 import type { EventRow } from '../models/events.js'
 import type { NotificationRow } from '../models/notifications.js'
@@ -12,12 +12,13 @@ const getAlertKey = ({ threshold, details }: EventRow): TranslationKey =>
     ? 'alerts.inspectionOverdue'
     : `alerts.${threshold ?? 'Overdue'}`
 
+const hasDepartureSummary = (type: EventType): type is keyof typeof events.departure =>
+  type in events.departure
+
 const getSummaryKey = (event: EventRow): TranslationKey => {
   const { type, details } = event
   if (type === 'DeadlineAlert') return getAlertKey(event)
-  if (details.isCausedByDeparture && (type === 'TaskReassigned' || type === 'TaskDeleted')) {
-    return `events.departure.${type}`
-  }
+  if (details.isCausedByDeparture && hasDepartureSummary(type)) return `events.departure.${type}`
   return `events.${type}`
 }
 

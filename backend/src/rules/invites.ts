@@ -16,6 +16,7 @@ export const generateInviteCode = (): string =>
 export const requireOpenInvite = (invite: InviteRow | undefined, now: Date): InviteRow => {
   if (!invite) throw new ApiError('INVITE_NOT_FOUND')
   if (invite.usedBy) throw new ApiError('INVITE_USED')
+  if (invite.cancelledAt) throw new ApiError('INVITE_CANCELLED')
   if (invite.expiresAt <= now) throw new ApiError('INVITE_EXPIRED')
   return invite
 }

@@ -1,5 +1,5 @@
 import { publishLiveMessage } from '../models/events.js'
-import { deleteDisclosedInvites, markInvitesDisclosed } from '../models/invites.js'
+import { cancelDisclosedInvites, markInvitesDisclosed } from '../models/invites.js'
 import { deactivateMembership } from '../models/memberships.js'
 import { selectOpenAssignedTasks } from '../models/tasks.js'
 import { endMemberAlerts } from './alertLifecycle.js'
@@ -39,6 +39,20 @@ const reassignOrDeleteOpenTasks = async (
   }
 }
 
+/** A former owner could return with a code that they saw. The owner is told, to invite again. */
+const cancelFormerOwnerInvites = async (scope: SettlementScope, userId: string): Promise<void> => {
+  const { transaction, settlement, now } = scope
+
+  for (const { role } of await cancelDisclosedInvites(transaction, settlement.id, userId, now)) {
+    await recordMemberEvent(scope, {
+      type: 'InviteCancelled',
+      subjectId: userId,
+      details: { role, isCausedByDeparture: true },
+      notify: { kind: 'Critical', recipientIds: [settlement.ownerId] },
+    })
+  }
+}
+
 /** Ends the membership of `userId`, who is not the owner. The caller has authorized it. */
 export const endMembership = (scope: SettlementScope, userId: string): Promise<void> =>
   // The actor may be the one who leaves, or may not see the member's document requests.
@@ -52,12 +66,12 @@ export const endMembership = (scope: SettlementScope, userId: string): Promise<v
 
     await deactivateMembership(transaction, settlementId, userId)
     await endMemberAlerts(transaction, settlementId, userId)
-    await deleteDisclosedInvites(transaction, settlementId, userId)
     await recordMemberEvent(remainingScope, {
       type: userId === scope.userId ? 'MemberLeft' : 'MemberRevoked',
       subjectId: userId,
       notify: { kind: 'Critical' },
     })
+    await cancelFormerOwnerInvites(remainingScope, userId)
     await reassignOrDeleteOpenTasks(remainingScope, userId)
     await publishLiveMessage(transaction, [userId], { type: 'AccessEnded', settlementId })
   })

@@ -15,6 +15,8 @@ export const errors = {
   STAGE_ORDER_VIOLATION: 'Complete earlier stages first',
   INVITE_USED: 'Code already used',
   INVITE_EXPIRED: 'Code expired',
+  INVITE_CANCELLED: 'Code cancelled',
+  INVITE_PREDATES_REVOCATION: 'This code is from before you were removed. Ask for a new one.',
   ALREADY_MEMBER: 'You are already a member of this settlement.',
   BUYER_EXISTS: 'This settlement already has a buyer.',
   BUYER_CHANGE_FORBIDDEN: 'Start a new settlement for a new buyer',

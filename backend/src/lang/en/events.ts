@@ -42,6 +42,7 @@ export const events = {
   QueryReopened: '%{actor} reopened a query',
   /** Changes that a member's departure causes. */
   departure: {
+    InviteCancelled: 'The %{role} invite was cancelled because %{subject} left',
     TaskReassigned: 'A departed member’s task passed to %{subject}',
     TaskDeleted: 'A document request was deleted because %{subject} left',
   },
