@@ -21,6 +21,15 @@ export const MAX_SCHEDULED_SEND_TIMES = 60
 export const MAX_OPEN_TASK_COUNT = 500
 export const MAX_DOCUMENT_COUNT = 500
 export const MAX_MEMBER_COUNT = 20
+export const MAX_OPEN_INVITE_COUNT = 50
+/** In one settlement. */
+export const MAX_QUERIES_PER_AUTHOR = 500
+/** In one query. */
+export const MAX_MESSAGES_PER_AUTHOR = 500
+export const MAX_SETTLEMENTS_PER_USER = 10_000
+export const MAX_SESSIONS_PER_USER = 20
+/** In one process. The app opens one, and a lost one stays open for up to 45 seconds. */
+export const MAX_SOCKETS_PER_SESSION = 20
 
 export const RATE_LIMIT_WINDOW_MINUTES = 15
 /** The attempts allowed in each window. */
@@ -33,4 +42,5 @@ export const RATE_LIMITS = {
   registrationsPerIpAddress: 100,
   resetRequestsPerEmail: 3,
   resetRequestsPerIpAddress: 100,
+  exportsPerUser: 20,
 } as const

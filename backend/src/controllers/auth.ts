@@ -2,7 +2,12 @@ import { createSecretToken, hashPassword, hashToken, verifyPassword } from '../a
 import type { PublicContext, UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
 import { insertConsent } from '../models/consents.js'
-import { deleteSession, extendSession, insertSession } from '../models/sessions.js'
+import {
+  deleteSession,
+  deleteSessionsOverLimit,
+  extendSession,
+  insertSession,
+} from '../models/sessions.js'
 import { findUserByEmail, insertUser, lockUser, type UserRow } from '../models/users.js'
 import type { LoginBody, RegisterBody, Session } from '../schemas/auth.js'
 import { loadAccount } from '../services/accountChecks.js'
@@ -15,6 +20,7 @@ const startSession = async (
 ): Promise<Session> => {
   const refreshToken = createSecretToken()
   const identity = await insertSession(transaction, user.id, hashToken(refreshToken), getNow())
+  await deleteSessionsOverLimit(transaction, user.id)
   return { user, refreshToken, accessToken: await accessTokens.sign(identity, getNow()) }
 }
 

@@ -10,6 +10,7 @@ import type { Settlement } from '../schemas/settlements.js'
 import { lockAccount } from '../services/accountChecks.js'
 import { assertUserCanJoinAsBuyer } from '../services/buyerChange.js'
 import { recordMemberEvent } from '../services/recordEvent.js'
+import { assertSettlementLimit } from '../services/recordLimits.js'
 import { loadSettlement } from '../services/settlementChanges.js'
 import { writeSettlementInTransaction } from '../services/settlementScope.js'
 import { ApiError, requireRecord } from '../utils/ApiError.js'
@@ -68,6 +69,7 @@ export const joinSettlement = (context: UserContext, code: string): Promise<Sett
     })
 
     return writeSettlementInTransaction(context, transaction, ref, async (scope) => {
+      await assertSettlementLimit(scope)
       await recordMemberEvent(scope, {
         type: 'MemberJoined',
         details: { role: invite.role },

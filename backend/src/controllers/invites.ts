@@ -16,6 +16,7 @@ import type { CreateInviteBody, Invite } from '../schemas/invites.js'
 import { createSinglePage, type Page } from '../schemas/pagination.js'
 import { assertAnyoneCanJoinAsBuyer } from '../services/buyerChange.js'
 import { recordMemberEvent } from '../services/recordEvent.js'
+import { assertInviteLimit } from '../services/recordLimits.js'
 import {
   readSettlement,
   writeSettlement,
@@ -52,7 +53,9 @@ export const createInvite = (
     if (role === 'Buyer') await assertAnyoneCanJoinAsBuyer(scope.transaction, settlementId)
 
     await recordMemberEvent(scope, { type: 'MemberInvited', details: { role } })
-    return insertInviteWithUniqueCode(scope, role)
+    const invite = await insertInviteWithUniqueCode(scope, role)
+    await assertInviteLimit(scope)
+    return invite
   })
 
 /** Only the owner can see an invite. For anyone else the code is unknown, and nothing happens. */

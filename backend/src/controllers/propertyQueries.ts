@@ -18,6 +18,7 @@ import type {
   PropertyQueryListQuery,
 } from '../schemas/propertyQueries.js'
 import { recordQueryEvent } from '../services/queryEvents.js'
+import { assertQueryLimit } from '../services/recordLimits.js'
 import {
   readSettlement,
   writeSettlement,
@@ -56,6 +57,7 @@ export const createPropertyQuery = (
     const authorship = { authorId: scope.userId, createdAt: scope.now }
 
     if (await insertPropertyQuery(scope.transaction, { id, settlementId, title, ...authorship })) {
+      await assertQueryLimit(scope)
       await insertMessage(scope.transaction, { id: randomUUID(), queryId: id, body, ...authorship })
       await recordQueryEvent(scope, { id, title }, 'QueryOpened')
     }

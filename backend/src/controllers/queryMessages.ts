@@ -9,6 +9,7 @@ import { getQueryPermissions } from '../rules/propertyQueries.js'
 import { createPage, type Page, type SequencePageQuery } from '../schemas/pagination.js'
 import type { CreateQueryMessageBody, QueryMessage } from '../schemas/propertyQueries.js'
 import { recordQueryEvent } from '../services/queryEvents.js'
+import { assertMessageLimit } from '../services/recordLimits.js'
 import { readSettlement, writeSettlement } from '../services/settlementScope.js'
 import { requireRecord } from '../utils/ApiError.js'
 
@@ -40,6 +41,7 @@ export const createQueryMessage = (
     assertWritePermitted(scope, getQueryPermissions(scope, query).canReply)
 
     const message = await insertMessage(transaction, { id, queryId, authorId, body, createdAt })
+    await assertMessageLimit(scope, queryId)
     await recordQueryEvent(scope, query, 'QueryReplied')
     return presentMessage(message)
   })

@@ -19,6 +19,7 @@ import type {
 } from '../schemas/settlements.js'
 import { lockAccount } from '../services/accountChecks.js'
 import { recordSettlementEvent } from '../services/recordEvent.js'
+import { assertSettlementLimit } from '../services/recordLimits.js'
 import { changeSettlement, loadSettlement } from '../services/settlementChanges.js'
 import {
   readSettlement,
@@ -65,6 +66,7 @@ export const createSettlement = async (
 
     const ref = { kind: 'Settlement', id } as const
     return writeSettlementInTransaction(context, transaction, ref, async (scope) => {
+      await assertSettlementLimit(scope)
       await recordSettlementEvent(scope, { type: 'SettlementCreated' })
       return loadSettlement(scope)
     })

@@ -2,6 +2,7 @@ import { addHours } from 'date-fns'
 
 import type { Identity } from '../auth/accessTokens.js'
 import { SESSION_IDLE_DAYS, SESSION_LIFETIME_DAYS } from '../config/durations.js'
+import { MAX_SESSIONS_PER_USER } from '../config/limits.js'
 import type { Queryable } from '../database/queryable.js'
 
 const getIdleExpiry = (now: Date): Date => addHours(now, SESSION_IDLE_DAYS * 24)
@@ -55,6 +56,17 @@ export const selectEndedSessionIds = async (
 
 export const deleteSession = async (client: Queryable, sessionId: string): Promise<void> => {
   await client.execute('DELETE FROM sessions WHERE id = $1', [sessionId])
+}
+
+/** Ends the least recently used sessions. Refusing the new one would lock the user out. */
+export const deleteSessionsOverLimit = async (client: Queryable, userId: string): Promise<void> => {
+  await client.execute(
+    `DELETE FROM sessions WHERE id = ANY (ARRAY(
+       SELECT id FROM sessions WHERE user_id = $1
+       ORDER BY expires_at DESC OFFSET ${MAX_SESSIONS_PER_USER}
+     ))`,
+    [userId],
+  )
 }
 
 export const deleteUserSessions = async (

@@ -49,6 +49,16 @@ export const findSettlement = (
   ref: RecordRef,
 ): Promise<SettlementRow | undefined> => client.queryOptionalRow(getSelectSql(ref), [ref.id])
 
+export const findSettlementId = async (
+  client: Queryable,
+  { kind, id }: RecordRef,
+): Promise<string | null> => {
+  if (kind === 'Settlement') return id
+
+  const sql = `SELECT ${SETTLEMENT_ID_SQL[kind]} AS id`
+  return (await client.queryRow<{ id: string | null }>(sql, [id])).id
+}
+
 /** Serializes the settlement's writes. FOR UPDATE would also block foreign key checks. */
 export const lockSettlement = (
   client: Queryable,

@@ -4,6 +4,7 @@ import { Server } from 'socket.io'
 
 import type { Identity } from '../auth/accessTokens.js'
 import { authenticateToken } from '../auth/authenticateToken.js'
+import { MAX_SOCKETS_PER_SESSION } from '../config/limits.js'
 import type { Dependencies } from '../context.js'
 import { selectEndedSessionIds } from '../models/sessions.js'
 import type { LiveMessage } from '../schemas/liveMessages.js'
@@ -19,6 +20,8 @@ type LiveServer = Server<NoEvents, { message: (message: LiveMessage) => void }, 
 
 /** Clients send nothing but the handshake. */
 const MAX_CLIENT_MESSAGE_BYTES = 4096
+/** A connection without an accepted handshake is closed after it. The default is 45 seconds. */
+const HANDSHAKE_TIMEOUT_MS = 15_000
 
 /**
  * Relays PostgreSQL's NOTIFY to this process's sockets. Each socket is in two rooms, named by its
@@ -32,6 +35,7 @@ export const startLiveUpdates = async (
   const io: LiveServer = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
+    connectTimeout: HANDSHAKE_TIMEOUT_MS,
   })
 
   const disconnectSession = (sessionId: string): void => io.in(sessionId).disconnectSockets(true)
@@ -51,6 +55,8 @@ export const startLiveUpdates = async (
     try {
       const { token } = socket.handshake.auth
       socket.data = await authenticateToken(dependencies, typeof token === 'string' ? token : '')
+      const socketCount = io.sockets.adapter.rooms.get(socket.data.sessionId)?.size ?? 0
+      if (socketCount >= MAX_SOCKETS_PER_SESSION) throw new ApiError('SOCKET_LIMIT_REACHED')
       next()
     } catch (error) {
       next(new Error(error instanceof ApiError ? error.code : 'INTERNAL_ERROR'))

@@ -28,6 +28,10 @@ export const ERROR_STATUSES = {
   OWNER_CANNOT_LEAVE: 409,
   MEMBER_INACTIVE: 409,
   MEMBER_LIMIT_REACHED: 409,
+  INVITE_LIMIT_REACHED: 409,
+  SETTLEMENT_LIMIT_REACHED: 409,
+  QUERY_LIMIT_REACHED: 409,
+  MESSAGE_LIMIT_REACHED: 409,
   TASK_LIMIT_REACHED: 409,
   DOCUMENT_LIMIT_REACHED: 409,
   DOCUMENT_VERSION_OUTDATED: 409,
@@ -39,14 +43,19 @@ export const ERROR_STATUSES = {
   FILE_TOO_LARGE: 413,
   FILE_TYPE_UNSUPPORTED: 415,
   RATE_LIMITED: 429,
+  SOCKET_LIMIT_REACHED: 429,
   TOO_MANY_UPLOADS: 429,
   INTERNAL_ERROR: 500,
   FILE_CORRUPT: 500,
   SERVICE_UNAVAILABLE: 503,
+  JOBS_UNHEALTHY: 503,
   STORAGE_UNAVAILABLE: 503,
   STORAGE_FULL: 507,
 } as const
 export type ErrorCode = keyof typeof ERROR_STATUSES
+
+const jobCheckSchema = z.enum(['alerts', 'mail', 'storage'])
+export type JobCheck = z.output<typeof jobCheckSchema>
 
 export const errorBodySchema = z
   .object({
@@ -54,6 +63,7 @@ export const errorBodySchema = z
     message: z.string().describe('Suitable for display.'),
     detail: z.string().optional().describe('A second line for display.'),
     fieldErrors: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
+    failedChecks: z.array(jobCheckSchema).optional().describe('With JOBS_UNHEALTHY.'),
     currentRecord: z
       .union([taskSchema, stageSchema])
       .optional()

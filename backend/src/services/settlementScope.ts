@@ -1,7 +1,12 @@
 import type { UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
 import { selectMembers } from '../models/memberships.js'
-import { findSettlement, lockSettlement, type RecordRef } from '../models/settlements.js'
+import {
+  findSettlement,
+  findSettlementId,
+  lockSettlement,
+  type RecordRef,
+} from '../models/settlements.js'
 import type { Access } from '../rules/access.js'
 import type { RecordKind } from '../schemas/common.js'
 import { requireRecord } from '../utils/ApiError.js'
@@ -87,11 +92,17 @@ export const writeSettlementIfMember = async (
 }
 
 /** Like `readSettlement`, under the settlement's write lock. It keeps the alerts in sync. */
-export const writeSettlement = <Result>(
+export const writeSettlement = async <Result>(
   context: UserContext,
   ref: RecordRef,
   callback: ScopeCallback<Result>,
-): Promise<Result> =>
-  context.database.runUserTransaction(context.userId, (transaction) =>
-    writeSettlementInTransaction(context, transaction, ref, callback),
+): Promise<Result> => {
+  const { database, userId } = context
+  // A missing record takes the same path as a hidden one.
+  const lockKey = (await findSettlementId(database.system, ref)) ?? ref.id
+  return database.runUserTransaction(
+    userId,
+    (transaction) => writeSettlementInTransaction(context, transaction, ref, callback),
+    lockKey,
   )
+}

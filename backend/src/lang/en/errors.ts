@@ -23,6 +23,12 @@ export const errors = {
   OWNER_CANNOT_LEAVE: 'Make another member the owner before you leave.',
   MEMBER_INACTIVE: 'That person is not a member of this settlement.',
   MEMBER_LIMIT_REACHED: 'A settlement can have up to %{limit} members.',
+  INVITE_LIMIT_REACHED: 'A settlement can have up to %{limit} open invites. Cancel one first.',
+  SETTLEMENT_LIMIT_REACHED:
+    'You can be in up to %{limit} settlements. Leave one that you no longer need.',
+  QUERY_LIMIT_REACHED: 'You can open up to %{limit} queries in a settlement.',
+  MESSAGE_LIMIT_REACHED:
+    'You can send up to %{limit} messages in a query. Open a new query to continue.',
   TASK_LIMIT_REACHED: 'A settlement can have up to %{limit} open tasks.',
   DOCUMENT_LIMIT_REACHED: 'A settlement can have up to %{limit} documents.',
   DOCUMENT_VERSION_OUTDATED: 'The newest version is version %{version}. Review that one instead.',
@@ -39,14 +45,21 @@ export const errors = {
     other: 'Too many %{attempts}. Try again in %{count} minutes.',
   },
   TOO_MANY_UPLOADS: 'You can upload up to %{limit} files at once. Wait for one to finish.',
+  SOCKET_LIMIT_REACHED: 'This session has too many live connections.',
   INTERNAL_ERROR: 'Something went wrong on our side. Try again.',
   FILE_CORRUPT: 'The stored file is damaged. Ask for it to be uploaded again.',
   STORAGE_UNAVAILABLE: 'Keyday’s file storage isn’t working. Try again later.',
   STORAGE_FULL: 'Keyday’s storage is full, so your file wasn’t saved. Try again later.',
   SERVICE_UNAVAILABLE: 'Keyday is briefly unavailable. Try again in a moment.',
+  JOBS_UNHEALTHY: 'Needs attention: %{failures}.',
 }
 
 export const errorDetails = {
+  jobChecks: {
+    alerts: 'alerts are late',
+    mail: 'mail is late',
+    storage: 'storage is not writable',
+  },
   rateLimit: 'The limit is %{limit} in %{minutes} minutes.',
   pendingStage: '%{stage} has not started. %{names} can complete it.',
   formerBuyerRecords: 'This settlement holds the previous buyer’s documents.',
@@ -62,4 +75,5 @@ export const rateLimits = {
   registrationsPerIpAddress: 'new accounts from this network',
   resetRequestsPerEmail: 'reset emails for this address',
   resetRequestsPerIpAddress: 'reset requests from this network',
+  exportsPerUser: 'data exports',
 }
