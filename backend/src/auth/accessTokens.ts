@@ -5,11 +5,7 @@ import { errors, jwtVerify, SignJWT } from 'jose'
 import { LRUCache } from 'lru-cache'
 
 import { ACCESS_TOKEN_LIFETIME_MINUTES } from '../config/durations.js'
-
-export interface Identity {
-  userId: string
-  sessionId: string
-}
+import type { Identity } from '../models/sessions.js'
 
 export interface AccessTokens {
   sign: (identity: Identity, now: Date) => Promise<string>

@@ -1,7 +1,6 @@
 import type { Dependencies } from '../context.js'
-import { isSessionLive } from '../models/sessions.js'
+import { isSessionLive, type Identity } from '../models/sessions.js'
 import { ApiError } from '../utils/ApiError.js'
-import type { Identity } from './accessTokens.js'
 
 /** Checks the session as well as the signature, so that ending a session takes effect at once. */
 export const authenticateToken = async (

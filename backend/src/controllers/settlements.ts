@@ -9,6 +9,7 @@ import { presentSettlementSummary } from '../presenters/settlements.js'
 import { assertPermitted, assertWritePermitted, isOwner } from '../rules/access.js'
 import { resolveEdit } from '../rules/edits.js'
 import { getSettlementPermissions } from '../rules/settlements.js'
+import { STAGE_RULES } from '../rules/stages.js'
 import { createPage, encodeTimeCursor, type Page } from '../schemas/pagination.js'
 import type {
   CreateSettlementBody,
@@ -62,7 +63,7 @@ export const createSettlement = async (
     if (!(await insertSettlement(transaction, settlement))) return undefined
 
     await insertMembership(transaction, id, { userId, role, joinedAt: now })
-    await insertStages(transaction, id)
+    await insertStages(transaction, id, STAGE_RULES)
 
     const ref = { kind: 'Settlement', id } as const
     return writeSettlementInTransaction(context, transaction, ref, async (scope) => {

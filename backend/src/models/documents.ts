@@ -1,6 +1,5 @@
 import type { Queryable } from '../database/queryable.js'
-import { PERSONAL_DOCUMENT_TYPES } from '../rules/documents.js'
-import type { Document, DocumentListQuery } from '../schemas/documents.js'
+import type { Document, DocumentListQuery, DocumentType } from '../schemas/documents.js'
 import { getUpperBound } from './cursors.js'
 
 export type DocumentRow = Omit<Document, 'verifierIds' | 'permissions'> & {
@@ -58,6 +57,7 @@ export const hasBuyerRecords = async (
   client: Queryable,
   settlementId: string,
   buyerId: string,
+  personalTypes: DocumentType[],
 ): Promise<boolean> => {
   const rowCount = await client.execute(
     `SELECT FROM documents WHERE settlement_id = $1 AND type = ANY ($3)
@@ -66,7 +66,7 @@ export const hasBuyerRecords = async (
      WHERE settlement_id = $1 AND actor_id = $2
        AND type IN ('DocumentUploaded', 'DocumentVersionUploaded')
      LIMIT 1`,
-    [settlementId, buyerId, PERSONAL_DOCUMENT_TYPES],
+    [settlementId, buyerId, personalTypes],
   )
   return rowCount > 0
 }

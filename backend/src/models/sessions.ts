@@ -1,9 +1,13 @@
 import { addHours } from 'date-fns'
 
-import type { Identity } from '../auth/accessTokens.js'
 import { SESSION_IDLE_DAYS, SESSION_LIFETIME_DAYS } from '../config/durations.js'
 import { MAX_SESSIONS_PER_USER } from '../config/limits.js'
 import type { Queryable } from '../database/queryable.js'
+
+export interface Identity {
+  userId: string
+  sessionId: string
+}
 
 const getIdleExpiry = (now: Date): Date => addHours(now, SESSION_IDLE_DAYS * 24)
 

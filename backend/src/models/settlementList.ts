@@ -1,7 +1,7 @@
 import type { Queryable } from '../database/queryable.js'
-import { toSearchTerms } from '../rules/addressSearch.js'
 import type { Role } from '../schemas/common.js'
 import type { SettlementListQuery } from '../schemas/settlements.js'
+import { toSearchTerms } from '../utils/addressSearch.js'
 import { getLowerBound, getUpperBound } from './cursors.js'
 import { DEADLINE_COLUMNS, type DeadlineRow } from './deadlines.js'
 import { SETTLEMENT_COLUMNS, type SettlementRow } from './settlements.js'

@@ -1,8 +1,8 @@
 import pg from 'pg'
 
 import type { Queryable } from '../database/queryable.js'
-import { toSearchText } from '../rules/addressSearch.js'
 import type { SettlementStatus } from '../schemas/settlements.js'
+import { toSearchText } from '../utils/addressSearch.js'
 
 export interface SettlementRow {
   id: string

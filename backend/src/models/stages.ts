@@ -1,5 +1,4 @@
 import type { Queryable } from '../database/queryable.js'
-import { STAGE_RULES } from '../rules/stages.js'
 import type { Role } from '../schemas/common.js'
 import { STAGE_KEYS, type StageKey, type StageStatus } from '../schemas/stages.js'
 
@@ -22,11 +21,15 @@ export interface StageRow {
 const STAGE_COLUMNS = `id, settlement_id, stage_order AS "order", key, owner_role, status,
   blocked_reason, due_date, get_due_time(due_date, $2) AS due_at, note, completed_at, completed_by`
 
-export const insertStages = async (client: Queryable, settlementId: string): Promise<void> => {
+export const insertStages = async (
+  client: Queryable,
+  settlementId: string,
+  stagesByKey: Record<StageKey, Pick<StageRow, 'ownerRole'>>,
+): Promise<void> => {
   await client.execute(
     `INSERT INTO stages (settlement_id, key, owner_role, stage_order)
      SELECT $1, * FROM unnest($2::text[], $3::text[]) WITH ORDINALITY`,
-    [settlementId, STAGE_KEYS, STAGE_KEYS.map((key) => STAGE_RULES[key].ownerRole)],
+    [settlementId, STAGE_KEYS, STAGE_KEYS.map((key) => stagesByKey[key].ownerRole)],
   )
 }
 

@@ -2,11 +2,10 @@ import type { Server as HttpServer } from 'node:http'
 
 import { Server } from 'socket.io'
 
-import type { Identity } from '../auth/accessTokens.js'
 import { authenticateToken } from '../auth/authenticateToken.js'
 import { MAX_SOCKETS_PER_SESSION } from '../config/limits.js'
 import type { Dependencies } from '../context.js'
-import { selectEndedSessionIds } from '../models/sessions.js'
+import { selectEndedSessionIds, type Identity } from '../models/sessions.js'
 import type { LiveMessage } from '../schemas/liveMessages.js'
 import { ApiError } from '../utils/ApiError.js'
 

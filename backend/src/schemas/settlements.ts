@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { MAX_ADDRESS_LENGTH, MAX_NOTE_LENGTH, MAX_PRICE_CENTS } from '../config/limits.js'
-import { isTimeZoneName, normalizeTimeZone } from '../rules/timeZones.js'
+import { isTimeZoneName, normalizeTimeZone } from '../utils/timeZones.js'
 import {
   createLineSchema,
   createTextSchema,
