@@ -27,34 +27,34 @@ const sendRawBody = async (operation: Operation, content: string | Buffer, heade
 const OVERSIZED_JSON = JSON.stringify({ text: 'x'.repeat(MAX_JSON_BYTES) })
 const GZIP_HEADERS = { 'Content-Encoding': 'gzip' }
 
-describe.each(operations.filter((operation) => getBodySchema(operation, 'json')))(
-  '$operationId',
-  (operation) => {
-    const sendJson = (content: string | Buffer, headers: object) =>
-      sendRawBody(operation, content, { 'Content-Type': 'application/json', ...headers })
+const requiresJsonBody = (operation: Operation) =>
+  operation.requestBody?.required && getBodySchema(operation, 'json')
 
-    it.each([
-      ['truncated JSON', '{"title":', {}],
-      ['null', 'null', {}],
-      ['deeply nested arrays', `${'['.repeat(20_000)}${']'.repeat(20_000)}`, {}],
-      ['binary data', Buffer.from([0xff, 0xfe, 0x00]), {}],
-      ['a URL-encoded form', 'a=1', { 'Content-Type': 'application/x-www-form-urlencoded' }],
-      ['a malformed media type', '{}', { 'Content-Type': ';;' }],
-      ['an unknown charset', '{}', { 'Content-Type': 'application/json; charset=utf-99' }],
-      ['an unknown encoding', '{}', { 'Content-Encoding': 'unknown' }],
-      ['invalid gzip', '{}', GZIP_HEADERS],
-    ])('names the body for %s', async (_description, content, headers) => {
-      expect(await sendJson(content, headers)).toMatch(/^400 body: /)
-    })
+describe.each(operations.filter(requiresJsonBody))('$operationId', (operation) => {
+  const sendJson = (content: string | Buffer, headers: object) =>
+    sendRawBody(operation, content, { 'Content-Type': 'application/json', ...headers })
 
-    it.each([
-      ['an oversized body', OVERSIZED_JSON, {}],
-      ['a body that is oversized once decompressed', gzipSync(OVERSIZED_JSON), GZIP_HEADERS],
-    ])('names the limit for %s', async (_description, content, headers) => {
-      expect(await sendJson(content, headers)).toBe('413 The request is larger than 100 KB.')
-    })
-  },
-)
+  it.each([
+    ['truncated JSON', '{"title":', {}],
+    ['null', 'null', {}],
+    ['deeply nested arrays', `${'['.repeat(20_000)}${']'.repeat(20_000)}`, {}],
+    ['binary data', Buffer.from([0xff, 0xfe, 0x00]), {}],
+    ['a URL-encoded form', 'a=1', { 'Content-Type': 'application/x-www-form-urlencoded' }],
+    ['a malformed media type', '{}', { 'Content-Type': ';;' }],
+    ['an unknown charset', '{}', { 'Content-Type': 'application/json; charset=utf-99' }],
+    ['an unknown encoding', '{}', { 'Content-Encoding': 'unknown' }],
+    ['invalid gzip', '{}', GZIP_HEADERS],
+  ])('names the body for %s', async (_description, content, headers) => {
+    expect(await sendJson(content, headers)).toMatch(/^400 body: /)
+  })
+
+  it.each([
+    ['an oversized body', OVERSIZED_JSON, {}],
+    ['a body that is oversized once decompressed', gzipSync(OVERSIZED_JSON), GZIP_HEADERS],
+  ])('names the limit for %s', async (_description, content, headers) => {
+    expect(await sendJson(content, headers)).toBe('413 The request is larger than 100 KB.')
+  })
+})
 
 describe.each(operations.filter((operation) => getBodySchema(operation, 'multipart')))(
   '$operationId',

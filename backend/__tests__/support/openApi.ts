@@ -24,7 +24,7 @@ export interface Operation {
   path: string
   security: object[]
   parameters?: { name: string; in: 'path' | 'query' | 'header'; schema: JsonSchema }[]
-  requestBody?: { content: Record<string, { schema: JsonSchema }> }
+  requestBody?: { required?: boolean; content: Record<string, { schema: JsonSchema }> }
 }
 
 export type InputLocation = 'path' | 'query' | 'header' | 'json' | 'multipart'

@@ -5,7 +5,8 @@ import { assertWritePermitted, type Access } from '../rules/access.js'
 import { resolveEdit } from '../rules/edits.js'
 import { canChangeStage, findEarlierPendingStage } from '../rules/stages.js'
 import type { Stage, StageFields, UpdateStageBody } from '../schemas/stages.js'
-import { isRepeatedRequest } from '../services/idempotency.js'
+import { assertNoConflict } from '../services/editConflicts.js'
+import { claimRequestKeys } from '../services/idempotency.js'
 import { writeSettlement } from '../services/settlementScope.js'
 import { changeStage } from '../services/stageChanges.js'
 import { ApiError, requireRecord } from '../utils/ApiError.js'
@@ -21,7 +22,7 @@ const assertStageOrder = (access: Access, stages: StageRow[], stage: StageRow): 
 export const updateStage = (
   context: UserContext,
   id: string,
-  { expected, ...fields }: UpdateStageBody,
+  { expected, undoneKey, ...fields }: UpdateStageBody,
   idempotencyKey?: string,
 ): Promise<Stage> =>
   writeSettlement(context, { kind: 'Stage', id }, async (scope) => {
@@ -29,11 +30,16 @@ export const updateStage = (
     const stage = requireRecord(stages.find((candidate) => candidate.id === id))
     const currentRecord = presentStage(scope, stage)
 
-    const { changes, hasChanges, hasConflict } = resolveEdit<StageFields>(stage, fields, expected)
-    if ((await isRepeatedRequest(scope, id, idempotencyKey)) || !hasChanges) return currentRecord
+    const { changes, hasChanges, conflictingFields } = resolveEdit<StageFields>(
+      stage,
+      fields,
+      expected,
+    )
+    const shouldApply = await claimRequestKeys(scope, id, { idempotencyKey, undoneKey })
+    if (!shouldApply || !hasChanges) return currentRecord
 
     assertWritePermitted(scope, canChangeStage(scope, stage, changes))
-    if (hasConflict) throw new ApiError('EDIT_CONFLICT', { currentRecord })
+    await assertNoConflict(scope, currentRecord, conflictingFields)
     if (changes.status === 'Complete') assertStageOrder(scope, stages, stage)
 
     return presentStage(scope, await changeStage(scope, stages, stage, changes))

@@ -13,7 +13,7 @@ import {
 } from '../models/tasks.js'
 import { presentTask } from '../presenters/tasks.js'
 import { assertWritePermitted, requireMember } from '../rules/access.js'
-import { resolveEdit } from '../rules/edits.js'
+import { listDifferingFields, resolveEdit } from '../rules/edits.js'
 import {
   canChangeTask,
   canCreateTask,
@@ -26,10 +26,12 @@ import type {
   CreateTaskBody,
   Task,
   TaskDetail,
+  TaskFields,
   TaskListQuery,
   UpdateTaskBody,
 } from '../schemas/tasks.js'
-import { isRepeatedRequest } from '../services/idempotency.js'
+import { assertNoConflict } from '../services/editConflicts.js'
+import { claimRequestKeys } from '../services/idempotency.js'
 import {
   readSettlement,
   writeSettlement,
@@ -93,30 +95,36 @@ export const createTask = (context: UserContext, body: CreateTaskBody): Promise<
 export const updateTask = (
   context: UserContext,
   id: string,
-  { expected, ...fields }: UpdateTaskBody,
+  { expected, undoneKey, ...fields }: UpdateTaskBody,
   idempotencyKey?: string,
 ): Promise<Task> =>
   writeSettlement(context, { kind: 'Task', id }, async (scope) => {
     const task = requireRecord(await findTask(scope.transaction, id))
     const currentRecord = presentTask(scope, task)
 
-    const { changes, hasChanges, hasConflict } = resolveEdit(task, fields, expected)
-    if ((await isRepeatedRequest(scope, id, idempotencyKey)) || !hasChanges) return currentRecord
+    const { changes, hasChanges, conflictingFields } = resolveEdit(task, fields, expected)
+    const shouldApply = await claimRequestKeys(scope, id, { idempotencyKey, undoneKey })
+    if (!shouldApply || !hasChanges) return currentRecord
 
     assertWritePermitted(scope, canChangeTask(scope, task, changes))
-    if (hasConflict) throw new ApiError('EDIT_CONFLICT', { currentRecord })
+    await assertNoConflict(scope, currentRecord, conflictingFields)
     if (changes.done === false) await assertBelowTaskLimit(scope)
 
     const changedTask = await changeTask(scope, task, ensureActiveAssignee(scope, task, changes))
     return presentTask(scope, changedTask)
   })
 
-export const deleteTask = (context: UserContext, id: string): Promise<void> =>
+export const deleteTask = (
+  context: UserContext,
+  id: string,
+  expected?: TaskFields,
+): Promise<void> =>
   writeSettlement(context, { kind: 'Task', id }, async (scope) => {
     const task = await findTask(scope.transaction, id)
     // The scope exists, so a missing task is one that is already deleted.
     if (!task) return
 
     assertWritePermitted(scope, getTaskPermissions(scope, task).canDelete)
+    await assertNoConflict(scope, presentTask(scope, task), listDifferingFields(task, expected))
     await removeTask(scope, task)
   })

@@ -18,6 +18,8 @@ export interface EventDetails {
   taskKind?: TaskKind
   documentType?: DocumentType
   version?: number
+  /** Set on TaskEdited. */
+  editedFields?: string[]
   isCausedByDeparture?: boolean
   /** An alert that is already in the feed, sent to a recipient who was added later. */
   isRedelivery?: boolean

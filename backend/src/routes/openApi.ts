@@ -17,7 +17,10 @@ const describeRequestBody = ({ body, multipartFields }: Route): ZodRequestBody |
     const schema = multipartFields.extend({ file: binarySchema })
     return { required: true, content: { 'multipart/form-data': { schema } } }
   }
-  return body && { required: true, content: { 'application/json': { schema: body } } }
+  if (!body) return undefined
+
+  const required = !body.safeParse(undefined).success
+  return { required, content: { 'application/json': { schema: body } } }
 }
 
 const describeSuccess = (route: Route): RouteConfig['responses'] => {

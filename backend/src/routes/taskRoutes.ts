@@ -2,6 +2,7 @@ import { createTask, deleteTask, getTask, listTasks, updateTask } from '../contr
 import { idParamsSchema, idempotencyHeadersSchema } from '../schemas/common.js'
 import {
   createTaskSchema,
+  deleteTaskSchema,
   taskDetailSchema,
   taskListQuerySchema,
   taskPageSchema,
@@ -57,6 +58,7 @@ export const taskRoutes: Route[] = [
     operationId: 'deleteTask',
     summary: 'Delete a task',
     params: idParamsSchema,
-    handle: (context, { params }) => deleteTask(context, params.id),
+    body: deleteTaskSchema.optional(),
+    handle: (context, { params, body }) => deleteTask(context, params.id, body?.expected),
   }),
 ]

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { fieldConflictSchema } from './edits.js'
 import { stageSchema } from './stages.js'
 import { taskSchema } from './tasks.js'
 
@@ -68,6 +69,10 @@ export const errorBodySchema = z
       .union([taskSchema, stageSchema])
       .optional()
       .describe("The server's record, with EDIT_CONFLICT on a task or stage."),
+    conflicts: z
+      .array(fieldConflictSchema)
+      .optional()
+      .describe('The fields of currentRecord that differ from expected. No field was saved.'),
   })
   .meta({ id: 'ErrorBody' })
 export type ErrorBody = z.output<typeof errorBodySchema>

@@ -10,6 +10,7 @@ import {
   timestampSchema,
 } from './common.js'
 import { documentTypeSchema } from './documents.js'
+import { undoneKeySchema } from './edits.js'
 
 /** In stage order. */
 export const STAGE_KEYS = [
@@ -70,6 +71,7 @@ export const updateStageSchema = z
     ...stageFieldsSchema.shape,
     status: z.enum(['InProgress', 'Complete', 'Blocked']).optional(),
     expected: stageFieldsSchema.optional(),
+    undoneKey: undoneKeySchema,
   })
   .refine(({ status, blockedReason }) => status !== 'Blocked' || Boolean(blockedReason), {
     path: ['blockedReason'],

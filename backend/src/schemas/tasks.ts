@@ -14,6 +14,7 @@ import {
   timestampSchema,
 } from './common.js'
 import { documentTypeSchema } from './documents.js'
+import { undoneKeySchema } from './edits.js'
 import { createPageSchema, timePageQuerySchema } from './pagination.js'
 
 export const taskKindSchema = z
@@ -109,6 +110,14 @@ const taskFieldsSchema = z
 export type TaskFields = z.output<typeof taskFieldsSchema>
 
 export const updateTaskSchema = z
-  .strictObject({ ...taskFieldsSchema.shape, expected: taskFieldsSchema.optional() })
+  .strictObject({
+    ...taskFieldsSchema.shape,
+    expected: taskFieldsSchema.optional(),
+    undoneKey: undoneKeySchema,
+  })
   .meta({ id: 'UpdateTaskBody' })
 export type UpdateTaskBody = z.output<typeof updateTaskSchema>
+
+export const deleteTaskSchema = z
+  .strictObject({ expected: taskFieldsSchema.optional() })
+  .meta({ id: 'DeleteTaskBody' })

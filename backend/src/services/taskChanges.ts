@@ -7,6 +7,8 @@ interface ChangeOptions {
   isCausedByDeparture?: boolean
 }
 
+const TEXT_FIELDS = ['title', 'location'] as const
+
 const recordTaskEvent = (
   scope: SettlementScope,
   task: TaskRow,
@@ -38,8 +40,9 @@ const listChangeEvents = (
   const notify = { kind: 'TaskUpdate', recipientIds } as const
   const events: RecordEventInput[] = []
 
-  if (before.title !== after.title || before.location !== after.location) {
-    events.push({ type: 'TaskEdited' })
+  const editedFields = TEXT_FIELDS.filter((field) => before[field] !== after[field])
+  if (editedFields.length > 0) {
+    events.push({ type: 'TaskEdited', details: { editedFields } })
   }
   if (before.dueAt.getTime() !== after.dueAt.getTime()) {
     const [from, to] = [before.dueAt.toISOString(), after.dueAt.toISOString()]

@@ -4,7 +4,7 @@ import { summarizeStages } from '@/offline/predictions/settlementPredictions'
 import type { Deadline, Settlement, Stage, UpdateStageBody } from '@/types/api'
 import { combineDateAndTime } from '@/utils/dates'
 
-export type StageChanges = Omit<UpdateStageBody, 'expected'>
+export type StageChanges = Omit<UpdateStageBody, 'expected' | 'undoneKey'>
 
 interface StageEditContext {
   editId: string
