@@ -20,6 +20,7 @@ import { TEST_LOGINS } from './testLogins.js'
 const PROXY_COUNT = 1
 
 const settings = readSettings(devSettingsSchema)
+const serverUrl = `http://localhost:${settings.PORT}`
 await runOrExit('Cannot start', () => createDatabaseIfMissing(settings.DATABASE_URL))
 await migrateDatabase(settings.DATABASE_URL)
 
@@ -27,7 +28,7 @@ const smtpServer = await startSmtpServer(({ to, subject, text }) => {
   console.log(`\nEmail to ${to}: ${subject}\n\n${text}`)
 })
 const dependencies = await createDependencies(
-  { ...settings, ...DEV_SECRETS, SMTP_URL: smtpServer.url },
+  { ...settings, ...DEV_SECRETS, SMTP_URL: smtpServer.url, PUBLIC_URL: serverUrl },
   createLogger(),
 )
 await seedEmptyDatabase(dependencies)
@@ -36,5 +37,5 @@ await seedEmptyDatabase(dependencies)
 const app = express().use(cors({ maxAge: 600 }), createApp(dependencies, PROXY_COUNT))
 await startServer(dependencies, createServer(app), settings.PORT)
 
-console.log(`Keyday API: http://localhost:${settings.PORT}\nTest logins:`)
+console.log(`Keyday API: ${serverUrl}\nTest logins:`)
 console.table(TEST_LOGINS, ['email', 'password'])

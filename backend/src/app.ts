@@ -7,6 +7,7 @@ import { MAX_JSON_BYTES } from './config/limits.js'
 import type { Dependencies } from './context.js'
 import { createErrorHandler } from './middlewares/errorHandler.js'
 import { routes } from './routes/index.js'
+import { createLinkRouter } from './routes/linkRouter.js'
 import { ApiError } from './utils/ApiError.js'
 
 const toExpressPath = (openApiPath: string): string => openApiPath.replace(/\{(\w+)\}/g, ':$1')
@@ -20,6 +21,7 @@ export const createApp = (dependencies: Dependencies, proxyCount: number): Expre
   app.use(helmet())
   app.use(nocache())
   app.use(compression())
+  app.use(createLinkRouter(dependencies))
   app.use(express.json({ limit: MAX_JSON_BYTES }))
 
   for (const route of routes) {

@@ -3,6 +3,7 @@ import type { Logger } from 'winston'
 import type { AccessTokens } from './auth/accessTokens.js'
 import type { RateLimiter } from './auth/rateLimiter.js'
 import type { Database } from './database/database.js'
+import type { Links } from './links/links.js'
 import type { Mailer } from './mail/mailer.js'
 import type { FileStore } from './storage/fileStore.js'
 
@@ -13,6 +14,7 @@ export interface Dependencies {
   rateLimiter: RateLimiter
   fileStore: FileStore
   mailer: Mailer
+  links: Links
   logger: Logger
   getNow: () => Date
 }

@@ -5,6 +5,7 @@ import { createRateLimiter } from './auth/rateLimiter.js'
 import type { ServerSettings } from './config/env.js'
 import type { Dependencies } from './context.js'
 import { createDatabase } from './database/database.js'
+import { createLinks } from './links/links.js'
 import { createMailer } from './mail/mailer.js'
 import { createFileStore } from './storage/fileStore.js'
 
@@ -27,6 +28,7 @@ export const createDependencies = async (
       settings.ACTIVE_MASTER_KEY_VERSION,
     ),
     mailer: createMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    links: createLinks(settings, settings.ACCESS_TOKEN_SECRET),
     logger,
     getNow: () => new Date(),
   }

@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns'
 
-import { sendResetMail } from '../../src/jobs/sendResetMail.js'
+import { sendAccountMail } from '../../src/jobs/sendAccountMail.js'
 import { createAccount, createEmail } from '../support/accounts.js'
 import {
   NEW_PASSWORD,
@@ -16,7 +16,7 @@ import { getTimeInHours, readClock, setClock, START_TIME } from '../support/cloc
 import { listMail, setSmtpAvailable } from '../support/mailbox.js'
 import { dependencies } from '../support/testServer.js'
 
-const runMailJob = () => sendResetMail(dependencies, readClock())
+const runMailJob = () => sendAccountMail(dependencies, readClock())
 
 describe('a reset request', () => {
   it('emails the token as a link and on a line of its own', async () => {
@@ -25,7 +25,7 @@ describe('a reset request', () => {
     const token = await requestResetToken(account)
 
     expect(listMail(account)[0]!.text.split('\n')).toEqual(
-      expect.arrayContaining([`keyday://reset-password?token=${token}`, token]),
+      expect.arrayContaining([`https://keyday.test/open/reset-password#token=${token}`, token]),
     )
   })
 

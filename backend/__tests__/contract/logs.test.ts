@@ -1,4 +1,4 @@
-import { sendResetMail } from '../../src/jobs/sendResetMail.js'
+import { sendAccountMail } from '../../src/jobs/sendAccountMail.js'
 import { createAccount, PASSWORD } from '../support/accounts.js'
 import { tables } from '../support/catalog.js'
 import { readClock } from '../support/clock.js'
@@ -76,7 +76,7 @@ it('logs no email address when mail delivery fails', async () => {
   await anonymous.post('/auth/reset-request').send({ email: owner.email }).expect(204)
   setSmtpAvailable(false)
 
-  await sendResetMail(dependencies, readClock())
+  await sendAccountMail(dependencies, readClock())
 
   expect(logLines).toEqual([expect.stringContaining('Mail delivery failed')])
   expect(listLoggedSensitiveValues()).toEqual([])

@@ -1,8 +1,9 @@
+import type { ReceivedMail } from '../../dev/smtpServer.js'
+import type { Account } from '../support/accounts.js'
 import { dispatchAlertsAtHour } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
-import { sendDigestsAtMinutes } from '../support/digests.js'
+import { listSubjects, parseDigestLines, sendDigestsAtMinutes } from '../support/digests.js'
 import { uploadDocument } from '../support/documents.js'
-import { listUnreadNotifications } from '../support/feeds.js'
 import { listMail } from '../support/mailbox.js'
 import { revokeMember } from '../support/members.js'
 import { openQuery } from '../support/propertyQueries.js'
@@ -10,49 +11,81 @@ import { completeStages } from '../support/stages.js'
 import { createTask, requestDocument, updateTask } from '../support/tasks.js'
 import { createTeam } from '../support/team.js'
 
-describe('a digest of the four emailed kinds', () => {
-  let mailText: string
+const listLines = (account: Account) => listMail(account).flatMap(parseDigestLines)
+
+describe('a digest of every kind', () => {
+  let mail: ReceivedMail
+  let taskUrl: string
 
   beforeEach(async () => {
-    const team = await createTeam('Lawyer', { price: 385_000_00 })
+    const team = await createTeam('Buyer', { price: 385_000_00 })
     const { buyer, adviser, lawyer, agent, settlement } = team
-    await createTask(lawyer, settlement, { assigneeId: buyer.id, dueAt: getTimeInHours(8) })
-    await requestDocument(adviser, settlement, buyer)
-    await revokeMember(lawyer, settlement, agent)
+    const dueAt = getTimeInHours(8)
+    const task = await createTask(lawyer, settlement, { assigneeId: adviser.id, dueAt })
+    await requestDocument(lawyer, settlement, adviser)
+    await uploadDocument(buyer, settlement)
+    await completeStages(buyer, settlement, 1)
+    await openQuery(buyer, settlement)
+    await revokeMember(buyer, settlement, agent)
     await dispatchAlertsAtHour(0)
     await sendDigestsAtMinutes([0, 2])
-    mailText = listMail(buyer)
-      .map(({ subject, text }) => `${subject}\n${text}`)
-      .join()
+    mail = listMail(adviser)[0]!
+    taskUrl = `https://keyday.test/open/record#refKind=Task&settlementId=${settlement.id}&refId=${task.id}`
   })
 
-  it('gives a count for each kind, and the due time', () => {
-    expect(mailText.split('\n').slice(0, 6)).toEqual([
-      'You have 4 unread updates in Keyday',
-      '1 deadline to check',
-      expect.stringMatching(/1 due Fri,? 8 Jan, 17:00 GMT/),
-      '1 document request update',
-      '1 task update',
-      '1 important change to a settlement',
+  it('has one line for each item, the most urgent first', () => {
+    expect(parseDigestLines(mail).map(({ headline }) => headline)).toEqual([
+      'A task is due Fri 8 Jan, 17:00 GMT',
+      'Someone was removed from a settlement',
+      'There’s a new query',
+      'A stage was completed',
+      'A document was uploaded for review',
+      'You were asked for a document',
     ])
   })
 
-  it('holds no address, amount, name or title', () => {
-    expect(mailText).not.toMatch(/Harbour|Howth|385|Erin|Tom|Priya|Jack|insurance|gift|deposit/i)
+  it('links a line to its item in both parts', () => {
+    expect(parseDigestLines(mail)[0]!.url).toBe(taskUrl)
+    expect(mail.html).toContain(`href="${taskUrl.replaceAll('&', '&amp;')}"`)
+  })
+
+  it('holds no address, amount, name, title or stage name', () => {
+    const content = [mail.subject, mail.text, mail.html].join().replace(/https:\S+/g, '')
+
+    expect(content).not.toMatch(
+      /Harbour|Howth|385|\b(Erin|Tom|Priya|Jack)\b|insurance|gift|deposit|pre-approval/i,
+    )
+  })
+
+  it('loads no remote content', () => {
+    expect(mail.html).not.toMatch(/src=|<link|url\(|@import/)
   })
 })
 
-it('sends one email for 30 deadlines at 17:00', async () => {
+it('leads the subject with what is most urgent', async () => {
+  const { buyer, lawyer, settlement } = await createTeam()
+  for (const hourCount of [200, 30, -1]) {
+    await createTask(lawyer, settlement, { assigneeId: buyer.id, dueAt: getTimeInHours(hourCount) })
+  }
+  await dispatchAlertsAtHour(0)
+
+  await sendDigestsAtMinutes([0, 2])
+
+  expect(listSubjects(buyer)).toEqual(['1 deadline is overdue, and 1 is due Saturday'])
+})
+
+it('lists 20 of 23 deadlines and counts the rest', async () => {
   const { lawyer, settlement } = await createTeam()
-  for (let index = 0; index < 30; index++) {
+  for (let index = 0; index < 23; index++) {
     await createTask(lawyer, settlement, { dueAt: '2027-01-08T17:00:00Z' })
   }
   await dispatchAlertsAtHour(0)
 
   await sendDigestsAtMinutes([0, 2])
 
-  expect(listMail(lawyer)).toMatchObject([
-    { text: expect.stringMatching(/^30 deadlines to check\n {2}- 30 due .*17:00 GMT\n\n/) },
+  expect(listSubjects(lawyer)).toEqual(['23 deadlines are due Friday'])
+  expect(listLines(lawyer).slice(20)).toEqual([
+    { headline: 'And 3 more', url: 'https://keyday.test/open/deadlines' },
   ])
 })
 
@@ -63,10 +96,25 @@ it('gives a due time in the settlement’s time zone', async () => {
 
   await sendDigestsAtMinutes([0, 2])
 
-  expect(listMail(buyer)[0]!.text).toContain('17:00 CET')
+  expect(listSubjects(buyer)).toEqual(['A task is due Fri 8 Jan, 17:00 CET'])
 })
 
-it('counts a deadline with two unread alerts once, as overdue', async () => {
+it('gives a moved task’s current due time', async () => {
+  const { buyer, lawyer, settlement } = await createTeam()
+  const task = await createTask(lawyer, settlement, {
+    assigneeId: buyer.id,
+    dueAt: '2027-01-20T17:00:00Z',
+  })
+  await updateTask(lawyer, task, { dueAt: '2027-01-22T12:00:00Z' })
+
+  await sendDigestsAtMinutes([0, 2])
+
+  expect(listLines(buyer)).toMatchObject([
+    { headline: 'A task moved', detail: 'Due Fri 22 Jan, 12:00 GMT' },
+  ])
+})
+
+it('lists a deadline with two unread alerts once, as overdue', async () => {
   const { buyer, settlement } = await createTeam()
   await createTask(buyer, settlement, { dueAt: getTimeInHours(1) })
   await dispatchAlertsAtHour(0)
@@ -74,7 +122,19 @@ it('counts a deadline with two unread alerts once, as overdue', async () => {
 
   await sendDigestsAtMinutes([60, 62])
 
-  expect(listMail(buyer)[0]!.text).toContain('1 deadline to check\n  - 1 overdue since')
+  expect(listLines(buyer)).toMatchObject([
+    { headline: 'A task is overdue', detail: 'It was due Fri 8 Jan, 10:00 GMT' },
+  ])
+})
+
+it('says that an overdue task is someone else’s', async () => {
+  const { buyer, lawyer, settlement } = await createTeam()
+  await createTask(lawyer, settlement, { assigneeId: buyer.id, dueAt: getTimeInHours(-1) })
+  await dispatchAlertsAtHour(0)
+
+  await sendDigestsAtMinutes([0, 2])
+
+  expect(listLines(lawyer)[0]!.detail).toContain('Waiting on someone else')
 })
 
 it('leaves out an alert whose task is done', async () => {
@@ -86,16 +146,4 @@ it('leaves out an alert whose task is done', async () => {
   await sendDigestsAtMinutes([0, 2])
 
   expect(listMail(buyer)).toEqual([])
-})
-
-it('does not email approvals, stage changes or queries', async () => {
-  const { buyer, adviser, settlement } = await createTeam()
-  await uploadDocument(buyer, settlement)
-  await completeStages(buyer, settlement, 1)
-  await openQuery(buyer, settlement)
-
-  await sendDigestsAtMinutes([0, 2])
-
-  expect(await listUnreadNotifications(adviser)).toHaveLength(3)
-  expect(listMail(adviser)).toEqual([])
 })

@@ -1,14 +1,16 @@
 import { dispatchAlertsAtHour, listAlertThresholds } from '../support/alerts.js'
 import { deleteAccount } from '../support/auth.js'
 import { getTimeInHours } from '../support/clock.js'
-import { sendDigestsAtMinutes } from '../support/digests.js'
+import { listSubjects, sendDigestsAtMinutes } from '../support/digests.js'
 import { markRead } from '../support/feeds.js'
-import { listMail, setSmtpAvailable } from '../support/mailbox.js'
+import { setSmtpAvailable } from '../support/mailbox.js'
 import { revokeMember } from '../support/members.js'
 import { cancelSettlement } from '../support/settlements.js'
 import { completeStages } from '../support/stages.js'
 import { createTask, requestDocument } from '../support/tasks.js'
 import { createTeam, type Team } from '../support/team.js'
+
+const NEW_TASK_SUBJECT = 'A task was added for you'
 
 const assignTaskToLawyer = ({ buyer, lawyer, settlement }: Team) =>
   createTask(buyer, settlement, { assigneeId: lawyer.id })
@@ -18,8 +20,6 @@ const alertLawyer = async ({ lawyer, settlement }: Team) => {
   await dispatchAlertsAtHour(0)
   return task
 }
-
-const listFirstLines = ({ lawyer }: Team) => listMail(lawyer).map(({ text }) => text.split('\n')[0])
 
 let team: Team
 
@@ -33,7 +33,7 @@ describe('frequency', () => {
 
     await sendDigestsAtMinutes([0, 2, 70, 72, 1440, 1442])
 
-    expect(listFirstLines(team)).toEqual(['1 task update'])
+    expect(listSubjects(team.lawyer)).toEqual([NEW_TASK_SUBJECT])
   })
 
   it('sends one email when two processes run the job', async () => {
@@ -41,7 +41,7 @@ describe('frequency', () => {
 
     await Promise.all([sendDigestsAtMinutes([0, 2]), sendDigestsAtMinutes([0, 2])])
 
-    expect(listFirstLines(team)).toEqual(['1 task update'])
+    expect(listSubjects(team.lawyer)).toEqual([NEW_TASK_SUBJECT])
   })
 
   it('sends no second email within an hour', async () => {
@@ -51,7 +51,7 @@ describe('frequency', () => {
 
     await sendDigestsAtMinutes([3, 61])
 
-    expect(listFirstLines(team)).toEqual(['1 task update'])
+    expect(listSubjects(team.lawyer)).toEqual([NEW_TASK_SUBJECT])
   })
 
   it('gathers that hour’s notifications into the next email', async () => {
@@ -63,17 +63,18 @@ describe('frequency', () => {
 
     await sendDigestsAtMinutes([62])
 
-    expect(listFirstLines(team)).toEqual(['1 task update', '2 task updates'])
+    expect(listSubjects(team.lawyer)).toEqual([NEW_TASK_SUBJECT, 'You have 2 updates in Keyday'])
   })
 
-  it('does not start the hour for a kind that is never emailed', async () => {
+  it('does not start the hour for a kind that is off', async () => {
+    await team.lawyer.patch('/me', { notifPrefs: { StageChange: false } }).expect(200)
     await completeStages(team.buyer, team.settlement, 1)
     await sendDigestsAtMinutes([0, 2])
     await assignTaskToLawyer(team)
 
     await sendDigestsAtMinutes([3, 5])
 
-    expect(listFirstLines(team)).toEqual(['1 task update'])
+    expect(listSubjects(team.lawyer)).toEqual([NEW_TASK_SUBJECT])
   })
 })
 
@@ -93,7 +94,7 @@ describe('an enqueued digest', () => {
 
     await sendDigestsAtMinutes([2])
 
-    expect(listFirstLines(team)).toEqual([])
+    expect(listSubjects(team.lawyer)).toEqual([])
   })
 })
 
@@ -108,7 +109,7 @@ describe('toggles', () => {
 
     await sendDigestsAtMinutes([0, 2])
 
-    expect(listFirstLines(team)).toEqual([])
+    expect(listSubjects(team.lawyer)).toEqual([])
   })
 
   it('emails a Critical notification while the other kinds are off', async () => {
@@ -119,7 +120,7 @@ describe('toggles', () => {
 
     await sendDigestsAtMinutes([0, 2])
 
-    expect(listFirstLines(team)).toEqual(['1 important change to a settlement'])
+    expect(listSubjects(team.lawyer)).toEqual(['A settlement was cancelled'])
   })
 
   it('sends no backlog when email is turned on again', async () => {
@@ -130,7 +131,7 @@ describe('toggles', () => {
     await team.lawyer.patch('/me', { emailOptIn: true }).expect(200)
     await sendDigestsAtMinutes([70, 72])
 
-    expect(listFirstLines(team)).toEqual([])
+    expect(listSubjects(team.lawyer)).toEqual([])
   })
 })
 
@@ -153,6 +154,6 @@ describe('an SMTP outage', () => {
     setSmtpAvailable(true)
     await sendDigestsAtMinutes([60, 130, 132])
 
-    expect(listFirstLines(team)).toEqual(['1 deadline to check'])
+    expect(listSubjects(team.lawyer)).toEqual(['A task is due Sat 9 Jan, 15:00 GMT'])
   })
 })

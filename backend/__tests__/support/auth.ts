@@ -1,4 +1,4 @@
-import { sendResetMail } from '../../src/jobs/sendResetMail.js'
+import { sendAccountMail } from '../../src/jobs/sendAccountMail.js'
 import type { Session } from '../../src/schemas/auth.js'
 import { createClient, createEmail, PASSWORD, type Account } from './accounts.js'
 import { readClock } from './clock.js'
@@ -37,11 +37,11 @@ export const postResetConfirmation = (token: string, password = NEW_PASSWORD) =>
 
 /** The token in the link of the last email to `account`. */
 export const readResetToken = (account: Account) =>
-  /keyday:\/\/reset-password\?token=(\w+)/.exec(listMail(account).at(-1)!.text)![1]!
+  /reset-password#token=(\w+)/.exec(listMail(account).at(-1)!.text)![1]!
 
 export const requestResetToken = async (account: Account) => {
   await postResetRequest(account.email).expect(204)
-  await sendResetMail(dependencies, readClock())
+  await sendAccountMail(dependencies, readClock())
   return readResetToken(account)
 }
 

@@ -1,7 +1,6 @@
-import { startSmtpServer } from '../../dev/smtpServer.js'
-import type { Mail } from '../../src/mail/mailer.js'
+import { startSmtpServer, type ReceivedMail } from '../../dev/smtpServer.js'
 
-const receivedMail: Mail[] = []
+const receivedMail: ReceivedMail[] = []
 let isAvailable = true
 
 export const smtpServer = await startSmtpServer((mail) => {

@@ -28,6 +28,7 @@ export const settings = {
   DATABASE_POOL_SIZE: 4,
   STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'keyday-test-')),
   SMTP_URL: smtpServer.url,
+  PUBLIC_URL: 'https://keyday.test',
 }
 await migrateDatabase(settings.DATABASE_URL)
 

@@ -16,3 +16,10 @@ export const IDEMPOTENCY_KEY_RETENTION_DAYS = SESSION_LIFETIME_DAYS
 /** Lets notifications that arrive together share one email, or be read in the app first. */
 export const DIGEST_DELAY_SECONDS = 60
 export const DIGEST_INTERVAL_MINUTES = 60
+export const URGENT_DIGEST_INTERVAL_MINUTES = 5
+export const OVERDUE_SUMMARY_DAYS = 14
+
+export const MAIL_SEND_TIMEOUT_MINUTES = 13
+/** Longer than a send can last. Mail claimed by a process that died is then sent again. */
+export const MAIL_LEASE_MINUTES = 14
+export const LATE_MAIL_MINUTES = 15

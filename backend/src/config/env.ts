@@ -5,6 +5,9 @@ import type { MasterKeys } from '../storage/keyWrapping.js'
 
 const MASTER_KEYS_PATTERN = /^\d{1,9}:[0-9a-f]{64}(\s*,\s*\d{1,9}:[0-9a-f]{64})*$/i
 
+const PUBLIC_URL_ERROR =
+  'must be the https address of this server, without a path: https://keyday.example.com'
+
 const masterKeysSchema = z
   .string()
   .trim()
@@ -32,6 +35,31 @@ export const keyRotationSettingsSchema = vaultSettingsSchema.extend({
   ACTIVE_MASTER_KEY_VERSION: z.never('must be unset in every process before a rotation').optional(),
 })
 
+const fingerprintSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be a SHA-256 fingerprint: AB:CD:...')
+
+export const linkSettingsSchema = z.object({
+  PUBLIC_URL: z
+    .url({ protocol: /^https$/, abort: true, error: PUBLIC_URL_ERROR })
+    .regex(/^https:\/\/[^/?#@]+\/?$/, PUBLIC_URL_ERROR),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be <team id>.<bundle identifier>')
+    .optional(),
+  ANDROID_APP_ID: z.string().optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(fingerprintSchema))
+    .optional(),
+})
+export type LinkSettings = z.output<typeof linkSettingsSchema>
+
 export const serverSettingsSchema = vaultSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
@@ -39,6 +67,7 @@ export const serverSettingsSchema = vaultSettingsSchema.extend({
   STORAGE_DIRECTORY: z.string(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
+  ...linkSettingsSchema.shape,
 })
 export type ServerSettings = z.output<typeof serverSettingsSchema>
 
@@ -69,6 +98,11 @@ export const productionSettingsSchema = serverSettingsSchema
       message: 'must be a version in MASTER_KEYS',
       when: ({ issues }) => issues.length === 0,
     },
+  )
+  .refine(
+    ({ ANDROID_APP_ID, ANDROID_CERTIFICATE_FINGERPRINTS }) =>
+      Boolean(ANDROID_APP_ID) === Boolean(ANDROID_CERTIFICATE_FINGERPRINTS),
+    'Set both ANDROID_APP_ID and ANDROID_CERTIFICATE_FINGERPRINTS, or neither',
   )
 
 /** Reads the environment and `.env`. An empty value counts as unset; an invalid one ends the process. */

@@ -5,8 +5,9 @@ import type { PoolOptions } from '../database/pool.js'
 import { describeError } from '../utils/logger.js'
 import { dispatchDueAlerts } from './dispatchDueAlerts.js'
 import { removeExpiredData } from './removeExpiredData.js'
+import { scheduleDigests } from './scheduleDigests.js'
+import { sendAccountMail } from './sendAccountMail.js'
 import { sendDigests } from './sendDigests.js'
-import { sendResetMail } from './sendResetMail.js'
 
 interface Job {
   /** `signal` aborts at shutdown, after which a run starts no further batch. */
@@ -17,7 +18,8 @@ interface Job {
 /** Each job has its own loop, so a mail outage never delays alerts. */
 const JOBS: Job[] = [
   { run: dispatchDueAlerts, intervalMs: 500 },
-  { run: sendResetMail, intervalMs: 1000 },
+  { run: sendAccountMail, intervalMs: 1000 },
+  { run: scheduleDigests, intervalMs: 5000 },
   { run: sendDigests, intervalMs: 5000 },
   { run: removeExpiredData, intervalMs: 15 * 60_000 },
 ]

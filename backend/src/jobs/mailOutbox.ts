@@ -1,7 +1,11 @@
-import { addMinutes, addSeconds } from 'date-fns'
+import { setTimeout } from 'node:timers/promises'
 
+import { addMinutes, addSeconds, differenceInSeconds } from 'date-fns'
+
+import { MAIL_LEASE_MINUTES } from '../config/durations.js'
 import type { Dependencies } from '../context.js'
-import { parseMailRefusal, type Mail } from '../mail/mailer.js'
+import type { MailContent } from '../mail/mailContent.js'
+import { parseMailRefusal } from '../mail/refusals.js'
 import {
   claimDueMail,
   scheduleMailRetry,
@@ -10,52 +14,106 @@ import {
 } from '../models/mailOutbox.js'
 import { describeError } from '../utils/logger.js'
 
-const CONCURRENT_MAIL_COUNT = 5
-const MAX_BATCHES_PER_RUN = 50
-/** Longer than an SMTP exchange can last. Mail claimed by a process that died is then sent again. */
-const LEASE_MINUTES = 5
+interface MailQueue<Kind extends MailKind> {
+  kinds: readonly Kind[]
+  /** Sends the mail, and marks `row` sent or deletes it. If it throws, `row` is retried. */
+  deliverMail: (dependencies: Dependencies, row: OutboxRow<Kind>, now: Date) => Promise<void>
+}
+
+const MAX_WORKER_COUNT = 10
+const POLL_INTERVAL_MS = 1000
 const MAX_RETRY_DELAY_SECONDS = 600
 
-/** Resolves also when the SMTP server refuses `mail` permanently, since no retry can deliver it. */
+/** Resolves also when the mailbox `to` is refused permanently, since no retry can deliver to it. */
 export const sendOrDiscardMail = async (
   { mailer, logger }: Dependencies,
-  mail: Mail,
+  to: string,
+  content: MailContent,
 ): Promise<void> => {
   try {
-    await mailer.sendMail(mail)
+    await mailer.sendMail(to, content)
   } catch (error) {
     const refusal = parseMailRefusal(error)
-    if (!refusal?.isPermanent) throw error
+    if (!refusal?.isPermanent || !refusal.isAboutMailbox) throw error
     logger.warn('Mail discarded', { refusal })
   }
 }
 
-/** Calls `deliverMail` for each due row of `kind`. One that throws is retried with exponential backoff. */
-export const processOutbox = async (
-  { database, logger }: Dependencies,
-  kind: MailKind,
+/** Returns false after a failure that the rest of the queue may share, such as an outage. */
+const tryDelivery = async <Kind extends MailKind>(
+  dependencies: Dependencies,
+  { deliverMail }: MailQueue<Kind>,
+  row: OutboxRow<Kind>,
+  getTime: () => Date,
+): Promise<boolean> => {
+  try {
+    await deliverMail(dependencies, row, getTime())
+    return true
+  } catch (error) {
+    const { database, logger } = dependencies
+    const refusal = parseMailRefusal(error)
+    logger.warn('Mail delivery failed', {
+      mailId: row.id,
+      kind: row.kind,
+      refusal,
+      error: describeError(error),
+    })
+
+    const failedAt = getTime()
+    const retryAt = addSeconds(failedAt, Math.min(2 ** row.attemptCount, MAX_RETRY_DELAY_SECONDS))
+    const isAboutMailbox = refusal?.isAboutMailbox ?? false
+    await scheduleMailRetry(database.system, row.id, { failedAt, retryAt, isAboutMailbox })
+    return isAboutMailbox
+  }
+}
+
+/**
+ * Delivers the due mail of `queue`, and resolves once none is in flight. Until then it keeps
+ * claiming what becomes due, so a slow message occupies only its own worker. The run's clock starts
+ * at `now`. Nothing is claimed after `signal` aborts.
+ */
+export const processOutbox = async <Kind extends MailKind>(
+  dependencies: Dependencies,
+  queue: MailQueue<Kind>,
   now: Date,
-  deliverMail: (row: OutboxRow) => Promise<void>,
+  signal?: AbortSignal,
 ): Promise<void> => {
-  /** Returns false during an outage, when the rest of the queue would fail too. */
-  const tryDelivery = async (row: OutboxRow): Promise<boolean> => {
-    try {
-      await deliverMail(row)
-      return true
-    } catch (error) {
-      const refusal = parseMailRefusal(error)
-      logger.warn('Mail delivery failed', { kind, refusal, error: describeError(error) })
-      const delaySeconds = Math.min(2 ** row.attemptCount, MAX_RETRY_DELAY_SECONDS)
-      await scheduleMailRetry(database.system, row.id, addSeconds(now, delaySeconds))
-      return refusal !== undefined
+  const { database, logger, getNow } = dependencies
+  const workers = new Set<Promise<void>>()
+  const startedAt = getNow()
+  const getTime = (): Date => addSeconds(now, differenceInSeconds(getNow(), startedAt))
+
+  // A database failure must not end the run while mail is in flight. The lease retries its row.
+  const logFailure = (error: unknown): void => {
+    logger.error('Mail outbox failed', { error: describeError(error) })
+  }
+
+  const claimRows = async (limit: number): Promise<OutboxRow<Kind>[]> => {
+    if (signal?.aborted) return []
+    const claimedAt = getTime()
+    const leaseEnd = addMinutes(claimedAt, MAIL_LEASE_MINUTES)
+    return claimDueMail(database.system, { kinds: queue.kinds, now: claimedAt, leaseEnd, limit })
+  }
+
+  const runWorker = async (firstRow: OutboxRow<Kind>): Promise<void> => {
+    let row: OutboxRow<Kind> | undefined = firstRow
+    while (row && (await tryDelivery(dependencies, queue, row, getTime))) {
+      row = (await claimRows(1))[0]
     }
   }
 
-  for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_RUN; batchIndex++) {
-    // Each earlier batch of this run may have taken a whole lease since `now`.
-    const leaseEnd = addMinutes(now, LEASE_MINUTES * (batchIndex + 1))
-    const claim = { kind, now, leaseEnd, limit: CONCURRENT_MAIL_COUNT }
-    const results = await Promise.all((await claimDueMail(database.system, claim)).map(tryDelivery))
-    if (!results.includes(true)) return
+  const startWorkers = async (): Promise<void> => {
+    for (const row of await claimRows(MAX_WORKER_COUNT - workers.size)) {
+      const worker = runWorker(row)
+        .catch(logFailure)
+        .finally(() => workers.delete(worker))
+      workers.add(worker)
+    }
+  }
+
+  await startWorkers()
+  while (workers.size > 0) {
+    await Promise.race([Promise.all(workers), setTimeout(POLL_INTERVAL_MS, null, { ref: false })])
+    if (workers.size > 0) await startWorkers().catch(logFailure)
   }
 }

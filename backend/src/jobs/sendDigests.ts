@@ -1,26 +1,50 @@
 import type { Dependencies } from '../context.js'
 import { composeDigest } from '../mail/digest.js'
+import { listDigestLines } from '../mail/digestLines.js'
 import { markDigestHandled, selectDigestNotifications } from '../models/digestNotifications.js'
-import { deleteMail, enqueueDigests, markMailSent } from '../models/mailOutbox.js'
+import { deleteMail, markMailSent, type OutboxRow } from '../models/mailOutbox.js'
+import {
+  hasPendingSummary,
+  markSummaryHandled,
+  selectOverdueDeadlines,
+} from '../models/overdueSummaries.js'
 import { findUser } from '../models/users.js'
 import { processOutbox, sendOrDiscardMail } from './mailOutbox.js'
 
-/** Enqueues a digest for each user with new notifications, and sends the digests that are due. */
-export const sendDigests = async (dependencies: Dependencies, now: Date): Promise<void> => {
-  const { database } = dependencies
-  await enqueueDigests(database.system, now)
+const deliverMail = async (
+  dependencies: Dependencies,
+  { id, userId, isExpedited }: OutboxRow,
+  now: Date,
+): Promise<void> => {
+  const { database, links } = dependencies
+  const notifications = await selectDigestNotifications(database.system, userId)
+  const hasSummary = await hasPendingSummary(database.system, userId)
 
-  await processOutbox(dependencies, 'Digest', now, async ({ id, userId }) => {
-    const user = await findUser(database.system, userId)
-    const notifications = await selectDigestNotifications(database.system, userId)
-    const mail = user && composeDigest(user, notifications, now)
-    if (mail) await sendOrDiscardMail(dependencies, mail)
+  // What was urgent has been read or resolved, so the rest is enqueued again under the hourly limit.
+  if (isExpedited && !hasSummary && !notifications.some(({ isUrgent }) => isUrgent)) {
+    return deleteMail(database.system, id)
+  }
 
-    await database.runSystemTransaction(async (transaction) => {
-      const eventIds = notifications.map(({ eventId }) => eventId)
-      await markDigestHandled(transaction, userId, eventIds)
-      // A digest with nothing to send must not count as this hour's email.
-      await (mail ? markMailSent(transaction, id, now) : deleteMail(transaction, id))
-    })
+  const overdueDeadlines = hasSummary
+    ? await selectOverdueDeadlines(database.system, userId, now)
+    : []
+  const lines = listDigestLines(notifications, overdueDeadlines, now)
+  const user = await findUser(database.system, userId)
+  const content = user && composeDigest(links, user, lines)
+  if (content) await sendOrDiscardMail(dependencies, user.email, content)
+
+  await database.runSystemTransaction(async (transaction) => {
+    const eventIds = notifications.map(({ eventId }) => eventId)
+    await markDigestHandled(transaction, userId, eventIds)
+    // A digest with nothing to send must not count as this hour's email.
+    await (content ? markMailSent(transaction, id, now) : deleteMail(transaction, id))
+    if (hasSummary) await markSummaryHandled(transaction, userId)
   })
 }
+
+/** Sends the digests that are due, each with what is still unread and unresolved by then. */
+export const sendDigests = (
+  dependencies: Dependencies,
+  now: Date,
+  signal?: AbortSignal,
+): Promise<void> => processOutbox(dependencies, { kinds: ['Digest'], deliverMail }, now, signal)

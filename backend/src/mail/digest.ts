@@ -1,66 +1,70 @@
+import type { ColorName } from '../config/theme.js'
 import { translate } from '../lang/i18n.js'
-import type { DigestNotificationRow } from '../models/digestNotifications.js'
+import type { Links } from '../links/links.js'
 import type { User } from '../schemas/account.js'
-import type { Mail } from './mailer.js'
+import { LINE_CATEGORIES, type DigestLine, type LineCategory } from './digestLines.js'
+import type { MailContent, MailLine } from './mailContent.js'
 
-const EMAILED_KINDS = ['Deadline', 'DocumentRequest', 'TaskUpdate', 'Critical'] as const
+/** Keeps the message far below the 100 KB at which Gmail clips it, footer included. */
+const MAX_LINE_COUNT = 20
 
-const formatDueTime = (dueAt: Date, timeZone: string): string =>
-  dueAt.toLocaleString('en-GB', {
-    timeZone,
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-    timeZoneName: 'short',
-  })
-
-const listDueTimeLines = (notifications: DigestNotificationRow[], now: Date): string[] => {
-  const dueTimes = new Map<number, { dueAt: Date; timeZone: string; count: number }>()
-  for (const { dueAt, timeZone } of notifications) {
-    if (!dueAt) continue
-    const count = (dueTimes.get(dueAt.getTime())?.count ?? 0) + 1
-    dueTimes.set(dueAt.getTime(), { dueAt, timeZone, count })
-  }
-
-  return [...dueTimes.values()].map(({ dueAt, timeZone, count }) =>
-    translate(dueAt <= now ? 'mail.digest.overdueTime' : 'mail.digest.dueTime', {
-      count,
-      time: formatDueTime(dueAt, timeZone),
-    }),
-  )
+const CATEGORY_COLORS: Record<LineCategory, ColorName> = {
+  Overdue: 'danger',
+  Urgent: 'warning',
+  DueSoon: 'warning',
+  MovedEarlier: 'text',
+  Update: 'text',
 }
 
-/** Several alerts for one deadline count as one. */
-const mergeAlerts = (notifications: DigestNotificationRow[]): DigestNotificationRow[] => [
-  ...new Map(
-    notifications.map((row) => [row.kind === 'Deadline' ? row.refId : row.eventId, row]),
-  ).values(),
-]
+const describeCategory = (
+  lines: DigestLine[],
+  category: LineCategory,
+  position: 'first' | 'second',
+): string => {
+  const weekdays = lines.filter((line) => line.category === category).map((line) => line.dueWeekday)
+  const day = new Set(weekdays).size === 1 ? weekdays[0] : translate('mail.subjects.severalDays')
+  return translate(`mail.subjects.${position}.${category}`, { count: weekdays.length, day })
+}
+
+/** Counts the lines of the two most urgent categories. */
+const summarizeLines = (lines: DigestLine[]): string =>
+  LINE_CATEGORIES.filter((category) => lines.some((line) => line.category === category))
+    .slice(0, 2)
+    .map((category, index) => describeCategory(lines, category, index === 0 ? 'first' : 'second'))
+    .join(translate('mail.subjects.separator'))
 
 /**
- * Returns undefined if nothing is to be emailed. Payment fraud starts with a compromised mailbox,
- * so the text has counts and due times only: no address, amount, name or title.
+ * Returns undefined without `lines`. Payment fraud starts with a compromised mailbox, so a digest
+ * has kinds of item and due times only: no address, amount, name, title or stage name.
  */
 export const composeDigest = (
+  links: Links,
   user: User,
-  notifications: DigestNotificationRow[],
-  now: Date,
-): Mail | undefined => {
-  const unresolved = mergeAlerts(notifications.filter(({ resolution }) => resolution === null))
-  const groups = EMAILED_KINDS.filter((kind) => kind === 'Critical' || user.notifPrefs[kind])
-    .map((kind) => ({ kind, rows: unresolved.filter((row) => row.kind === kind) }))
-    .filter(({ rows }) => rows.length > 0)
-  if (!user.emailOptIn || groups.length === 0) return undefined
+  lines: DigestLine[],
+): MailContent | undefined => {
+  const [firstLine] = lines
+  if (!firstLine) return undefined
 
-  const lines = groups.flatMap(({ kind, rows }) => [
-    translate(`mail.digest.kinds.${kind}`, { count: rows.length }),
-    ...listDueTimeLines(rows, now),
-  ])
+  const count = lines.length
+  const list = lines.every(({ isOwnDeadline }) => isOwnDeadline) ? 'deadlines' : 'notifications'
+  const listUrl = links.getAppUrl({ path: list })
+
+  const mailLines = lines
+    .slice(0, MAX_LINE_COUNT)
+    .map(({ headline, detail, category, link }): MailLine => {
+      return { headline, detail, color: CATEGORY_COLORS[category], url: links.getAppUrl(link) }
+    })
+  if (count > MAX_LINE_COUNT) {
+    const headline = translate('mail.digest.more', { count: count - MAX_LINE_COUNT })
+    mailLines.push({ headline, color: 'neutral', url: listUrl })
+  }
+
   return {
-    to: user.email,
-    subject: translate('mail.digest.subject', { count: groups.flatMap(({ rows }) => rows).length }),
-    text: translate('mail.digest.body', { lines: lines.join('\n') }),
+    subject: count === 1 ? firstLine.headline : summarizeLines(lines),
+    heading: translate(`mail.digest.headings.${list}`, { count }),
+    lines: mailLines,
+    button: { label: translate('mail.digest.button'), url: listUrl },
+    footnote: translate('mail.digest.footnote'),
+    unsubscribeUrl: links.getUnsubscribeUrl(user),
   }
 }

@@ -1,14 +1,20 @@
-import { addSeconds } from 'date-fns'
+import { subMinutes } from 'date-fns'
 
-import { DIGEST_DELAY_SECONDS, DIGEST_INTERVAL_MINUTES } from '../config/durations.js'
+import { LATE_MAIL_MINUTES } from '../config/durations.js'
 import type { Queryable } from '../database/queryable.js'
 
-export type MailKind = 'PasswordReset' | 'Digest'
+export const ACCOUNT_MAIL_KINDS = ['PasswordReset'] as const
+export type AccountMailKind = (typeof ACCOUNT_MAIL_KINDS)[number]
+export type MailKind = AccountMailKind | 'Digest'
 
-export interface OutboxRow {
+export interface OutboxRow<Kind extends MailKind = MailKind> {
   id: string
   userId: string
+  kind: Kind
+  /** Null for the address that the account has at send time. */
+  recipient: string | null
   attemptCount: number
+  isExpedited: boolean
 }
 
 /** One statement for known and unknown emails, so that timing does not tell them apart. */
@@ -31,43 +37,20 @@ export const deleteUnsentResetMail = async (client: Queryable, userId: string): 
   )
 }
 
-/**
- * Enqueues a digest for each user who has pending notifications and no unsent digest. It groups
- * instead of joining: a join planned while the outbox is empty would rescan it for every user.
- */
-export const enqueueDigests = async (client: Queryable, now: Date): Promise<void> => {
-  await client.execute(
-    `INSERT INTO mail_outbox (user_id, kind, created_at, next_attempt_at)
-     SELECT user_id, 'Digest', $1, greatest($2, max(sent_at) + make_interval(mins => $3))
-     FROM (
-       SELECT user_id, 'Notification' AS source, NULL AS sent_at FROM notifications
-       WHERE is_digest_pending AND read_at IS NULL
-       UNION ALL
-       SELECT user_id, 'Digest', sent_at FROM mail_outbox
-       WHERE kind = 'Digest'
-         AND (sent_at IS NULL OR sent_at > $1::timestamptz - make_interval(mins => $3))
-     ) AS candidates
-     GROUP BY user_id
-     HAVING bool_or(source = 'Notification') AND NOT bool_or(source = 'Digest' AND sent_at IS NULL)
-     ORDER BY user_id
-     ON CONFLICT DO NOTHING`,
-    [now, addSeconds(now, DIGEST_DELAY_SECONDS), DIGEST_INTERVAL_MINUTES],
-  )
-}
-
 /** Leases due rows until `leaseEnd`, so that no transaction stays open during SMTP. */
-export const claimDueMail = (
+export const claimDueMail = <Kind extends MailKind>(
   client: Queryable,
-  claim: { kind: MailKind; now: Date; leaseEnd: Date; limit: number },
-): Promise<OutboxRow[]> =>
+  claim: { kinds: readonly Kind[]; now: Date; leaseEnd: Date; limit: number },
+): Promise<OutboxRow<Kind>[]> =>
   client.queryRows(
     `UPDATE mail_outbox SET attempt_count = attempt_count + 1, next_attempt_at = $3
      WHERE id = ANY (ARRAY(
-       SELECT id FROM mail_outbox WHERE kind = $1 AND sent_at IS NULL AND next_attempt_at <= $2
-       ORDER BY next_attempt_at LIMIT $4 FOR UPDATE SKIP LOCKED
+       SELECT id FROM mail_outbox
+       WHERE kind = ANY ($1) AND sent_at IS NULL AND next_attempt_at <= $2
+       ORDER BY kind, next_attempt_at LIMIT $4 FOR UPDATE SKIP LOCKED
      ))
-     RETURNING id, user_id, attempt_count`,
-    [claim.kind, claim.now, claim.leaseEnd, claim.limit],
+     RETURNING id, user_id, kind, recipient, attempt_count, is_expedited`,
+    [claim.kinds, claim.now, claim.leaseEnd, claim.limit],
   )
 
 export const markMailSent = async (client: Queryable, id: string, now: Date): Promise<void> => {
@@ -77,11 +60,26 @@ export const markMailSent = async (client: Queryable, id: string, now: Date): Pr
 export const scheduleMailRetry = async (
   client: Queryable,
   id: string,
-  retryAt: Date,
+  failure: { failedAt: Date; retryAt: Date; isAboutMailbox: boolean },
 ): Promise<void> => {
-  await client.execute('UPDATE mail_outbox SET next_attempt_at = $2 WHERE id = $1', [id, retryAt])
+  await client.execute(
+    `UPDATE mail_outbox
+     SET next_attempt_at = $3, failing_since = CASE WHEN NOT $4 THEN coalesce(failing_since, $2) END
+     WHERE id = $1`,
+    [id, failure.failedAt, failure.retryAt, failure.isAboutMailbox],
+  )
 }
 
 export const deleteMail = async (client: Queryable, id: string): Promise<void> => {
   await client.execute('DELETE FROM mail_outbox WHERE id = $1', [id])
+}
+
+/** Whether mail has been due, or failing, for `LATE_MAIL_MINUTES`. A full mailbox does not count. */
+export const hasLateMail = async (client: Queryable, now: Date): Promise<boolean> => {
+  const rowCount = await client.execute(
+    `SELECT FROM mail_outbox
+     WHERE sent_at IS NULL AND least(next_attempt_at, failing_since) <= $1 LIMIT 1`,
+    [subMinutes(now, LATE_MAIL_MINUTES)],
+  )
+  return rowCount > 0
 }

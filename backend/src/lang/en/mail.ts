@@ -1,43 +1,115 @@
+import type { EventType } from '../../schemas/activity.js'
+
+/** A digest's line for each event type. `item` is a kind of record; no line may name one. */
+const events = {
+  SettlementCreated: 'A settlement was created',
+  SettlementEdited: 'A settlement’s details changed',
+  SettlementRescheduled: 'A settlement date moved',
+  SettlementCancelled: 'A settlement was cancelled',
+  SettlementReactivated: 'A settlement was reactivated',
+  SettlementSettled: 'A purchase was settled',
+  MemberInvited: 'Someone was invited to a settlement',
+  InviteCancelled: 'An invite was cancelled',
+  MemberJoined: 'Someone joined a settlement',
+  MemberLeft: 'Someone left a settlement',
+  MemberRevoked: 'Someone was removed from a settlement',
+  OwnershipTransferred: 'A settlement has a new owner',
+  StageStarted: 'A stage was started',
+  StageCompleted: 'A stage was completed',
+  StageBlocked: 'A stage is blocked',
+  StageReopened: 'A stage was reopened',
+  StageMoved: 'A stage’s date changed',
+  StageNoteEdited: 'A stage’s note changed',
+  TaskCreated: '%{item} was added for you',
+  TaskEdited: '%{item} was edited',
+  TaskMoved: '%{item} moved',
+  TaskReassigned: '%{item} was reassigned',
+  TaskCompleted: '%{item} was completed',
+  TaskReopened: '%{item} was reopened',
+  TaskDeleted: '%{item} was deleted',
+  DocumentRequested: 'You were asked for a document',
+  DocumentRequestFulfilled: 'A document request was completed',
+  DocumentUploaded: 'A document was uploaded for review',
+  DocumentVersionUploaded: 'A document has a new version to review',
+  DocumentVerified: 'A document was verified',
+  DocumentUpdateRequired: 'A document needs an update',
+  DocumentEdited: 'A document’s details changed',
+  DocumentViewed: 'A document was viewed',
+  DocumentDownloaded: 'A document was downloaded',
+  DocumentUploadCancelled: 'An upload was cancelled',
+  DocumentDeleted: 'A document was deleted',
+  QueryOpened: 'There’s a new query',
+  QueryReplied: 'A query has a new reply',
+  QueryResolved: 'A query was resolved',
+  QueryReopened: 'A query was reopened',
+} satisfies Record<Exclude<EventType, 'DeadlineAlert'>, string>
+
 export const mail = {
+  brand: 'Keyday',
+  open: 'Open',
+  openLabel: 'Open: %{headline}',
+  codeLabel: 'Or paste this code into the app:',
+  unsubscribe: 'Stop these emails',
   reset: {
     subject: 'Reset your Keyday password',
-    body: `Open this link on your phone to choose a new password:
-
-keyday://reset-password?token=%{token}
-
-Or paste this code into the app:
-
-%{token}
-
-It works once, for %{minutes} minutes.
-If you did not ask for it, ignore this email. Your password is unchanged.
-`,
+    heading: 'Reset your password',
+    introduction: 'Open this link on your phone. It works once, for %{minutes} minutes.',
+    button: 'Choose a new password',
+    footnote: 'If you didn’t ask for this, ignore this email. Your password is unchanged.',
+  },
+  events,
+  /** A digest's subject has one or two clauses. */
+  subjects: {
+    first: {
+      Overdue: { one: '1 deadline is overdue', other: '%{count} deadlines are overdue' },
+      Urgent: { one: '1 item needs you now', other: '%{count} items need you now' },
+      DueSoon: { one: '1 deadline is due %{day}', other: '%{count} deadlines are due %{day}' },
+      MovedEarlier: { one: '1 deadline moved earlier', other: '%{count} deadlines moved earlier' },
+      Update: { one: 'You have 1 update in Keyday', other: 'You have %{count} updates in Keyday' },
+    },
+    second: {
+      Overdue: { one: '1 is overdue', other: '%{count} are overdue' },
+      Urgent: { one: '1 needs you now', other: '%{count} need you now' },
+      DueSoon: { one: '1 is due %{day}', other: '%{count} are due %{day}' },
+      MovedEarlier: '%{count} moved earlier',
+      Update: { one: 'there’s 1 other update', other: 'there are %{count} other updates' },
+    },
+    separator: ', and ',
+    severalDays: 'soon',
   },
   digest: {
-    subject: {
-      one: 'You have an unread update in Keyday',
-      other: 'You have %{count} unread updates in Keyday',
+    headings: {
+      deadlines: { one: '1 thing needs you', other: '%{count} things need you' },
+      notifications: { one: '1 thing to check', other: '%{count} things to check' },
     },
-    kinds: {
-      Deadline: { one: '1 deadline to check', other: '%{count} deadlines to check' },
-      DocumentRequest: {
-        one: '1 document request update',
-        other: '%{count} document request updates',
-      },
-      TaskUpdate: { one: '1 task update', other: '%{count} task updates' },
-      Critical: {
-        one: '1 important change to a settlement',
-        other: '%{count} important changes to a settlement',
-      },
+    recordKinds: {
+      Settlement: 'A settlement',
+      Member: 'A member',
+      Stage: 'A stage',
+      Task: 'A task',
+      Document: 'A document',
+      Query: 'A query',
     },
-    dueTime: '  - %{count} due %{time}',
-    overdueTime: '  - %{count} overdue since %{time}',
-    body: `%{lines}
-
-Open Keyday to see the details. For your safety, they are never emailed.
-Keyday never asks for money or bank details by email.
-
-To stop these emails, open Account, then Notification settings.
-`,
+    taskKinds: {
+      General: 'A task',
+      DocumentRequest: 'A document request',
+      Inspection: 'An inspection',
+    },
+    overdue: '%{item} is overdue',
+    dueSoon: '%{item} is due %{time}',
+    movedEarlier: '%{item} moved earlier',
+    assigned: '%{item} was assigned to you',
+    due: 'Due %{time}',
+    nowDue: 'Now due %{time}',
+    wasDue: 'It was due %{time}',
+    waiting: '%{detail} · Waiting on someone else',
+    thresholds: {
+      Due48h: 'Less than 48 hours left',
+      Due24h: 'Less than 24 hours left',
+    },
+    more: 'And %{count} more',
+    button: 'Open Keyday',
+    footnote:
+      'For your safety, details stay in the app. Keyday never asks for money or bank details by email.',
   },
 }

@@ -1,0 +1,70 @@
+import { Router, type ErrorRequestHandler, type Request, type Response } from 'express'
+
+import type { Dependencies } from '../context.js'
+import { pages } from '../lang/en/pages.js'
+import { findUser, saveUserSettings } from '../models/users.js'
+import type { User } from '../schemas/account.js'
+import { idInputSchema } from '../schemas/common.js'
+import { describeError } from '../utils/logger.js'
+import { getAndroidAssociation, getIosAssociation } from '../links/appAssociations.js'
+import { APP_LINK_PREFIX, UNSUBSCRIBE_PATH, type AppLink } from '../links/links.js'
+import {
+  PAGE_SECURITY_POLICY,
+  renderAppLinkPage,
+  renderMessagePage,
+  renderUnsubscribePage,
+} from '../links/renderPage.js'
+
+const sendPage = (response: Response, status: number, markup: string): void => {
+  response.status(status).set('Content-Security-Policy', PAGE_SECURITY_POLICY).send(markup)
+}
+
+const isAppLinkPath = (path: string): path is AppLink['path'] => Object.hasOwn(pages.appLinks, path)
+
+/** Serves what browsers, mail providers and phone systems request. None of it is in the JSON API. */
+export const createLinkRouter = ({ database, links, logger }: Dependencies): Router => {
+  const router = Router()
+
+  const findSubscriber = async ({ query: { token } }: Request): Promise<User | undefined> => {
+    if (typeof token !== 'string') return undefined
+    const userId = idInputSchema.safeParse(token.split('.')[0]).data
+    const user = userId ? await findUser(database.system, userId) : undefined
+    return user && links.isUnsubscribeTokenValid(user, token) ? user : undefined
+  }
+
+  router.get(`${APP_LINK_PREFIX}{:path}`, ({ params: { path = '' } }, response) => {
+    if (!isAppLinkPath(path)) return sendPage(response, 404, renderAppLinkPage(links.settings))
+    sendPage(response, 200, renderAppLinkPage(links.settings, path))
+  })
+
+  // Mail scanners follow links, so a GET only asks.
+  router.get(UNSUBSCRIBE_PATH, async (request, response) => {
+    const user = await findSubscriber(request)
+    if (!user) return sendPage(response, 404, renderMessagePage('invalidUnsubscribe'))
+    sendPage(response, 200, renderUnsubscribePage())
+  })
+
+  // Both the page's form and a mail provider's one-click request (RFC 8058).
+  router.post(UNSUBSCRIBE_PATH, async (request, response) => {
+    const user = await findSubscriber(request)
+    if (!user) return sendPage(response, 404, renderMessagePage('invalidUnsubscribe'))
+    await saveUserSettings(database.system, user.id, { emailOptIn: false })
+    sendPage(response, 200, renderMessagePage('unsubscribed'))
+  })
+
+  const associations = {
+    'apple-app-site-association': getIosAssociation(links.settings),
+    'assetlinks.json': getAndroidAssociation(links.settings),
+  }
+  for (const [fileName, content] of Object.entries(associations)) {
+    if (content)
+      router.get(`/.well-known/${fileName}`, (_request, response) => response.json(content))
+  }
+
+  const handleError: ErrorRequestHandler = (error, _request, response, _next) => {
+    if (error instanceof URIError) return sendPage(response, 404, renderAppLinkPage(links.settings))
+    logger.error('Link page failed', { error: describeError(error) })
+    sendPage(response, 503, renderMessagePage('failure'))
+  }
+  return router.use(handleError)
+}
