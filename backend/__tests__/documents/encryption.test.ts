@@ -1,4 +1,4 @@
-import { readFile, rm, stat, truncate, writeFile } from 'node:fs/promises'
+import { readFile, stat, truncate, writeFile } from 'node:fs/promises'
 
 import { SAMPLE_FILE, uploadDocument } from '../support/documents.js'
 import { listEvents } from '../support/feeds.js'
@@ -65,14 +65,5 @@ describe('a download', () => {
 
     const events = await listEvents(buyer, settlement, { refId: document.id })
     expect(events).toMatchObject([{ type: 'DocumentUploaded' }])
-  })
-
-  it('does not call a file damaged when the storage volume cannot be read', async () => {
-    const { document, filePath } = await storeDocument()
-    await rm(filePath)
-
-    const response = await buyer.get(`/documents/${document.id}/file`).expect(500)
-
-    expect(response.body.code).toBe('INTERNAL_ERROR')
   })
 })

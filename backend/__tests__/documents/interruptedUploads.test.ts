@@ -89,7 +89,7 @@ describe('an upload leaves no row and no file', () => {
     const response = await postDocument(team.buyer, team.settlement, {}, LARGE_FILE)
     await rename(movedDirectory, settings.STORAGE_DIRECTORY)
 
-    expect(response.status).toBe(500)
+    expect(response.body.code).toBe('STORAGE_UNAVAILABLE')
     expect(await readVaultState()).toEqual(initialState)
   })
 })

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { stat } from 'node:fs/promises'
@@ -27,9 +28,10 @@ const waitForNewFile = async (existingNames: string[]) => {
 export const startPartialUpload = async (
   uploader: Account,
   settlement: { id: string },
-  { url = serverUrl, content = createPdf(MEGABYTE) } = {},
+  { url = serverUrl, content = createPdf(MEGABYTE), id = String(randomUUID()) } = {},
 ) => {
   const body = [
+    createTextPart('id', id),
     createTextPart('type', 'DepositProof'),
     createTextPart('title', 'Savings statement'),
     createFilePart('statement.pdf', content.toString('latin1')),

@@ -99,6 +99,10 @@ const SETTLEMENT_INPUTS: InputFactories<PopulatedSettlement> = {
   updateDocument: ({ document }) => createRecordInput(document, { title: text }),
   deleteDocument: ({ document }) => createRecordInput(document),
   downloadDocument: ({ document }) => createRecordInput(document),
+  getFileInfo: ({ document }) => createRecordInput(document),
+  cancelUpload: ({ settlement, document }) => ({
+    path: { id: settlement.id, uploadId: document.id },
+  }),
   uploadDocumentVersion: ({ document }) => ({
     path: { id: document.id },
     multipart: { fileName: `${text}.pdf` },

@@ -12,7 +12,7 @@ import {
   type DocumentRow,
   type NewDocument,
 } from '../models/documents.js'
-import { insertVersion, selectVersions } from '../models/documentVersions.js'
+import { selectVersions } from '../models/documentVersions.js'
 import { assertWritePermitted, toVisibleRoles } from '../rules/access.js'
 import { DOCUMENT_TYPE_RULES, getDocumentPermissions, getVerifierIds } from '../rules/documents.js'
 import { getSettlementPermissions } from '../rules/settlements.js'
@@ -25,7 +25,8 @@ import {
 } from '../schemas/documents.js'
 import { loadDocumentDetail, recordDocumentEvent } from '../services/documentRecords.js'
 import { changeLinkedRequests, linkRequest } from '../services/documentRequests.js'
-import { keepUploadedFile, receiveUpload, type Upload } from '../services/fileUpload.js'
+import { getNextVersion, saveVersion } from '../services/documentVersions.js'
+import { receiveUpload, type Upload } from '../services/fileUpload.js'
 import {
   readSettlement,
   writeSettlement,
@@ -41,15 +42,7 @@ const addVersion = async (
   version: number,
   { fields, file }: Upload<UploadVersionFields>,
 ): Promise<void> => {
-  await keepUploadedFile(scope.transaction, file)
-  await insertVersion(scope.transaction, {
-    ...file,
-    documentId: document.id,
-    version,
-    uploadId: fields.id ?? randomUUID(),
-    uploaderId: scope.userId,
-    createdAt: scope.now,
-  })
+  await saveVersion(scope, document.id, version, { fields, file })
   await recordDocumentEvent(scope, document, {
     type: version === 1 ? 'DocumentUploaded' : 'DocumentVersionUploaded',
     details: { version },
@@ -133,7 +126,7 @@ export const uploadDocumentVersion = async (
       const isRepeated = versions.some(({ uploadId }) => uploadId === upload.fields.id)
 
       if (!isRepeated) {
-        const version = document.version + 1
+        const version = await getNextVersion(scope, document)
         const changes = { version, status: 'UnderReview', reviewComment: null } as const
         await saveDocument(scope.transaction, { ...document, ...changes }, scope.now)
         await addVersion(scope, document, version, upload)

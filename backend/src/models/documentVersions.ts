@@ -14,6 +14,11 @@ export interface VersionRow extends StoredFile {
   createdAt: Date
 }
 
+export type UploadedVersionRow = Pick<
+  VersionRow,
+  'documentId' | 'version' | 'storagePath' | 'createdAt'
+>
+
 type FileKeyRow = WrappedKey & { storagePath: string }
 
 /** Newest first. */
@@ -25,6 +30,34 @@ export const selectVersions = (client: Queryable, documentId: string): Promise<V
      FROM document_versions WHERE document_id = $1 ORDER BY version DESC`,
     [documentId],
   )
+
+/** The version that the user's upload created in the settlement, if the upload arrived. */
+export const findUploadedVersion = (
+  client: Queryable,
+  upload: { settlementId: string; userId: string; uploadId: string },
+): Promise<UploadedVersionRow | undefined> =>
+  client.queryOptionalRow(
+    `SELECT document_id, version, storage_path, created_at FROM document_versions
+     WHERE document_id = ANY (ARRAY(SELECT id FROM documents WHERE settlement_id = $1))
+       AND uploader_id = $2 AND upload_id = $3
+     ORDER BY created_at DESC LIMIT 1`,
+    [upload.settlementId, upload.userId, upload.uploadId],
+  )
+
+export const countVersions = (client: Queryable, documentId: string): Promise<number> =>
+  client.execute('SELECT FROM document_versions WHERE document_id = $1', [documentId])
+
+/** Also deletes its reviews. A trigger schedules the removal of its file. */
+export const deleteVersion = async (
+  client: Queryable,
+  documentId: string,
+  version: number,
+): Promise<void> => {
+  await client.execute('DELETE FROM document_versions WHERE document_id = $1 AND version = $2', [
+    documentId,
+    version,
+  ])
+}
 
 export const insertVersion = async (
   client: Queryable,

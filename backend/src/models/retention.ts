@@ -1,10 +1,11 @@
-import { subDays } from 'date-fns'
+import { subDays, subHours } from 'date-fns'
 
 import {
   EXPIRED_INVITE_RETENTION_DAYS,
   IDEMPOTENCY_KEY_RETENTION_DAYS,
   MAIL_RETENTION_DAYS,
 } from '../config/durations.js'
+import { RECENT_UPLOAD_HOURS } from '../config/transfers.js'
 import type { Queryable } from '../database/queryable.js'
 
 export const deleteExpiredRows = async (client: Queryable, now: Date): Promise<void> => {
@@ -16,6 +17,9 @@ export const deleteExpiredRows = async (client: Queryable, now: Date): Promise<v
   ])
   await client.execute('DELETE FROM mail_outbox WHERE coalesce(sent_at, created_at) <= $1', [
     subDays(now, MAIL_RETENTION_DAYS),
+  ])
+  await client.execute('DELETE FROM recent_uploads WHERE updated_at <= $1', [
+    subHours(now, RECENT_UPLOAD_HOURS),
   ])
   await client.execute('DELETE FROM idempotency_keys WHERE created_at <= $1', [
     subDays(now, IDEMPOTENCY_KEY_RETENTION_DAYS),

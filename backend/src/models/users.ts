@@ -66,7 +66,14 @@ export const savePasswordHash = async (
 
 /** Leaves only the id, which shared records refer to. */
 export const eraseUser = async (client: Queryable, userId: string, now: Date): Promise<void> => {
-  for (const table of ['sessions', 'reset_tokens', 'consents', 'idempotency_keys', 'mail_outbox']) {
+  for (const table of [
+    'sessions',
+    'reset_tokens',
+    'consents',
+    'idempotency_keys',
+    'recent_uploads',
+    'mail_outbox',
+  ]) {
     await client.execute(`DELETE FROM ${table} WHERE user_id = $1`, [userId])
   }
   await client.execute(

@@ -1,4 +1,4 @@
-import { downloadDocument, sendDownload } from '../controllers/documentDownloads.js'
+import { downloadDocument, getFileInfo, sendDownload } from '../controllers/documentDownloads.js'
 import { reviewDocument } from '../controllers/documentReviews.js'
 import { uploadDocument, uploadDocumentVersion } from '../controllers/documentUploads.js'
 import {
@@ -8,13 +8,19 @@ import {
   listDocuments,
   updateDocument,
 } from '../controllers/documents.js'
+import { cancelUpload } from '../controllers/uploadCancellation.js'
 import { idParamsSchema } from '../schemas/common.js'
+import {
+  downloadQuerySchema,
+  fileInfoSchema,
+  fileQuerySchema,
+  uploadParamsSchema,
+} from '../schemas/documentFiles.js'
 import {
   documentDetailSchema,
   documentListQuerySchema,
   documentPageSchema,
   documentTypeRulePageSchema,
-  downloadQuerySchema,
   reviewDocumentSchema,
   updateDocumentSchema,
   uploadDocumentFieldsSchema,
@@ -52,6 +58,14 @@ export const documentRoutes: Route[] = [
     handle: (context, { params, request }) => uploadDocument(context, params.id, request),
   }),
   defineRoute({
+    method: 'delete',
+    path: '/settlements/{id}/uploads/{uploadId}',
+    operationId: 'cancelUpload',
+    summary: "Remove the caller's upload of a document or version, or refuse it when it arrives",
+    params: uploadParamsSchema,
+    handle: (context, { params }) => cancelUpload(context, params.id, params.uploadId),
+  }),
+  defineRoute({
     method: 'get',
     path: '/documents/{id}',
     operationId: 'getDocument',
@@ -86,7 +100,17 @@ export const documentRoutes: Route[] = [
     params: idParamsSchema,
     query: downloadQuerySchema,
     sendFile: sendDownload,
-    handle: (context, { params, query }) => downloadDocument(context, params.id, query.version),
+    handle: (context, { params, query }) => downloadDocument(context, params.id, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/documents/{id}/file-info',
+    operationId: 'getFileInfo',
+    summary: 'Get the name, size and type that a download would have, or the error',
+    params: idParamsSchema,
+    query: fileQuerySchema,
+    response: fileInfoSchema,
+    handle: (context, { params, query }) => getFileInfo(context, params.id, query),
   }),
   defineRoute({
     method: 'post',

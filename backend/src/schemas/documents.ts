@@ -101,10 +101,6 @@ export type DocumentDetail = z.output<typeof documentDetailSchema>
 export const documentListQuerySchema = timePageQuerySchema.extend({ settlementId: idInputSchema })
 export type DocumentListQuery = z.output<typeof documentListQuerySchema>
 
-export const downloadQuerySchema = z.object({
-  version: z.coerce.number().pipe(z.int32().min(1)).optional().describe('Defaults to the newest.'),
-})
-
 export const uploadVersionFieldsSchema = z.object({
   id: idInputSchema.optional().describe('A repeated id stores nothing and returns the document.'),
   fileName: createTextSchema(MAX_FILE_NAME_LENGTH)

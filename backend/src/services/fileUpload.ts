@@ -2,7 +2,8 @@ import { addHours } from 'date-fns'
 import type { Request } from 'express'
 import type { z } from 'zod'
 
-import type { Dependencies } from '../context.js'
+import { STALL_TIMEOUT_MS } from '../config/transfers.js'
+import type { UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
 import { deleteFileRemoval, scheduleFileRemoval } from '../models/fileRemovals.js'
 import type { UploadVersionFields } from '../schemas/documents.js'
@@ -11,6 +12,7 @@ import { createStoragePath, type FileStore, type StoredFile } from '../storage/f
 import { detectMimeType, FILE_HEAD_BYTES } from '../storage/fileType.js'
 import { readMultipartForm } from '../storage/multipart.js'
 import { removeUnreferencedFile } from './fileRemoval.js'
+import { runInUploadSlot } from './uploadSlots.js'
 
 interface UploadedFile extends StoredFile {
   fileName: string
@@ -49,35 +51,38 @@ const storeFile = async (
 
 /**
  * Streams the request's file to disk with no transaction open, then calls `saveRecord`. The file's
- * removal is scheduled first, so it survives only if `saveRecord` commits `keepUploadedFile`.
+ * removal is scheduled first, so it survives only if `saveRecord` commits `cancelFileRemoval`.
  */
-export const receiveUpload = async <Fields extends UploadVersionFields, Result>(
-  dependencies: Dependencies,
+export const receiveUpload = <Fields extends UploadVersionFields, Result>(
+  context: UserContext,
   request: Request,
   fieldsSchema: z.ZodType<Fields>,
   saveRecord: (upload: Upload<Fields>) => Promise<Result>,
-): Promise<Result> => {
-  const { database, fileStore, getNow } = dependencies
-  const storagePath = createStoragePath()
-  await scheduleFileRemoval(
-    database.system,
-    storagePath,
-    addHours(getNow(), ABANDONED_UPLOAD_HOURS),
-  )
-
-  try {
-    const form = await readMultipartForm(request, (content) =>
-      storeFile(fileStore, storagePath, content),
+): Promise<Result> =>
+  runInUploadSlot(context.userId, async () => {
+    const { database, fileStore, getNow } = context
+    const storagePath = createStoragePath()
+    await scheduleFileRemoval(
+      database.system,
+      storagePath,
+      addHours(getNow(), ABANDONED_UPLOAD_HOURS),
     )
-    const fields = parseInput(fieldsSchema, { fileName: form.fileName, ...form.fields })
-    const { fileName = form.fileName } = fields
-    return await saveRecord({ fields, file: { ...form.file, fileName } })
-  } finally {
-    await removeUnreferencedFile(dependencies, storagePath)
-  }
-}
 
-export const keepUploadedFile = async (
+    try {
+      // Node destroys a socket that stays idle this long, which fails the read of the form.
+      request.setTimeout(STALL_TIMEOUT_MS)
+      const form = await readMultipartForm(request, (content) =>
+        storeFile(fileStore, storagePath, content),
+      )
+      const fields = parseInput(fieldsSchema, { fileName: form.fileName, ...form.fields })
+      const { fileName = form.fileName } = fields
+      return await saveRecord({ fields, file: { ...form.file, fileName } })
+    } finally {
+      await removeUnreferencedFile(context, storagePath)
+    }
+  })
+
+export const cancelFileRemoval = async (
   transaction: Transaction,
   { storagePath }: UploadedFile,
 ): Promise<void> => {

@@ -1,6 +1,7 @@
 import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto'
 import { createReadStream, createWriteStream } from 'node:fs'
 import { mkdir, rm } from 'node:fs/promises'
+import { constants } from 'node:os'
 import path from 'node:path'
 import { Writable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
@@ -34,6 +35,20 @@ export const createStoragePath = (): string => `${randomUUID()}.enc`
 const createDiscardingStream = (): Writable =>
   new Writable({ write: (_chunk, _encoding, callback) => callback() })
 
+const toWriteError = (cause: NodeJS.ErrnoException): Error => {
+  if (!cause.syscall) return cause
+
+  // Node has no `code` name for an exceeded disk quota.
+  const isFull = cause.code === 'ENOSPC' || cause.errno === -constants.errno.EDQUOT
+  return new ApiError(isFull ? 'STORAGE_FULL' : 'STORAGE_UNAVAILABLE', { cause })
+}
+
+const toReadError = (cause: NodeJS.ErrnoException): ApiError => {
+  if (cause.code === 'ENOENT') return new ApiError('FILE_MISSING', { cause })
+  // Any other failed system call is a fault of the storage volume, and the file may be intact.
+  return new ApiError(cause.syscall ? 'STORAGE_UNAVAILABLE' : 'FILE_CORRUPT', { cause })
+}
+
 /** `activeKeyVersion` keeps new files on an older master key until every process has the newest. */
 export const createFileStore = async (
   directory: string,
@@ -52,7 +67,9 @@ export const createFileStore = async (
         content,
         cipher,
         createWriteStream(resolvePath(storagePath), { flags: 'wx', mode: 0o600, flush: true }),
-      )
+      ).catch((cause) => {
+        throw toWriteError(cause)
+      })
       return {
         storagePath,
         iv,
@@ -71,8 +88,7 @@ export const createFileStore = async (
         )
 
       await writePlaintext(createDiscardingStream()).catch((cause: NodeJS.ErrnoException) => {
-        // A failed system call is a fault of the storage volume, and the file may be intact.
-        throw cause.syscall ? cause : new ApiError('FILE_CORRUPT', { cause })
+        throw toReadError(cause)
       })
       return writePlaintext
     },

@@ -31,6 +31,15 @@ export const documentHandlers = {
   deleteDocument: ({ params }, { records }) => {
     records.documents = records.documents.filter(({ id }) => id !== params.id)
   },
+  cancelUpload: ({ params }, { records }) => {
+    records.documents = records.documents.filter(({ id }) => id !== params.uploadId)
+  },
+  getFileInfo: ({ params, query }, context) => {
+    const document = getDocument(context, params.id)
+    const { fileName, sizeBytes, mimeType } =
+      document.versions.find(({ version }) => version === query.version) ?? document
+    return { fileName, sizeBytes, mimeType }
+  },
   downloadDocument: () => new TextEncoder().encode(FILE_CONTENT).buffer,
 
   uploadDocument: ({ params, body: { id = createId(), file, requestId, ...fields } }, context) => {

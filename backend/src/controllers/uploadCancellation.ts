@@ -1,0 +1,114 @@
+import type { UserContext } from '../context.js'
+import { selectReviews } from '../models/documentReviews.js'
+import {
+  findDocument,
+  markDocumentDeleted,
+  saveDocument,
+  type DocumentRow,
+} from '../models/documents.js'
+import {
+  deleteVersion,
+  findUploadedVersion,
+  selectVersions,
+  type UploadedVersionRow,
+} from '../models/documentVersions.js'
+import { markUploadCancelled } from '../models/recentUploads.js'
+import { selectFulfilledTaskIds } from '../models/requestFulfillments.js'
+import { findTask } from '../models/tasks.js'
+import { deleteVersionNotifications, selectVersionAccesses } from '../models/versionEvents.js'
+import { toVisibleRoles } from '../rules/access.js'
+import { hasActiveAssignee } from '../rules/tasks.js'
+import { recordDocumentEvent } from '../services/documentRecords.js'
+import { removeUnreferencedFile } from '../services/fileRemoval.js'
+import { writeSettlement, type SettlementScope } from '../services/settlementScope.js'
+import { changeTask } from '../services/taskChanges.js'
+import { requireRecord } from '../utils/ApiError.js'
+
+/** An upload completes its requests in its own transaction, so `doneAt` equals its `createdAt`. */
+const reopenCompletedRequests = (
+  scope: SettlementScope,
+  { documentId, createdAt }: UploadedVersionRow,
+): Promise<void> =>
+  scope.transaction.bypassRowSecurity(async () => {
+    for (const requestId of await selectFulfilledTaskIds(scope.transaction, documentId)) {
+      const request = await findTask(scope.transaction, requestId)
+      if (request?.doneAt?.getTime() === createdAt.getTime() && hasActiveAssignee(scope, request)) {
+        await changeTask(scope, request, { done: false })
+      }
+    }
+  })
+
+/** Makes `version` the newest again, with the status of its last review. */
+const restoreVersion = async (
+  { transaction, now }: SettlementScope,
+  document: DocumentRow,
+  version: number,
+): Promise<void> => {
+  const reviews = await selectReviews(transaction, document.id)
+  const review = reviews.find((row) => row.version === version)
+  const status = review?.status ?? 'UnderReview'
+  const reviewComment = review?.comment ?? null
+  await saveDocument(transaction, { ...document, version, status, reviewComment }, now)
+}
+
+/** Its events stay visible only to the Buyer and the roles of the uploader and `readerIds`. */
+const withdrawDocument = async (
+  { transaction, members, role, now }: SettlementScope,
+  document: DocumentRow,
+  readerIds: string[],
+): Promise<void> => {
+  const readerRoles = members
+    .filter(({ userId }) => readerIds.includes(userId))
+    .map((reader) => reader.role)
+  const keptRoles = toVisibleRoles([document.uploaderRole, role, ...readerRoles])
+  const visibleRoles = document.visibleRoles.filter((visibleRole) =>
+    keptRoles.includes(visibleRole),
+  )
+
+  await saveDocument(transaction, { ...document, visibleRoles }, now)
+  await markDocumentDeleted(transaction, document.id, now)
+}
+
+const removeVersion = async (scope: SettlementScope, upload: UploadedVersionRow): Promise<void> => {
+  const { transaction } = scope
+  const { documentId, version } = upload
+  const document = requireRecord(await findDocument(transaction, documentId))
+  const readerIds = (await selectVersionAccesses(transaction, documentId))
+    .filter((access) => access.version === version)
+    .map(({ actorId }) => actorId)
+
+  await transaction.bypassRowSecurity(() =>
+    deleteVersionNotifications(transaction, document, version),
+  )
+  await recordDocumentEvent(scope, document, {
+    type: 'DocumentUploadCancelled',
+    details: { version },
+    notify: { kind: 'Approval', recipientIds: readerIds },
+  })
+  await deleteVersion(transaction, documentId, version)
+  if (version !== document.version) return
+
+  await reopenCompletedRequests(scope, upload)
+  const [previous] = await selectVersions(transaction, documentId)
+  if (previous) await restoreVersion(scope, document, previous.version)
+  else await withdrawDocument(scope, document, readerIds)
+}
+
+/** The settlement's lock orders this and the upload: it is either refused or found and removed. */
+export const cancelUpload = async (
+  context: UserContext,
+  settlementId: string,
+  uploadId: string,
+): Promise<void> => {
+  const ref = { kind: 'Settlement', id: settlementId } as const
+  const removedVersion = await writeSettlement(context, ref, async (scope) => {
+    const { transaction, userId, now } = scope
+    await markUploadCancelled(transaction, { userId, uploadId }, now)
+
+    const upload = await findUploadedVersion(transaction, { settlementId, userId, uploadId })
+    if (upload) await removeVersion(scope, upload)
+    return upload
+  })
+
+  if (removedVersion) await removeUnreferencedFile(context, removedVersion.storagePath)
+}
