@@ -1,4 +1,3 @@
-import { noop } from '@tanstack/react-query'
 import { isFuture } from 'date-fns/isFuture'
 
 import {
@@ -9,7 +8,7 @@ import {
 import { summarizeNotifications } from '@/alerts/summarizeNotifications'
 import type { PushGateway } from '@/gateways/types'
 import type { Notification, ScheduledAlert } from '@/types/api'
-import { logRejection } from '@/utils/logger'
+import { logError } from '@/utils/logger'
 
 const coversNotification = (alert: ScheduledAlert, notification: Notification): boolean =>
   alert.deadlines.some(
@@ -28,15 +27,15 @@ export class DeviceAlertDispatcher {
   private readonly alertsById = new Map<string, ScheduledAlert>()
   /** Cancelled in favour of a live alert. A stale list must not schedule them again. */
   private readonly replacedAlerts = new Set<ScheduledAlert>()
-  private lastOperation = Promise.resolve()
+  private lastOperation = Promise.resolve(true)
 
   constructor(
     private readonly push: PushGateway,
     private readonly isSignedIn: () => boolean,
   ) {}
 
-  /** Makes the device's pending alerts match `alerts`. */
-  syncSchedule(alerts: ScheduledAlert[]): Promise<void> {
+  /** Makes the device's pending alerts match `alerts`, and resolves with whether they do. */
+  syncSchedule(alerts: ScheduledAlert[]): Promise<boolean> {
     return this.enqueueOperation(async () => {
       const listedIds = new Set(alerts.map(getScheduledAlertId))
       for (const id of await this.push.listScheduledIds()) {
@@ -47,7 +46,7 @@ export class DeviceAlertDispatcher {
   }
 
   /** Presents one alert for those of `notifications` that no scheduled alert has delivered. */
-  presentNotifications(notifications: Notification[]): Promise<void> {
+  presentNotifications(notifications: Notification[]): Promise<boolean> {
     return this.enqueueOperation(async () => {
       await this.cancelLateAlerts(notifications)
 
@@ -89,15 +88,19 @@ export class DeviceAlertDispatcher {
     this.alertsById.delete(id)
   }
 
-  /** Never rejects: the next sync repairs a failed one, and toasts do not depend on the device. */
-  private enqueueOperation(operation: () => Promise<void>): Promise<void> {
+  /** Resolves with whether `operation` succeeded. It never rejects. */
+  private enqueueOperation(operation: () => Promise<void>): Promise<boolean> {
     this.lastOperation = this.lastOperation
       .then(operation)
       .finally(async () => {
         // Sign-out cancels every alert, but an operation in flight can add more afterwards.
         if (!this.isSignedIn()) await this.push.cancelAll()
       })
-      .catch(logRejection('A device alert operation failed'))
+      .then(() => true)
+      .catch((error: unknown) => {
+        logError('A device alert operation failed', error)
+        return false
+      })
 
     return this.lastOperation
   }

@@ -8,6 +8,10 @@ import { useGateways } from '@/context/GatewaysContext'
 import { useSessionManager, useSyncEngine, useUser } from '@/context/SessionContext'
 import { useScheduledAlerts } from '@/hooks/useDeadlines'
 import { useStore } from '@/hooks/useStore'
+import { Store } from '@/utils/Store'
+
+/** Set while the device lacks alerts that it should have scheduled. */
+export const scheduleFailure = new Store<{ onRetry: () => Promise<void> } | undefined>(undefined)
 
 /** Keeps the server's upcoming alerts scheduled on the device, and hands it live notifications. */
 export const useDeviceAlerts = (): void => {
@@ -25,10 +29,21 @@ export const useDeviceAlerts = (): void => {
   const isForeground = useStore(useSyncEngine().connection.isForeground)
   // `isForeground` is a dependency so that a failed sync is repeated even if the list never changes.
   useEffect(() => {
-    if (!permission) return
-    if (!isEnabled || !notifPrefs.Deadline) void dispatcher.syncSchedule([])
-    else if (scheduledAlerts) void dispatcher.syncSchedule(scheduledAlerts)
+    const alerts = isEnabled && notifPrefs.Deadline ? scheduledAlerts : []
+    if (!permission || !alerts) return undefined
+    let isCurrent = true
+
+    const syncSchedule = async (): Promise<void> => {
+      const hasFailed = !(await dispatcher.syncSchedule(alerts)) && alerts.length > 0
+      if (isCurrent) scheduleFailure.setState(hasFailed ? { onRetry: syncSchedule } : undefined)
+    }
+    void syncSchedule()
+
+    return () => {
+      isCurrent = false
+    }
   }, [dispatcher, permission, isEnabled, notifPrefs.Deadline, scheduledAlerts, isForeground])
+  useEffect(() => () => scheduleFailure.setState(undefined), [])
 
   const { arrivalKey, takeNotifications } = useNewNotifications('deviceAlertLog')
   const isLive = useLiveFilter()

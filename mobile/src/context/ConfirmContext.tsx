@@ -1,3 +1,4 @@
+import { NavigationContainerRefContext } from '@react-navigation/native'
 import {
   createContext,
   useCallback,
@@ -21,6 +22,7 @@ interface ConfirmRequest {
 const ConfirmContext = createContext<Confirm | null>(null)
 
 export const ConfirmProvider = ({ children }: PropsWithChildren): ReactElement => {
+  const navigation = useContext(NavigationContainerRefContext)
   const [request, setRequest] = useState<ConfirmRequest | null>(null)
 
   const confirm = useCallback<Confirm>(
@@ -30,6 +32,16 @@ export const ConfirmProvider = ({ children }: PropsWithChildren): ReactElement =
 
   // A request that is replaced before it is answered resolves as cancelled.
   useEffect(() => () => request?.resolve(false), [request])
+
+  // A dialog closes with its screen, as when the session ends or access to a settlement is lost.
+  useEffect(() => {
+    if (!request || !navigation) return undefined
+    const routeKey = navigation.getCurrentRoute()?.key
+
+    return navigation.addListener('state', () => {
+      if (navigation.getCurrentRoute()?.key !== routeKey) setRequest(null)
+    })
+  }, [navigation, request])
 
   const answerRequest = (isConfirmed: boolean): void => {
     request?.resolve(isConfirmed)

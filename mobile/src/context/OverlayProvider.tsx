@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 
+import { TapBlocker } from '@/components/overlays/TapBlocker'
 import { ToastHost } from '@/components/overlays/ToastHost'
 import { ConfirmProvider } from '@/context/ConfirmContext'
 import { SheetProvider } from '@/context/SheetContext'
@@ -14,5 +15,6 @@ export const OverlayProvider = ({ children }: PropsWithChildren): ReactElement =
       <SheetProvider>{children}</SheetProvider>
     </ConfirmProvider>
     <ToastHost />
+    <TapBlocker />
   </>
 )

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react'
 
+import { ScheduleFailureBanner } from '@/alerts/ScheduleFailureBanner'
 import { Header } from '@/components/navigation/Header'
 import { SyncBanners } from '@/components/sync/SyncBanners'
 import { useUser } from '@/context/SessionContext'
@@ -30,6 +31,7 @@ export const SignedInHeader = ({
       />
       {children}
       <SyncBanners />
+      <ScheduleFailureBanner />
     </>
   )
 }

@@ -31,6 +31,7 @@ export type RootStackParamList = {
   /** `token` comes from a reset link; `email` is the address of a reset just requested. */
   ResetPassword: { token?: string; email?: string } | undefined
 
+  Crash: undefined
   LegalHub: undefined
   LegalText: { textKey: LegalTextKey }
 

@@ -17,6 +17,7 @@ interface IconButtonProps extends Action {
   /** Aligns the glyph, and not the touch target, with the parent's end padding. */
   isEndAligned?: boolean
   isLoading?: boolean
+  isRepeatable?: boolean
 }
 
 export const IconButton = ({
@@ -28,6 +29,7 @@ export const IconButton = ({
   isFilled = false,
   isEndAligned = false,
   isLoading = false,
+  isRepeatable,
   disabled = false,
 }: IconButtonProps): ReactElement => {
   const { colors, tones } = useTheme()
@@ -39,6 +41,7 @@ export const IconButton = ({
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

@@ -2,12 +2,15 @@ import { useRef, type ReactElement } from 'react'
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native'
 
 import { DISABLED_OPACITY } from '@/config/theme'
+import { useTapGuard } from '@/hooks/useTapGuard'
 
 interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
   'aria-label': string
@@ -16,6 +19,8 @@ interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
   style?: StyleProp<ViewStyle>
   /** Replaces the default pressed feedback, which lowers the opacity. */
   pressedStyle?: StyleProp<ViewStyle>
+  /** Turns off the double-tap guard, for a control that users tap repeatedly, such as Back. */
+  isRepeatable?: boolean
 }
 
 export const Touchable = ({
@@ -23,11 +28,18 @@ export const Touchable = ({
   onPress,
   style,
   pressedStyle = styles.pressed,
+  isRepeatable = false,
   ...pressableProps
 }: TouchableProps): ReactElement => {
   const isPendingRef = useRef(false)
+  const viewRef = useRef<View>(null)
+  const guardTap = useTapGuard(
+    viewRef,
+    role === 'button' ? pressableProps['aria-label'] : undefined,
+  )
 
-  const handlePress = (): void => {
+  const handlePress = (event: GestureResponderEvent): void => {
+    if (!isRepeatable) guardTap(event)
     if (isPendingRef.current) return
 
     const result = onPress()
@@ -42,6 +54,7 @@ export const Touchable = ({
   return (
     <Pressable
       {...pressableProps}
+      ref={viewRef}
       role={role}
       onPress={handlePress}
       style={({ pressed }) => [

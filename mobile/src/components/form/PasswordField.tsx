@@ -21,6 +21,7 @@ export const PasswordField = <Values extends FieldValues, Name extends FieldPath
           icon={isRevealed ? 'visibility-off' : 'visibility'}
           tone="neutral"
           label={translate(isRevealed ? 'common.form.hidePassword' : 'common.form.showPassword')}
+          isRepeatable
           onPress={() => setIsRevealed(!isRevealed)}
         />
       }

@@ -56,6 +56,7 @@ export const Header = ({
             icon="arrow-back"
             label={translate('common.back')}
             color={colors.onHeader}
+            isRepeatable
             onPress={onBack}
           />
         )}

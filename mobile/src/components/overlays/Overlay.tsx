@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react'
 import {
   Animated,
   Keyboard,
@@ -14,6 +14,7 @@ import { spacing } from '@/config/theme'
 import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber'
 import { useTheme } from '@/hooks/useTheme'
+import { blockRecentTap } from '@/utils/tapGuard'
 
 interface OverlayProps {
   /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
@@ -36,6 +37,7 @@ export const Overlay = ({ onDismiss, style, children }: OverlayProps): ReactElem
   )
 
   useEffect(() => Keyboard.dismiss(), [])
+  useLayoutEffect(() => blockRecentTap(), [])
   useAndroidBack(onDismiss)
 
   return (

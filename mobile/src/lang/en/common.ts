@@ -40,6 +40,12 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  crash: {
+    title: 'Something went wrong',
+    body: 'Keyday couldn’t show that screen. What you had saved is safe, including changes waiting to sync.',
+    restart: 'Restart Keyday',
+    help: 'If it keeps happening, write to %{email} and mention version %{version}.',
+  },
   states: {
     error: {
       title: 'We couldn’t load this',

@@ -6,4 +6,8 @@ export const device = {
   confirmDate: 'Done',
   photoName: 'Photo %{takenAt}',
   unnamedFile: 'Document',
+  scheduleFailure: {
+    title: 'Deadline alerts aren’t set',
+    body: 'This phone may not alert you while Keyday is closed.',
+  },
 }

@@ -23,6 +23,21 @@ export const signedOutScreens = (
   </>
 )
 
+export const legalScreens = (
+  <>
+    <RootStack.Screen
+      name="LegalHub"
+      component={LegalHubScreen}
+      options={{ title: translate('legal.title') }}
+    />
+    <RootStack.Screen
+      name="LegalText"
+      component={LegalTextScreen}
+      options={({ route }) => ({ title: translate(`legal.texts.${route.params.textKey}.title`) })}
+    />
+  </>
+)
+
 /** Reachable both signed in and signed out. */
 export const publicScreens = (
   <>
@@ -36,16 +51,7 @@ export const publicScreens = (
       component={ResetPasswordScreen}
       options={{ title: translate('auth.resetPassword.title') }}
     />
-    <RootStack.Screen
-      name="LegalHub"
-      component={LegalHubScreen}
-      options={{ title: translate('legal.title') }}
-    />
-    <RootStack.Screen
-      name="LegalText"
-      component={LegalTextScreen}
-      options={({ route }) => ({ title: translate(`legal.texts.${route.params.textKey}.title`) })}
-    />
+    {legalScreens}
   </>
 )
 

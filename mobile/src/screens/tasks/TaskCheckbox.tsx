@@ -20,10 +20,7 @@ const fadeIn = {
   useNativeDriver: true,
 }
 
-/**
- * Completes the task once the check mark has faded in. Until then the row keeps its position, so the
- * second tap of a double tap cannot complete the row that replaces it.
- */
+/** Completes the task once the check mark has faded in, so that it is seen before the row moves. */
 export const TaskCheckbox = ({
   task,
   isDocumentRequest,
