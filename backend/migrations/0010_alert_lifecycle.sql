@@ -3,6 +3,31 @@ DROP FUNCTION reset_deadline_alerts, end_former_member_alerts, delete_former_mem
   CASCADE;
 DROP FUNCTION sync_deadline_alerts;
 
+-- Set when sending the settlement's alerts has failed. The alert job skips it until then.
+ALTER TABLE settlements ADD COLUMN alerts_retry_at timestamptz(3) NOT NULL DEFAULT '-infinity';
+
+ALTER TABLE deadline_alerts
+  -- The settlement's last event when the row was created. An alert up to that event belongs to an
+  -- earlier due time, also if the deadline has since moved back to it.
+  ADD COLUMN preceding_event_id bigint NOT NULL DEFAULT 0,
+  -- When each threshold was sent to this recipient.
+  ADD COLUMN sent_times jsonb NOT NULL DEFAULT '{}';
+
+UPDATE deadline_alerts SET preceding_event_id = moves.id
+FROM (
+  SELECT ref_id, kind, max(id) AS id FROM activity_events WHERE details ? 'dueChange'
+  GROUP BY ref_id, kind
+) AS moves
+WHERE (deadline_id, deadline_kind) = (moves.ref_id, moves.kind);
+
+UPDATE deadline_alerts SET sent_times = (
+  SELECT coalesce(jsonb_object_agg(threshold, created_at), '{}')
+  FROM activity_events AS events JOIN notifications ON (user_id, event_id) = (recipient_id, id)
+  WHERE (events.ref_id, events.kind) = (deadline_id, deadline_kind)
+    AND id > preceding_event_id AND threshold IS NOT NULL
+)
+WHERE last_sent_threshold IS NOT NULL;
+
 -- Each function runs with its owner's rights, because a change affects deadlines and recipients
 -- that the actor cannot see.
 
@@ -37,13 +62,17 @@ BEGIN
         NOT IN (SELECT deadline_id, deadline_kind, recipient_id FROM expected)
   )
   INSERT INTO deadline_alerts (
-    deadline_id, deadline_kind, recipient_id, settlement_id, due_at, involvement, receives_reminders
+    deadline_id, deadline_kind, recipient_id, settlement_id, due_at, involvement,
+    receives_reminders, preceding_event_id
   )
-  SELECT * FROM expected
-  EXCEPT
-  SELECT
-    deadline_id, deadline_kind, recipient_id, settlement_id, due_at, involvement, receives_reminders
-  FROM deadline_alerts WHERE settlement_id = target_id AND state = 'Open'
+  SELECT *, (SELECT coalesce(max(id), 0) FROM activity_events WHERE settlement_id = target_id)
+  FROM (
+    SELECT * FROM expected
+    EXCEPT
+    SELECT deadline_id, deadline_kind, recipient_id, settlement_id, due_at, involvement,
+      receives_reminders
+    FROM deadline_alerts WHERE settlement_id = target_id AND state = 'Open'
+  ) AS changed
   ON CONFLICT (deadline_id, deadline_kind, recipient_id) DO UPDATE
   SET state = 'Open',
     involvement = excluded.involvement,
@@ -76,4 +105,14 @@ BEGIN
     sort_time = excluded.sort_time,
     next_deadline_id = excluded.next_deadline_id,
     next_deadline_kind = excluded.next_deadline_kind;
+END $$;
+
+CREATE FUNCTION list_sent_alerts(task_id uuid)
+RETURNS TABLE (recipient_id uuid, threshold text, sent_at timestamptz)
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN QUERY
+  SELECT alerts.recipient_id, key, value::timestamptz
+  FROM deadline_alerts AS alerts, jsonb_each_text(sent_times)
+  WHERE deadline_id = task_id AND deadline_kind = 'Task';
 END $$;

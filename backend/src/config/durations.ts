@@ -1,4 +1,3 @@
-export const DUE_SOON_HOURS = 48
 export const REOPENED_REQUEST_DUE_DAYS = 3
 
 // The privacy notice states the lifetimes and retention periods below.

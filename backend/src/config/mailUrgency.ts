@@ -5,6 +5,7 @@ type MailUrgency = 'Hourly' | 'Urgent' | 'UrgentIfMovedEarlier'
 
 /** A deadline alert is listed by its threshold, and any other notification by its event type. */
 const MAIL_URGENCIES: Record<Threshold | Exclude<EventType, 'DeadlineAlert'>, MailUrgency> = {
+  LastWorkingDay: 'Hourly',
   Due48h: 'Hourly',
   Due24h: 'Urgent',
   Overdue: 'Urgent',

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 
 import { MAX_OPEN_TASK_COUNT } from '../config/limits.js'
 import type { UserContext } from '../context.js'
-import { selectTaskReminders } from '../models/deadlineAlerts.js'
 import {
   countOpenTasks,
   findTask,
@@ -32,6 +31,7 @@ import type {
 } from '../schemas/tasks.js'
 import { assertNoConflict } from '../services/editConflicts.js'
 import { claimRequestKeys } from '../services/idempotency.js'
+import { loadReminders } from '../services/reminders.js'
 import {
   readSettlement,
   writeSettlement,
@@ -64,7 +64,7 @@ export const listTasks = (context: UserContext, query: TaskListQuery): Promise<P
 export const getTask = (context: UserContext, id: string): Promise<TaskDetail> =>
   readSettlement(context, { kind: 'Task', id }, async (scope) => {
     const task = requireRecord(await findTask(scope.transaction, id))
-    const reminders = await selectTaskReminders(scope.transaction, task)
+    const reminders = await loadReminders(scope, task)
     return { ...presentTask(scope, task), reminders }
   })
 

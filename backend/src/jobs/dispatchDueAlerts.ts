@@ -1,29 +1,77 @@
+import { addSeconds } from 'date-fns'
+
 import type { Dependencies } from '../context.js'
-import type { Database } from '../database/database.js'
-import { insertDueAlerts, lockSettlementsWithDueAlerts } from '../models/deadlineAlerts.js'
+import {
+  hasDueAlerts,
+  insertDueAlerts,
+  lockSettlementsWithDueAlerts,
+  postponeAlerts,
+} from '../models/deadlineAlerts.js'
+import { ApiError } from '../utils/ApiError.js'
+import { describeError } from '../utils/logger.js'
 
 /** Small enough that a request waits only briefly for a locked settlement. */
 const ALERTS_PER_BATCH = 500
+const RETRY_DELAY_SECONDS = 60
 
-const dispatchBatches = async (database: Database, now: Date): Promise<number> => {
-  let sentCount = 0
+interface BatchResult {
+  /** Empty if no alert was due. */
+  settlementIds: string[]
+  sentCount: number
+  /** Set if the data of a settlement caused an error. The whole batch was rolled back. */
+  error?: unknown
+}
+
+/** Throws if the database is unavailable, because the next run retries that. */
+const dispatchBatch = async (
+  { database }: Dependencies,
+  now: Date,
+  alertCount: number,
+): Promise<BatchResult> => {
+  let settlementIds: string[] = []
+  try {
+    const sentCount = await database.runSystemTransaction(async (transaction) => {
+      settlementIds = await lockSettlementsWithDueAlerts(transaction, now, alertCount)
+      return settlementIds.length > 0 ? insertDueAlerts(transaction, settlementIds, now) : 0
+    })
+    return { settlementIds, sentCount }
+  } catch (error) {
+    if (error instanceof ApiError || settlementIds.length === 0) throw error
+    return { settlementIds, sentCount: 0, error }
+  }
+}
+
+/** A failed batch is repeated at half its size, until it holds only the settlement that fails. */
+const dispatchBatches = async (dependencies: Dependencies, now: Date): Promise<number> => {
+  const { database, logger } = dependencies
+  let totalSentCount = 0
+  let alertCount = ALERTS_PER_BATCH
 
   while (true) {
-    const batchCount = await database.runSystemTransaction(async (transaction) => {
-      const settlementIds = await lockSettlementsWithDueAlerts(transaction, now, ALERTS_PER_BATCH)
-      return settlementIds.length > 0 ? insertDueAlerts(transaction, settlementIds, now) : undefined
-    })
-    if (batchCount === undefined) return sentCount
-    sentCount += batchCount
+    const { settlementIds, sentCount, error } = await dispatchBatch(dependencies, now, alertCount)
+    const [settlementId] = settlementIds
+    if (!settlementId) return totalSentCount
+    totalSentCount += sentCount
+
+    alertCount = error ? Math.ceil(alertCount / 2) : Math.min(alertCount * 2, ALERTS_PER_BATCH)
+    if (error && settlementIds.length === 1) {
+      logger.error('Sending the alerts of a settlement failed', {
+        settlementId,
+        error: describeError(error),
+      })
+      await postponeAlerts(database.system, settlementId, addSeconds(now, RETRY_DELAY_SECONDS))
+    }
   }
 }
 
 /** Sends every alert due at `now`, exactly once however many processes run it. Returns their count. */
-export const dispatchDueAlerts = async ({ database }: Dependencies, now: Date): Promise<number> => {
+export const dispatchDueAlerts = async (dependencies: Dependencies, now: Date): Promise<number> => {
+  if (!(await hasDueAlerts(dependencies.database.system, now))) return 0
+
   // A connection uses one database core, so two of them share a large burst.
   const [firstCount, secondCount] = await Promise.all([
-    dispatchBatches(database, now),
-    dispatchBatches(database, now),
+    dispatchBatches(dependencies, now),
+    dispatchBatches(dependencies, now),
   ])
   return firstCount + secondCount
 }

@@ -1,4 +1,10 @@
 import type { Queryable } from '../database/queryable.js'
+import type { WorkingCalendar } from '../utils/workingDays.js'
+
+export interface LastWorkingDayAlertRow extends WorkingCalendar {
+  dueAt: Date
+  alertAt: Date | null
+}
 
 /** Discards what was sent for each deadline whose due time has changed. */
 export const resetMovedAlerts = async (client: Queryable, settlementId: string): Promise<void> => {
@@ -11,6 +17,26 @@ export const syncAlertRecipients = async (
   settlementId: string,
 ): Promise<void> => {
   await client.execute('SELECT sync_alert_recipients($1)', [settlementId])
+}
+
+/** The stored LastWorkingDay alert time of each open due time after `now`. */
+export const selectLastWorkingDayAlerts = (
+  client: Queryable,
+  settlementId: string,
+  now: Date,
+): Promise<LastWorkingDayAlertRow[]> =>
+  client.queryRows('SELECT * FROM list_last_working_day_alerts($1, $2)', [settlementId, now])
+
+export const saveLastWorkingDayAlerts = async (
+  client: Queryable,
+  settlementId: string,
+  alerts: LastWorkingDayAlertRow[],
+): Promise<void> => {
+  await client.execute('SELECT save_last_working_day_alerts($1, $2, $3)', [
+    settlementId,
+    alerts.map(({ dueAt }) => dueAt),
+    alerts.map(({ alertAt }) => alertAt),
+  ])
 }
 
 /** Discards what was sent to the member for each deadline whose newest alert they have not read. */

@@ -1,15 +1,37 @@
 import { MAX_SCHEDULED_SEND_TIMES } from '../config/limits.js'
 import type { Queryable } from '../database/queryable.js'
 import type { Threshold } from '../schemas/activity.js'
-import type { Reminder } from '../schemas/tasks.js'
-import { DEADLINE_COLUMNS, type DeadlineRow } from './deadlines.js'
+import type { Involvement } from '../schemas/deadlines.js'
+import type { DeadlineRow } from './deadlines.js'
 
-export interface UpcomingAlertRow extends DeadlineRow {
+export interface UpcomingAlertRow extends Pick<
+  DeadlineRow,
+  'deadlineId' | 'kind' | 'settlementId' | 'dueAt' | 'taskTitle' | 'stageKey'
+> {
   threshold: Threshold
   sendAt: Date
+  involvement: Involvement
+  /** Counts every deadline with this `sendAt`, also those that have no row. */
+  deadlineCount: number
 }
 
+export interface SentAlertRow {
+  recipientId: string
+  threshold: Threshold
+  sentAt: Date
+}
+
+/** More than a response of GET /me/scheduled-alerts can hold. */
+const MAX_UPCOMING_ROW_COUNT = 500
+
 const THRESHOLDS = 'unnest(enum_range(NULL::alert_threshold)) AS threshold'
+
+/** For a row of `deadline_alerts` and one of `THRESHOLDS`. Null if the deadline has no such alert. */
+const ALERT_TIME = 'get_alert_time(due_at, last_working_day_alert_at, threshold)'
+
+/** The alerts that are due at `$1`, except those of a settlement that waits for a retry. */
+const DUE_ALERTS = `deadline_alerts JOIN settlements ON settlements.id = settlement_id
+  WHERE next_alert_at <= $1 AND alerts_retry_at <= $1 ORDER BY next_alert_at, settlement_id`
 
 /** The threshold of the last alert event of a row of `alerts` since its deadline last moved. */
 const LAST_RECORDED_THRESHOLD = `(
@@ -18,6 +40,20 @@ const LAST_RECORDED_THRESHOLD = `(
     AND (threshold IS NOT NULL OR details ? 'dueChange')
   ORDER BY id DESC LIMIT 1
 )`
+
+export const hasDueAlerts = async (client: Queryable, now: Date): Promise<boolean> =>
+  (await client.execute(`SELECT FROM ${DUE_ALERTS} LIMIT 1`, [now])) > 0
+
+export const postponeAlerts = async (
+  client: Queryable,
+  settlementId: string,
+  retryAt: Date,
+): Promise<void> => {
+  await client.execute('UPDATE settlements SET alerts_retry_at = $2 WHERE id = $1', [
+    settlementId,
+    retryAt,
+  ])
+}
 
 /**
  * Takes the write lock of the settlements that hold the first `alertCount` due alerts. It skips
@@ -30,8 +66,7 @@ export const lockSettlementsWithDueAlerts = async (
 ): Promise<string[]> => {
   const rows = await client.queryRows<{ id: string }>(
     `SELECT DISTINCT id FROM (
-       SELECT settlements.id FROM deadline_alerts JOIN settlements ON settlements.id = settlement_id
-       WHERE next_alert_at <= $1 ORDER BY next_alert_at, settlement_id LIMIT $2
+       SELECT settlements.id FROM ${DUE_ALERTS} LIMIT $2
        FOR NO KEY UPDATE OF settlements SKIP LOCKED
      ) AS locked`,
     [now, alertCount],
@@ -54,8 +89,9 @@ export const insertDueAlerts = (
   client.execute(
     `WITH sent AS (
        UPDATE deadline_alerts
-       SET last_sent_threshold = (
-         SELECT max(threshold) FROM ${THRESHOLDS} WHERE get_alert_time(due_at, threshold) <= $2
+       SET (last_sent_threshold, sent_times) = (
+         SELECT max(threshold), sent_times || jsonb_build_object(max(threshold), $2::timestamptz)
+         FROM ${THRESHOLDS} WHERE ${ALERT_TIME} <= $2
        )
        WHERE settlement_id = ANY ($1) AND next_alert_at <= $2
        RETURNING deadline_id, deadline_kind, recipient_id, last_sent_threshold AS threshold
@@ -78,39 +114,35 @@ export const insertDueAlerts = (
     [settlementIds, now],
   )
 
-/** The alerts at the user's next send times. */
+/** The earliest alerts at the user's next send times, and at least one for each send time. */
 export const selectUpcomingAlerts = (
   client: Queryable,
   userId: string,
   now: Date,
 ): Promise<UpcomingAlertRow[]> =>
   client.queryRows(
-    `SELECT ${DEADLINE_COLUMNS}, threshold, send_at
-     FROM (
-       SELECT deadline_id, deadline_kind, threshold, get_alert_time(due_at, threshold) AS send_at,
-         dense_rank() OVER (ORDER BY get_alert_time(due_at, threshold)) AS send_time_rank
+    `WITH upcoming AS (
+       SELECT deadline_id, deadline_kind, involvement, threshold, ${ALERT_TIME} AS send_at
        FROM deadline_alerts, ${THRESHOLDS}
        WHERE recipient_id = $1 AND state = 'Open' AND due_at > $2
-         AND get_alert_time(due_at, threshold) > $2
-         AND get_alert_time(due_at, threshold) >= next_alert_at
-     ) AS upcoming, get_deadline(deadline_id, deadline_kind) AS deadlines
-     WHERE send_time_rank <= ${MAX_SCHEDULED_SEND_TIMES}
-     ORDER BY send_at, threshold DESC, deadlines.id`,
+         AND ${ALERT_TIME} > $2 AND ${ALERT_TIME} >= next_alert_at
+     ), send_times AS (
+       SELECT send_at, count(*)::int AS deadline_count
+       FROM upcoming GROUP BY send_at ORDER BY send_at LIMIT ${MAX_SCHEDULED_SEND_TIMES}
+     ), ranked AS (
+       SELECT *, row_number() OVER send_order,
+         send_at IS DISTINCT FROM lag(send_at) OVER send_order AS is_first_of_send_time
+       FROM upcoming JOIN send_times USING (send_at)
+       WINDOW send_order AS (ORDER BY send_at, threshold DESC, deadline_id)
+     )
+     SELECT deadline_id, kind, settlement_id, due_at, task_title, stage_key, threshold, send_at,
+       involvement, deadline_count
+     FROM ranked, get_deadline(deadline_id, deadline_kind)
+     WHERE row_number <= ${MAX_UPCOMING_ROW_COUNT} OR is_first_of_send_time
+     ORDER BY row_number`,
     [userId, now],
   )
 
-/** Each threshold of the task's current due time, and when it was last sent. */
-export const selectTaskReminders = (
-  client: Queryable,
-  task: { id: string; dueAt: Date },
-): Promise<Reminder[]> =>
-  client.queryRows(
-    `WITH history AS (SELECT * FROM activity_events WHERE ref_id = $1 AND kind = 'Task')
-     SELECT threshold, get_alert_time($2, threshold) AS scheduled_at, (
-       SELECT max(created_at) FROM history
-       WHERE history.threshold = threshold.threshold
-         AND id > ALL (SELECT id FROM history WHERE type = 'TaskMoved')
-     ) AS sent_at
-     FROM ${THRESHOLDS} ORDER BY threshold`,
-    [task.id, task.dueAt],
-  )
+/** What each recipient was sent for the task's current due time. The caller has checked access. */
+export const selectSentAlerts = (client: Queryable, taskId: string): Promise<SentAlertRow[]> =>
+  client.queryRows('SELECT * FROM list_sent_alerts($1)', [taskId])

@@ -1,6 +1,3 @@
-import { addHours } from 'date-fns'
-
-import { DUE_SOON_HOURS } from '../config/durations.js'
 import type { Queryable } from '../database/queryable.js'
 import type {
   DeadlineCounts,
@@ -34,9 +31,9 @@ export const selectDeadlines = (
   client: Queryable,
   userId: string,
   { involvement, cursor, limit }: DeadlineListQuery,
-): Promise<DeadlineRow[]> =>
+): Promise<(DeadlineRow & { lastWorkingDayAlertAt: Date | null })[]> =>
   client.queryRows(
-    `SELECT ${DEADLINE_COLUMNS}
+    `SELECT ${DEADLINE_COLUMNS}, last_working_day_alert_at
      FROM deadline_alerts AS alerts, get_deadline(deadline_id, deadline_kind) AS deadlines
      WHERE recipient_id = $1 AND alerts.state = 'Open' AND involvement = $2
        AND (alerts.due_at, alerts.deadline_id) > ($3, $4)
@@ -44,6 +41,7 @@ export const selectDeadlines = (
     [userId, involvement, ...getLowerBound(cursor), limit + 1],
   )
 
+/** A deadline is due soon from its first alert. */
 export const countDeadlines = (
   client: Queryable,
   userId: string,
@@ -52,8 +50,11 @@ export const countDeadlines = (
 ): Promise<DeadlineCounts> =>
   client.queryRow(
     `SELECT count(*) FILTER (WHERE due_at <= $3)::int AS overdue,
-       count(*) FILTER (WHERE due_at > $3 AND due_at <= $4)::int AS due_soon,
-       count(*) FILTER (WHERE due_at > $4)::int AS later
-     FROM deadline_alerts WHERE recipient_id = $1 AND state = 'Open' AND involvement = $2`,
-    [userId, involvement, now, addHours(now, DUE_SOON_HOURS)],
+       count(*) FILTER (WHERE due_at > $3 AND first_alert_at <= $3)::int AS due_soon,
+       count(*) FILTER (WHERE first_alert_at > $3)::int AS later
+     FROM deadline_alerts, LATERAL (
+       SELECT coalesce(last_working_day_alert_at, get_alert_time(due_at, NULL, 'Due48h'))
+     ) AS first_alerts (first_alert_at)
+     WHERE recipient_id = $1 AND state = 'Open' AND involvement = $2`,
+    [userId, involvement, now],
   )

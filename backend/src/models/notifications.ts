@@ -1,5 +1,6 @@
 import { MAX_UNREAD_COUNT } from '../config/limits.js'
 import type { Queryable } from '../database/queryable.js'
+import type { Involvement } from '../schemas/deadlines.js'
 import type {
   AlertResolution,
   MarkReadBody,
@@ -13,6 +14,7 @@ export interface NotificationRow extends EventRow {
   kind: NotificationKind
   settlementAddress: string
   resolution: AlertResolution | null
+  involvement: Involvement | null
   readAt: Date | null
 }
 
@@ -20,18 +22,15 @@ export const NOTIFICATIONS_WITH_EVENTS = `notifications
   JOIN activity_events AS events
     ON (events.settlement_id, events.id) = (notifications.settlement_id, event_id)`
 
-/** Moving a deadline deletes its alert rows, so a missing row means Moved. */
-export const ALERT_RESOLUTION = `CASE WHEN threshold IS NOT NULL THEN nullif(
-  coalesce(
-    (
-      SELECT state FROM deadline_alerts
-      WHERE (deadline_id, deadline_kind, recipient_id, deadline_alerts.due_at)
-        = (events.ref_id, events.kind, notifications.user_id, events.due_at)
-    ),
-    'Moved'
-  ),
-  'Open'
-) END`
+/** The row that an alert notification was sent for. Moving the deadline deletes it. */
+const ALERT_ROW = `deadline_alerts
+  WHERE (deadline_id, deadline_kind, recipient_id)
+      = (events.ref_id, events.kind, notifications.user_id)
+    AND preceding_event_id < events.id`
+
+export const ALERT_RESOLUTION = `CASE WHEN threshold IS NOT NULL
+  THEN nullif(coalesce((SELECT state FROM ${ALERT_ROW}), 'Moved'), 'Open')
+END`
 
 export const selectNotifications = (
   client: Queryable,
@@ -40,6 +39,7 @@ export const selectNotifications = (
 ): Promise<NotificationRow[]> =>
   client.queryRows(
     `SELECT ${EVENT_COLUMNS}, notifications.kind, read_at, ${ALERT_RESOLUTION} AS resolution,
+       CASE WHEN threshold IS NOT NULL THEN (SELECT involvement FROM ${ALERT_ROW}) END AS involvement,
        (SELECT address FROM settlements WHERE id = events.settlement_id) AS settlement_address
      FROM ${NOTIFICATIONS_WITH_EVENTS}
      WHERE user_id = $1 AND event_id < $2 AND ($3::text IS NULL OR notifications.kind = $3)

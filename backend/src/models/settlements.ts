@@ -12,6 +12,7 @@ export interface SettlementRow {
   currency: string
   targetDate: string
   timeZone: string
+  holidayRegion: string | null
   status: SettlementStatus
   progress: number
   cancellationReason: string | null
@@ -36,7 +37,7 @@ export const SETTLEMENT_ID_SQL: Record<RecordRef['kind'], string> = {
 
 /** pg returns a bigint as a string, and every accepted price is exact as a float8. */
 export const SETTLEMENT_COLUMNS = `settlements.id, settlements.owner_id, settlements.address,
-  price::float8, currency, target_date, time_zone, settlements.status, progress,
+  price::float8, currency, target_date, time_zone, holiday_region, settlements.status, progress,
   cancellation_reason, settlements.created_at, closed_at`
 
 const INVALID_PARAMETER_VALUE = '22023'
@@ -71,12 +72,24 @@ export const insertSettlement = async (
   client: Queryable,
   settlement: Omit<SettlementRow, 'status' | 'progress' | 'cancellationReason' | 'closedAt'>,
 ): Promise<boolean> => {
-  const { id, ownerId, address, price, currency, targetDate, timeZone, createdAt } = settlement
   const rowCount = await client.execute(
-    `INSERT INTO settlements
-       (id, owner_id, address, search_text, price, currency, target_date, time_zone, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT DO NOTHING`,
-    [id, ownerId, address, toSearchText(address), price, currency, targetDate, timeZone, createdAt],
+    `INSERT INTO settlements (
+       id, owner_id, address, search_text, price, currency, target_date, time_zone, holiday_region,
+       created_at
+     )
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) ON CONFLICT DO NOTHING`,
+    [
+      settlement.id,
+      settlement.ownerId,
+      settlement.address,
+      toSearchText(settlement.address),
+      settlement.price,
+      settlement.currency,
+      settlement.targetDate,
+      settlement.timeZone,
+      settlement.holidayRegion,
+      settlement.createdAt,
+    ],
   )
   return rowCount > 0
 }
@@ -89,7 +102,8 @@ export const saveSettlement = async (
   await client.execute(
     `UPDATE settlements
      SET owner_id = $2, address = $3, search_text = $4, price = $5, currency = $6,
-       target_date = $7, status = $8, progress = $9, cancellation_reason = $10, closed_at = $11
+       target_date = $7, status = $8, progress = $9, cancellation_reason = $10, closed_at = $11,
+       holiday_region = $12
      WHERE id = $1`,
     [
       settlement.id,
@@ -103,6 +117,7 @@ export const saveSettlement = async (
       settlement.progress,
       settlement.cancellationReason,
       settlement.closedAt,
+      settlement.holidayRegion,
     ],
   )
 }

@@ -93,5 +93,6 @@ export const presentNotification = (row: NotificationRow, viewerId: string): Not
     refKind: row.refKind,
     settlementAddress: row.settlementAddress,
     resolution: row.resolution,
+    involvement: row.involvement,
     readAt: row.readAt,
   })

@@ -1,6 +1,7 @@
 import type { SettlementListRow } from '../models/settlementList.js'
 import type { StageRow } from '../models/stages.js'
 import type { Access } from '../rules/access.js'
+import { getLastWorkingDayAlertTime } from '../rules/alertTimes.js'
 import { getSettlementPermissions } from '../rules/settlements.js'
 import type { Settlement, SettlementSummary } from '../schemas/settlements.js'
 import { presentDeadline } from './deadlines.js'
@@ -26,6 +27,7 @@ export const presentSettlementSummary = (row: SettlementListRow): SettlementSumm
   currency: row.currency,
   targetDate: row.targetDate,
   timeZone: row.timeZone,
+  holidayRegion: row.holidayRegion,
   status: row.status,
   progress: row.progress,
   createdAt: row.createdAt,
@@ -35,5 +37,8 @@ export const presentSettlementSummary = (row: SettlementListRow): SettlementSumm
     label: getStageLabel(row.currentStage.key),
     ...row.currentStage,
   },
-  nextDeadline: row.deadlineId === null ? null : presentDeadline(row),
+  nextDeadline:
+    row.deadlineId === null
+      ? null
+      : presentDeadline(row, getLastWorkingDayAlertTime(row.dueAt, row)),
 })

@@ -1,6 +1,7 @@
 import { translate } from '../lang/i18n.js'
 import type { StageRow } from '../models/stages.js'
 import { requireMember, type Access } from '../rules/access.js'
+import { getLastWorkingDayAlertTime } from '../rules/alertTimes.js'
 import {
   getStageEditorIds,
   getStagePermissions,
@@ -17,6 +18,7 @@ export const getStageLabel = (key: StageKey): string => translate(`labels.stages
 export const presentStage = (access: Access, stage: StageRow): Stage => ({
   label: getStageLabel(stage.key),
   linkedDocType: STAGE_RULES[stage.key].linkedDocType,
+  lastWorkingDayAlertAt: stage.dueAt && getLastWorkingDayAlertTime(stage.dueAt, access.settlement),
   editorIds: getStageEditorIds(access, stage),
   schedulerIds: getStageSchedulerIds(access),
   permissions: getStagePermissions(access, stage),

@@ -1,10 +1,13 @@
 import type { TaskRow } from '../models/tasks.js'
 import type { Access } from '../rules/access.js'
+import { getLastWorkingDayAlertTime } from '../rules/alertTimes.js'
 import { getTaskPermissions } from '../rules/tasks.js'
 import type { Task } from '../schemas/tasks.js'
 import { presentPerson } from './people.js'
 
-export const presentTaskData = (task: TaskRow): Omit<Task, 'permissions'> => ({
+export const presentTaskData = (
+  task: TaskRow,
+): Omit<Task, 'lastWorkingDayAlertAt' | 'permissions'> => ({
   id: task.id,
   settlementId: task.settlementId,
   title: task.title,
@@ -22,4 +25,7 @@ export const presentTaskData = (task: TaskRow): Omit<Task, 'permissions'> => ({
 })
 
 export const presentTask = (access: Access, task: TaskRow): Task =>
-  Object.assign(presentTaskData(task), { permissions: getTaskPermissions(access, task) })
+  Object.assign(presentTaskData(task), {
+    lastWorkingDayAlertAt: getLastWorkingDayAlertTime(task.dueAt, access.settlement),
+    permissions: getTaskPermissions(access, task),
+  })

@@ -10,8 +10,15 @@ import {
 } from './common.js'
 import { createPageSchema, sequencePageQuerySchema } from './pagination.js'
 
-export const thresholdSchema = z.enum(['Due48h', 'Due24h', 'Overdue']).meta({ id: 'Threshold' })
+/** Least urgent first. */
+export const thresholdSchema = z
+  .enum(['LastWorkingDay', 'Due48h', 'Due24h', 'Overdue'])
+  .meta({ id: 'Threshold' })
 export type Threshold = z.output<typeof thresholdSchema>
+
+export const lastWorkingDayAlertAtSchema = timestampSchema
+  .nullable()
+  .describe('The first alert, if neither the 48 h nor the 24 h alert falls on a working day.')
 
 const eventTypeSchema = z
   .enum([

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { thresholdSchema } from './activity.js'
+import { lastWorkingDayAlertAtSchema, thresholdSchema } from './activity.js'
 import { dateSchema, idSchema, personSchema, timestampSchema } from './common.js'
 import { createPageSchema, timePageQuerySchema } from './pagination.js'
 import { taskKindSchema } from './tasks.js'
@@ -16,6 +16,7 @@ export const deadlineSchema = z
     settlementAddress: z.string(),
     title: z.string(),
     dueAt: timestampSchema,
+    lastWorkingDayAlertAt: lastWorkingDayAlertAtSchema,
     dueDate: dateSchema.nullable().describe('The calendar date of a stage or settlement.'),
     stageOrder: z.int().nullable(),
     taskKind: z.union([taskKindSchema, z.null()]),
@@ -25,20 +26,21 @@ export const deadlineSchema = z
 export type Deadline = z.output<typeof deadlineSchema>
 export const deadlinePageSchema = createPageSchema(deadlineSchema, 'DeadlinePage')
 
-const involvementSchema = z
-  .enum(['Responsible', 'Waiting'])
-  .default('Responsible')
-  .describe(
-    'Waiting selects open tasks that the caller created for someone else, and dated stages that others lead in settlements that the caller owns.',
-  )
+export const involvementSchema = z.enum(['Responsible', 'Waiting'])
 export type Involvement = z.output<typeof involvementSchema>
 
+const involvementQuerySchema = involvementSchema
+  .default('Responsible')
+  .describe(
+    'Waiting selects open tasks that the caller created for someone else, and the open tasks and dated stages of others in settlements that the caller owns.',
+  )
+
 export const deadlineListQuerySchema = timePageQuerySchema.extend({
-  involvement: involvementSchema,
+  involvement: involvementQuerySchema,
 })
 export type DeadlineListQuery = z.output<typeof deadlineListQuerySchema>
 
-export const deadlineCountsQuerySchema = z.object({ involvement: involvementSchema })
+export const deadlineCountsQuerySchema = z.object({ involvement: involvementQuerySchema })
 
 export const deadlineCountsSchema = z
   .object({ overdue: z.int(), dueSoon: z.int(), later: z.int() })
@@ -53,11 +55,20 @@ const scheduledDeadlineSchema = z
     title: z.string(),
     dueAt: timestampSchema,
     threshold: thresholdSchema,
+    involvement: involvementSchema,
   })
   .meta({ id: 'ScheduledDeadline' })
 
 const scheduledAlertSchema = z
-  .object({ sendAt: timestampSchema, deadlines: z.array(scheduledDeadlineSchema) })
+  .object({
+    sendAt: timestampSchema,
+    deadlineCount: z.int(),
+    deadlines: z
+      .array(scheduledDeadlineSchema)
+      .describe(
+        'At least one. The earliest alerts list all of theirs, while the response fits in 100 KB.',
+      ),
+  })
   .meta({ id: 'ScheduledAlert' })
 export type ScheduledAlert = z.output<typeof scheduledAlertSchema>
 export const scheduledAlertPageSchema = createPageSchema(scheduledAlertSchema, 'ScheduledAlertPage')

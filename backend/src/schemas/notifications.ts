@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { MAX_PAGE_SIZE, MAX_UNREAD_COUNT } from '../config/limits.js'
 import { activityEventSchema } from './activity.js'
 import { booleanQuerySchema, idInputSchema, recordKindSchema, timestampSchema } from './common.js'
+import { involvementSchema } from './deadlines.js'
 import { createPageSchema, sequenceIdSchema, sequencePageQuerySchema } from './pagination.js'
 
 const notificationKindSchema = z
@@ -30,6 +31,9 @@ const notificationSchema = z
     refKind: recordKindSchema,
     settlementAddress: z.string(),
     resolution: z.union([alertResolutionSchema, z.null()]),
+    involvement: z
+      .union([involvementSchema, z.null()])
+      .describe("For a deadline alert, the caller's deadline list that holds its deadline."),
     readAt: timestampSchema.nullable(),
   })
   .meta({ id: 'Notification' })

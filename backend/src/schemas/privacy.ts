@@ -34,7 +34,7 @@ export const dataExportSchema = z
       }),
     ),
     documents: z.array(documentSchema.omit({ permissions: true, verifierIds: true })),
-    tasks: z.array(taskSchema.omit({ permissions: true })),
+    tasks: z.array(taskSchema.omit({ lastWorkingDayAlertAt: true, permissions: true })),
     messages: z.array(queryMessageSchema),
     events: z.array(activityEventSchema),
   })

@@ -15,6 +15,7 @@ import {
   timestampSchema,
 } from './common.js'
 import { deadlineSchema } from './deadlines.js'
+import { holidayRegionInputSchema } from './holidays.js'
 import { createPageSchema, timePageQuerySchema } from './pagination.js'
 import { stageSchema } from './stages.js'
 
@@ -41,6 +42,7 @@ const settlementFields = {
   currency: z.string(),
   targetDate: dateSchema,
   timeZone: z.string(),
+  holidayRegion: z.string().nullable().describe('Null if only weekends are non-working days.'),
   status: settlementStatusSchema,
   progress: z.int(),
   createdAt: timestampSchema,
@@ -130,13 +132,19 @@ export const createSettlementSchema = z
     timeZone: timeZoneSchema
       .default('UTC')
       .describe('An IANA time zone name, or an offset from UTC.'),
+    holidayRegion: holidayRegionInputSchema.nullable().default(null),
     role: z.enum(ROLES).default('Buyer'),
   })
   .meta({ id: 'CreateSettlementBody' })
 export type CreateSettlementBody = z.output<typeof createSettlementSchema>
 
 export const updateSettlementSchema = z
-  .strictObject({ address: addressSchema, price: priceSchema, currency: currencySchema })
+  .strictObject({
+    address: addressSchema,
+    price: priceSchema,
+    currency: currencySchema,
+    holidayRegion: holidayRegionInputSchema.nullable(),
+  })
   .partial()
   .meta({ id: 'UpdateSettlementBody' })
 export type UpdateSettlementBody = z.output<typeof updateSettlementSchema>

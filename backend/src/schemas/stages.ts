@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { MAX_NOTE_LENGTH, MIN_BLOCKED_REASON_LENGTH } from '../config/limits.js'
+import { lastWorkingDayAlertAtSchema } from './activity.js'
 import {
   createTextSchema,
   dateInputSchema,
@@ -44,6 +45,7 @@ export const stageSchema = z
     blockedReason: z.string().nullable(),
     dueDate: dateSchema.nullable(),
     dueAt: timestampSchema.nullable().describe("17:00 on dueDate in the settlement's time zone."),
+    lastWorkingDayAlertAt: lastWorkingDayAlertAtSchema,
     note: z.string(),
     completedAt: timestampSchema.nullable(),
     completedBy: idSchema.nullable(),

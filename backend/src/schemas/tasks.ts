@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../config/limits.js'
-import { thresholdSchema } from './activity.js'
+import { lastWorkingDayAlertAtSchema, thresholdSchema } from './activity.js'
 import {
   booleanQuerySchema,
   createLineSchema,
@@ -32,6 +32,7 @@ export const taskSchema = z
     assignee: personSchema,
     creator: personSchema,
     dueAt: timestampSchema,
+    lastWorkingDayAlertAt: lastWorkingDayAlertAtSchema,
     location: z.string().nullable(),
     done: z.boolean(),
     doneAt: timestampSchema.nullable(),

@@ -3,24 +3,42 @@ import {
   markAlertsAccessEnded,
   resetMovedAlerts,
   resetUnreadAlerts,
+  saveLastWorkingDayAlerts,
+  selectLastWorkingDayAlerts,
   syncAlertRecipients,
+  type LastWorkingDayAlertRow,
 } from '../models/alertLifecycle.js'
 import { deleteMemberNotifications } from '../models/notifications.js'
 import { rebuildSettlementListEntries } from '../models/settlementList.js'
+import { getLastWorkingDayAlertTime } from '../rules/alertTimes.js'
 
 // Only this module and jobs/dispatchDueAlerts.ts change a pending alert.
+
+/** Returns, with its correct time, each alert that a new due time or holiday region has changed. */
+const listChangedAlerts = (storedAlerts: LastWorkingDayAlertRow[]): LastWorkingDayAlertRow[] =>
+  storedAlerts.flatMap((alert) => {
+    const alertAt = getLastWorkingDayAlertTime(alert.dueAt, alert)
+    return alertAt?.getTime() === alert.alertAt?.getTime() ? [] : [{ ...alert, alertAt }]
+  })
 
 /** Updates what derives from a settlement's deadlines and members: its alerts and list entries. */
 export const syncAlertsAndListEntries = async (
   transaction: Transaction,
   settlementId: string,
+  now: Date,
 ): Promise<void> => {
   // The statements share a round trip and run in order.
-  await Promise.all([
+  const [, , , storedAlerts] = await Promise.all([
     resetMovedAlerts(transaction, settlementId),
     syncAlertRecipients(transaction, settlementId),
     rebuildSettlementListEntries(transaction, settlementId),
+    selectLastWorkingDayAlerts(transaction, settlementId, now),
   ])
+
+  const changedAlerts = listChangedAlerts(storedAlerts)
+  if (changedAlerts.length > 0) {
+    await saveLastWorkingDayAlerts(transaction, settlementId, changedAlerts)
+  }
 }
 
 /**

@@ -49,7 +49,7 @@ const runWrite = async <Result>(
 ): Promise<Result> => {
   const result = await callback(scope)
   if (ALERT_SOURCE_KINDS.some((kind) => scope.changedKinds.has(kind))) {
-    await syncAlertsAndListEntries(scope.transaction, scope.settlement.id)
+    await syncAlertsAndListEntries(scope.transaction, scope.settlement.id, scope.now)
   }
   return result
 }

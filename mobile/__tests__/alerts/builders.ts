@@ -10,6 +10,7 @@ export const buildDeadlineAlert = (overrides: Partial<Notification> = {}) =>
     type: 'DeadlineAlert',
     summary: '24-hour reminder',
     threshold: 'Due24h',
+    involvement: 'Responsible',
     dueAt: getTimeInHours(23),
     ...overrides,
   })
@@ -20,13 +21,15 @@ export const toScheduledAlert = (
   sendAt = getTimeInHours(1),
 ): ScheduledAlert => ({
   sendAt,
-  deadlines: notifications.map(({ refId, settlementId, title, dueAt, threshold }) => ({
+  deadlineCount: notifications.length,
+  deadlines: notifications.map(({ refId, settlementId, title, dueAt, threshold, involvement }) => ({
     id: refId,
     kind: 'Task',
     settlementId,
     title: title!,
     dueAt: dueAt!,
     threshold: threshold!,
+    involvement: involvement!,
   })),
 })
 

@@ -12,16 +12,19 @@ export const getScheduledAlertId = ({ sendAt }: ScheduledAlert): string => `sche
 export const buildScheduledAlert = (alert: ScheduledAlert): DeviceAlert => {
   const id = getScheduledAlertId(alert)
   const sendAt = parseDate(alert.sendAt)
-  const [deadline, ...otherDeadlines] = alert.deadlines
-  if (!deadline) throw new Error(`The alert with sendAt ${alert.sendAt} has no deadlines`)
-  const title = createExcerpt(deadline.title)
+  const { deadlineCount } = alert
+  // An edit can remove the only listed deadline of an alert that counts more.
+  const [deadline] = alert.deadlines
+  const title = deadline && createExcerpt(deadline.title)
 
-  if (otherDeadlines.length > 0) {
+  if (!deadline || deadlineCount > 1) {
     return {
       id,
       sendAt,
-      title: translate('notifications.batch.deadlines', { itemCount: alert.deadlines.length }),
-      body: translate('notifications.batch.titles', { title, otherCount: otherDeadlines.length }),
+      title: translate('notifications.batch.deadlines', { itemCount: deadlineCount }),
+      body: title
+        ? translate('notifications.batch.titles', { title, otherCount: deadlineCount - 1 })
+        : '',
       target: { kind: 'MyDeadlines' },
     }
   }

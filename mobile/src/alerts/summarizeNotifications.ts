@@ -18,6 +18,7 @@ const URGENCY_ORDER: (Threshold | NotificationKind)[] = [
   'Critical',
   'Due24h',
   'Due48h',
+  'LastWorkingDay',
   'DocumentRequest',
   'Approval',
   'StageChange',

@@ -4,7 +4,7 @@ import type { Notification } from '@/types/api'
 import { listEventExcerpts } from '@/utils/describeEvent'
 import { getEventSymbol, type EventSymbol } from '@/utils/eventSymbols'
 import { formatDueStatus } from '@/utils/relativeTime'
-import { getAlertTime, isSuperseded } from '@/utils/thresholds'
+import { getAlertTime, isFixedThreshold, isSuperseded } from '@/utils/thresholds'
 
 interface NotificationDescription {
   headline: string
@@ -37,7 +37,8 @@ export const describeNotification = (
   if (!threshold || !dueAt) return { headline: summary, details, symbol }
 
   // `now` advances once a minute, so it can precede an alert that has just arrived.
-  const dueStatus = formatDueStatus(dueAt, max([now, getAlertTime(dueAt, threshold)]))
+  const alertTime = isFixedThreshold(threshold) ? getAlertTime(dueAt, threshold) : now
+  const dueStatus = formatDueStatus(dueAt, max([now, alertTime]))
   if (isSuperseded(threshold, dueAt, now)) {
     return { headline: summary, details: [...details, dueStatus], symbol: mutedSymbol }
   }

@@ -64,6 +64,7 @@ export const headlines = {
 }
 
 export const alerts = {
+  LastWorkingDay: 'Last working day reminder',
   Due48h: '48-hour reminder',
   Due24h: '24-hour reminder',
   Overdue: 'Overdue',

@@ -104,6 +104,7 @@ export const mail = {
     wasDue: 'It was due %{time}',
     waiting: '%{detail} · Waiting on someone else',
     thresholds: {
+      LastWorkingDay: 'Last working day reminder',
       Due48h: 'Less than 48 hours left',
       Due24h: 'Less than 24 hours left',
     },

@@ -29,6 +29,7 @@ export const buildNotification = (overrides: Partial<Notification> = {}): Notifi
   refKind: 'Task',
   settlementAddress: buildSettlement().address,
   resolution: null,
+  involvement: null,
   readAt: null,
   ...overrides,
 })

@@ -65,6 +65,7 @@ export const tasks = {
   reminders: {
     title: 'Reminders',
     thresholds: {
+      LastWorkingDay: 'Last working day before',
       Due48h: '48 hours before',
       Due24h: '24 hours before',
       Overdue: 'If it becomes overdue',

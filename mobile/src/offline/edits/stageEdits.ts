@@ -37,6 +37,7 @@ export const buildStagePatch = (
     patch.completedBy = isComplete ? userId : null
   }
   if (changes.dueDate !== undefined) {
+    patch.lastWorkingDayAlertAt = null
     // The device's time zone stands in for the settlement's until the server responds.
     patch.dueAt =
       changes.dueDate && combineDateAndTime(changes.dueDate, STAGE_DUE_TIME).toISOString()
@@ -54,6 +55,7 @@ const toDeadline = (stage: Stage, settlementAddress: string): Deadline | null =>
     settlementAddress,
     title: stage.label,
     dueAt: stage.dueAt,
+    lastWorkingDayAlertAt: stage.lastWorkingDayAlertAt,
     dueDate: stage.dueDate,
     stageOrder: stage.order,
     taskKind: null,

@@ -41,6 +41,7 @@ export const toDeadline = (task: Task, settlementAddress: string): Deadline => (
   settlementAddress,
   title: task.title,
   dueAt: task.dueAt,
+  lastWorkingDayAlertAt: task.lastWorkingDayAlertAt,
   dueDate: null,
   stageOrder: null,
   taskKind: task.kind,
@@ -68,6 +69,7 @@ const buildProvisionalTask = (
   linkedDocType: body.linkedDocType ?? null,
   assignee: getPerson(context, body.assigneeId),
   creator: getPerson(context, context.user.id),
+  lastWorkingDayAlertAt: null,
   done: false,
   doneAt: null,
   visibleRoles: [],
@@ -95,6 +97,7 @@ export const buildTaskFromDeadline = (context: TaskEditContext, deadline: Deadli
 
   return {
     ...buildProvisionalTask(context, body),
+    lastWorkingDayAlertAt: deadline.lastWorkingDayAlertAt,
     assignee,
     permissions: { canComplete: true, canEdit: false, canReassign: false, canDelete: false },
   }
@@ -121,6 +124,7 @@ export const buildUpdateTaskEdit = (
   if (Object.keys(changes).length === 0) return null
 
   const patch: Partial<Task> = { ...changes }
+  if (changes.dueAt) patch.lastWorkingDayAlertAt = null
   if (changes.assigneeId) patch.assignee = getPerson(context, changes.assigneeId)
   if (changes.done !== undefined) patch.doneAt = changes.done ? context.now.toISOString() : null
 

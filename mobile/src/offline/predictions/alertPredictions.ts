@@ -2,8 +2,8 @@ import { compareAsc } from 'date-fns/compareAsc'
 import { isAfter } from 'date-fns/isAfter'
 
 import type { Edit } from '@/offline/edits/types'
-import type { ScheduledAlert, ScheduledDeadline, Threshold } from '@/types/api'
-import { getAlertTime, THRESHOLDS } from '@/utils/thresholds'
+import type { ScheduledAlert, ScheduledDeadline } from '@/types/api'
+import { listAlertTimes } from '@/utils/thresholds'
 
 /** The server's limit, below the 64 pending notifications that iOS holds. */
 const MAX_SEND_TIME_COUNT = 60
@@ -14,42 +14,40 @@ export const filterAlertDeadlines = (
   isRetained: (deadline: ScheduledDeadline, sendAt: string) => boolean,
 ): ScheduledAlert[] =>
   alerts
-    .map(({ sendAt, deadlines }) => ({
-      sendAt,
-      deadlines: deadlines.filter((deadline) => isRetained(deadline, sendAt)),
-    }))
-    .filter(({ deadlines }) => deadlines.length > 0)
+    .map((alert) => {
+      const deadlines = alert.deadlines.filter((deadline) => isRetained(deadline, alert.sendAt))
+      const removedCount = alert.deadlines.length - deadlines.length
+      return { ...alert, deadlines, deadlineCount: alert.deadlineCount - removedCount }
+    })
+    .filter(({ deadlineCount }) => deadlineCount > 0)
 
-/** The thresholds at which the server will alert the user once it has accepted `edit`. */
-const listThresholds = (serverAlerts: ScheduledAlert[], edit: Edit): readonly Threshold[] => {
-  if (edit.involvement === 'Responsible') return THRESHOLDS
-  if (edit.involvement === 'Waiting') {
-    return edit.deadline?.taskKind === 'Inspection' ? THRESHOLDS : ['Overdue']
-  }
-  if (edit.kind !== 'updateStage') return []
+/** A stage edit does not change who is involved, so the server's alerts for the stage tell. */
+const findInvolvement = (serverAlerts: ScheduledAlert[], edit: Edit): Edit['involvement'] => {
+  if (edit.involvement || edit.kind !== 'updateStage') return edit.involvement
 
-  // The Buyer and the owner get alerts for other roles' stages, and no edit changes which.
-  return serverAlerts
-    .flatMap(({ deadlines }) => deadlines)
-    .filter(({ id }) => id === edit.recordId)
-    .map(({ threshold }) => threshold)
+  const deadlines = serverAlerts.flatMap((alert) => alert.deadlines)
+  return deadlines.find(({ id }) => id === edit.recordId)?.involvement ?? null
 }
 
-const buildAlerts = ({ deadline }: Edit, thresholds: readonly Threshold[]): ScheduledAlert[] => {
-  if (!deadline) return []
-  const { id, kind, settlementId, title, dueAt } = deadline
+const buildAlerts = ({ deadline }: Edit, involvement: Edit['involvement']): ScheduledAlert[] => {
+  if (!deadline || !involvement) return []
+  const { id, kind, settlementId, title, dueAt, taskKind } = deadline
+  const receivesReminders = involvement === 'Responsible' || taskKind === 'Inspection'
 
-  return [...new Set(thresholds)].map((threshold) => ({
-    sendAt: getAlertTime(dueAt, threshold).toISOString(),
-    deadlines: [{ id, kind, settlementId, title, dueAt, threshold }],
-  }))
+  return listAlertTimes(deadline)
+    .filter(({ threshold }) => receivesReminders || threshold === 'Overdue')
+    .map(({ threshold, sendAt }) => ({
+      sendAt: sendAt.toISOString(),
+      deadlineCount: 1,
+      deadlines: [{ id, kind, settlementId, title, dueAt, threshold, involvement }],
+    }))
 }
 
 /** A threshold that had passed at `edit.createdAt` is left to the server, which sends it on sync. */
 const replaceUpcomingAlerts = (
   alerts: ScheduledAlert[],
   edit: Edit,
-  thresholds: readonly Threshold[],
+  involvement: Edit['involvement'],
 ): ScheduledAlert[] => {
   const isAfterEdit = (sendAt: string): boolean => isAfter(sendAt, edit.createdAt)
 
@@ -58,17 +56,22 @@ const replaceUpcomingAlerts = (
       alerts,
       ({ id }, sendAt) => id !== edit.recordId || !isAfterEdit(sendAt),
     ),
-    ...buildAlerts(edit, thresholds).filter(({ sendAt }) => isAfterEdit(sendAt)),
+    ...buildAlerts(edit, involvement).filter(({ sendAt }) => isAfterEdit(sendAt)),
   ]
 }
 
 const mergeBySendTime = (alerts: ScheduledAlert[]): ScheduledAlert[] => {
-  const deadlinesBySendTime = new Map<string, ScheduledDeadline[]>()
-  for (const { sendAt, deadlines } of alerts) {
-    deadlinesBySendTime.set(sendAt, [...(deadlinesBySendTime.get(sendAt) ?? []), ...deadlines])
+  const alertsBySendTime = new Map<string, ScheduledAlert>()
+  for (const { sendAt, deadlineCount, deadlines } of alerts) {
+    const merged = alertsBySendTime.get(sendAt) ?? { deadlineCount: 0, deadlines: [] }
+    alertsBySendTime.set(sendAt, {
+      sendAt,
+      deadlineCount: merged.deadlineCount + deadlineCount,
+      deadlines: [...merged.deadlines, ...deadlines],
+    })
   }
 
-  return [...deadlinesBySendTime].map(([sendAt, deadlines]) => ({ sendAt, deadlines }))
+  return [...alertsBySendTime.values()]
 }
 
 /** Replaces the upcoming alerts of each edited deadline, so that they need not wait for a sync. */
@@ -78,7 +81,7 @@ export const applyEditsToAlerts = (
 ): ScheduledAlert[] => {
   let alerts = serverAlerts
   for (const edit of edits) {
-    alerts = replaceUpcomingAlerts(alerts, edit, listThresholds(serverAlerts, edit))
+    alerts = replaceUpcomingAlerts(alerts, edit, findInvolvement(serverAlerts, edit))
   }
 
   return mergeBySendTime(alerts)

@@ -9,24 +9,39 @@ export const migrateUser = (user: version1.User): api.User => ({ ...user })
 
 const migrateMember = (member: version1.Member): api.Member => member
 
-const migrateStage = (stage: version1.Stage): api.Stage => stage
+const migrateStage = (stage: version1.Stage): api.Stage => ({
+  ...stage,
+  lastWorkingDayAlertAt: null,
+})
 
 export const migrateSettlement = (settlement: version1.Settlement): api.Settlement => ({
   ...settlement,
+  holidayRegion: null,
   stages: settlement.stages.map(migrateStage),
   members: settlement.members.map(migrateMember),
 })
 
-export const migrateDeadline = (deadline: version1.Deadline): api.Deadline => deadline
+export const migrateDeadline = (deadline: version1.Deadline): api.Deadline => ({
+  ...deadline,
+  lastWorkingDayAlertAt: null,
+})
 
 export const migrateCard = (card: version1.SettlementSummary): api.SettlementSummary => ({
   ...card,
+  holidayRegion: null,
   nextDeadline: card.nextDeadline && migrateDeadline(card.nextDeadline),
 })
 
-export const migrateScheduledAlert = (alert: version1.ScheduledAlert): api.ScheduledAlert => alert
+export const migrateScheduledAlert = (alert: version1.ScheduledAlert): api.ScheduledAlert => ({
+  ...alert,
+  deadlineCount: alert.deadlines.length,
+  deadlines: alert.deadlines.map((deadline) => ({ ...deadline, involvement: 'Responsible' })),
+})
 
-export const migrateTask = (task: version1.Task): TaskView => task
+export const migrateTask = (task: version1.Task): TaskView => ({
+  ...task,
+  lastWorkingDayAlertAt: null,
+})
 
 export const migrateDocument = (document: version1.Document): DocumentView => document
 
@@ -42,8 +57,10 @@ export const migratePropertyQuery = (query: version1.PropertyQuery): api.Propert
 
 export const migrateEvent = (event: version1.ActivityEvent): api.ActivityEvent => event
 
-export const migrateNotification = (notification: version1.Notification): api.Notification =>
-  notification
+export const migrateNotification = (notification: version1.Notification): api.Notification => ({
+  ...notification,
+  involvement: null,
+})
 
 export const migrateInvite = (invite: version1.Invite): api.Invite => invite
 

@@ -4,7 +4,7 @@ import type { Threshold } from '@/types/api'
 import { formatDate, formatDayAndTime, formatShortDate, formatTime } from '@/utils/dateFormat'
 import { countDaysUntil } from '@/utils/dates'
 import { joinList } from '@/utils/text'
-import { getAlertTime, isSuperseded, THRESHOLDS } from '@/utils/thresholds'
+import { getAlertTime, isSuperseded, listAlertTimes } from '@/utils/thresholds'
 
 export interface ReminderStep {
   threshold: Threshold
@@ -24,10 +24,10 @@ const formatSentTime = (sentAt: string, now: Date): string => {
 const describeStep = (
   { dueAt, done, permissions, reminders }: TaskView,
   threshold: Threshold,
+  alertTime: Date,
   now: Date,
 ): Omit<ReminderStep, 'threshold'> => {
   const sentAt = reminders?.find((reminder) => reminder.threshold === threshold)?.sentAt
-  const alertTime = getAlertTime(dueAt, threshold)
 
   if (sentAt) return { status: 'sent', text: formatSentTime(sentAt, now) }
   if (!reminders && alertTime <= now) return { status: 'pending' }
@@ -40,7 +40,10 @@ const describeStep = (
 }
 
 export const listReminderSteps = (task: TaskView, now: Date): ReminderStep[] =>
-  THRESHOLDS.map((threshold) => ({ threshold, ...describeStep(task, threshold, now) }))
+  listAlertTimes(task).map(({ threshold, sendAt }) => ({
+    threshold,
+    ...describeStep(task, threshold, sendAt, now),
+  }))
 
 const listReminderTimes = (dueAt: Date, now: Date): string[] => {
   const firstTime = getAlertTime(dueAt, 'Due48h')

@@ -13,7 +13,7 @@ export const toPropertyBody = ({
   address,
   price,
   currency,
-}: PropertyValues): Required<UpdateSettlementBody> => ({
+}: PropertyValues): Required<Omit<UpdateSettlementBody, 'holidayRegion'>> => ({
   address: address.trim(),
   price: parsePrice(price, currency).cents,
   currency,
