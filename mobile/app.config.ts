@@ -8,6 +8,9 @@ const APPLICATION_ID = 'app.keyday.mobile'
 const LIGHT_HEADER_COLOR = '#1247B5'
 const DARK_HEADER_COLOR = '#12264F'
 
+/** The host whose `/open/` links open the app directly, once the server lists its signing ids. */
+const linkHosts = process.env.PUBLIC_URL ? [new URL(process.env.PUBLIC_URL).hostname] : undefined
+
 const config: ExpoConfig = {
   name: 'Keyday',
   slug: 'keyday',
@@ -20,6 +23,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: linkHosts?.map((host) => `applinks:${host}`),
     infoPlist: {
       // Debug builds reach Metro over the local network. The API address must be https.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -28,6 +32,12 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    intentFilters: linkHosts?.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/open/' },
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

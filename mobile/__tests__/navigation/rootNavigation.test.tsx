@@ -1,14 +1,11 @@
 import { StackActions } from '@react-navigation/native'
 import { waitFor } from '@testing-library/react-native'
-import { Linking } from 'react-native'
 
 import { navigationRef, openAlertTarget, openRecord } from '@/navigation/rootNavigation'
 
 import { buildSettlement, createId, SETTLEMENT_ID } from '../../dev/server/builders'
 import { actAndFlush } from '../support/actAndFlush'
 import { getCurrentRoute, renderApp } from '../support/renderApp'
-
-const RESET_LINK = 'keyday://reset-password?token=a-b_c'
 
 const settlementId = SETTLEMENT_ID
 const refId = createId()
@@ -65,23 +62,4 @@ it('returns to Sign in when the session ends', async () => {
   server.endSessions()
 
   await waitFor(() => expect(listRouteNames()).toEqual(['SignIn']))
-})
-
-it('opens Reset password above Sign in when the link starts the app', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(RESET_LINK)
-
-  await renderApp({ user: null })
-
-  await waitFor(() => expect(listRouteNames()).toEqual(['SignIn', 'ResetPassword']))
-})
-
-it('passes the token of a link that arrives while the app is open', async () => {
-  const addEventListener = jest.mocked(Linking.addEventListener).mockClear()
-  await renderApp()
-
-  await actAndFlush(() =>
-    addEventListener.mock.calls.forEach(([, listener]) => listener({ url: RESET_LINK })),
-  )
-
-  expect(getCurrentRoute()).toMatchObject({ name: 'ResetPassword', params: { token: 'a-b_c' } })
 })

@@ -15,7 +15,7 @@ import { settlementScreens } from '@/navigation/screens/settlementScreens'
 import { taskScreens } from '@/navigation/screens/taskScreens'
 import { SettlementTabs } from '@/navigation/SettlementTabs'
 import { SignedInEffects } from '@/navigation/SignedInEffects'
-import { usePasswordResetLink } from '@/navigation/usePasswordResetLink'
+import { useAppLinks } from '@/navigation/useAppLinks'
 
 const renderHeader = ({ navigation, options, back }: NativeStackHeaderProps): ReactElement => (
   <AppHeader title={options.title} onBack={back && navigation.goBack} />
@@ -23,7 +23,7 @@ const renderHeader = ({ navigation, options, back }: NativeStackHeaderProps): Re
 
 export const RootNavigator = (): ReactElement => {
   const isSignedIn = useIsSignedIn()
-  usePasswordResetLink()
+  useAppLinks()
 
   return (
     <>

@@ -44,7 +44,8 @@ export type RootStackParamList = {
   DeleteAccount: undefined
 
   CreateSettlement: undefined
-  JoinSettlement: undefined
+  /** `code` comes from an invite link. */
+  JoinSettlement: { code: string } | undefined
   Settlement: SettlementParams & Partial<NavigatorScreenParams<SettlementTabParamList>>
   EditSettlement: SettlementParams
   MoveSettlementDate: SettlementParams

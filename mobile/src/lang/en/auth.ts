@@ -18,6 +18,8 @@ export const auth = {
     submit: 'Sign in',
     forgotPassword: 'Forgot password?',
     register: 'Create an account',
+    pendingInvite: 'Create an account or sign in to use your invite.',
+    pendingLink: 'Sign in to open your link.',
   },
   register: {
     title: 'Create an account',

@@ -14,6 +14,7 @@ import { BrandHero } from '@/screens/auth/BrandHero'
 import { CurrentPasswordField } from '@/screens/auth/CurrentPasswordField'
 import { EmailField } from '@/screens/auth/EmailField'
 import { ForgotPasswordButton } from '@/screens/auth/ForgotPasswordButton'
+import { PendingLinkNotice } from '@/screens/auth/PendingLinkNotice'
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 
@@ -45,6 +46,7 @@ export const SignInScreen = ({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       <Text role="heading" variant="title" style={styles.heading}>
         {translate('auth.signIn.title')}
       </Text>
+      <PendingLinkNotice />
       <EmailField
         control={form.control}
         name="email"

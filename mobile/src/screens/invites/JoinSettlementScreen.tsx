@@ -39,8 +39,10 @@ const validateCode = (text: string): string | true => {
 
 export const JoinSettlementScreen = ({
   navigation,
+  route,
 }: RootScreenProps<'JoinSettlement'>): ReactElement => {
-  const form = useForm({ defaultValues: { code: '' } })
+  const linkCode = route.params?.code ?? ''
+  const form = useForm({ defaultValues: { code: linkCode } })
   const code = parseInviteCode(useWatch({ control: form.control, name: 'code' }))
   const [lastPreview, setLastPreview] = useState<InvitePreview>()
   const preview = lastPreview?.code === code ? lastPreview : undefined
@@ -102,7 +104,7 @@ export const JoinSettlementScreen = ({
         autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={requireOnline(lookUpCode)}
-        autoFocus
+        autoFocus={!linkCode}
       />
       {preview ? (
         <InvitePreviewCard preview={preview} isJoining={join.isPending} onJoin={joinWithCode} />
