@@ -43,7 +43,7 @@ const createRefusal = (status: number, code: string) => ({
   message: expect.not.stringContaining(CONFIDENTIAL_TEXT),
 })
 
-it('makes only sign-in, password reset and the health check public', () => {
+it('makes only sign-in, password reset and the health checks public', () => {
   const publicOperations = operations.filter(({ security }) => security.length === 0)
 
   expect(publicOperations.map(({ path }) => path)).toEqual([
@@ -53,6 +53,7 @@ it('makes only sign-in, password reset and the health check public', () => {
     '/auth/reset-request',
     '/auth/reset-confirm',
     '/health',
+    '/health/jobs',
   ])
 })
 

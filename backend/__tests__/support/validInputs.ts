@@ -53,6 +53,7 @@ const ACCOUNT_INPUTS: InputFactories<Account> = {
   markNotificationsRead: () => ({ json: { all: true } }),
   listDocumentTypes: createEmptyInput,
   checkHealth: createEmptyInput,
+  checkJobHealth: createEmptyInput,
 }
 
 const SETTLEMENT_INPUTS: InputFactories<PopulatedSettlement> = {

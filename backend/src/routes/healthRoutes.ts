@@ -1,4 +1,4 @@
-import { checkHealth } from '../controllers/health.js'
+import { checkHealth, checkJobHealth } from '../controllers/health.js'
 import { healthSchema } from '../schemas/common.js'
 import { definePublicRoute, type Route } from './defineRoute.js'
 
@@ -10,5 +10,13 @@ export const healthRoutes: Route[] = [
     summary: 'Check that the server reaches its database',
     response: healthSchema,
     handle: checkHealth,
+  }),
+  definePublicRoute({
+    method: 'get',
+    path: '/health/jobs',
+    operationId: 'checkJobHealth',
+    summary: 'Check that alerts and mail are on time, and that files can be stored',
+    response: healthSchema,
+    handle: checkJobHealth,
   }),
 ]

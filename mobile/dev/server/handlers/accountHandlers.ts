@@ -6,6 +6,7 @@ import { toSinglePage } from './lookups'
 /** Every password and reset token is accepted. */
 export const accountHandlers = {
   checkHealth: () => ({ status: 'ok' }),
+  checkJobHealth: () => ({ status: 'ok' }),
 
   registerUser: ({ body: { email, displayName } }, { records }) => {
     const user = buildUser({ email, displayName })
