@@ -24,6 +24,16 @@ it('saves a new address and keeps the price', async () => {
   ])
 })
 
+it('sends only the changed field', async () => {
+  const { server } = await renderSettlementRoute('EditSettlement')
+  await fillField('Property address', '16 Harbour View')
+
+  await pressButton('Save changes')
+
+  await screen.findByText('Settlement updated')
+  expect(server.listRequests('updateSettlement')[0].body).toEqual({ address: '16 Harbour View' })
+})
+
 describe('when the price changes on another device during an edit', () => {
   beforeEach(async () => {
     const { server } = await renderSettlementRoute('EditSettlement')

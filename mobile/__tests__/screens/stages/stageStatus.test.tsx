@@ -162,3 +162,23 @@ it('marks an offline change as waiting, and syncs it on reconnect', async () => 
 
   await waitFor(() => expect(getSavedStage()?.status).toBe('Complete'))
 })
+
+describe('a release of funds offline', () => {
+  beforeEach(async () => {
+    const { setOnline } = await renderStage('FundsReleased', { stages: stagesBeforeRelease })
+    await setOnline(false)
+    await pressButton('Mark as complete')
+  })
+
+  it('does not promise that members are told', () => {
+    expect(
+      screen.getByText(/as settled\. Members won’t know until this has synced/),
+    ).toBeOnTheScreen()
+  })
+
+  it('says afterwards that members do not know yet', async () => {
+    await pressButton('Yes, mark as settled')
+
+    expect(await screen.findByText('Members won’t know until this has synced.')).toBeOnTheScreen()
+  })
+})

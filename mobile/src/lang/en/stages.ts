@@ -155,9 +155,13 @@ export const stages = {
     body: '%{stage} has not started. %{names} can complete it.',
     open: 'Open %{stage}',
   },
+  memberNotification: {
+    immediate: 'All members will be told.',
+    afterSync: 'Members won’t know until this has synced.',
+  },
   release: {
     title: 'Have the funds been released?',
-    body: 'This marks the purchase as settled, and tells all members.',
+    body: 'This marks the purchase as settled.',
     unfinished: {
       one: 'This stage is not finished:',
       other: 'These stages are not finished:',
@@ -168,7 +172,7 @@ export const stages = {
   },
   reopen: {
     title: 'Reopen %{stage}?',
-    body: 'It goes back to In Progress, and all members are told.',
+    body: 'It goes back to In Progress.',
     settledBody: 'It goes back to In Progress, and the settlement becomes active again.',
     confirm: 'Reopen',
   },

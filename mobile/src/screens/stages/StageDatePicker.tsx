@@ -17,11 +17,11 @@ interface StageDatePickerProps {
 /** Open while mounted. It saves the picked day as the stage's due date. */
 export const StageDatePicker = ({ stage, onClose }: StageDatePickerProps): ReactElement => {
   const { updateStage } = useEditActions()
-  const [seenStage] = useState(stage)
+  const [baseStage] = useState(stage)
   const today = startOfDay(useNow())
 
   const saveDueDate = (date: Date): void => {
-    updateStage(seenStage, { dueDate: toDateOnly(date) })
+    updateStage(baseStage, { dueDate: toDateOnly(date) })
     onClose()
   }
 
@@ -29,7 +29,7 @@ export const StageDatePicker = ({ stage, onClose }: StageDatePickerProps): React
     <DatePicker
       mode="date"
       label={translate('stages.dueDate.label')}
-      value={max([today, parseDate(seenStage.dueDate ?? today)])}
+      value={max([today, parseDate(baseStage.dueDate ?? today)])}
       minimumDate={today}
       onConfirm={saveDueDate}
       onDismiss={onClose}

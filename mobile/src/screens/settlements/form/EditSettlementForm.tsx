@@ -9,6 +9,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { useUpdateSettlement } from '@/hooks/useSettlementMutations'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
+import { pickChangedFields } from '@/offline/edits/changedFields'
 import { AddressField } from '@/screens/settlements/form/AddressField'
 import { CancellationSection } from '@/screens/settlements/form/CancellationSection'
 import { formatPriceInput } from '@/screens/settlements/form/parsePrice'
@@ -44,7 +45,7 @@ export const EditSettlementForm = ({ settlement }: EditSettlementFormProps): Rea
     onError: createFieldErrorHandler(form),
   })
   const submitForm = useFormSubmit(form, (values, reportFailure) =>
-    update.submit(toPropertyBody(values), reportFailure),
+    update.submit(pickChangedFields(settlement, toPropertyBody(values)), reportFailure),
   )
 
   return (

@@ -5,23 +5,27 @@ import { FootNote } from '@/components/FootNote'
 import { useConfirm } from '@/context/ConfirmContext'
 import { useUser } from '@/context/SessionContext'
 import { useEditActions } from '@/hooks/useEdits'
+import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
 import { formatAlternativeNames } from '@/screens/members/memberNames'
+import { describeMemberNotification } from '@/screens/stages/detail/describeMemberNotification'
 import { OpenStageActions } from '@/screens/stages/detail/OpenStageActions'
 import type { StageProps } from '@/screens/stages/types'
 
 /** Shows the status actions, or who has them when the user does not. */
 export const StageFooter = ({ settlement, stage }: StageProps): ReactElement => {
   const confirm = useConfirm()
+  const isOnline = useIsOnline()
   const user = useUser()
   const { updateStage } = useEditActions()
 
   const reopenStage = async (): Promise<void> => {
+    const effect = translate(
+      stage.key === 'FundsReleased' ? 'stages.reopen.settledBody' : 'stages.reopen.body',
+    )
     const isConfirmed = await confirm({
       title: translate('stages.reopen.title', { stage: stage.label }),
-      body: translate(
-        stage.key === 'FundsReleased' ? 'stages.reopen.settledBody' : 'stages.reopen.body',
-      ),
+      body: `${effect} ${describeMemberNotification(isOnline)}`,
       confirmLabel: translate('stages.reopen.confirm'),
     })
     if (isConfirmed) updateStage(stage, { status: 'InProgress' })

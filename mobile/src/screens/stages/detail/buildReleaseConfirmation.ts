@@ -1,5 +1,6 @@
 import type { ConfirmOptions } from '@/components/overlays/ConfirmDialog'
 import { translate } from '@/lang/i18n'
+import { describeMemberNotification } from '@/screens/stages/detail/describeMemberNotification'
 import { isStageComplete } from '@/screens/stages/stageOrder'
 import type { Stage } from '@/types/api'
 import { preventLineBreaks } from '@/utils/text'
@@ -15,11 +16,11 @@ const describeUnfinishedStages = (stages: Stage[]): string =>
     ),
   ].join('\n')
 
-export const buildReleaseConfirmation = (stages: Stage[]): ConfirmOptions => {
+export const buildReleaseConfirmation = (stages: Stage[], isOnline: boolean): ConfirmOptions => {
   const unfinishedStages = stages.filter(
     (stage) => stage.key !== 'FundsReleased' && !isStageComplete(stage),
   )
-  const paragraphs = [translate('stages.release.body')]
+  const paragraphs = [`${translate('stages.release.body')} ${describeMemberNotification(isOnline)}`]
   if (unfinishedStages.length > 0) paragraphs.push(describeUnfinishedStages(unfinishedStages))
 
   return {

@@ -4,10 +4,12 @@ import { useConfirm } from '@/context/ConfirmContext'
 import { useGateways } from '@/context/GatewaysContext'
 import { useUser } from '@/context/SessionContext'
 import { useEditActions } from '@/hooks/useEdits'
+import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import { formatAlternativeNames } from '@/screens/members/memberNames'
 import { buildReleaseConfirmation } from '@/screens/stages/detail/buildReleaseConfirmation'
+import { describeMemberNotification } from '@/screens/stages/detail/describeMemberNotification'
 import { findEarlierPendingStage } from '@/screens/stages/stageOrder'
 import type { Settlement, Stage } from '@/types/api'
 import { showSuccessToast } from '@/utils/toast'
@@ -19,6 +21,7 @@ export const useStageCompletion = (
 ): ((note?: string) => Promise<void>) => {
   const navigation = useNavigation<RootNavigation>()
   const confirm = useConfirm()
+  const isOnline = useIsOnline()
   const user = useUser()
   const { device } = useGateways()
   const { updateStage } = useEditActions()
@@ -39,15 +42,16 @@ export const useStageCompletion = (
     if (pendingStage) return reportPendingStage(pendingStage)
 
     const settlesPurchase = stage.key === 'FundsReleased'
-    if (settlesPurchase && !(await confirm(buildReleaseConfirmation(stages)))) return
+    if (settlesPurchase && !(await confirm(buildReleaseConfirmation(stages, isOnline)))) return
 
     updateStage(stage, { status: 'Complete', note })
     void device.playCompletionHaptic()
 
     if (settlesPurchase) {
       navigation.popTo('Settlement', { settlementId, screen: 'SettlementHome' })
-    } else {
-      showSuccessToast(translate('stages.completion.done', { stage: stage.label }))
     }
+    const title = translate('stages.completion.done', { stage: stage.label })
+    if (!isOnline) showSuccessToast(title, describeMemberNotification(false))
+    else if (!settlesPurchase) showSuccessToast(title)
   }
 }
