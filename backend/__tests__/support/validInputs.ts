@@ -45,6 +45,7 @@ const ACCOUNT_INPUTS: InputFactories<Account> = {
   exportUserData: createEmptyInput,
   previewAccountDeletion: createEmptyInput,
   listSettlements: createEmptyInput,
+  listSettlementVersions: ({ id }) => ({ query: { ids: id } }),
   listDeadlines: createEmptyInput,
   getDeadlineCounts: createEmptyInput,
   listScheduledAlerts: createEmptyInput,
@@ -91,6 +92,7 @@ const SETTLEMENT_INPUTS: InputFactories<PopulatedSettlement> = {
   updateTask: ({ task }) => createRecordInput(task, { title: text }),
   deleteTask: ({ task }) => createRecordInput(task),
   listActivity: createListInput,
+  getRecordSnapshot: ({ settlement, task }) => ({ path: { id: settlement.id, refId: task.id } }),
   listDocuments: createListInput,
   uploadDocument: ({ settlement, document }) => ({
     path: { id: settlement.id },

@@ -1,6 +1,8 @@
 import { CURRENT_LEGAL_VERSION } from '../config/legal.js'
 import type { UserContext } from '../context.js'
 import { insertConsent, selectConsents, withdrawConsent } from '../models/consents.js'
+import { publishLiveMessage } from '../models/events.js'
+import { publishRename } from '../models/renames.js'
 import { saveUserSettings } from '../models/users.js'
 import type { UpdateUserBody, User } from '../schemas/account.js'
 import { createSinglePage, type Page } from '../schemas/pagination.js'
@@ -28,6 +30,9 @@ export const updateUser = (
     if (before.pushOptIn && !after.pushOptIn) {
       await withdrawConsent(transaction, userId, 'DeviceAlerts', getNow())
     }
+
+    await publishLiveMessage(transaction, [userId], { type: 'AccountChanged' })
+    if (after.displayName !== before.displayName) await publishRename(transaction, userId)
     return after
   })
 

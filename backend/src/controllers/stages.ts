@@ -26,7 +26,7 @@ export const updateStage = (
   idempotencyKey?: string,
 ): Promise<Stage> =>
   writeSettlement(context, { kind: 'Stage', id }, async (scope) => {
-    const stages = await selectStages(scope.transaction, scope.settlement)
+    const stages = await selectStages(scope.transaction, scope.settlement, scope.userId)
     const stage = requireRecord(stages.find((candidate) => candidate.id === id))
     const currentRecord = presentStage(scope, stage)
 

@@ -42,6 +42,23 @@ export const selectDeadlines = (
   )
 
 /** A deadline is due soon from its first alert. */
+/** The deadline, while it is open and involves the user. */
+export const findUserDeadline = (
+  client: Queryable,
+  userId: string,
+  settlementId: string,
+  deadlineId: string,
+): Promise<
+  (DeadlineRow & { involvement: Involvement; lastWorkingDayAlertAt: Date | null }) | undefined
+> =>
+  client.queryOptionalRow(
+    `SELECT ${DEADLINE_COLUMNS}, involvement, alerts.last_working_day_alert_at
+     FROM deadline_alerts AS alerts, get_deadline(deadline_id, deadline_kind) AS deadlines
+     WHERE recipient_id = $1 AND alerts.state = 'Open'
+       AND alerts.settlement_id = $2 AND alerts.deadline_id = $3`,
+    [userId, settlementId, deadlineId],
+  )
+
 export const countDeadlines = (
   client: Queryable,
   userId: string,

@@ -1,6 +1,7 @@
 import { MAX_UNREAD_COUNT } from '../config/limits.js'
 import type { Queryable } from '../database/queryable.js'
 import type { Involvement } from '../schemas/deadlines.js'
+import type { LiveMessage } from '../schemas/liveMessages.js'
 import type {
   AlertResolution,
   MarkReadBody,
@@ -32,20 +33,35 @@ export const ALERT_RESOLUTION = `CASE WHEN threshold IS NOT NULL
   THEN nullif(coalesce((SELECT state FROM ${ALERT_ROW}), 'Moved'), 'Open')
 END`
 
+const NOTIFICATION_COLUMNS = `${EVENT_COLUMNS}, notifications.kind, read_at,
+  ${ALERT_RESOLUTION} AS resolution,
+  CASE WHEN threshold IS NOT NULL THEN (SELECT involvement FROM ${ALERT_ROW}) END AS involvement,
+  (SELECT address FROM settlements WHERE id = events.settlement_id) AS settlement_address`
+
 export const selectNotifications = (
   client: Queryable,
   userId: string,
   { kind, unread, cursor, limit }: NotificationListQuery,
 ): Promise<NotificationRow[]> =>
   client.queryRows(
-    `SELECT ${EVENT_COLUMNS}, notifications.kind, read_at, ${ALERT_RESOLUTION} AS resolution,
-       CASE WHEN threshold IS NOT NULL THEN (SELECT involvement FROM ${ALERT_ROW}) END AS involvement,
-       (SELECT address FROM settlements WHERE id = events.settlement_id) AS settlement_address
-     FROM ${NOTIFICATIONS_WITH_EVENTS}
+    `SELECT ${NOTIFICATION_COLUMNS} FROM ${NOTIFICATIONS_WITH_EVENTS}
      WHERE user_id = $1 AND event_id < $2 AND ($3::text IS NULL OR notifications.kind = $3)
        ${unread ? 'AND read_at IS NULL' : ''}
      ORDER BY event_id DESC LIMIT $4`,
     [userId, getSequenceBound(cursor), kind, limit + 1],
+  )
+
+/** Returns up to `limit + 1` rows, newest first. */
+export const selectRecordNotifications = (
+  client: Queryable,
+  userId: string,
+  { settlementId, refId, limit }: { settlementId: string; refId: string; limit: number },
+): Promise<NotificationRow[]> =>
+  client.queryRows(
+    `SELECT ${NOTIFICATION_COLUMNS} FROM ${NOTIFICATIONS_WITH_EVENTS}
+     WHERE notifications.settlement_id = $2 AND user_id = $1 AND notifications.ref_id = $3
+     ORDER BY event_id DESC LIMIT $4`,
+    [userId, settlementId, refId, limit + 1],
   )
 
 export const countUnreadNotifications = (
@@ -68,22 +84,28 @@ export const getOrderedLockSql = (condition: string): string => `(user_id, event
   ORDER BY settlement_id, user_id, event_id FOR UPDATE
 )`
 
+/** If any was unread, the same statement tells the user's other devices. */
 export const saveNotificationsRead = async (
   client: Queryable,
   userId: string,
   { ids, refId }: MarkReadBody,
   now: Date,
 ): Promise<void> => {
+  const message: LiveMessage = { type: 'NotificationsRead', refId }
+  const values = [userId, now, message]
   const getUpdateSql = (filter = ''): string =>
-    `UPDATE notifications SET read_at = $2
-     WHERE ${getOrderedLockSql(`user_id = $1 AND read_at IS NULL ${filter}`)}`
+    `WITH updated AS (
+       UPDATE notifications SET read_at = $2
+       WHERE ${getOrderedLockSql(`user_id = $1 AND read_at IS NULL ${filter}`)} RETURNING event_id
+     )
+     SELECT publish_live_message(ARRAY[$1::uuid], $3) WHERE EXISTS (SELECT FROM updated)`
 
   if (ids) {
-    await client.execute(getUpdateSql('AND event_id = ANY ($3)'), [userId, now, ids])
+    await client.execute(getUpdateSql('AND event_id = ANY ($4)'), [...values, ids])
   } else if (refId) {
-    await client.execute(getUpdateSql('AND ref_id = $3'), [userId, now, refId])
+    await client.execute(getUpdateSql('AND ref_id = $4'), [...values, refId])
   } else {
-    await client.execute(getUpdateSql(), [userId, now])
+    await client.execute(getUpdateSql(), values)
   }
 }
 

@@ -33,6 +33,7 @@ export const presentSettlementSummary = (row: SettlementListRow): SettlementSumm
   createdAt: row.createdAt,
   role: row.role,
   unreadCount: row.unreadCount,
+  searchText: row.searchText,
   currentStage: row.currentStage && {
     label: getStageLabel(row.currentStage.key),
     ...row.currentStage,

@@ -11,6 +11,7 @@ import { privacyRoutes } from './privacyRoutes.js'
 import { propertyQueryRoutes } from './propertyQueryRoutes.js'
 import { settlementRoutes } from './settlementRoutes.js'
 import { stageRoutes } from './stageRoutes.js'
+import { syncRoutes } from './syncRoutes.js'
 import { taskRoutes } from './taskRoutes.js'
 
 export const routes: Route[] = [
@@ -24,6 +25,7 @@ export const routes: Route[] = [
   ...taskRoutes,
   ...deadlineRoutes,
   ...feedRoutes,
+  ...syncRoutes,
   ...documentRoutes,
   ...propertyQueryRoutes,
   ...healthRoutes,

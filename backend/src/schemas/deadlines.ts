@@ -26,10 +26,11 @@ export const deadlineSchema = z
 export type Deadline = z.output<typeof deadlineSchema>
 export const deadlinePageSchema = createPageSchema(deadlineSchema, 'DeadlinePage')
 
-export const involvementSchema = z.enum(['Responsible', 'Waiting'])
+export const involvementSchema = z.enum(['Responsible', 'Waiting']).meta({ id: 'Involvement' })
 export type Involvement = z.output<typeof involvementSchema>
 
-const involvementQuerySchema = involvementSchema
+const involvementQuerySchema = z
+  .enum(involvementSchema.options)
   .default('Responsible')
   .describe(
     'Waiting selects open tasks that the caller created for someone else, and the open tasks and dated stages of others in settlements that the caller owns.',

@@ -11,6 +11,11 @@ export const liveMessageSchema = z
       refId: idSchema,
     }),
     z.object({ type: z.literal('AccessEnded'), settlementId: idSchema }),
+    z.object({
+      type: z.literal('NotificationsRead'),
+      refId: idSchema.optional().describe('Set when all of them are about this record.'),
+    }),
+    z.object({ type: z.literal('AccountChanged') }),
     z.object({ type: z.literal('MessagesMissed') }),
   ])
   .meta({

@@ -24,7 +24,7 @@ const alertResolutionSchema = z
   .meta({ id: 'AlertResolution', description: 'Why a deadline alert no longer applies.' })
 export type AlertResolution = z.output<typeof alertResolutionSchema>
 
-const notificationSchema = z
+export const notificationSchema = z
   .object({
     ...activityEventSchema.shape,
     kind: notificationKindSchema,

@@ -49,7 +49,7 @@ const settlementFields = {
   role: roleSchema,
 }
 
-const settlementSummarySchema = z
+export const settlementSummarySchema = z
   .object({
     ...settlementFields,
     currentStage: stageSchema.pick({ order: true, label: true, status: true }).nullable(),
@@ -57,6 +57,9 @@ const settlementSummarySchema = z
       .union([deadlineSchema, z.null()])
       .describe('The earliest open deadline that alerts the caller.'),
     unreadCount: z.int(),
+    searchText: z
+      .string()
+      .describe('What `search` is matched against: lowercase letters and digits.'),
   })
   .meta({ id: 'SettlementSummary' })
 export type SettlementSummary = z.output<typeof settlementSummarySchema>

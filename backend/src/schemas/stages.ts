@@ -10,6 +10,7 @@ import {
   roleSchema,
   timestampSchema,
 } from './common.js'
+import { involvementSchema } from './deadlines.js'
 import { documentTypeSchema } from './documents.js'
 import { undoneKeySchema } from './edits.js'
 
@@ -50,6 +51,9 @@ export const stageSchema = z
     completedAt: timestampSchema.nullable(),
     completedBy: idSchema.nullable(),
     linkedDocType: z.union([documentTypeSchema, z.null()]),
+    involvement: z
+      .union([involvementSchema, z.null()])
+      .describe("The caller's part in the stage's deadline, also while it has no date."),
     editorIds: z.array(idSchema).describe('The members who can change the status and the note.'),
     schedulerIds: z.array(idSchema).describe('The members who can set the due date.'),
     permissions: z.object({ canEdit: z.boolean(), canSetDueDate: z.boolean() }),

@@ -15,4 +15,4 @@ export const changeSettlement = async (
 }
 
 export const loadSettlement = async (scope: SettlementScope): Promise<Settlement> =>
-  presentSettlement(scope, await selectStages(scope.transaction, scope.settlement))
+  presentSettlement(scope, await selectStages(scope.transaction, scope.settlement, scope.userId))

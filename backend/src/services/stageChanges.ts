@@ -78,6 +78,7 @@ export const changeStage = async (
     scope.transaction,
     applyChanges(scope, stage, changes),
     scope.settlement.timeZone,
+    scope.userId,
   )
 
   for (const event of listChangeEvents(stage, changedStage)) {

@@ -9,10 +9,12 @@ import type { ServerGateway } from '@/gateways/types'
 import type { ErrorBody, LiveMessage, RecordKind } from '@/types/api'
 
 import { accountHandlers } from './handlers/accountHandlers'
+import { deadlineHandlers } from './handlers/deadlineHandlers'
 import { documentHandlers } from './handlers/documentHandlers'
 import { feedHandlers } from './handlers/feedHandlers'
 import { propertyQueryHandlers } from './handlers/propertyQueryHandlers'
 import { settlementHandlers } from './handlers/settlementHandlers'
+import { syncHandlers } from './handlers/syncHandlers'
 import { taskHandlers } from './handlers/taskHandlers'
 import { InMemorySocket } from './InMemorySocket'
 import { isPublicOperation, parseRequest } from './parseRequest'
@@ -68,7 +70,9 @@ export class InMemoryServer {
     ...accountHandlers,
     ...settlementHandlers,
     ...taskHandlers,
+    ...deadlineHandlers,
     ...feedHandlers,
+    ...syncHandlers,
     ...documentHandlers,
     ...propertyQueryHandlers,
   }

@@ -24,14 +24,9 @@ import {
   type DeadlinePages,
 } from '@/offline/predictions/deadlinePredictions'
 import { markWaitingRows } from '@/offline/predictions/markWaitingRows'
-import {
-  getDeadlineCounts,
-  listDeadlines,
-  listScheduledAlerts,
-  type Involvement,
-} from '@/services/deadlineService'
+import { getDeadlineCounts, listDeadlines, listScheduledAlerts } from '@/services/deadlineService'
 import { MAX_PAGE_SIZE } from '@/services/http/requests'
-import type { Deadline, DeadlineCounts, ScheduledAlert } from '@/types/api'
+import type { Deadline, DeadlineCounts, Involvement, ScheduledAlert } from '@/types/api'
 
 const fetchDeadlinePage = async (
   http: AxiosInstance,

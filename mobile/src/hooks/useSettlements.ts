@@ -47,7 +47,7 @@ const searchCachedCards = (
   )
   if (!list) return undefined
 
-  const items = listUniqueRows(list).filter(({ address }) => matchesSearch(address, search))
+  const items = listUniqueRows(list).filter(({ searchText }) => matchesSearch(searchText, search))
   if (items.length === 0 && isOnline && list.pages.at(-1)?.nextCursor) return undefined
   return { pages: [{ items, nextCursor: null }], pageParams: [undefined] }
 }

@@ -1,10 +1,7 @@
 import type { AxiosInstance } from 'axios'
 
 import { readBody, readItems, type QueryParams } from '@/services/http/requests'
-import type { DeadlineCounts, DeadlinePage, ScheduledAlert } from '@/types/api'
-
-/** `Waiting` selects open tasks that the user created for someone else. */
-export type Involvement = NonNullable<QueryParams<'listDeadlines'>['involvement']>
+import type { DeadlineCounts, DeadlinePage, Involvement, ScheduledAlert } from '@/types/api'
 
 export const listDeadlines = (
   http: AxiosInstance,

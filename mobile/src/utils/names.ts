@@ -1,7 +1,5 @@
 const splitWords = (name: string): string[] => name.normalize().trim().split(/\s+/)
 
-export const getFirstName = (name: string): string => splitWords(name)[0] ?? ''
-
 /** Returns the first character of the first and last words: "Erin Mary Byrne" gives "EB". */
 export const getInitials = (name: string): string => {
   const [firstInitial = '', ...otherInitials] = splitWords(name).map((word) => [...word][0])

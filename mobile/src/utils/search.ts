@@ -1,17 +1,25 @@
-const DIACRITIC_PATTERN = /[\u0300-\u036f]/g
-const PUNCTUATION_PATTERN = /[.,'’"()/#-]/g
-
-const normalizeText = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(DIACRITIC_PATTERN, '')
-    .replace(PUNCTUATION_PATTERN, '')
-    .toLowerCase()
-
-/** Whether `text` contains every word of `search`, ignoring case, accents and punctuation. */
-export const matchesSearch = (text: string, search: string): boolean => {
-  const normalizedText = normalizeText(text)
-  return normalizeText(search)
-    .split(/\s+/)
-    .every((word) => normalizedText.includes(word))
+/** The usual ASCII spelling of the Latin letters that NFKD does not decompose. */
+const ASCII_SPELLINGS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
 }
+
+/** Folds `text` as the server folds a card's `searchText`. */
+export const toSearchText = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .replace(/[^a-z0-9]/g, (letter) => ASCII_SPELLINGS[letter] ?? letter)
+
+/** Predicts whether the server finds the card that has `searchText` by `search`. */
+export const matchesSearch = (searchText: string, search: string): boolean =>
+  search.split(/[\s,]+/).every((word) => searchText.includes(toSearchText(word)))

@@ -46,6 +46,7 @@ const buildStages = (settlementId: string, overrides: StageOverrides = {}): Stag
     completedAt: null,
     completedBy: null,
     linkedDocType,
+    involvement: 'Waiting',
     editorIds: [buyer.id],
     schedulerIds: [buyer.id],
     permissions: { canEdit: true, canSetDueDate: true },

@@ -1,5 +1,4 @@
 import type { Member, Person, Role, User } from '@/types/api'
-import { getFirstName } from '@/utils/names'
 
 import { createId } from './ids'
 
@@ -31,7 +30,7 @@ export const agent = buildUser({ displayName: 'Jack O’Brien', email: 'jack@key
 export const toPerson = ({ id, displayName }: User): Person => ({
   id,
   displayName,
-  shortName: getFirstName(displayName),
+  shortName: displayName.replace(/ .*/, ''),
 })
 
 export const toMember = (user: User, role: Role): Member => {

@@ -1,6 +1,13 @@
+import type { UnreadCount } from '@/types/api'
+
 import { getTimeInHours } from '../builders'
+import type { Records } from '../records'
 import type { Handlers } from '../types'
 import { listSettlementRows, matchesFilter, paginateRows } from './lookups'
+
+export const countUnreadNotifications = ({ notifications }: Records): UnreadCount => ({
+  count: notifications.filter(({ readAt }) => !readAt).length,
+})
 
 /** Every user gets the same notifications. */
 export const feedHandlers = {
@@ -16,9 +23,7 @@ export const feedHandlers = {
     )
     return paginateRows(notifications, query)
   },
-  getUnreadCount: (_request, { records }) => ({
-    count: records.notifications.filter(({ readAt }) => !readAt).length,
-  }),
+  getUnreadCount: (_request, { records }) => countUnreadNotifications(records),
   markNotificationsRead: ({ body }, { records }) => {
     for (const notification of records.notifications) {
       if (body.all || body.refId === notification.refId || body.ids?.includes(notification.id)) {

@@ -20,6 +20,9 @@ export const paginateRows = <Row>(
 
 export const toSinglePage = <Row>(items: Row[]): Page<Row> => ({ items, nextCursor: null })
 
+export const sortByDueTime = <Row extends { dueAt: string }>(rows: Row[]): Row[] =>
+  [...rows].sort((first, second) => Date.parse(first.dueAt) - Date.parse(second.dueAt))
+
 /** An absent query parameter matches every value. */
 export const matchesFilter = (value: unknown, filter?: string): boolean =>
   filter === undefined || String(value) === filter

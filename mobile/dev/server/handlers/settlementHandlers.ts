@@ -1,10 +1,9 @@
-import { summarizeStages } from '@/offline/predictions/settlementPredictions'
 import type { Invite, Settlement, SettlementSummary } from '@/types/api'
-import { matchesSearch } from '@/utils/search'
 
 import { buildInvite, buildSettlement, createId, toMember, toPerson } from '../builders'
 import type { Records } from '../records'
 import { HttpError, type HandlerContext, type Handlers } from '../types'
+import { listDeadlines } from './deadlineHandlers'
 import {
   getOwnSettlement,
   getRow,
@@ -13,15 +12,21 @@ import {
   paginateRows,
   toSinglePage,
 } from './lookups'
-import { listDeadlines } from './taskHandlers'
 
-const toSummary = (context: HandlerContext, settlement: Settlement): SettlementSummary => {
+const toSearchText = (text: string): string =>
+  text.normalize('NFD').toLowerCase().replace(/\W/g, '')
+
+export const toSummary = (context: HandlerContext, settlement: Settlement): SettlementSummary => {
   const { stages, members, permissions, cancellationReason, ...fields } = settlement
   const isInSettlement = (row: { settlementId: string }): boolean => row.settlementId === fields.id
+  const currentStage = stages.find(({ status }) => status !== 'Complete')
 
   return {
     ...fields,
-    currentStage: summarizeStages(stages, fields.status).currentStage,
+    currentStage: currentStage
+      ? { order: currentStage.order, label: currentStage.label, status: currentStage.status }
+      : null,
+    searchText: toSearchText(fields.address),
     nextDeadline: listDeadlines(context).find(isInSettlement) ?? null,
     unreadCount: context.records.notifications.filter((row) => isInSettlement(row) && !row.readAt)
       .length,
@@ -44,7 +49,7 @@ export const settlementHandlers = {
   listSettlements: ({ query }, context) => {
     const cards = listOwnSettlements(context)
       .filter(({ status }) => (status !== 'Active') === (query.status === 'Closed'))
-      .filter(({ address }) => matchesSearch(address, query.search ?? ''))
+      .filter(({ address }) => toSearchText(address).includes(toSearchText(query.search ?? '')))
       .map((settlement) => toSummary(context, settlement))
     return paginateRows(cards, query)
   },

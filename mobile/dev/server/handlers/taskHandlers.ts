@@ -1,13 +1,8 @@
-import { buildStagePatch } from '@/offline/edits/stageEdits'
-import { getInvolvement, toDeadline } from '@/offline/edits/taskEdits'
-import { compareByDueTime, countDeadlines } from '@/offline/predictions/deadlinePredictions'
-import { summarizeStages } from '@/offline/predictions/settlementPredictions'
-import type { Involvement } from '@/services/deadlineService'
-import type { Deadline } from '@/types/api'
+import type { Settlement, Stage, StageFields } from '@/types/api'
 
 import { buildTask, createId, getTimeInHours, toPerson } from '../builders'
 import type { Records } from '../records'
-import type { HandlerContext, Handlers, ServerRequest } from '../types'
+import type { Handlers, ServerRequest } from '../types'
 import {
   getOwnSettlement,
   getRow,
@@ -16,22 +11,25 @@ import {
   listSettlementRows,
   matchesFilter,
   paginateRows,
-  toSinglePage,
+  sortByDueTime,
 } from './lookups'
 
-export const listDeadlines = (
-  context: HandlerContext,
-  involvement: Involvement = 'Responsible',
-): Deadline[] => {
-  const { records, getUser } = context
-  const addresses = new Map(listOwnSettlements(context).map(({ id, address }) => [id, address]))
-  const taskDeadlines = records.tasks
-    .filter((task) => !task.done && getInvolvement(task, getUser().id) === involvement)
-    .map((task) => toDeadline(task, addresses.get(task.settlementId) ?? ''))
+const changeStage = (stage: Stage, changes: StageFields, userId: string): void => {
+  const { status, blockedReason = null, dueDate } = changes
+  Object.assign(stage, changes)
+  if (dueDate !== undefined) stage.dueAt = dueDate && new Date(`${dueDate}T17:00`).toISOString()
+  if (status) {
+    stage.blockedReason = blockedReason
+    stage.completedAt = status === 'Complete' ? getTimeInHours(0) : null
+    stage.completedBy = status === 'Complete' ? userId : null
+  }
+}
 
-  return [...taskDeadlines, ...(involvement === 'Responsible' ? records.deadlines : [])]
-    .filter(({ settlementId }) => addresses.has(settlementId))
-    .sort(compareByDueTime)
+const updateProgress = (settlement: Settlement): void => {
+  const { stages } = settlement
+  const completeStages = stages.filter(({ status }) => status === 'Complete')
+  settlement.progress = Math.floor((completeStages.length / stages.length) * 100)
+  settlement.status = stages.at(-1)?.status === 'Complete' ? 'Settled' : 'Active'
 }
 
 /** Skips `write` for a repeated idempotency key. */
@@ -47,7 +45,7 @@ export const taskHandlers = {
   listTasks: ({ query }, context) => {
     const tasks = listSettlementRows(context, context.records.tasks, query.settlementId)
     return paginateRows(
-      tasks.filter(({ done }) => matchesFilter(done, query.done)).sort(compareByDueTime),
+      sortByDueTime(tasks.filter(({ done }) => matchesFilter(done, query.done))),
       query,
     )
   },
@@ -90,19 +88,9 @@ export const taskHandlers = {
     )
     const settlement = getOwnSettlement(context, stage.settlementId)
     applyOnce(context.records, request, () => {
-      Object.assign(
-        stage,
-        buildStagePatch({ now: new Date(), userId: context.getUser().id }, changes),
-      )
-      const { progress, status } = summarizeStages(settlement.stages, settlement.status)
-      Object.assign(settlement, { progress, status })
+      changeStage(stage, changes, context.getUser().id)
+      updateProgress(settlement)
     })
     return stage
   },
-
-  listDeadlines: ({ query }, context) =>
-    paginateRows(listDeadlines(context, query.involvement), query),
-  getDeadlineCounts: ({ query }, context) =>
-    countDeadlines(listDeadlines(context, query.involvement), new Date()),
-  listScheduledAlerts: (_request, { records }) => toSinglePage(records.scheduledAlerts),
 } satisfies Partial<Handlers>

@@ -88,6 +88,6 @@ export const buildUpdateStageEdit = (
     patch,
     summary: summarizeStages(stages, settlement.status),
     deadline: toDeadline(editedStage, settlement.address),
-    involvement: seenStage.ownerRole === settlement.role ? 'Responsible' : null,
+    involvement: seenStage.involvement,
   }
 }

@@ -1,8 +1,15 @@
 import { pickChangedFields, pickExpectedValues } from '@/offline/edits/changedFields'
 import type { CreateTaskEdit, DeleteTaskEdit, UpdateTaskEdit } from '@/offline/edits/types'
-import type { Involvement } from '@/services/deadlineService'
-import type { CreateTaskBody, Deadline, Member, Person, Task, TaskFields, User } from '@/types/api'
-import { getFirstName } from '@/utils/names'
+import type {
+  CreateTaskBody,
+  Deadline,
+  Involvement,
+  Member,
+  Person,
+  Task,
+  TaskFields,
+  User,
+} from '@/types/api'
 
 export interface TaskEditContext {
   editId: string
@@ -18,7 +25,7 @@ const getPerson = ({ members, user }: TaskEditContext, id: string): Person => {
   if (member) return { id, displayName: member.displayName, shortName: member.shortName }
 
   const displayName = id === user.id ? user.displayName : ''
-  return { id, displayName, shortName: getFirstName(displayName) }
+  return { id, displayName, shortName: displayName }
 }
 
 /** Matches what the server stores, or a later edit's `expected` values would conflict with it. */

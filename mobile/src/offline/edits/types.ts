@@ -1,7 +1,7 @@
-import type { Involvement } from '@/services/deadlineService'
 import type {
   CreateTaskBody,
   Deadline,
+  Involvement,
   SettlementSummary,
   Stage,
   Task,

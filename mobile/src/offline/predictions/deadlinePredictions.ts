@@ -2,8 +2,7 @@ import type { InfiniteData } from '@tanstack/react-query'
 
 import { listRows } from '@/offline/cache/rows'
 import type { Edit } from '@/offline/edits/types'
-import type { Involvement } from '@/services/deadlineService'
-import type { Deadline, DeadlineCounts, DeadlinePage } from '@/types/api'
+import type { Deadline, DeadlineCounts, DeadlinePage, Involvement } from '@/types/api'
 import { getUrgency } from '@/utils/urgency'
 
 /** The first page of a list with several pages carries the server's counts of the whole list. */

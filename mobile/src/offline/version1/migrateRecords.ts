@@ -3,14 +3,17 @@
 import type { DocumentView, TaskView } from '@/offline/cache/types'
 import type * as version1 from '@/offline/version1/records'
 import type * as api from '@/types/api'
+import { toSearchText } from '@/utils/search'
 
 /** The saved session has no version, so `user` can be current: put new fields before the spread. */
 export const migrateUser = (user: version1.User): api.User => ({ ...user })
 
 const migrateMember = (member: version1.Member): api.Member => member
 
+/** An unneeded device alert before the first refetch is safer than a missing one. */
 const migrateStage = (stage: version1.Stage): api.Stage => ({
   ...stage,
+  involvement: 'Responsible',
   lastWorkingDayAlertAt: null,
 })
 
@@ -28,6 +31,7 @@ export const migrateDeadline = (deadline: version1.Deadline): api.Deadline => ({
 
 export const migrateCard = (card: version1.SettlementSummary): api.SettlementSummary => ({
   ...card,
+  searchText: toSearchText(card.address),
   holidayRegion: null,
   nextDeadline: card.nextDeadline && migrateDeadline(card.nextDeadline),
 })

@@ -15,8 +15,7 @@ import { CountTiles } from '@/screens/deadlines/CountTiles'
 import { DeadlineRow } from '@/screens/deadlines/DeadlineRow'
 import { buildDeadlineSections } from '@/screens/deadlines/deadlineSections'
 import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
-import type { Involvement } from '@/services/deadlineService'
-import type { DeadlineCounts } from '@/types/api'
+import type { DeadlineCounts, Involvement } from '@/types/api'
 import type { Option } from '@/types/ui'
 
 /** An overdue alert can be about either list, and opens the screen on the first. */
