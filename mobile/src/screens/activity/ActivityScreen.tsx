@@ -13,9 +13,19 @@ import { translate } from '@/lang/i18n'
 import type { SettlementTabProps } from '@/navigation/types'
 import { ActivityRow } from '@/screens/activity/ActivityRow'
 import { fillFromSavedRows } from '@/screens/activity/fillFromSavedRows'
+import type { RecordKind } from '@/types/api'
 import { groupByDay } from '@/utils/daySections'
+import { listKeys } from '@/utils/listKeys'
 
-const FILTERS = ['All', 'Stage', 'Task', 'Document', 'Query', 'Member', 'Settlement'] as const
+const FILTERS = listKeys<RecordKind | 'All'>({
+  All: true,
+  Stage: true,
+  Task: true,
+  Document: true,
+  Query: true,
+  Member: true,
+  Settlement: true,
+})
 
 export const ActivityScreen = ({ route }: SettlementTabProps<'Activity'>): ReactElement => {
   const { settlementId } = route.params

@@ -1,5 +1,6 @@
 import type { DocumentType } from '@/types/api'
 import type { IconName } from '@/types/ui'
+import { listKeys } from '@/utils/listKeys'
 
 export const documentTypeIcons: Record<DocumentType, IconName> = {
   DepositProof: 'savings',
@@ -12,4 +13,4 @@ export const documentTypeIcons: Record<DocumentType, IconName> = {
 }
 
 /** In display order. */
-export const DOCUMENT_TYPES = Object.keys(documentTypeIcons) as DocumentType[]
+export const DOCUMENT_TYPES = listKeys(documentTypeIcons)

@@ -1,9 +1,7 @@
 import { translate } from '@/lang/i18n'
 import type { Role } from '@/types/api'
 import type { IconName } from '@/types/ui'
-
-/** In display order. */
-export const ROLES: readonly Role[] = ['Buyer', 'Adviser', 'Lawyer', 'Agent']
+import { listKeys } from '@/utils/listKeys'
 
 export const roleIcons: Record<Role, IconName> = {
   Buyer: 'vpn-key',
@@ -11,6 +9,9 @@ export const roleIcons: Record<Role, IconName> = {
   Lawyer: 'balance',
   Agent: 'real-estate-agent',
 }
+
+/** In display order. */
+export const ROLES = listKeys(roleIcons)
 
 /** Returns the name of `role` for use inside a sentence. */
 export const getRoleNoun = (role: Role): string => translate(`members.roleNouns.${role}`)

@@ -11,15 +11,18 @@ import { useOptimisticUser, useUpdateUser } from '@/hooks/useAccount'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
 import { DeviceAlertSettings } from '@/screens/notifications/DeviceAlertSettings'
+import type { NotificationPreferences } from '@/types/api'
+import type { EventSymbol } from '@/utils/eventSymbols'
+import { listKeys } from '@/utils/listKeys'
 
-const kindRows = [
-  { kind: 'Deadline', icon: 'alarm', tone: 'warning' },
-  { kind: 'TaskUpdate', icon: 'task-alt', tone: 'primary' },
-  { kind: 'DocumentRequest', icon: 'upload-file', tone: 'primary' },
-  { kind: 'Approval', icon: 'verified', tone: 'success' },
-  { kind: 'StageChange', icon: 'flag', tone: 'violet' },
-  { kind: 'Query', icon: 'forum', tone: 'primary' },
-] as const
+const symbolsByKind: Record<keyof NotificationPreferences, EventSymbol> = {
+  Deadline: { icon: 'alarm', tone: 'warning' },
+  TaskUpdate: { icon: 'task-alt', tone: 'primary' },
+  DocumentRequest: { icon: 'upload-file', tone: 'primary' },
+  Approval: { icon: 'verified', tone: 'success' },
+  StageChange: { icon: 'flag', tone: 'violet' },
+  Query: { icon: 'forum', tone: 'primary' },
+}
 
 export const NotificationSettingsScreen = (): ReactElement => {
   const { notifPrefs, emailOptIn } = useOptimisticUser()
@@ -32,12 +35,12 @@ export const NotificationSettingsScreen = (): ReactElement => {
       <DeviceAlertSettings />
       <Section title={translate('notifications.settings.kindsSection')}>
         <RowGroup>
-          {kindRows.map(({ kind, ...symbol }) => (
+          {listKeys(symbolsByKind).map((kind) => (
             <SwitchRow
               key={kind}
               title={translate(`notifications.settings.kinds.${kind}.title`)}
               subtitle={translate(`notifications.settings.kinds.${kind}.hint`)}
-              leading={<IconTile {...symbol} />}
+              leading={<IconTile {...symbolsByKind[kind]} />}
               value={notifPrefs[kind]}
               disabled={!isOnline}
               onChange={(isOn) => updateUser.submit({ notifPrefs: { [kind]: isOn } })}

@@ -23,8 +23,13 @@ import { groupDocumentsByType } from '@/screens/documents/vault/groupDocumentsBy
 import { OpenRequests } from '@/screens/documents/vault/OpenRequests'
 import type { DocumentStatus } from '@/types/api'
 import type { Action } from '@/types/ui'
+import { listKeys } from '@/utils/listKeys'
 
-const STATUSES: DocumentStatus[] = ['UnderReview', 'RequiresUpdate', 'Verified']
+const STATUSES = listKeys<DocumentStatus>({
+  UnderReview: true,
+  RequiresUpdate: true,
+  Verified: true,
+})
 
 const filterOptions = [
   { value: null, label: translate('documents.vault.all') },
