@@ -11,6 +11,8 @@ const DARK_HEADER_COLOR = '#12264F'
 /** The host whose `/open/` links open the app directly, once the server lists its signing ids. */
 const linkHosts = process.env.PUBLIC_URL ? [new URL(process.env.PUBLIC_URL).hostname] : undefined
 
+const CAMERA_PERMISSION = 'Keyday uses the camera to photograph documents for your settlement.'
+
 const config: ExpoConfig = {
   name: 'Keyday',
   slug: 'keyday',
@@ -27,6 +29,9 @@ const config: ExpoConfig = {
     infoPlist: {
       // Debug builds reach Metro over the local network. The API address must be https.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // "Save Image" in the share sheet runs inside the app, which iOS ends if this is missing.
+      NSPhotoLibraryAddUsageDescription:
+        'Keyday saves an image to your photos when you choose Save Image.',
     },
   },
   android: {
@@ -56,10 +61,18 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: 'Keyday uses the camera to photograph documents for your settlement.',
+        cameraPermission: CAMERA_PERMISSION,
         microphonePermission: false,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Keyday uses the photos you choose as documents for your settlement.',
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
       },
     ],
     // The text is English only. By default, Android mirrors the layout in a right-to-left locale.

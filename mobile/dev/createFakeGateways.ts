@@ -10,6 +10,7 @@ import {
 } from './fakes/fakeDatePickerGateway'
 import { FakeDeviceGateway } from './fakes/FakeDeviceGateway'
 import { FakeFilesGateway } from './fakes/FakeFilesGateway'
+import { FakePdfView } from './fakes/FakePdfView'
 import { FakeSecureStorageGateway, FakeStorageGateway } from './fakes/FakeStorageGateway'
 import { nodeCryptoGateway } from './fakes/nodeCryptoGateway'
 
@@ -35,6 +36,7 @@ export const createFakeGateways = (): FakeGateways => {
     crypto: nodeCryptoGateway,
     files,
     camera: new FakeCameraGateway(files),
+    pdfViewer: { PdfView: FakePdfView },
     datePicker: createFakeDatePickerGateway(),
     connectivity: new FakeConnectivityGateway(),
     device: new FakeDeviceGateway(),

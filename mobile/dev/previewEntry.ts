@@ -12,6 +12,7 @@ import { previewConnectivityGateway } from './preview/previewConnectivityGateway
 import { PreviewDatePicker } from './preview/PreviewDatePicker'
 import { previewDeviceGateway } from './preview/previewDeviceGateway'
 import { previewFilesGateway } from './preview/previewFilesGateway'
+import { PreviewPdfView } from './preview/PreviewPdfView'
 import { previewSecureStorageGateway } from './preview/previewSecureStorageGateway'
 
 // A browser draws its own focus ring inside a field's outline, which a phone does not.
@@ -28,6 +29,7 @@ registerApp({
   crypto: cryptoGateway,
   files: previewFilesGateway,
   camera: previewCameraGateway,
+  pdfViewer: { PdfView: PreviewPdfView },
   datePicker: { Picker: PreviewDatePicker },
   connectivity: previewConnectivityGateway,
   device: previewDeviceGateway,

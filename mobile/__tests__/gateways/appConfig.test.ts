@@ -13,7 +13,13 @@ it("uses the theme's header colours for the splash screen", () => {
 
 it('requests no microphone permission', () => {
   expect(getPluginOptions('expo-camera').microphonePermission).toBe(false)
+  expect(getPluginOptions('expo-image-picker').microphonePermission).toBe(false)
   expect(config.android.blockedPermissions).toContain('android.permission.RECORD_AUDIO')
+})
+
+it('explains reading from and saving to the photo library', () => {
+  expect(getPluginOptions('expo-image-picker').photosPermission).toMatch(/^Keyday/)
+  expect(config.ios.infoPlist.NSPhotoLibraryAddUsageDescription).toMatch(/^Keyday/)
 })
 
 it('allows no cleartext traffic to the internet', () => {

@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Camera } from 'expo-camera'
 import { File, Paths } from 'expo-file-system'
 import { ImageManipulator } from 'expo-image-manipulator'
+import { launchImageLibraryAsync } from 'expo-image-picker'
 import { createRef } from 'react'
 
 import { cameraGateway } from '@/gateways/cameraGateway'
@@ -14,12 +15,14 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }))
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
 
-const photo = { uri: 'file:///cache/Camera/1.jpg', width: 1000, height: 2000 }
+const photo = { uri: 'file:///cache/Camera/1.jpg' }
+let decodedSize
 
 /** Encodes one byte for each pixel of width. */
 const createManipulatorContext = () => {
-  let { width } = photo
+  let { width } = decodedSize
   const saveAsync = async () => {
     const file = new File(Paths.cache, `${width}.jpg`)
     file.write(new Uint8Array(width))
@@ -28,12 +31,13 @@ const createManipulatorContext = () => {
 
   return {
     resize: (size) => (width = size.width),
-    renderAsync: async () => ({ saveAsync, release: jest.fn() }),
+    renderAsync: async () => ({ ...decodedSize, saveAsync, release: jest.fn() }),
     release: jest.fn(),
   }
 }
 
 beforeEach(() => {
+  decodedSize = { width: 1000, height: 2000 }
   jest.mocked(ImageManipulator.manipulate).mockImplementation(createManipulatorContext)
 })
 
@@ -69,7 +73,30 @@ describe('Viewfinder', () => {
   })
 })
 
+describe('pickPhotos', () => {
+  it('returns at most maxCount photos, in the order of their selection', async () => {
+    const assets = [{ uri: '3.heic' }, { uri: '1.png' }, { uri: '2.jpg' }]
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets })
+
+    expect(await cameraGateway.pickPhotos(2)).toEqual([{ uri: '3.heic' }, { uri: '1.png' }])
+  })
+
+  it('returns no photo when the user cancels', async () => {
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null })
+
+    expect(await cameraGateway.pickPhotos(2)).toEqual([])
+  })
+})
+
 describe('preparePhoto', () => {
+  it('turns a 24 megapixel HEIC photo into a 6 megapixel JPEG', async () => {
+    decodedSize = { width: 4000, height: 6000 }
+
+    const file = await cameraGateway.preparePhoto({ uri: 'file:///cache/1.heic' }, Infinity)
+
+    expect(file).toMatchObject({ sizeBytes: 2000, name: expect.stringMatching(/\.jpg$/) })
+  })
+
   it('re-encodes a photo that already fits, so the original with its EXIF data is never sent', async () => {
     const file = await cameraGateway.preparePhoto(photo, 1000)
 

@@ -23,21 +23,17 @@ const shareFile = async (name) => {
 }
 
 describe('pickFile', () => {
-  it('returns the picked file under its original name', async () => {
-    const asset = { uri: 'file:///cache/1.pdf', name: 'Deed.pdf', mimeType: 'application/pdf' }
-    jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ ...asset, size: 2048 }] })
+  it('copies the picked file into the cache, under its original name', async () => {
+    const source = new File(Paths.document, '1.pdf')
+    source.write(bytes)
+    const asset = { uri: source.uri, name: 'Deed.pdf', mimeType: 'application/pdf' }
+    jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [asset] })
 
-    expect(await filesGateway.pickFile()).toEqual({
-      status: 'picked',
-      file: { ...asset, sizeBytes: 2048 },
-    })
-  })
+    const { file } = await filesGateway.pickFile()
 
-  it('measures the copy when the provider reports no size', async () => {
-    const { uri } = writeCacheFile('DocumentPicker', '1.pdf')
-    jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri, name: 'Deed.pdf' }] })
-
-    expect(await filesGateway.pickFile()).toMatchObject({ file: { sizeBytes: bytes.length } })
+    expect(file).toEqual({ ...asset, uri: expect.stringContaining(Paths.cache.uri), sizeBytes: 5 })
+    expect(await new File(file.uri).bytes()).toEqual(bytes)
+    expect(jest.mocked(getDocumentAsync).mock.lastCall[0].copyToCacheDirectory).toBe(false)
   })
 
   it('reports a cancelled picker', async () => {
@@ -83,6 +79,27 @@ it("appends a file in React Native's multipart format", () => {
   })
 })
 
+it('downloads natively into the cache, and reports progress as a fraction', async () => {
+  const nativeDownload = jest.spyOn(File, 'downloadFileAsync')
+  nativeDownload.mockImplementation(async (_url, destination, options) => {
+    options.onProgress({ bytesWritten: 1, totalBytes: 5 })
+    destination.write(bytes)
+  })
+  const url = 'https://api.keyday.test/documents/1/file'
+  const options = { headers: { Authorization: 'Bearer 1' }, signal: new AbortController().signal }
+  const onProgress = jest.fn()
+
+  const file = await filesGateway.download({ ...options, url, name: 'Deed.pdf', onProgress })
+
+  expect(nativeDownload).toHaveBeenCalledWith(
+    url,
+    expect.any(File),
+    expect.objectContaining(options),
+  )
+  expect(await new File(file.uri).bytes()).toEqual(bytes)
+  expect(onProgress).toHaveBeenCalledWith(0.2)
+})
+
 describe('saveAndShare', () => {
   it.each([
     ['Offer #2 (final).pdf', 'Offer #2 (final).pdf'],
@@ -110,6 +127,7 @@ describe('clearLocalCopies', () => {
       await shareFile('Deed.pdf'),
       writeCacheFile('DocumentPicker', '1.pdf'),
       writeCacheFile('Camera', '1.jpg'),
+      writeCacheFile('ImagePicker', '1.heic'),
       writeCacheFile('ImageManipulator', '1.jpg'),
     ]
 

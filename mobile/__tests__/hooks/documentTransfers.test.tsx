@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { useDownloadDocument, useUploadDocument } from '@/hooks/useDocumentFiles'
+import { STALL_TIMEOUT_MS } from '@/services/http/stallTimeout'
 
 import { buildDocument, FILE_CONTENT, SETTLEMENT_ID } from '../../dev/server/builders'
 import { renderDataHook } from '../support/renderDataHook'
@@ -40,19 +41,22 @@ it('sends the file once, with no timeout, when an upload starts with an expired 
   })
 })
 
-it('shares the file, with no timeout, when a download starts with an expired token', async () => {
+it('downloads with a valid token when the saved one has expired', async () => {
   const app = await renderTransfers()
   app.server.expireAccessTokens()
 
   await act(() => app.getResult().download.submit(document))
 
-  expect(app.server.listRequests('downloadDocument').at(-1)?.timeoutMs).toBe(0)
+  const [accessToken] = app.server.records.sessions[0].accessTokens
+  expect(app.gateways.files.downloads).toMatchObject([
+    { headers: { Authorization: `Bearer ${accessToken}` } },
+  ])
   expect(new TextDecoder().decode(app.gateways.files.sharedFiles[0].bytes)).toBe(FILE_CONTENT)
 })
 
 it("shows the server's message when a download is refused", async () => {
   const app = await renderTransfers()
-  app.server.refuseNext('downloadDocument', 500, {
+  app.server.refuseNext('getFileInfo', 500, {
     code: 'FILE_CORRUPT',
     message: 'This file is damaged',
   })
@@ -60,6 +64,40 @@ it("shows the server's message when a download is refused", async () => {
   await act(() => app.getResult().download.submit(document))
 
   expect(await screen.findByText('This file is damaged')).toBeOnTheScreen()
+})
+
+it('offers Retry when a download stalls', async () => {
+  const app = await renderTransfers()
+  app.gateways.files.download = ({ signal }) =>
+    new Promise((_resolve, reject) => signal.addEventListener('abort', reject))
+  await act(async () => void app.getResult().download.submit(document))
+
+  await act(() => jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS))
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+})
+
+it('offers Retry when an upload stalls', async () => {
+  const app = await renderTransfers()
+  app.server.deferNext('uploadDocument')
+  await app.startUpload()
+
+  await act(() => jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS))
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+})
+
+it('continues a slow upload that still makes progress', async () => {
+  const app = await renderTransfers()
+  const upload = app.server.deferNext('uploadDocument')
+  await app.startUpload()
+
+  for (const progress of [0.1, 0.2, 0.3]) {
+    act(() => upload.reportProgress(progress))
+    await act(() => jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS / 2))
+  }
+
+  expect(app.getResult().upload.isPending).toBe(true)
 })
 
 it('reports upload progress', async () => {

@@ -1,4 +1,12 @@
-import type { FilesGateway, LocalFile, PickFileResult, SharedFile } from '@/gateways/types'
+import type {
+  DownloadRequest,
+  FilesGateway,
+  LocalFile,
+  PickFileResult,
+  SharedFile,
+} from '@/gateways/types'
+
+import { FILE_CONTENT } from '../server/builders'
 
 interface FakeFileOptions extends Partial<Omit<LocalFile, 'uri'>> {
   /** May be shorter than `sizeBytes`: only the leading bytes are ever read. */
@@ -10,6 +18,9 @@ export class FakeFilesGateway implements FilesGateway {
   pickResult: PickFileResult = { status: 'cancelled' }
   readonly appendedFiles: LocalFile[] = []
   readonly sharedFiles: SharedFile[] = []
+  readonly downloads: DownloadRequest[] = []
+  /** The pages of each PDF that was created. */
+  readonly pdfPages: (readonly LocalFile[])[] = []
   clearCount = 0
 
   private readonly contentByUri = new Map<string, Uint8Array>()
@@ -47,6 +58,25 @@ export class FakeFilesGateway implements FilesGateway {
   appendToForm(formData: FormData, fieldName: string, file: LocalFile): void {
     this.appendedFiles.push(file)
     formData.append(fieldName, JSON.stringify(file))
+  }
+
+  async createPdf(pages: readonly LocalFile[], name: string): Promise<LocalFile> {
+    this.pdfPages.push(pages)
+    const sizeBytes = pages.reduce((total, page) => total + page.sizeBytes, 0)
+    return this.createFile({ name, sizeBytes })
+  }
+
+  async download(request: DownloadRequest): Promise<LocalFile> {
+    this.downloads.push(request)
+    return this.createFile({
+      name: request.name,
+      mimeType: request.mimeType,
+      content: FILE_CONTENT,
+    })
+  }
+
+  async share(file: LocalFile): Promise<void> {
+    this.sharedFiles.push({ ...file, bytes: await this.readLeadingBytes(file, file.sizeBytes) })
   }
 
   async saveAndShare(file: SharedFile): Promise<void> {

@@ -29,6 +29,4 @@ const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${
 /** A drawn document on a desk, which the preview shows in place of a camera image. */
 export const cameraScene: Photo = {
   uri: `data:image/svg+xml;base64,${btoa(svg)}`,
-  width: WIDTH,
-  height: HEIGHT,
 }

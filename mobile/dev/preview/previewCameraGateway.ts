@@ -1,6 +1,6 @@
 import type { CameraGateway } from '@/gateways/types'
 
-import { storeLocalCopy } from './previewFilesGateway'
+import { openFileDialog, storeLocalCopy } from './previewFilesGateway'
 import { PreviewViewfinder } from './PreviewViewfinder'
 
 export const previewCameraGateway: CameraGateway = {
@@ -8,13 +8,15 @@ export const previewCameraGateway: CameraGateway = {
 
   Viewfinder: PreviewViewfinder,
 
-  // The drawn scene encodes far below the upload limit, so it is never resized.
-  preparePhoto: async ({ uri, width, height }) => {
+  pickPhotos: async (maxCount) => (await openFileDialog('image/*', maxCount)).map(storeLocalCopy),
+
+  // The preview never resizes: its drawn scene encodes far below the upload limit.
+  preparePhoto: async ({ uri }) => {
     const image = new Image()
     image.src = uri
     await image.decode()
 
-    const canvas = new OffscreenCanvas(width, height)
+    const canvas = new OffscreenCanvas(image.width, image.height)
     canvas.getContext('2d')?.drawImage(image, 0, 0)
     const jpeg = await canvas.convertToBlob({ type: 'image/jpeg' })
     return storeLocalCopy(new File([jpeg], 'Photo.jpg', { type: jpeg.type }))

@@ -1,3 +1,5 @@
+import axios from 'axios'
+
 import { sanitizeFileName } from '@/gateways/sanitizeFileName'
 import type { FilesGateway, LocalFile } from '@/gateways/types'
 
@@ -16,24 +18,32 @@ const getLocalCopy = ({ uri }: LocalFile): File => {
   return file
 }
 
-const openFileDialog = (): Promise<File | undefined> =>
+export const openFileDialog = (accept: string, maxCount: number): Promise<File[]> =>
   new Promise((resolve) => {
     const input = document.createElement('input')
     input.type = 'file'
-    input.accept = 'application/pdf,image/jpeg,image/png'
+    input.accept = accept
+    input.multiple = maxCount > 1
     input.hidden = true
     input.onchange = input.oncancel = () => {
-      resolve(input.files?.[0])
+      resolve(Array.from(input.files ?? []).slice(0, maxCount))
       input.remove()
     }
     document.body.append(input)
     input.click()
   })
 
+const saveFile = async ({ uri, name }: LocalFile): Promise<void> => {
+  const link = document.createElement('a')
+  link.href = uri
+  link.download = sanitizeFileName(name)
+  link.click()
+}
+
 export const previewFilesGateway: FilesGateway = {
   pickFile: async () => {
     if (globalThis.keydayPreview?.permissions.files === 'denied') return { status: 'denied' }
-    const file = await openFileDialog()
+    const [file] = await openFileDialog('application/pdf,image/jpeg,image/png', 1)
     return file ? { status: 'picked', file: storeLocalCopy(file) } : { status: 'cancelled' }
   },
 
@@ -42,12 +52,27 @@ export const previewFilesGateway: FilesGateway = {
 
   appendToForm: (formData, fieldName, file) => formData.append(fieldName, getLocalCopy(file)),
 
-  saveAndShare: async ({ name, mimeType, bytes }) => {
-    const link = document.createElement('a')
-    link.href = storeLocalCopy(new File([new Uint8Array(bytes)], name, { type: mimeType })).uri
-    link.download = sanitizeFileName(name)
-    link.click()
+  createPdf: async (pages, name) => {
+    const { buildPdf } = await import('@/utils/buildPdf')
+    const buffers = await Promise.all(pages.map((page) => getLocalCopy(page).arrayBuffer()))
+    const pdf = await buildPdf(buffers.map((buffer) => new Uint8Array(buffer)))
+    return storeLocalCopy(new File([new Uint8Array(pdf)], name, { type: 'application/pdf' }))
   },
+
+  download: async ({ url, headers, name, mimeType, signal, onProgress }) => {
+    const { data } = await axios.get<Blob>(url, {
+      headers,
+      signal,
+      responseType: 'blob',
+      onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
+    })
+    return storeLocalCopy(new File([data], name, { type: mimeType }))
+  },
+
+  share: saveFile,
+
+  saveAndShare: ({ name, mimeType, bytes }) =>
+    saveFile(storeLocalCopy(new File([new Uint8Array(bytes)], name, { type: mimeType }))),
 
   clearLocalCopies: async () => {
     for (const uri of filesByUri.keys()) URL.revokeObjectURL(uri)

@@ -10,7 +10,7 @@ export const Viewfinder = ({ ref, style, onReady, onError }: ViewfinderProps): R
     takePhoto: async () => {
       const picture = await cameraRef.current?.takePictureAsync()
       if (!picture) throw new Error('takePhoto requires a mounted Viewfinder')
-      return { uri: picture.uri, width: picture.width, height: picture.height }
+      return { uri: picture.uri }
     },
   }))
 

@@ -1,41 +1,53 @@
 import { lightFormat } from 'date-fns/lightFormat'
 import { Camera } from 'expo-camera'
 import { File } from 'expo-file-system'
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator'
+import { launchImageLibraryAsync } from 'expo-image-picker'
 
 import type { CameraGateway, LocalFile, Photo } from '@/gateways/types'
 import { Viewfinder } from '@/gateways/Viewfinder'
 import { translate } from '@/lang/i18n'
 
-const JPEG_QUALITY = 0.85
+const JPEG_QUALITY = 0.8
+
+/** An A4 page at 250 dots an inch. */
+const MAX_PIXEL_COUNT = 6_000_000
 
 /** Each step has about half the pixels of the previous one. */
 const SCALES = [1, 0.7, 0.5, 0.35, 0.25]
 
-/** Encodes from decoded pixels, so the output has none of the source's EXIF data. */
-const encodeJpeg = async (photo: Photo, scale: number): Promise<File> => {
-  const context = ImageManipulator.manipulate(photo.uri)
-  if (scale < 1) context.resize({ width: Math.round(photo.width * scale) })
-  const image = await context.renderAsync()
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-  // Frees the native bitmaps before the next attempt, without waiting for garbage collection.
-  context.release()
-  image.release()
-  return new File(uri)
+// `release` frees a native bitmap at once, without waiting for garbage collection.
+
+/** Decoding a file applies its EXIF orientation, so the result is upright. */
+const renderImage = (source: string | ImageRef, width?: number): Promise<ImageRef> => {
+  const context = ImageManipulator.manipulate(source)
+  if (width) context.resize({ width })
+  return context.renderAsync().finally(() => context.release())
 }
 
-const preparePhoto = async (photo: Photo, maxBytes: number): Promise<LocalFile> => {
-  const takenAt = lightFormat(new Date(), 'yyyy-MM-dd HH.mm')
-  const name = `${translate('device.photoName', { takenAt })}.jpg`
+/** Encodes from decoded pixels, so the output has none of the source's EXIF data. */
+const encodeJpeg = async (source: ImageRef, maxBytes: number): Promise<File> => {
+  const maxScale = Math.min(1, Math.sqrt(MAX_PIXEL_COUNT / (source.width * source.height)))
 
   for (const scale of SCALES) {
-    const file = await encodeJpeg(photo, scale)
-    if (file.size <= maxBytes) {
-      return { uri: file.uri, name, sizeBytes: file.size, mimeType: 'image/jpeg' }
-    }
+    const image = await renderImage(source, Math.round(source.width * maxScale * scale))
+    const { uri } = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .finally(() => image.release())
+    const file = new File(uri)
+    if (file.size <= maxBytes) return file
     file.delete()
   }
   throw new Error(`The photo exceeds maxBytes (${maxBytes}) at every scale`)
+}
+
+const preparePhoto = async (photo: Photo, maxBytes: number): Promise<LocalFile> => {
+  const source = await renderImage(photo.uri)
+  const { uri, size } = await encodeJpeg(source, maxBytes).finally(() => source.release())
+
+  const takenAt = lightFormat(new Date(), 'yyyy-MM-dd HH.mm')
+  const name = `${translate('device.photoName', { takenAt })}.jpg`
+  return { uri, name, sizeBytes: size, mimeType: 'image/jpeg' }
 }
 
 export const cameraGateway: CameraGateway = {
@@ -43,6 +55,19 @@ export const cameraGateway: CameraGateway = {
     const { granted } = await Camera.requestCameraPermissionsAsync()
     return granted ? 'granted' : 'denied'
   },
+
   Viewfinder,
+
+  pickPhotos: async (maxCount) => {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit: maxCount,
+    })
+    // Android without the system photo picker ignores `selectionLimit`.
+    return (assets ?? []).slice(0, maxCount)
+  },
+
   preparePhoto,
 }

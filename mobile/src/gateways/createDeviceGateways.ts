@@ -7,6 +7,7 @@ import { cryptoGateway } from '@/gateways/cryptoGateway'
 import { datePickerGateway } from '@/gateways/datePickerGateway'
 import { deviceGateway } from '@/gateways/deviceGateway'
 import { filesGateway } from '@/gateways/filesGateway'
+import { pdfViewerGateway } from '@/gateways/pdfViewerGateway'
 import { createPushGateway } from '@/gateways/pushGateway'
 import { secureStorageGateway } from '@/gateways/secureStorageGateway'
 import { createServerGateway } from '@/gateways/serverGateway'
@@ -20,6 +21,7 @@ export const createDeviceGateways = ({ apiUrl, operator }: Env): Gateways => ({
   crypto: cryptoGateway,
   files: filesGateway,
   camera: cameraGateway,
+  pdfViewer: pdfViewerGateway,
   datePicker: datePickerGateway,
   connectivity: createConnectivityGateway(apiUrl),
   device: deviceGateway,

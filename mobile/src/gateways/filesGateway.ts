@@ -4,7 +4,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
 import { sanitizeFileName } from '@/gateways/sanitizeFileName'
-import type { FilesGateway, PickFileResult } from '@/gateways/types'
+import type { FilesGateway, LocalFile, PickFileResult } from '@/gateways/types'
 
 declare global {
   interface FormData {
@@ -14,10 +14,33 @@ declare global {
 }
 
 const PICKER_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png']
-const DOWNLOAD_DIRECTORY = 'Downloads'
+const COPY_DIRECTORY = 'Downloads'
 
-/** Ours, then those of expo-document-picker, expo-camera and expo-image-manipulator. */
-const CACHE_DIRECTORIES = [DOWNLOAD_DIRECTORY, 'DocumentPicker', 'Camera', 'ImageManipulator']
+/** Ours, then those of expo-document-picker, expo-camera, expo-image-picker and the manipulator. */
+const CACHE_DIRECTORIES = [
+  COPY_DIRECTORY,
+  'DocumentPicker',
+  'Camera',
+  'ImagePicker',
+  'ImageManipulator',
+]
+
+/** One directory a file, since another app may still be reading a file of the same name. */
+const createDestination = (name: string): File => {
+  const directory = new Directory(Paths.cache, COPY_DIRECTORY, randomUUID())
+  directory.create({ intermediates: true })
+  return new File(directory, sanitizeFileName(name))
+}
+
+const writeLocalCopy = (name: string, mimeType: string, bytes: Uint8Array): LocalFile => {
+  const file = createDestination(name)
+  file.create()
+  file.write(bytes)
+  return { uri: file.uri, name, sizeBytes: bytes.length, mimeType }
+}
+
+const shareFile = ({ uri, name, mimeType }: LocalFile): Promise<void> =>
+  shareAsync(uri, { mimeType, dialogTitle: name })
 
 /** The picker needs no permission, but a file provider can refuse the read, with no error code. */
 const isPermissionError = (error: unknown): boolean =>
@@ -27,15 +50,17 @@ const pickFile = async (): Promise<PickFileResult> => {
   try {
     const { assets } = await getDocumentAsync({
       type: PICKER_MIME_TYPES,
-      copyToCacheDirectory: true,
+      // In Expo Go on Android, the picker's own copy is outside the directory that the app may read.
+      copyToCacheDirectory: false,
     })
     const asset = assets?.[0]
     if (!asset) return { status: 'cancelled' }
 
-    const { uri, name } = asset
-    const sizeBytes = asset.size ?? new File(uri).size
+    const { name } = asset
     const mimeType = asset.mimeType ?? 'application/octet-stream'
-    return { status: 'picked', file: { uri, name, sizeBytes, mimeType } }
+    const copy = createDestination(name)
+    await new File(asset.uri).copy(copy)
+    return { status: 'picked', file: { uri: copy.uri, name, sizeBytes: copy.size, mimeType } }
   } catch (error) {
     if (isPermissionError(error)) return { status: 'denied' }
     throw error
@@ -57,13 +82,28 @@ export const filesGateway: FilesGateway = {
   appendToForm: (formData, fieldName, { uri, name, mimeType }) =>
     formData.append(fieldName, { uri, name, type: mimeType }),
 
-  saveAndShare: async ({ name, mimeType, bytes }) => {
-    // One directory a download, since another app may still be reading a file of the same name.
-    const file = new File(Paths.cache, DOWNLOAD_DIRECTORY, randomUUID(), sanitizeFileName(name))
-    file.create({ intermediates: true })
-    file.write(bytes)
-    await shareAsync(file.uri, { mimeType, dialogTitle: name })
+  createPdf: async (pages, name) => {
+    const { buildPdf } = await import('@/utils/buildPdf')
+    const jpegs = await Promise.all(pages.map(({ uri }) => new File(uri).bytes()))
+    return writeLocalCopy(name, 'application/pdf', await buildPdf(jpegs))
   },
+
+  download: async ({ url, headers, name, mimeType, signal, onProgress }) => {
+    const file = createDestination(name)
+    await File.downloadFileAsync(url, file, {
+      headers,
+      signal,
+      // `totalBytes` is -1 if a proxy removes Content-Length.
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress(Math.max(0, bytesWritten / totalBytes)),
+    })
+    return { uri: file.uri, name, sizeBytes: file.size, mimeType }
+  },
+
+  share: shareFile,
+
+  saveAndShare: async ({ name, mimeType, bytes }) =>
+    shareFile(writeLocalCopy(name, mimeType, bytes)),
 
   clearLocalCopies: async () => {
     for (const directoryName of CACHE_DIRECTORIES) {

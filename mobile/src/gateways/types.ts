@@ -88,22 +88,34 @@ export interface SharedFile {
   bytes: Uint8Array
 }
 
+export interface DownloadRequest extends Pick<LocalFile, 'name' | 'mimeType'> {
+  url: string
+  headers: Record<string, string>
+  signal: AbortSignal
+  /** Receives a fraction from 0 to 1. */
+  onProgress: (fraction: number) => void
+}
+
 export interface FilesGateway {
   pickFile(): Promise<PickFileResult>
   /** Resolves with fewer than `byteCount` bytes when the file is shorter. */
   readLeadingBytes(file: LocalFile, byteCount: number): Promise<Uint8Array>
   /** React Native percent-encodes the part's file name, so send `file.name` in a text field too. */
   appendToForm(formData: FormData, fieldName: string, file: LocalFile): void
+  /** Writes a PDF that has one page for each JPEG of `pages`. */
+  createPdf(pages: readonly LocalFile[], name: string): Promise<LocalFile>
+  /** Streams the response to a local copy. On an error status it rejects without the body. */
+  download(request: DownloadRequest): Promise<LocalFile>
+  /** Opens the share sheet. */
+  share(file: LocalFile): Promise<void>
   /** Writes a local copy and opens the share sheet. `file.name` may contain any character. */
   saveAndShare(file: SharedFile): Promise<void>
-  /** Deletes downloads, picker copies and camera photos. */
+  /** Deletes downloads, picked files, photos and PDFs. */
   clearLocalCopies(): Promise<void>
 }
 
 export interface Photo {
   uri: string
-  width: number
-  height: number
 }
 
 export interface ViewfinderHandle {
@@ -122,9 +134,24 @@ export interface ViewfinderProps {
 export interface CameraGateway {
   requestPermission(): Promise<'granted' | 'denied'>
   Viewfinder: ComponentType<ViewfinderProps>
-  /** Re-encodes `photo` as a JPEG of at most `maxBytes`, without its location data. */
+  /** Opens the photo library, which needs no permission. Cancelling gives no photos. */
+  pickPhotos(maxCount: number): Promise<Photo[]>
+  /** Re-encodes `photo` as an upright JPEG of at most `maxBytes`, without its location data. */
   preparePhoto(photo: Photo, maxBytes: number): Promise<LocalFile>
 }
+
+export interface PdfViewProps {
+  file: LocalFile
+}
+
+/** A platform either draws a PDF inside the app, or hands it to another app. */
+export type PdfViewerGateway =
+  | { PdfView: ComponentType<PdfViewProps>; openInSystemViewer?: undefined }
+  | {
+      PdfView?: undefined
+      /** Resolves when the user returns. Rejects if no installed app opens a PDF. */
+      openInSystemViewer: (file: LocalFile) => Promise<void>
+    }
 
 export interface DatePickerProps {
   /** `date` keeps the time of `value`, and `time` keeps its date. */
@@ -211,6 +238,7 @@ export interface Gateways {
   crypto: CryptoGateway
   files: FilesGateway
   camera: CameraGateway
+  pdfViewer: PdfViewerGateway
   datePicker: DatePickerGateway
   connectivity: ConnectivityGateway
   device: DeviceGateway

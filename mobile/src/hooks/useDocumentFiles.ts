@@ -1,89 +1,155 @@
-import { useEffect, useRef, useState } from 'react'
+import { hashKey, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { AxiosInstance } from 'axios'
+import { useCallback, useEffect, useRef } from 'react'
 
 import { useGateways } from '@/context/GatewaysContext'
-import { useHttp } from '@/context/SessionContext'
-import { useDocumentMutation, type DocumentCallbacks } from '@/hooks/useDocuments'
-import { useRecordIdFactory } from '@/hooks/useRecordIdFactory'
-import { useServerMutation, type ServerMutation } from '@/hooks/useServerMutation'
+import { useHttp, useSyncEngine } from '@/context/SessionContext'
 import type { LocalFile } from '@/gateways/types'
+import { useDocumentMutation, type DocumentCallbacks } from '@/hooks/useDocuments'
+import { useServerMutation } from '@/hooks/useServerMutation'
+import { useTransferControls, type Transfer } from '@/hooks/useTransferControls'
+import { transientQueryOptions } from '@/offline/cache/createQueryClient'
+import { queryKeys } from '@/offline/cache/queryKeys'
 import {
   buildUploadForm,
   downloadDocument,
   uploadDocument,
   uploadDocumentVersion,
-  type TransferOptions,
+  type DownloadPurpose,
   type UploadDocumentFields,
+  type UploadRef,
   type UploadVersionFields,
+  type VersionRef,
 } from '@/services/documentFileService'
-import type { Document } from '@/types/api'
+import { hasErrorKind } from '@/services/http/ApiError'
+import type { TransferOptions } from '@/services/http/stallTimeout'
+import type { DocumentDetail } from '@/types/api'
+import { createUploadFile, type ChosenFile } from '@/utils/chosenFile'
 
-export type DocumentUpload = UploadDocumentFields & { file: LocalFile }
-export type VersionUpload = UploadVersionFields & { file: LocalFile }
-export type DocumentDownload = Pick<Document, 'id' | 'version' | 'fileName' | 'mimeType'>
+export type DocumentUpload = UploadDocumentFields & { file: ChosenFile }
+export type VersionUpload = UploadVersionFields & { file: ChosenFile }
 
-interface TransferControls {
-  /** A fraction from 0 to 1. */
-  progress: number
-  /** A cancelled transfer shows no toast. Unmounting also cancels. */
-  cancel: () => void
+type FormSender = (
+  http: AxiosInstance,
+  form: FormData,
+  options: TransferOptions,
+) => Promise<DocumentDetail>
+
+/** An upload that the server may have stored, although the app has received no success. */
+interface UnconfirmedUpload extends UploadRef {
+  valuesHash: string
 }
 
-export type Transfer<Variables> = ServerMutation<Variables> & TransferControls
+const VIEWED_FILE_GC_TIME_MS = 5 * 60_000
 
-const useTransferControls = (): TransferControls & { startTransfer: () => TransferOptions } => {
-  const [progress, setProgress] = useState(0)
-  const controllerRef = useRef<AbortController>(null)
-
-  useEffect(() => () => controllerRef.current?.abort(), [])
-
-  const startTransfer = (): TransferOptions => {
-    controllerRef.current = new AbortController()
-    setProgress(0)
-    return { signal: controllerRef.current.signal, onProgress: setProgress }
-  }
-  return { progress, cancel: () => controllerRef.current?.abort(), startTransfer }
-}
-
+/**
+ * An unconfirmed upload keeps its id for a retry with the same values. It is cancelled on the server
+ * when the user submits other values, cancels, or leaves the form.
+ */
 const useUpload = <Upload extends VersionUpload>(
-  sendForm: typeof uploadDocument,
-  parentId: string,
+  settlementId: string,
+  sendForm: FormSender,
   callbacks?: DocumentCallbacks<Upload>,
 ): Transfer<Upload> => {
-  const { files } = useGateways()
-  const getRecordId = useRecordIdFactory()
-  const { startTransfer, ...controls } = useTransferControls()
+  const gateways = useGateways()
+  const { uploadCancellations } = useSyncEngine()
+  const { startTransfer, progress, cancel: abortTransfer } = useTransferControls()
+  const unconfirmedRef = useRef<UnconfirmedUpload>(null)
 
-  const mutation = useDocumentMutation((http, upload) => {
-    const { file, ...fields } = upload
-    const form = buildUploadForm(files, { id: getRecordId(upload), ...fields }, file)
-    return sendForm(http, parentId, form, startTransfer())
+  const cancelUnconfirmed = useCallback((): void => {
+    if (unconfirmedRef.current) void uploadCancellations.cancel(unconfirmedRef.current)
+    unconfirmedRef.current = null
+  }, [uploadCancellations])
+
+  useEffect(() => cancelUnconfirmed, [cancelUnconfirmed])
+
+  const mutation = useDocumentMutation(async (http, values: Upload) => {
+    const options = startTransfer()
+    const previous = unconfirmedRef.current
+    const valuesHash = hashKey([values])
+    const isRetry = previous?.valuesHash === valuesHash
+    const uploadId = isRetry ? previous.uploadId : gateways.crypto.createId()
+    unconfirmedRef.current = { settlementId, uploadId, valuesHash }
+
+    if (previous && !isRetry) await uploadCancellations.add(previous)
+    await uploadCancellations.sendAll()
+
+    const { file: chosenFile, ...fields } = values
+    const file = await createUploadFile(gateways, chosenFile)
+    const form = buildUploadForm(gateways.files, { id: uploadId, ...fields }, file)
+    try {
+      const document = await sendForm(http, form, options)
+      unconfirmedRef.current = null
+      return document
+    } catch (error) {
+      // The refusal of a retry says nothing about the attempt before it.
+      if (hasErrorKind(error, 'refusal') && !isRetry) unconfirmedRef.current = null
+      throw error
+    }
   }, callbacks)
 
-  return { ...mutation, ...controls }
+  const cancel = (): void => {
+    abortTransfer()
+    cancelUnconfirmed()
+  }
+
+  return { ...mutation, progress, cancel }
 }
 
 export const useUploadDocument = (
   settlementId: string,
   callbacks?: DocumentCallbacks<DocumentUpload>,
-): Transfer<DocumentUpload> => useUpload(uploadDocument, settlementId, callbacks)
+): Transfer<DocumentUpload> =>
+  useUpload(
+    settlementId,
+    (http, form, options) => uploadDocument(http, settlementId, form, options),
+    callbacks,
+  )
 
 export const useUploadDocumentVersion = (
+  settlementId: string,
   documentId: string,
   callbacks?: DocumentCallbacks<VersionUpload>,
-): Transfer<VersionUpload> => useUpload(uploadDocumentVersion, documentId, callbacks)
+): Transfer<VersionUpload> =>
+  useUpload(
+    settlementId,
+    (http, form, options) => uploadDocumentVersion(http, documentId, form, options),
+    callbacks,
+  )
 
-/** Saves the file and opens the share sheet. */
-export const useDownloadDocument = (): Transfer<DocumentDownload> => {
+/** Downloads a version to the cache, then passes the file to `handleFile`. */
+export const useFileDownload = (
+  purpose: DownloadPurpose,
+  handleFile: (file: LocalFile) => Promise<void>,
+): Transfer<VersionRef> => {
   const http = useHttp()
   const { files } = useGateways()
   const { startTransfer, ...controls } = useTransferControls()
 
-  const mutation = useServerMutation(
-    async ({ id, version, fileName, mimeType }: DocumentDownload) => {
-      const bytes = await downloadDocument(http, id, { version, ...startTransfer() })
-      await files.saveAndShare({ name: fileName, mimeType, bytes })
-    },
+  const mutation = useServerMutation(async ({ id, version }: VersionRef) =>
+    handleFile(await downloadDocument(http, files, { id, version, purpose }, startTransfer())),
   )
 
   return { ...mutation, ...controls }
+}
+
+/** Saves the file and opens the share sheet. */
+export const useDownloadDocument = (): Transfer<VersionRef> => {
+  const { files } = useGateways()
+  return useFileDownload('Download', (file) => files.share(file))
+}
+
+/** The local copy of a version that is shown on screen. A version's file never changes. */
+export const useViewedFile = ({ id, version }: VersionRef): UseQueryResult<LocalFile> => {
+  const http = useHttp()
+  const { files } = useGateways()
+
+  return useQuery({
+    queryKey: queryKeys.viewedFile(id, version),
+    queryFn: ({ signal }) =>
+      downloadDocument(http, files, { id, version, purpose: 'View' }, { signal }),
+    meta: transientQueryOptions.meta,
+    staleTime: 'static',
+    gcTime: VIEWED_FILE_GC_TIME_MS,
+  })
 }

@@ -65,9 +65,15 @@ export type RootStackParamList = {
     /** The type that the form starts with. */
     type?: DocumentType
     /** The result of `DocumentCamera`. */
-    photoFile?: LocalFile
+    pages?: LocalFile[]
   }
-  DocumentCamera: SettlementParams
+  DocumentCamera: SettlementParams & {
+    /** The pages that the form already has. */
+    pages: LocalFile[]
+    /** The page that the first photo replaces. */
+    retakeIndex?: number
+  }
+  DocumentViewer: SettlementParams & { documentId: string; version: number; title: string }
   RequestDocument: SettlementParams
   NewPropertyQuery: SettlementParams
   PropertyQueryThread: SettlementParams & { queryId: string }

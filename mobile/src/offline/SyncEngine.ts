@@ -14,6 +14,7 @@ import { sendEdit } from '@/offline/edits/sendEdit'
 import type { Edit } from '@/offline/edits/types'
 import { writeEditToCache } from '@/offline/edits/writeEditToCache'
 import { SettlementAccess } from '@/offline/SettlementAccess'
+import { UploadCancellations } from '@/offline/UploadCancellations'
 import { UserStorage } from '@/offline/UserStorage'
 import { hasErrorKind, type ApiError } from '@/services/http/ApiError'
 import type { SessionSource } from '@/services/http/createHttpClient'
@@ -50,6 +51,7 @@ export class SyncEngine {
   readonly storage: UserStorage
   readonly queue: EditQueue
   readonly editActions: EditActions
+  readonly uploadCancellations: UploadCancellations
   readonly access: SettlementAccess
   readonly persister: CachePersister
   readonly scheduler: RefetchScheduler
@@ -80,6 +82,7 @@ export class SyncEngine {
       user,
       createId: () => gateways.crypto.createId(),
     })
+    this.uploadCancellations = new UploadCancellations(http, this.storage)
     this.access = new SettlementAccess({
       http,
       queryClient,
@@ -101,6 +104,7 @@ export class SyncEngine {
   async restore(): Promise<void> {
     await Promise.all([
       this.queue.restore().catch(logRejection('Restoring the edit queue failed')),
+      this.uploadCancellations.restore(),
       this.persister.restore().catch(logRejection('Restoring the cache failed')),
     ])
   }
@@ -109,12 +113,14 @@ export class SyncEngine {
     this.persister.start()
     this.unwatchQueries = this.access.watchQueries()
     this.connection.start()
+    void this.uploadCancellations.flush()
     if (onlineManager.isOnline()) void this.queue.flush()
   }
 
   stop(): void {
     this.connection.stop()
     this.queue.stop()
+    this.uploadCancellations.stop()
     this.scheduler.stop()
     this.persister.stop()
     this.unwatchQueries?.()
@@ -191,6 +197,7 @@ export class SyncEngine {
 
   /** A step that fails is repeated by the next reconnect or foreground. */
   private resynchronize(): void {
+    void this.uploadCancellations.flush()
     void this.queue.flush()
     this.scheduler.scheduleAll()
     this.access.verifyCachedSettlements().catch(logRejection('Verifying settlement access failed'))

@@ -1,9 +1,10 @@
-import type { AxiosInstance, AxiosProgressEvent, AxiosResponseTransformer } from 'axios'
+import type { AxiosInstance } from 'axios'
 
 import type { FilesGateway, LocalFile } from '@/gateways/types'
 import { getUser } from '@/services/accountService'
-import { readBody } from '@/services/http/requests'
-import type { DocumentDetail, operations } from '@/types/api'
+import { readBody, type QueryParams } from '@/services/http/requests'
+import { runWithStallTimeout, type TransferOptions } from '@/services/http/stallTimeout'
+import type { Document, DocumentDetail, FileInfo, operations } from '@/types/api'
 
 type MultipartFields<Id extends 'uploadDocument' | 'uploadDocumentVersion'> = Omit<
   operations[Id]['requestBody']['content']['multipart/form-data'],
@@ -12,18 +13,16 @@ type MultipartFields<Id extends 'uploadDocument' | 'uploadDocumentVersion'> = Om
 export type UploadDocumentFields = MultipartFields<'uploadDocument'>
 export type UploadVersionFields = MultipartFields<'uploadDocumentVersion'>
 
-export interface TransferOptions {
-  /** Receives a fraction from 0 to 1. */
-  onProgress?: (fraction: number) => void
-  signal?: AbortSignal
+export type VersionRef = Pick<Document, 'id' | 'version'>
+export type DownloadPurpose = NonNullable<QueryParams<'downloadDocument'>['purpose']>
+
+export interface UploadRef {
+  settlementId: string
+  /** The `id` field of the upload. */
+  uploadId: string
 }
 
 const NO_TIMEOUT = 0
-
-const createProgressListener =
-  ({ onProgress }: TransferOptions) =>
-  ({ progress = 0 }: AxiosProgressEvent): void =>
-    onProgress?.(progress)
 
 /** The text fields precede the file, so that the server can validate them before it streams. */
 export const buildUploadForm = (
@@ -48,12 +47,14 @@ const postForm = async (
   // An expired token is refreshed by this small request, not after the whole file has been sent.
   await getUser(http)
 
-  return readBody(
-    http.post(path, form, {
-      timeout: NO_TIMEOUT,
-      signal: options.signal,
-      onUploadProgress: createProgressListener(options),
-    }),
+  return runWithStallTimeout(options, ({ signal, onProgress }) =>
+    readBody(
+      http.post(path, form, {
+        timeout: NO_TIMEOUT,
+        signal,
+        onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+      }),
+    ),
   )
 }
 
@@ -72,27 +73,30 @@ export const uploadDocumentVersion = (
   options: TransferOptions,
 ): Promise<DocumentDetail> => postForm(http, `/documents/${documentId}/versions`, form, options)
 
-/** With `responseType: 'arraybuffer'`, the JSON of a refusal also arrives as bytes. */
-const parseErrorBody: AxiosResponseTransformer = (bytes: ArrayBuffer, headers) =>
-  String(headers['content-type']).startsWith('application/json')
-    ? JSON.parse(new TextDecoder().decode(bytes))
-    : bytes
+export const cancelUpload = (
+  http: AxiosInstance,
+  { settlementId, uploadId }: UploadRef,
+): Promise<void> => readBody(http.delete(`/settlements/${settlementId}/uploads/${uploadId}`))
 
-/** Downloads the newest version unless `options.version` is set. */
+/** Saves a version to the cache. Its bytes never pass through JavaScript. */
 export const downloadDocument = async (
   http: AxiosInstance,
-  documentId: string,
-  options: TransferOptions & { version?: number },
-): Promise<Uint8Array> => {
-  const { data } = await http.get<ArrayBuffer>(`/documents/${documentId}/file`, {
-    params: { version: options.version },
-    responseType: 'arraybuffer',
-    transformResponse: parseErrorBody,
-    timeout: NO_TIMEOUT,
-    signal: options.signal,
-    onDownloadProgress: createProgressListener(options),
-    // Every download writes an activity event.
-    'axios-retry': { retries: 0 },
+  files: FilesGateway,
+  { id, version, purpose }: VersionRef & { purpose: DownloadPurpose },
+  options: TransferOptions,
+): Promise<LocalFile> => {
+  // The native download can neither refresh a token nor read a refusal, so this request does both.
+  const { data, config } = await http.get<FileInfo>(`/documents/${id}/file-info`, {
+    params: { version },
   })
-  return new Uint8Array(data)
+
+  return runWithStallTimeout(options, (transferOptions) =>
+    files.download({
+      ...transferOptions,
+      url: http.getUri({ url: `/documents/${id}/file`, params: { version, purpose } }),
+      headers: { Authorization: String(config.headers.Authorization) },
+      name: data.fileName,
+      mimeType: data.mimeType,
+    }),
+  )
 }

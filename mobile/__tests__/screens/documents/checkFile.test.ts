@@ -1,4 +1,5 @@
-import { checkFile, MAX_FILE_BYTES } from '@/screens/documents/upload/checkFile'
+import { MAX_FILE_BYTES } from '@/config/fileLimits'
+import { checkFile } from '@/screens/documents/upload/checkFile'
 
 const file = {
   uri: 'file:///scan',

@@ -69,13 +69,13 @@ describe('file picker', () => {
 })
 
 describe('camera', () => {
-  it('attaches a reviewed photo, shrunk to the upload limit', async () => {
+  it('attaches a photo, shrunk to the upload limit', async () => {
     const { gateways } = await renderUpload()
     const preparePhoto = jest.spyOn(gateways.camera, 'preparePhoto')
 
     await attachPhoto()
 
-    expect(await screen.findByRole('img', { name: 'Preview of Photo.jpg' })).toBeOnTheScreen()
+    expect(await screen.findByText('1 page, sent as a JPEG · 3.0 MB')).toBeOnTheScreen()
     expect(preparePhoto).toHaveBeenCalledWith(expect.anything(), 20 * 1024 * 1024)
   })
 
@@ -87,16 +87,6 @@ describe('camera', () => {
     await pressButton('Upload version 2')
 
     expect(await screen.findByText('Version 2 uploaded')).toBeOnTheScreen()
-  })
-
-  it('returns to the viewfinder on Retake', async () => {
-    await renderUpload()
-    await pressButton('Take photo')
-    await pressButton('Capture photo')
-
-    await pressButton('Retake')
-
-    expect(screen.getByRole('button', { name: 'Capture photo' })).toBeEnabled()
   })
 
   it('releases the camera while the legal hub covers it', async () => {
@@ -111,14 +101,17 @@ describe('camera', () => {
     ).not.toBeOnTheScreen()
   })
 
-  it('keeps the photo when it cannot be saved', async () => {
+  it('keeps the earlier pages when a photo cannot be saved', async () => {
     const { gateways } = await renderUpload()
+    await pressButton('Take photo')
+    await pressButton('Capture photo')
     jest.spyOn(gateways.camera, 'preparePhoto').mockRejectedValue(new Error('The disk is full'))
+    jest.spyOn(console, 'warn').mockImplementation()
 
-    await attachPhoto()
+    await pressButton('Capture photo')
 
-    expect(await screen.findByText('We couldn’t save the photo')).toBeOnTheScreen()
-    expect(screen.getByRole('img', { name: 'The photo you took' })).toBeOnTheScreen()
+    expect(await screen.findByText('We couldn’t take the photo')).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Page 1 of 1' })).toBeOnTheScreen()
   })
 
   it('says so when the camera does not start', async () => {

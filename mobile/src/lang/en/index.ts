@@ -5,6 +5,7 @@ import { common } from './common'
 import { deadlines } from './deadlines'
 import { device } from './device'
 import { documents } from './documents'
+import { files } from './files'
 import { legal } from './legal'
 import { members } from './members'
 import { notifications } from './notifications'
@@ -23,6 +24,7 @@ export const en = {
   deadlines,
   device,
   documents,
+  files,
   legal,
   members,
   notifications,

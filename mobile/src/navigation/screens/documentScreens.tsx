@@ -6,6 +6,7 @@ import { EditDocumentScreen } from '@/screens/documents/edit/EditDocumentScreen'
 import { RequestDocumentScreen } from '@/screens/documents/request/RequestDocumentScreen'
 import { UploadDocumentScreen } from '@/screens/documents/upload/UploadDocumentScreen'
 import { DocumentsScreen } from '@/screens/documents/vault/DocumentsScreen'
+import { DocumentViewerScreen } from '@/screens/documents/viewer/DocumentViewerScreen'
 import { NewPropertyQueryScreen } from '@/screens/propertyQueries/NewPropertyQueryScreen'
 import { PropertyQueriesScreen } from '@/screens/propertyQueries/PropertyQueriesScreen'
 import { PropertyQueryThreadScreen } from '@/screens/propertyQueries/thread/PropertyQueryThreadScreen'
@@ -21,6 +22,11 @@ export const documentScreens = (
       name="DocumentDetail"
       component={DocumentDetailScreen}
       options={{ title: translate('documents.detail.title') }}
+    />
+    <RootStack.Screen
+      name="DocumentViewer"
+      component={DocumentViewerScreen}
+      options={({ route }) => ({ title: route.params.title })}
     />
     <RootStack.Screen
       name="EditDocument"
@@ -39,7 +45,7 @@ export const documentScreens = (
     <RootStack.Screen
       name="DocumentCamera"
       component={DocumentCameraScreen}
-      options={{ title: translate('documents.camera.title') }}
+      options={{ title: translate('files.camera.title') }}
     />
     <RootStack.Screen
       name="RequestDocument"

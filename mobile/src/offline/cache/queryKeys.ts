@@ -32,6 +32,7 @@ export const queryKeys = {
   deletionPreview: createUserKey('deletionPreview'),
   pushPermission: createUserKey('pushPermission'),
   storedValue: createUserKey('storedValue'),
+  viewedFile: createUserKey('viewedFile'),
 
   settlementScope: createScopedKey(),
   settlement: createScopedKey('detail'),

@@ -18,6 +18,8 @@ interface DocumentSummaryProps {
   document: Document
   /** Adds a link to the settlement below the title. */
   settlement?: Settlement
+  /** Shown at the top of the card, in place of the type's icon. */
+  preview?: ReactNode
   /** Shown at the end of the card. */
   children?: ReactNode
 }
@@ -28,6 +30,7 @@ const MAX_LARGE_TITLE_LENGTH = 40
 export const DocumentSummary = ({
   document,
   settlement,
+  preview,
   children,
 }: DocumentSummaryProps): ReactElement => {
   const { title, type, status, fileName, visibleRoles } = document
@@ -35,27 +38,29 @@ export const DocumentSummary = ({
 
   return (
     <Card>
+      {preview}
       {isLongTitle && (
         <Text role="heading" variant="heading">
           {title}
         </Text>
       )}
       <View style={styles.row}>
-        <IconTile icon={documentTypeIcons[type]} size={56} />
+        {!preview && <IconTile icon={documentTypeIcons[type]} size={56} />}
         <View style={styles.lines}>
-          {!isLongTitle && (
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-          )}
+          <View style={styles.heading}>
+            {!isLongTitle && (
+              <Text role="heading" variant="title" style={styles.title}>
+                {title}
+              </Text>
+            )}
+            <View>
+              <DocumentStatusChip status={status} />
+            </View>
+          </View>
+          <Text variant="caption" tone="neutral">
+            {`${translate(`documents.types.${type}`)} · ${describeFile(document)}`}
+          </Text>
           {settlement && <SettlementLink settlement={settlement} />}
-          <Text variant="caption" tone="neutral">
-            {translate(`documents.types.${type}`)}
-          </Text>
-          <Text variant="caption" tone="neutral">
-            {describeFile(document)}
-          </Text>
-          <DocumentStatusChip status={status} />
         </View>
       </View>
       <View style={styles.notes}>
@@ -69,6 +74,14 @@ export const DocumentSummary = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  lines: { flex: 1 },
+  lines: { flex: 1, gap: spacing.xs },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  title: { flexShrink: 1 },
   notes: { gap: spacing.xs },
 })

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react'
 
 import { IconButton } from '@/components/buttons/IconButton'
-import { useDownloadDocument, type DocumentDownload } from '@/hooks/useDocumentFiles'
+import { useDownloadDocument } from '@/hooks/useDocumentFiles'
 import { useIsOnline } from '@/hooks/useIsOnline'
+import type { VersionRef } from '@/services/documentFileService'
 
 interface DownloadIconButtonProps {
   label: string
-  file: DocumentDownload
+  file: VersionRef
 }
 
 export const DownloadIconButton = ({ label, file }: DownloadIconButtonProps): ReactElement => {

@@ -4,7 +4,7 @@ import { getLocaleTag } from '@/utils/locale'
 import { preventLineBreaks } from '@/utils/text'
 
 const BYTES_PER_KILOBYTE = 1024
-export const BYTES_PER_MEGABYTE = 1024 * BYTES_PER_KILOBYTE
+const BYTES_PER_MEGABYTE = 1024 * BYTES_PER_KILOBYTE
 
 let megabyteFormatter: Intl.NumberFormat | undefined
 
@@ -17,6 +17,9 @@ export const formatFileSize = (sizeBytes: number): string => {
   megabyteFormatter ??= new Intl.NumberFormat(getLocaleTag(), { minimumFractionDigits: 1 })
   return translate('documents.megabytes', { size: megabyteFormatter.format(megabytes) })
 }
+
+export const isImage = ({ mimeType }: Pick<Document, 'mimeType'>): boolean =>
+  mimeType.startsWith('image/')
 
 type FileFacts = Pick<Document, 'mimeType' | 'sizeBytes'> & { version?: number }
 

@@ -2,24 +2,44 @@ import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
 import { Screen } from '@/components/layout/Screen'
-import type { LocalFile, Photo } from '@/gateways/types'
+import type { LocalFile } from '@/gateways/types'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import type { RootScreenProps } from '@/navigation/types'
 import { PhotoCapture } from '@/screens/documents/camera/PhotoCapture'
-import { PhotoReview } from '@/screens/documents/camera/PhotoReview'
 
 export const DocumentCameraScreen = ({
   navigation,
-  route,
+  route: { params },
 }: RootScreenProps<'DocumentCamera'>): ReactElement => {
   const isFocused = useIsFocused()
-  const [photo, setPhoto] = useState<Photo | null>(null)
+  const [pages, setPages] = useState(params.pages)
+  const [retakeIndex, setRetakeIndex] = useState(params.retakeIndex)
+  const releaseGuard = useDiscardGuard(pages !== params.pages)
 
-  const returnToForm = (photoFile: LocalFile): void =>
-    navigation.popTo('UploadDocument', { ...route.params, photoFile }, { merge: true })
+  const changePages = (newPages: LocalFile[]): void => {
+    setPages(newPages)
+    setRetakeIndex(undefined)
+  }
 
-  if (photo)
-    return <PhotoReview photo={photo} onRetake={() => setPhoto(null)} onAccept={returnToForm} />
+  const returnToForm = (): void => {
+    releaseGuard()
+    navigation.popTo(
+      'UploadDocument',
+      { settlementId: params.settlementId, pages },
+      { merge: true },
+    )
+  }
 
   // Unmounting releases the camera while another screen covers this one.
-  return isFocused ? <PhotoCapture onCapture={setPhoto} /> : <Screen />
+  if (!isFocused) return <Screen />
+
+  return (
+    <PhotoCapture
+      pages={pages}
+      nextIndex={retakeIndex ?? pages.length}
+      onChange={changePages}
+      onRetake={setRetakeIndex}
+      onFinish={returnToForm}
+    />
+  )
 }

@@ -14,7 +14,7 @@ export const ShutterButton = (pressProps: Pick<Action, 'onPress' | 'disabled'>):
   return (
     <Touchable
       {...pressProps}
-      aria-label={translate('documents.camera.shutter')}
+      aria-label={translate('files.camera.shutter')}
       style={[styles.outerCircle, { borderColor: tones.primary.color }]}
     >
       <View style={[styles.innerCircle, { backgroundColor: tones.primary.color }]}>

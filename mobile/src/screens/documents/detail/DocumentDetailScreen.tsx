@@ -8,12 +8,14 @@ import { useMarkReadOnOpen } from '@/hooks/useNotifications'
 import { useSettlement } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
-import { DownloadButton } from '@/screens/documents/detail/DownloadButton'
+import { FileActions } from '@/screens/documents/detail/FileActions'
+import { ImagePreview } from '@/screens/documents/detail/ImagePreview'
 import { ManageSection } from '@/screens/documents/detail/ManageSection'
 import { ReviewActions } from '@/screens/documents/detail/ReviewActions'
 import { StatusHistory } from '@/screens/documents/detail/StatusHistory'
 import { VerifierNotice } from '@/screens/documents/detail/VerifierNotice'
 import { DocumentSummary } from '@/screens/documents/DocumentSummary'
+import { isImage } from '@/screens/documents/fileFormat'
 import { ReadOnlyNotice } from '@/screens/documents/ReadOnlyNotice'
 import { ReviewCommentNotice } from '@/screens/documents/ReviewCommentNotice'
 
@@ -53,8 +55,12 @@ export const DocumentDetailScreen = ({
     return (
       <ScrollScreen footer={footer} onRefresh={documentQuery.refetch}>
         {isReadOnly && <ReadOnlyNotice />}
-        <DocumentSummary document={document} settlement={settlement}>
-          <DownloadButton document={document} />
+        <DocumentSummary
+          document={document}
+          settlement={settlement}
+          preview={isImage(document) && <ImagePreview document={document} />}
+        >
+          <FileActions document={document} />
         </DocumentSummary>
         <ReviewCommentNotice document={document} />
         {settlement && !isReadOnly && (

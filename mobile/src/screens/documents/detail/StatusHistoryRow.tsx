@@ -54,7 +54,7 @@ export const StatusHistoryRow = ({
         isEarlierUpload && (
           <DownloadIconButton
             label={translate('documents.history.downloadVersion', { version })}
-            file={{ ...entry, id: document.id }}
+            file={{ id: document.id, version }}
           />
         )
       }

@@ -9,7 +9,7 @@ import { radii } from '@/config/theme'
 import type { LocalFile } from '@/gateways/types'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
-import { describeFile } from '@/screens/documents/fileFormat'
+import { describeFile, isImage } from '@/screens/documents/fileFormat'
 
 interface FileCardProps {
   file: LocalFile
@@ -19,11 +19,10 @@ interface FileCardProps {
 
 export const FileCard = ({ file, disabled, onRemove }: FileCardProps): ReactElement => {
   const { tones } = useTheme()
-  const isImage = file.mimeType.startsWith('image/')
 
   return (
     <Card>
-      {isImage && (
+      {isImage(file) && (
         <Image
           source={{ uri: file.uri }}
           accessible
@@ -35,7 +34,11 @@ export const FileCard = ({ file, disabled, onRemove }: FileCardProps): ReactElem
       )}
       <DetailRow
         leading={
-          isImage ? <IconTile icon="image" /> : <IconTile icon="picture-as-pdf" tone="danger" />
+          isImage(file) ? (
+            <IconTile icon="image" />
+          ) : (
+            <IconTile icon="picture-as-pdf" tone="danger" />
+          )
         }
         title={file.name}
         subtitle={describeFile(file)}

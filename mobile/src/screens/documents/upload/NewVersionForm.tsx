@@ -30,7 +30,7 @@ export const NewVersionForm = ({
 }: NewVersionFormProps): ReactElement => {
   const form = useFormContext<UploadValues>()
   const documentQuery = useDocument(settlement.id, documentId)
-  const upload = useUploadDocumentVersion(documentId, useUploadCallbacks())
+  const upload = useUploadDocumentVersion(settlement.id, documentId, useUploadCallbacks())
   const matchingRequests = requests.filter(
     ({ linkedDocType }) => linkedDocType === documentQuery.data?.type,
   )

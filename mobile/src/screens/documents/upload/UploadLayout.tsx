@@ -4,10 +4,11 @@ import { useWatch } from 'react-hook-form'
 import { FootNote } from '@/components/FootNote'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { OnlineButton } from '@/components/sync/OnlineButton'
-import type { Transfer } from '@/hooks/useDocumentFiles'
+import type { Transfer } from '@/hooks/useTransferControls'
 import { translate } from '@/lang/i18n'
 import { UploadProgress } from '@/screens/documents/upload/UploadProgress'
 import type { UploadValues } from '@/screens/documents/upload/uploadValues'
+import { estimateUploadBytes } from '@/utils/chosenFile'
 
 interface UploadLayoutProps {
   upload: Omit<Transfer<unknown>, 'submit'>
@@ -28,7 +29,7 @@ export const UploadLayout = ({
   const footer =
     file && upload.isPending ? (
       <UploadProgress
-        sizeBytes={file.sizeBytes}
+        sizeBytes={estimateUploadBytes(file)}
         progress={upload.progress}
         onCancel={upload.cancel}
       />

@@ -1,9 +1,7 @@
+import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@/config/fileLimits'
 import type { LocalFile } from '@/gateways/types'
 import { translate } from '@/lang/i18n'
-import { BYTES_PER_MEGABYTE, formatFileSize } from '@/screens/documents/fileFormat'
-
-export const MAX_FILE_MEGABYTES = 20
-export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE
+import { formatFileSize } from '@/screens/documents/fileFormat'
 
 /** PDF readers accept a header anywhere in this many leading bytes, and so does the server. */
 export const FILE_HEADER_BYTES = 1024

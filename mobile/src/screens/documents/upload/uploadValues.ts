@@ -1,10 +1,10 @@
-import type { LocalFile } from '@/gateways/types'
 import type { DocumentType, DocumentTypeRule, Role } from '@/types/api'
+import type { ChosenFile } from '@/utils/chosenFile'
 import { characterLimits } from '@/utils/validation'
 
 /** A new version uses only `file` and `requestId`. */
 export interface UploadValues {
-  file: LocalFile | null
+  file: ChosenFile | null
   requestId: string | null
   type: DocumentType | null
   title: string

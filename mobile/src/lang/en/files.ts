@@ -1,0 +1,60 @@
+export const files = {
+  cancellation: {
+    cancelled: { title: 'Upload cancelled', body: 'Keyday has not kept the file.' },
+    pending: {
+      title: 'The file may have arrived',
+      body: 'We’ll finish cancelling the upload when you reconnect.',
+    },
+    refused: {
+      title: 'We couldn’t cancel the upload',
+      body: 'The file may have arrived. Check your uploads in the Privacy centre.',
+    },
+  },
+  library: {
+    open: 'Photo library',
+    failed: 'We couldn’t open those photos. Save them to this phone and choose them again.',
+    preparing: 'Preparing your photos…',
+  },
+  pages: {
+    fileName: 'Scan %{takenAt}',
+    add: 'Add page',
+    addTitle: 'Add a page',
+    label: 'Page %{number} of %{count}',
+    summary: { one: '1 page, sent as a JPEG', other: '%{count} pages, sent as one PDF' },
+    hint: {
+      one: 'Tap the page to retake or remove it.',
+      other: 'Tap a page to retake, move or remove it.',
+    },
+    limitReached: 'A document can have up to %{limit} pages.',
+    retake: 'Retake',
+    remove: 'Remove',
+    moveEarlier: 'Move earlier',
+    moveLater: 'Move later',
+  },
+  camera: {
+    title: 'Take photo',
+    hint: 'Lay the page flat in good light, with all four corners in view.',
+    nextHint:
+      'Photograph page %{number} if there is one. Tap a page to check that you can read it.',
+    retakeHint: 'Photograph page %{number} again, flat and with all four corners in view.',
+    shutter: 'Capture photo',
+    usePages: { zero: 'Use photo', one: 'Use photo', other: 'Use %{count} pages' },
+    captureFailed: 'We couldn’t take the photo',
+    startFailed: 'The camera didn’t start',
+    startFailedBody: 'Close any other app that is using it, then try again.',
+  },
+  viewer: {
+    open: 'Open',
+    percent: '%{percent}%',
+    image: 'Image of %{title}',
+    enlarge: 'View full screen',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    offlineTitle: 'You’re offline',
+    offlineBody: 'The file will load when you’re back online.',
+    undecodable: 'This image can’t be shown',
+    undecodableBody: 'It may be damaged. Download it, or ask for a new version.',
+    noViewer: 'We couldn’t open the PDF',
+    noViewerBody: 'Install an app that reads PDFs, or use Download.',
+  },
+}
