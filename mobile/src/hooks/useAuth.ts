@@ -48,7 +48,7 @@ export const useConfirmPasswordReset = (
   return useServerMutation((body) => confirmPasswordReset(http, body), callbacks)
 }
 
-/** Returns a function that signs out, after a confirmation if queued edits would be lost. */
+/** Returns a function that signs out, after a confirmation if unsaved edits would be lost. */
 export const useSignOut = (): (() => Promise<void>) => {
   const manager = useSessionManager()
   const { queue } = useSyncEngine()
@@ -64,7 +64,7 @@ export const useSignOut = (): (() => Promise<void>) => {
     })
 
   return async () => {
-    const editCount = queue.edits.getState().length
+    const editCount = queue.countUnsavedEdits()
     if (editCount === 0 || (await confirmLoss(editCount))) await manager.signOut()
   }
 }

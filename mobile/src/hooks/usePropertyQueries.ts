@@ -19,21 +19,12 @@ import { queryKeys } from '@/offline/cache/queryKeys'
 import { findCachedRow, listUniqueRows, updateCachedRows, upsertRow } from '@/offline/cache/rows'
 import {
   createPropertyQuery,
-  createQueryMessage,
   getPropertyQuery,
   listPropertyQueries,
   listQueryMessages,
   setPropertyQueryResolved,
 } from '@/services/propertyQueryService'
-import type {
-  CreatePropertyQueryBody,
-  CreateQueryMessageBody,
-  PropertyQuery,
-  QueryMessage,
-} from '@/types/api'
-
-/** The caller keeps `id` across retries, so that a lost response cannot duplicate the message. */
-export type OutgoingMessage = Required<CreateQueryMessageBody>
+import type { CreatePropertyQueryBody, PropertyQuery, QueryMessage } from '@/types/api'
 
 /** Returns open or resolved queries, latest message first. */
 export const usePropertyQueries = (
@@ -134,25 +125,3 @@ export const useSetPropertyQueryResolved = (
     (http, resolved) => setPropertyQueryResolved(http, queryId, resolved),
     callbacks,
   )
-
-export const useSendQueryMessage = (
-  settlementId: string,
-  queryId: string,
-  callbacks?: MutationCallbacks<OutgoingMessage, QueryMessage>,
-): ServerMutation<OutgoingMessage> => {
-  const http = useHttp()
-  const engine = useSyncEngine()
-  const queryClient = useQueryClient()
-
-  return useServerMutation(async (body) => {
-    const message = await createQueryMessage(http, queryId, body)
-    engine.applyChange(settlementId, 'Query', () =>
-      updateCachedRows<QueryMessage>(
-        queryClient,
-        queryKeys.queryMessages(settlementId, queryId),
-        (rows) => upsertRow(rows, message),
-      ),
-    )
-    return message
-  }, callbacks)
-}

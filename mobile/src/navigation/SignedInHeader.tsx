@@ -7,6 +7,7 @@ import { SyncBanners } from '@/components/sync/SyncBanners'
 import { useUser } from '@/context/SessionContext'
 import { useUnreadCount } from '@/hooks/useNotifications'
 import type { RootNavigation } from '@/navigation/types'
+import { NotSavedBanner } from '@/screens/notSaved/NotSavedBanner'
 
 export const SignedInHeader = ({
   children,
@@ -31,6 +32,7 @@ export const SignedInHeader = ({
       />
       {children}
       <SyncBanners />
+      <NotSavedBanner />
       <ScheduleFailureBanner />
     </>
   )

@@ -15,6 +15,11 @@ interface SettlementParams {
   settlementId: string
 }
 
+interface RefusalParams {
+  /** The entry of the Not saved list whose values the form starts with. */
+  refusalId?: string
+}
+
 export type SettlementTabParamList = {
   SettlementHome: SettlementParams
   Stages: SettlementParams
@@ -37,6 +42,7 @@ export type RootStackParamList = {
 
   Home: { tab?: 'settlements' | 'deadlines' } | undefined
   Notifications: undefined
+  NotSaved: undefined
   Account: undefined
   ChangePassword: undefined
   NotificationSettings: undefined
@@ -54,7 +60,7 @@ export type RootStackParamList = {
   StageDetail: SettlementParams & { stageId: string }
   TaskDetail: SettlementParams & { taskId: string }
   /** Edits `taskId`, or creates a task when it is omitted. */
-  TaskForm: SettlementParams & { taskId?: string }
+  TaskForm: SettlementParams & RefusalParams & { taskId?: string }
   DocumentDetail: SettlementParams & { documentId: string }
   EditDocument: SettlementParams & { documentId: string }
   UploadDocument: SettlementParams & {
@@ -74,7 +80,7 @@ export type RootStackParamList = {
     retakeIndex?: number
   }
   DocumentViewer: SettlementParams & { documentId: string; version: number; title: string }
-  RequestDocument: SettlementParams
+  RequestDocument: SettlementParams & RefusalParams
   NewPropertyQuery: SettlementParams
   PropertyQueryThread: SettlementParams & { queryId: string }
 }

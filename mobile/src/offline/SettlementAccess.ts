@@ -76,12 +76,12 @@ export class SettlementAccess {
   /** Does nothing when the device holds no data about the settlement. */
   dropSettlement(settlementId: string): void {
     const { queryClient, queue, closeRoutes, updateCache } = this.options
-    const edits = queue.edits.getState().filter((edit) => edit.settlementId === settlementId)
-    if (edits.length === 0 && !getCachedSettlementIds(queryClient).has(settlementId)) return
+    const editCount = queue.countUnsavedEdits(settlementId)
+    if (editCount === 0 && !getCachedSettlementIds(queryClient).has(settlementId)) return
 
-    this.reportEndOfAccess(settlementId, edits.length)
+    this.reportEndOfAccess(settlementId, editCount)
     closeRoutes(settlementId)
-    void queue.remove(edits)
+    queue.removeSettlement(settlementId)
     updateCache(settlementId, () => removeCachedSettlement(queryClient, settlementId))
   }
 

@@ -8,19 +8,17 @@ import { listAffectedKeys } from '@/offline/cache/queryKeys'
 import { RefetchScheduler } from '@/offline/cache/RefetchScheduler'
 import { ConnectionManager } from '@/offline/ConnectionManager'
 import { createEditActions, type EditActions } from '@/offline/edits/createEditActions'
-import { describeRefusal } from '@/offline/edits/describeRefusal'
+import { getRecordKind, sendEdit } from '@/offline/edits/editKinds'
 import { EditQueue } from '@/offline/edits/EditQueue'
-import { sendEdit } from '@/offline/edits/sendEdit'
-import type { Edit } from '@/offline/edits/types'
-import { writeEditToCache } from '@/offline/edits/writeEditToCache'
+import type { QueuedEdit } from '@/offline/edits/types'
 import { SettlementAccess } from '@/offline/SettlementAccess'
 import { UploadCancellations } from '@/offline/UploadCancellations'
 import { UserStorage } from '@/offline/UserStorage'
-import { hasErrorKind, type ApiError } from '@/services/http/ApiError'
+import { hasErrorKind } from '@/services/http/ApiError'
 import type { SessionSource } from '@/services/http/createHttpClient'
-import type { LiveMessage, RecordKind, User } from '@/types/api'
+import type { ErrorBody, LiveMessage, RecordKind, User } from '@/types/api'
 import { showErrorToast } from '@/utils/errorToast'
-import { logRejection } from '@/utils/logger'
+import { logError, logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
 import { showToast, type ToastContent } from '@/utils/toast'
 
@@ -33,8 +31,6 @@ interface SyncEngineOptions {
   refetchUser: () => Promise<void>
   closeSettlementRoutes: (settlementId: string) => void
 }
-
-const getRecordKind = (edit: Edit): RecordKind => (edit.kind === 'updateStage' ? 'Stage' : 'Task')
 
 const showStorageFailureToast = (): void =>
   showToast({
@@ -69,7 +65,7 @@ export class SyncEngine {
       storage: this.storage,
       isOnline: () => onlineManager.isOnline(),
       sendEdit: (edit) => this.syncEdit(edit),
-      onRefusal: (edit, error, isImmediate) => this.reportRefusal(edit, error, isImmediate),
+      onRefusal: (edit, error) => this.handleRefusal(edit, error),
       onFailure: (error) => {
         // The offline banner reports a network failure.
         if (!hasErrorKind(error, 'network')) showErrorToast(error, () => this.retryEdits())
@@ -103,7 +99,7 @@ export class SyncEngine {
   /** Unreadable storage leaves the app working from the server alone. */
   async restore(): Promise<void> {
     await Promise.all([
-      this.queue.restore().catch(logRejection('Restoring the edit queue failed')),
+      this.queue.restore().catch((error) => this.reportRestoreFailure(error)),
       this.uploadCancellations.restore(),
       this.persister.restore().catch(logRejection('Restoring the cache failed')),
     ])
@@ -135,8 +131,8 @@ export class SyncEngine {
     void this.queue.flush()
   }
 
-  async discardEdit(edit: Edit): Promise<void> {
-    await this.queue.discard(edit)
+  discardEdit(edit: QueuedEdit): void {
+    this.queue.discard(edit)
     // The server may have applied the edit and failed only to respond.
     this.scheduleRefetch(edit.settlementId, getRecordKind(edit))
     if (onlineManager.isOnline()) void this.queue.flush()
@@ -162,24 +158,29 @@ export class SyncEngine {
     this.scheduler.schedule(listAffectedKeys(settlementId, kind))
   }
 
-  private async syncEdit(edit: Edit): Promise<void> {
+  private async syncEdit(edit: QueuedEdit): Promise<void> {
     const { http, queryClient } = this.options
-    const acceptedEdit = await sendEdit(http, edit)
-    this.applyChange(edit.settlementId, getRecordKind(edit), () =>
-      writeEditToCache(queryClient, acceptedEdit),
-    )
+    const writeToCache = await sendEdit(http, edit)
+    this.applyChange(edit.settlementId, getRecordKind(edit), () => writeToCache(queryClient))
     // The saved cache must hold the edit before the saved queue loses it.
     await this.persister.flush()
   }
 
-  private async reportRefusal(edit: Edit, error: ApiError, isImmediate: boolean): Promise<void> {
+  private reportRestoreFailure(error: unknown): void {
+    logError('Restoring the edit queue failed', error)
+    this.addNotice({
+      title: translate('sync.restoreFailed.title'),
+      body: translate('sync.restoreFailed.body'),
+      tone: 'warning',
+      icon: 'sync-problem',
+    })
+  }
+
+  private async handleRefusal(edit: QueuedEdit, error: ErrorBody): Promise<void> {
     const hasAccess =
       error.code !== 'RECORD_UNAVAILABLE' || (await this.access.verifyAccess(edit.settlementId))
     if (!hasAccess) return
 
-    const message = describeRefusal(edit, error)
-    if (isImmediate) showToast(message)
-    else this.addNotice(message)
     // Changed permissions or a cancellation can be the cause, so the whole settlement is refetched.
     this.scheduleRefetch(edit.settlementId, 'Settlement')
   }

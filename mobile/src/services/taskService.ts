@@ -1,7 +1,14 @@
 import type { AxiosInstance } from 'axios'
 
 import { readBody, type QueryParams } from '@/services/http/requests'
-import type { CreateTaskBody, Task, TaskDetail, TaskPage, UpdateTaskBody } from '@/types/api'
+import type {
+  CreateTaskBody,
+  DeleteTaskBody,
+  Task,
+  TaskDetail,
+  TaskPage,
+  UpdateTaskBody,
+} from '@/types/api'
 
 export const listTasks = (
   http: AxiosInstance,
@@ -24,5 +31,5 @@ export const updateTask = (
   readBody(http.patch(`/tasks/${id}`, body, { headers: { 'Idempotency-Key': idempotencyKey } }))
 
 /** Succeeds for a task that is already deleted. */
-export const deleteTask = (http: AxiosInstance, id: string): Promise<void> =>
-  readBody(http.delete(`/tasks/${id}`))
+export const deleteTask = (http: AxiosInstance, id: string, body: DeleteTaskBody): Promise<void> =>
+  readBody(http.delete(`/tasks/${id}`, { data: body }))

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 
 import { Button } from '@/components/buttons/Button'
@@ -13,6 +13,8 @@ import { buildTextRules, characterLimits } from '@/utils/validation'
 
 export interface ReasonFormProps extends SheetProps {
   body?: string
+  /** Shown above the field. */
+  notice?: ReactNode
   label: string
   helperText?: string
   submitLabel: string
@@ -26,6 +28,7 @@ export interface ReasonFormProps extends SheetProps {
 
 export const ReasonForm = ({
   body,
+  notice,
   label,
   helperText,
   submitLabel,
@@ -70,6 +73,7 @@ export const ReasonForm = ({
       }
     >
       {body ? <Text tone="neutral">{body}</Text> : null}
+      {notice}
       <TextField
         control={form.control}
         name="text"

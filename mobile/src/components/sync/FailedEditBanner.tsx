@@ -1,50 +1,34 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { TextButton } from '@/components/buttons/TextButton'
-import { Icon } from '@/components/Icon'
-import { bannerRow } from '@/components/styles'
-import { Text } from '@/components/Text'
-import { MAX_COMPACT_FONT_SCALE } from '@/config/theme'
+import { ProblemBanner } from '@/components/sync/ProblemBanner'
 import { useConfirm } from '@/context/ConfirmContext'
 import { useSyncEngine } from '@/context/SessionContext'
-import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
-import type { Edit } from '@/offline/edits/types'
+import type { QueuedEdit } from '@/offline/edits/types'
 
 interface FailedEditBannerProps {
-  edit: Edit
+  edit: QueuedEdit
   canDiscard: boolean
 }
 
 export const FailedEditBanner = ({ edit, canDiscard }: FailedEditBannerProps): ReactElement => {
-  const { color, tint } = useTheme().tones.danger
   const engine = useSyncEngine()
   const confirm = useConfirm()
   const { title } = edit
 
   const confirmDiscard = async (): Promise<void> => {
     const isConfirmed = await confirm({
-      title: translate('sync.failedEdit.discardTitle'),
+      title: translate('notSaved.discard.title'),
       body: translate('sync.failedEdit.discardBody', { title }),
-      confirmLabel: translate('sync.failedEdit.discardConfirm'),
+      confirmLabel: translate('notSaved.discard.confirm'),
       isDestructive: true,
     })
-    if (isConfirmed) await engine.discardEdit(edit)
+    if (isConfirmed) engine.discardEdit(edit)
   }
 
   return (
-    <View aria-live="polite" style={[bannerRow, { backgroundColor: tint }]}>
-      <Icon name="sync-problem" color={color} size={18} />
-      <Text
-        variant="captionStrong"
-        tone="danger"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.message}
-      >
-        {translate('sync.failedEdit.message', { title })}
-      </Text>
+    <ProblemBanner tone="danger" message={translate('sync.failedEdit.message', { title })}>
       {canDiscard && (
         <TextButton
           label={translate('sync.failedEdit.discard')}
@@ -57,10 +41,6 @@ export const FailedEditBanner = ({ edit, canDiscard }: FailedEditBannerProps): R
         aria-label={translate('sync.failedEdit.retryLabel')}
         onPress={() => engine.retryEdits()}
       />
-    </View>
+    </ProblemBanner>
   )
 }
-
-const styles = StyleSheet.create({
-  message: { flex: 1 },
-})

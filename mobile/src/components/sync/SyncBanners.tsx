@@ -5,7 +5,6 @@ import { FailedEditBanner } from '@/components/sync/FailedEditBanner'
 import { NoticeBanner } from '@/components/sync/NoticeBanner'
 import { OfflineBanner } from '@/components/sync/OfflineBanner'
 import { useSyncEngine } from '@/context/SessionContext'
-import { usePendingEdits } from '@/hooks/useEdits'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useStore } from '@/hooks/useStore'
 
@@ -13,8 +12,8 @@ const MIN_FAILURE_COUNT_TO_DISCARD = 3
 
 export const SyncBanners = (): ReactElement => {
   const isOnline = useIsOnline()
-  const edits = usePendingEdits()
   const engine = useSyncEngine()
+  const edits = useStore(engine.queue.edits)
   const isFocused = useIsFocused()
   const [notice] = useStore(engine.notices)
   const failureCount = useStore(engine.queue.failureCount)

@@ -9,6 +9,7 @@ import { files } from './files'
 import { legal } from './legal'
 import { members } from './members'
 import { notifications } from './notifications'
+import { notSaved } from './notSaved'
 import { propertyQueries } from './propertyQueries'
 import { settlements } from './settlements'
 import { stages } from './stages'
@@ -28,6 +29,7 @@ export const en = {
   legal,
   members,
   notifications,
+  notSaved,
   propertyQueries,
   settlements,
   stages,

@@ -43,10 +43,10 @@ export const propertyQueries = {
     reply: 'Write a reply',
     send: 'Send',
     sending: 'Sending…',
+    waiting: 'Sends when you’re back online',
     notSent: 'Not sent',
     retry: 'Retry message',
     discard: 'Discard message',
     closed: 'This settlement is cancelled, so you can’t reply.',
-    offline: 'You can reply when you’re back online.',
   },
 }

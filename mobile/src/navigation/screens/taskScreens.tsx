@@ -4,6 +4,7 @@ import { ActivityScreen } from '@/screens/activity/ActivityScreen'
 import { MyDeadlinesScreen } from '@/screens/deadlines/MyDeadlinesScreen'
 import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen'
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen'
+import { NotSavedScreen } from '@/screens/notSaved/NotSavedScreen'
 import { TaskDetailScreen } from '@/screens/tasks/TaskDetailScreen'
 import { TaskFormScreen } from '@/screens/tasks/TaskFormScreen'
 import { TasksScreen } from '@/screens/tasks/TasksScreen'
@@ -27,6 +28,11 @@ export const taskScreens = (
       options={({ route }) => ({
         title: translate(route.params.taskId ? 'tasks.detail.edit' : 'tasks.newTask'),
       })}
+    />
+    <RootStack.Screen
+      name="NotSaved"
+      component={NotSavedScreen}
+      options={{ title: translate('notSaved.title') }}
     />
     <RootStack.Screen
       name="Notifications"

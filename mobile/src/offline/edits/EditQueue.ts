@@ -1,82 +1,158 @@
-import { dependsOnEdit } from '@/offline/edits/changedFields'
-import type { Edit } from '@/offline/edits/types'
+import { findUndoneEdit, isUpdate } from '@/offline/edits/changedFields'
+import { removeDrafts } from '@/offline/edits/drafts'
+import { NotSavedList } from '@/offline/edits/NotSavedList'
+import { QueueStorage } from '@/offline/edits/QueueStorage'
+import { rebaseEdits, resolveRefusal } from '@/offline/edits/resolveRefusal'
+import type { EditListener, QueuedEdit, UpdateEdit } from '@/offline/edits/types'
 import type { UserStorage } from '@/offline/UserStorage'
 import { ApiError } from '@/services/http/ApiError'
+import type { ErrorBody } from '@/types/api'
 import { logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
 
-/** A change to the shape of `Edit` needs a new version and a migration of the saved entries. */
-const ENTRY_PREFIX = 'queue.v1:'
 const FIRST_RETRY_DELAY_MS = 2000
 const MAX_RETRY_DELAY_MS = 60_000
-
-interface QueueEntry {
-  sequenceNumber: number
-  edit: Edit
-}
 
 interface EditQueueOptions {
   storage: UserStorage
   isOnline: () => boolean
   /** The edit leaves the queue when this resolves. It may be called again for the same edit. */
-  sendEdit: (edit: Edit) => Promise<void>
-  /**
-   * Awaited before the refused edit and those that depend on it are dropped. `isImmediate` means
-   * that it is the user's latest edit, and has not waited for a network or a retry.
-   */
-  onRefusal: (edit: Edit, error: ApiError, isImmediate: boolean) => Promise<void>
+  sendEdit: (edit: QueuedEdit) => Promise<void>
+  /** Awaited before the refused edit leaves the queue. */
+  onRefusal: (edit: QueuedEdit, error: ErrorBody) => Promise<void>
   /** Called the first time that an edit fails and is kept. */
   onFailure: (error: unknown) => void
   onStorageFailure: () => void
 }
 
-const getEntryName = (edit: Edit): string => ENTRY_PREFIX + edit.id
-
-/** An ended session refuses the token, not the edit. */
-const isEditRefusal = (error: unknown): error is ApiError =>
+/** Returns `undefined` if a retry can succeed. An ended session refuses the token, not the edit. */
+const getRefusalBody = (error: unknown): ErrorBody | undefined =>
   error instanceof ApiError && error.kind === 'refusal' && error.code !== 'UNAUTHENTICATED'
+    ? error.body
+    : undefined
+
+const addUndoneKey = <Update extends UpdateEdit>(edit: Update, undoneKey: string): Update => ({
+  ...edit,
+  body: { ...edit.body, undoneKey },
+})
 
 /** A persisted FIFO queue. Each edit is saved before it is sent, and one is in flight at a time. */
 export class EditQueue {
-  readonly edits = new Store<Edit[]>([])
+  readonly edits = new Store<QueuedEdit[]>([])
   /** The number of consecutive failed attempts at the first edit. */
   readonly failureCount = new Store(0)
+  readonly notSaved: NotSavedList
 
-  private nextSequenceNumber = 0
+  private readonly queueStorage: QueueStorage
+  private readonly listenersByEditId = new Map<string, EditListener>()
+  /** The only edit that can have reached the server and still be queued. */
+  private attemptedEditId?: string
   private lastSave: Promise<unknown> = Promise.resolve()
-  private immediateEdit?: Edit
+  private currentFlush = Promise.resolve()
   private isSending = false
   private isStopped = false
   private retryTimer?: ReturnType<typeof setTimeout>
 
-  constructor(private readonly options: EditQueueOptions) {}
+  constructor(private readonly options: EditQueueOptions) {
+    this.queueStorage = new QueueStorage(options.storage)
+    this.notSaved = new NotSavedList(options.storage)
+  }
 
   async restore(): Promise<void> {
-    const { storage } = this.options
-    const names = await storage.listNames(ENTRY_PREFIX)
-    const results = await Promise.all(names.map((name) => storage.read<QueueEntry>(name)))
-    const entries = results
-      .flatMap((result) => result?.value ?? [])
-      .sort((first, second) => first.sequenceNumber - second.sequenceNumber)
-
-    this.nextSequenceNumber = (entries.at(-1)?.sequenceNumber ?? -1) + 1
-    this.edits.setState(entries.map(({ edit }) => edit))
+    const { edits, unreadableNames } = await this.queueStorage.load()
+    this.edits.setState(edits)
+    this.attemptedEditId = edits[0]?.id
+    await this.notSaved.restore(unreadableNames)
   }
 
-  enqueue(edit: Edit): void {
+  enqueue(edit: QueuedEdit, listener: EditListener = {}): void {
     if (this.isStopped) return
-    const { storage, isOnline, onStorageFailure } = this.options
-    const entry: QueueEntry = { sequenceNumber: this.nextSequenceNumber++, edit }
+    const edits = this.appendEdit(edit)
+    this.setEdits(edits)
 
-    this.lastSave = storage.write(getEntryName(edit), entry).catch(onStorageFailure)
-    this.edits.setState([...this.edits.getState(), edit])
-    this.immediateEdit = isOnline() ? edit : undefined
-    if (this.immediateEdit) void this.flush()
+    if (edits.at(-1)?.id !== edit.id) return listener.onAccepted?.({ isSaved: true })
+    if (!this.options.isOnline()) return listener.onAccepted?.({ isSaved: false })
+    this.listenersByEditId.set(edit.id, listener)
+    void this.flush()
   }
 
-  /** Sends edits until the queue is empty or one fails. It skips a retry delay in progress. */
-  async flush(): Promise<void> {
-    if (this.isSending) return
+  /**
+   * Sends edits until the queue is empty or one fails, and skips a retry delay in progress.
+   * Concurrent callers share one run. It waits on no timer, and never rejects.
+   */
+  flush(): Promise<void> {
+    if (!this.isSending) this.currentFlush = this.sendEdits()
+    return this.currentFlush
+  }
+
+  discard(edit: QueuedEdit): void {
+    const edits = this.edits.getState()
+    const index = edits.findIndex(({ id }) => id === edit.id)
+    if (index === -1) return
+
+    this.setEdits([...edits.slice(0, index), ...rebaseEdits(edits.slice(index + 1), edit)])
+  }
+
+  /** Counts the queued and the refused edits: those of one settlement, or all of them. */
+  countUnsavedEdits(settlementId?: string): number {
+    const refusedEdits = this.notSaved.refusals.getState().map(({ edit }) => edit)
+    return [...this.edits.getState(), ...refusedEdits].filter(
+      (edit) => !settlementId || edit.settlementId === settlementId,
+    ).length
+  }
+
+  /** Removes the settlement's queued edits, refused edits and drafts. */
+  removeSettlement(settlementId: string): void {
+    const isRemoved = (edit: QueuedEdit): boolean => edit.settlementId === settlementId
+    const refusals = this.notSaved.refusals.getState().filter(({ edit }) => isRemoved(edit))
+
+    this.setEdits(this.edits.getState().filter((edit) => !isRemoved(edit)))
+    this.notSaved.remove(refusals.map(({ id }) => id))
+    removeDrafts(this.options.storage, settlementId).catch(logRejection('Removing drafts failed'))
+  }
+
+  /** Saved edits stay in storage, including one in flight. */
+  stop(): void {
+    this.isStopped = true
+    clearTimeout(this.retryTimer)
+  }
+
+  /**
+   * An undo and the queued edit that it undoes cancel out. If that edit may have reached the
+   * server, the undo is sent in its place, and the server applies it only if it has.
+   */
+  private appendEdit(edit: QueuedEdit): QueuedEdit[] {
+    const edits = this.edits.getState()
+    const undoneEdit = isUpdate(edit) && findUndoneEdit(edits, edit)
+    if (!undoneEdit) return [...edits, edit]
+
+    const otherEdits = edits.filter(({ id }) => id !== undoneEdit.id)
+    return undoneEdit.id === this.attemptedEditId
+      ? [...otherEdits, addUndoneKey(edit, undoneEdit.id)]
+      : otherEdits
+  }
+
+  private setEdits(edits: QueuedEdit[]): void {
+    const previousEdits = this.edits.getState()
+    const save = this.queueStorage.save(edits, previousEdits).catch(this.options.onStorageFailure)
+    this.lastSave = this.lastSave.then(() => save)
+
+    if (edits[0]?.id !== previousEdits[0]?.id) this.failureCount.setState(0)
+    this.edits.setState(edits)
+  }
+
+  private getNextEdit(): QueuedEdit | undefined {
+    return this.isStopped ? undefined : this.edits.getState()[0]
+  }
+
+  /** Returns the listener of `editId`, and unregisters it. */
+  private takeListener(editId: string): EditListener {
+    const listener = this.listenersByEditId.get(editId) ?? {}
+    this.listenersByEditId.delete(editId)
+    return listener
+  }
+
+  private async sendEdits(): Promise<void> {
     clearTimeout(this.retryTimer)
     this.isSending = true
     try {
@@ -88,56 +164,47 @@ export class EditQueue {
     } finally {
       this.isSending = false
     }
+    await this.lastSave
   }
 
-  /** Drops `edit` and the later edits that depend on it. */
-  discard(edit: Edit): Promise<void> {
-    const edits = this.edits.getState()
-    const index = edits.indexOf(edit)
-    if (index === -1) return Promise.resolve()
+  private async processEdit(edit: QueuedEdit): Promise<void> {
+    // False once the queue is stopped, or the edit is discarded or undone.
+    const isStillFirst = (): boolean => this.getNextEdit() === edit
 
-    const dependents = edits.slice(index + 1).filter((laterEdit) => dependsOnEdit(laterEdit, edit))
-    return this.remove([edit, ...dependents])
-  }
-
-  async remove(removedEdits: Edit[]): Promise<void> {
-    const edits = this.edits.getState()
-    const remainingEdits = edits.filter((edit) => !removedEdits.includes(edit))
-    if (remainingEdits[0] !== edits[0]) this.failureCount.setState(0)
-    this.edits.setState(remainingEdits)
-
-    // An entry that stays in storage is replayed at the next launch, which the server ignores.
-    await this.options.storage
-      .remove(removedEdits.map(getEntryName))
-      .catch(logRejection('Removing queue entries failed'))
-  }
-
-  /** Saved edits stay in storage, including one in flight. */
-  stop(): void {
-    this.isStopped = true
-    clearTimeout(this.retryTimer)
-  }
-
-  private getNextEdit(): Edit | undefined {
-    return this.isStopped ? undefined : this.edits.getState()[0]
-  }
-
-  private async processEdit(edit: Edit): Promise<void> {
+    this.attemptedEditId = edit.id
     await this.lastSave
     try {
       await this.options.sendEdit(edit)
-      if (!this.isStopped) await this.remove([edit])
     } catch (error) {
-      // The queue was stopped or the edit was discarded while the request was in flight.
-      if (this.getNextEdit() !== edit) return
-      if (!isEditRefusal(error)) throw error
-      await this.options.onRefusal(edit, error, edit === this.immediateEdit)
-      await this.discard(edit)
+      if (!isStillFirst()) return
+      const refusalBody = getRefusalBody(error)
+      if (!refusalBody) throw error
+
+      await this.options.onRefusal(edit, refusalBody)
+      if (isStillFirst()) this.handleRefusal(edit, refusalBody)
+      return
     }
+    if (isStillFirst()) this.setEdits(this.edits.getState().slice(1))
+    this.takeListener(edit.id).onAccepted?.({ isSaved: true })
+  }
+
+  private handleRefusal(edit: QueuedEdit, error: ErrorBody): void {
+    const laterEdits = this.edits.getState().slice(1)
+    const { refusal, remainingEdits, currentValues } = resolveRefusal(edit, error, laterEdits)
+    const { onRefused } = this.takeListener(edit.id)
+
+    // Storage writes keep their order, so the refusal is stored before the queue entry changes.
+    if (refusal && !onRefused?.(refusal, currentValues)) {
+      this.notSaved.add(refusal).catch(this.options.onStorageFailure)
+    }
+    this.setEdits(remainingEdits)
   }
 
   private handleFailure(error: unknown): void {
-    this.immediateEdit = undefined
+    for (const editId of [...this.listenersByEditId.keys()]) {
+      this.takeListener(editId).onAccepted?.({ isSaved: false })
+    }
+
     const previousFailureCount = this.failureCount.getState()
     this.failureCount.setState(previousFailureCount + 1)
     if (previousFailureCount === 0) this.options.onFailure(error)

@@ -1,16 +1,24 @@
-import type { Edit } from '@/offline/edits/types'
+import type { Edit, MessageEdit, QueuedEdit, UpdateEdit } from '@/offline/edits/types'
+import type { EditableField } from '@/types/api'
+
+/** Returns the entries of `values` whose key passes `isIncluded`. */
+export const filterFields = <Values extends object>(
+  values: Values,
+  isIncluded: (name: Extract<keyof Values, string>) => boolean,
+): Partial<Values> => {
+  const result: Partial<Values> = {}
+  for (const name in values) {
+    if (isIncluded(name)) result[name] = values[name]
+  }
+  return result
+}
 
 /** Returns the entries of `fields` that are defined and differ from `record`. */
 export const pickChangedFields = <Fields extends object>(
   record: NoInfer<Record<keyof Fields, unknown>>,
   fields: Fields,
-): Partial<Fields> => {
-  const changes: Partial<Fields> = {}
-  for (const name in fields) {
-    if (fields[name] !== undefined && fields[name] !== record[name]) changes[name] = fields[name]
-  }
-  return changes
-}
+): Partial<Fields> =>
+  filterFields(fields, (name) => fields[name] !== undefined && fields[name] !== record[name])
 
 /** Returns the values that `record` has for the keys of `changes`. */
 export const pickExpectedValues = <Row, Name extends keyof Row>(
@@ -22,14 +30,33 @@ export const pickExpectedValues = <Row, Name extends keyof Row>(
   return expected
 }
 
-export const listChangedFields = (edit: Edit): string[] =>
-  edit.kind === 'deleteTask' ? [] : Object.keys(edit.body).filter((name) => name !== 'expected')
+export const isMessage = (edit: QueuedEdit): edit is MessageEdit => 'text' in edit
 
-/** Whether `laterEdit` was based on a value that `edit` would have written. */
-export const dependsOnEdit = (laterEdit: Edit, edit: Edit): boolean => {
-  if (laterEdit.recordId !== edit.recordId) return false
-  if (edit.kind === 'createTask') return true
+export const isRecordEdit = (edit: QueuedEdit): edit is Edit => !isMessage(edit)
 
-  const changedFields = listChangedFields(edit)
-  return listChangedFields(laterEdit).some((name) => changedFields.includes(name))
+export const isUpdate = (edit: QueuedEdit): edit is UpdateEdit =>
+  edit.kind === 'updateTask' || edit.kind === 'updateStage'
+
+/** Returns the new values in the `body` of an update. */
+export const getNewValues = <Body extends UpdateEdit['body']>({
+  expected,
+  undoneKey,
+  ...newValues
+}: Body): Omit<Body, 'expected' | 'undoneKey'> => newValues
+
+export const listChangedFields = ({ body }: UpdateEdit): EditableField[] =>
+  Object.keys(getNewValues(body)) as EditableField[]
+
+const hasSameEntries = (first: Record<string, unknown>, second: Record<string, unknown>): boolean =>
+  Object.keys({ ...first, ...second }).every((name) => first[name] === second[name])
+
+/** Finds the last of `edits` to the record of `edit`, if `edit` restores exactly what it changed. */
+export const findUndoneEdit = (edits: QueuedEdit[], edit: UpdateEdit): UpdateEdit | undefined => {
+  const lastEdit = edits.filter(({ recordId }) => recordId === edit.recordId).at(-1)
+  // An undo has replaced the edit before it, so removing the undo would not bring that edit back.
+  if (!lastEdit || !isUpdate(lastEdit) || lastEdit.body.undoneKey) return undefined
+
+  return hasSameEntries(getNewValues(edit.body), lastEdit.body.expected ?? {})
+    ? lastEdit
+    : undefined
 }

@@ -1,53 +1,98 @@
 import { translate } from '@/lang/i18n'
-import { listChangedFields } from '@/offline/edits/changedFields'
-import type { Edit } from '@/offline/edits/types'
-import type { ApiError } from '@/services/http/ApiError'
-import type { Stage, Task } from '@/types/api'
+import { isUpdate, listChangedFields } from '@/offline/edits/changedFields'
+import type { EditListener, Refusal } from '@/offline/edits/types'
+import type { EditableField, Stage, Task } from '@/types/api'
 import { formatDate, formatDateAndTime } from '@/utils/dateFormat'
-import { describeError } from '@/utils/errorToast'
-import type { ToastContent } from '@/utils/toast'
+import { showToast } from '@/utils/toast'
 
-type SentencesByField = Record<string, string>
+/** A blocked reason is shown as part of the status. */
+export type ShownField = Exclude<EditableField, 'blockedReason'>
 
-const describeTask = ({ done, title, assignee, dueAt, location }: Task): SentencesByField => ({
-  done: translate(done ? 'sync.conflict.done' : 'sync.conflict.open'),
-  title: translate('sync.conflict.renamed', { title }),
-  assigneeId: translate('sync.conflict.assignee', { name: assignee.displayName }),
-  dueAt: translate('sync.conflict.due', { due: formatDateAndTime(dueAt, new Date()) }),
-  location: translate(location ? 'sync.conflict.location' : 'sync.conflict.noLocation', {
-    location,
-  }),
-})
+/** A task, a stage, or the patch of an edit. */
+type FieldValues = Partial<
+  Pick<Task, 'title' | 'assignee' | 'location' | 'done'> &
+    Pick<Stage, 'status' | 'blockedReason' | 'dueDate' | 'dueAt' | 'note'>
+>
 
-const describeStage = ({ status, blockedReason, dueDate, note }: Stage): SentencesByField => ({
-  status: translate(`sync.conflict.status.${status}`, { reason: blockedReason }),
-  dueDate: dueDate
-    ? translate('sync.conflict.due', { due: formatDate(dueDate, new Date()) })
-    : translate('sync.conflict.noDueDate'),
-  note: translate(note ? 'sync.conflict.note' : 'sync.conflict.noNote', { note }),
-})
+type ValueFormatter = (values: FieldValues, now: Date) => string | null | undefined
 
-const describeCurrentValues = (edit: Edit, record: Task | Stage): string => {
-  const sentences = 'done' in record ? describeTask(record) : describeStage(record)
-  return listChangedFields(edit)
-    .flatMap((name) => sentences[name] ?? [])
-    .join(' ')
+const valueFormatters: Record<ShownField, ValueFormatter> = {
+  title: ({ title }) => title,
+  assigneeId: ({ assignee }) => assignee?.displayName,
+  dueAt: ({ dueAt }, now) => dueAt && formatDateAndTime(dueAt, now),
+  location: ({ location }) => location,
+  done: ({ done }) => translate(done ? 'notSaved.values.done' : 'notSaved.values.open'),
+  status: ({ status, blockedReason: reason }) =>
+    reason
+      ? translate('notSaved.values.blocked', { reason })
+      : status && translate(`stages.statuses.${status}`),
+  dueDate: ({ dueDate }, now) => dueDate && formatDate(dueDate, now),
+  note: ({ note }) => note,
 }
 
-/** Says why `edit` was dropped. For a conflict, it gives the server's values of the edited fields. */
-export const describeRefusal = (edit: Edit, error: ApiError): ToastContent => {
-  const { title } = edit
-  const currentRecord = error.body?.currentRecord
-  if (!currentRecord) {
-    const caption = translate('sync.refusedEdit', { title })
-    return { ...describeError(error), caption, tone: 'danger', icon: 'error' }
+export const getFieldLabel = (field: ShownField): string => translate(`notSaved.fields.${field}`)
+
+/** Gives each value in full. With several `fields`, each is on its own line, after its label. */
+export const formatValues = (values: FieldValues, fields: ShownField[], now: Date): string =>
+  fields
+    .map((field) => {
+      const value = valueFormatters[field](values, now) || translate('notSaved.values.empty')
+      return fields.length === 1
+        ? value
+        : translate('notSaved.values.labelled', { label: getFieldLabel(field), value })
+    })
+    .join('\n')
+
+/** Lists the refused fields of an update, or the fields whose change stopped a deletion. */
+export const listRefusedFields = ({ edit, error }: Refusal): ShownField[] => {
+  const conflictingFields = error.conflicts?.map(({ field }) => field) ?? []
+  const fields = isUpdate(edit) ? listChangedFields(edit) : conflictingFields
+  return fields.filter((field) => field !== 'blockedReason')
+}
+
+/** Names a member only if they changed every conflicting field. */
+const getEditorName = ({ error: { conflicts = [] } }: Refusal): string => {
+  const editor = conflicts[0]?.changedBy
+  return editor && conflicts.every(({ changedBy }) => changedBy?.id === editor.id)
+    ? editor.shortName
+    : translate('notSaved.reasons.someoneElse')
+}
+
+/** "Erin changed it first", "Tom is no longer a member", or the server's own message. */
+export const describeReason = (refusal: Refusal): string => {
+  const { edit, error } = refusal
+  if (error.code === 'EDIT_CONFLICT') {
+    return translate('notSaved.reasons.conflict', { name: getEditorName(refusal) })
   }
 
+  const isAssignee = 'task' in edit && edit.task.assigneeId === edit.body.assigneeId
+  const name = error.code === 'MEMBER_INACTIVE' && isAssignee && edit.task.assignee.shortName
+  return name ? translate('notSaved.reasons.assigneeLeft', { name }) : error.message
+}
+
+/** For a conflict, it names the refused fields and gives the server's values of those alone. */
+export const describeRefusal = (refusal: Refusal): { title: string; body?: string } => {
+  const { currentRecord, detail } = refusal.error
+  if (!currentRecord) return { title: describeReason(refusal), body: detail }
+
+  const fields = listRefusedFields(refusal)
   return {
-    title: translate('sync.conflict.title', { title }),
-    body: describeCurrentValues(edit, currentRecord),
-    caption: translate('sync.conflict.caption'),
-    tone: 'warning',
-    icon: 'sync-problem',
+    title: translate('notSaved.reasons.fieldConflict', {
+      name: getEditorName(refusal),
+      fields: fields.map(getFieldLabel).join(', ').toLowerCase(),
+    }),
+    body: translate('notSaved.values.labelled', {
+      label: translate('notSaved.savedNow'),
+      value: formatValues(currentRecord, fields, new Date()),
+    }),
   }
+}
+
+/** For an edit made by one tap, which has no text to keep. */
+export const refusalToastListener: EditListener = {
+  onRefused: (refusal) => {
+    const caption = translate('notSaved.toastCaption', { title: refusal.edit.title })
+    showToast({ ...describeRefusal(refusal), caption, tone: 'warning', icon: 'sync-problem' })
+    return true
+  },
 }

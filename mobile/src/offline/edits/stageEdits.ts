@@ -63,31 +63,32 @@ const toDeadline = (stage: Stage, settlementAddress: string): Deadline | null =>
   }
 }
 
-/** Returns `null` when `fields` changes nothing in `seenStage`. */
+/** Returns `null` when `fields` changes nothing in `baseStage`. */
 export const buildUpdateStageEdit = (
   context: StageEditContext,
-  seenStage: Stage,
+  baseStage: Stage,
   fields: StageChanges,
 ): UpdateStageEdit | null => {
-  const changes = getChanges(seenStage, fields)
+  const changes = getChanges(baseStage, fields)
   if (Object.keys(changes).length === 0) return null
 
   const { settlement } = context
   const patch = buildStagePatch(context, changes)
-  const editedStage = { ...seenStage, ...patch }
-  const stages = settlement.stages.map((stage) => (stage.id === seenStage.id ? editedStage : stage))
+  const editedStage = { ...baseStage, ...patch }
+  const stages = settlement.stages.map((stage) => (stage.id === baseStage.id ? editedStage : stage))
 
   return {
     id: context.editId,
     kind: 'updateStage',
     settlementId: settlement.id,
-    recordId: seenStage.id,
+    settlementAddress: settlement.address,
+    recordId: baseStage.id,
     createdAt: context.now.toISOString(),
-    title: seenStage.label,
-    body: { ...changes, expected: pickExpectedValues(seenStage, changes) },
+    title: baseStage.label,
+    body: { ...changes, expected: pickExpectedValues(baseStage, changes) },
     patch,
     summary: summarizeStages(stages, settlement.status),
     deadline: toDeadline(editedStage, settlement.address),
-    involvement: seenStage.involvement,
+    involvement: baseStage.involvement,
   }
 }

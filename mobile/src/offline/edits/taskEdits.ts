@@ -55,9 +55,13 @@ export const toDeadline = (task: Task, settlementAddress: string): Deadline => (
   assignee: task.assignee,
 })
 
-const buildBaseEdit = (context: TaskEditContext, task: Task): Omit<DeleteTaskEdit, 'kind'> => ({
+const buildBaseEdit = (
+  context: TaskEditContext,
+  task: Task,
+): Omit<DeleteTaskEdit, 'kind' | 'body'> => ({
   id: context.editId,
   settlementId: task.settlementId,
+  settlementAddress: context.settlementAddress,
   recordId: task.id,
   createdAt: context.now.toISOString(),
   title: task.title,
@@ -121,13 +125,13 @@ export const buildCreateTaskEdit = (
   return { ...buildBaseEdit(context, task), kind: 'createTask', body, task }
 }
 
-/** Returns `null` when `fields` changes nothing in `seenTask`. */
+/** Returns `null` when `fields` changes nothing in `baseTask`. */
 export const buildUpdateTaskEdit = (
   context: TaskEditContext,
-  seenTask: Task,
+  baseTask: Task,
   fields: TaskFields,
 ): UpdateTaskEdit | null => {
-  const changes = pickChangedFields(seenTask, normalizeFields(fields))
+  const changes = pickChangedFields(baseTask, normalizeFields(fields))
   if (Object.keys(changes).length === 0) return null
 
   const patch: Partial<Task> = { ...changes }
@@ -135,11 +139,11 @@ export const buildUpdateTaskEdit = (
   if (changes.assigneeId) patch.assignee = getPerson(context, changes.assigneeId)
   if (changes.done !== undefined) patch.doneAt = changes.done ? context.now.toISOString() : null
 
-  const task = { ...seenTask, ...patch }
-  const body = { ...changes, expected: pickExpectedValues(seenTask, changes) }
+  const task = { ...baseTask, ...patch }
+  const body = { ...changes, expected: pickExpectedValues(baseTask, changes) }
   return {
     ...buildBaseEdit(context, task),
-    title: seenTask.title,
+    title: baseTask.title,
     kind: 'updateTask',
     body,
     patch,
@@ -147,8 +151,15 @@ export const buildUpdateTaskEdit = (
   }
 }
 
-export const buildDeleteTaskEdit = (context: TaskEditContext, task: Task): DeleteTaskEdit => ({
-  ...buildBaseEdit(context, task),
-  kind: 'deleteTask',
-  deadline: null,
-})
+/** The server refuses the deletion if any field of `baseTask` has changed. */
+export const buildDeleteTaskEdit = (context: TaskEditContext, baseTask: Task): DeleteTaskEdit => {
+  const { title, assigneeId, dueAt, location, done } = baseTask
+  const expected: Required<TaskFields> = { title, assigneeId, dueAt, location, done }
+
+  return {
+    ...buildBaseEdit(context, baseTask),
+    kind: 'deleteTask',
+    body: { expected },
+    deadline: null,
+  }
+}

@@ -1,6 +1,8 @@
 import type {
   CreateTaskBody,
   Deadline,
+  DeleteTaskBody,
+  ErrorBody,
   Involvement,
   SettlementSummary,
   Stage,
@@ -13,23 +15,28 @@ interface BaseEdit {
   /** Also the request's idempotency key. */
   id: string
   settlementId: string
+  /** Empty if the device did not know it. */
+  settlementAddress: string
   recordId: string
   createdAt: string
-  /** The task's title or the stage's label, for messages about the edit. */
+  /** The record's title or label, for messages about the edit. */
   title: string
+}
+
+interface DeadlineEdit extends BaseEdit {
   /** The record as a deadline after the edit, or `null` when it is no longer an open deadline. */
   deadline: Deadline | null
   /** The user's deadline list that gains `deadline`, if any. */
   involvement: Involvement | null
 }
 
-export interface CreateTaskEdit extends BaseEdit {
+export interface CreateTaskEdit extends DeadlineEdit {
   kind: 'createTask'
   body: CreateTaskBody
   task: Task
 }
 
-export interface UpdateTaskEdit extends BaseEdit {
+export interface UpdateTaskEdit extends DeadlineEdit {
   kind: 'updateTask'
   body: UpdateTaskBody
   /** The changed fields and those derived from them, shown on top of the server's record. */
@@ -38,13 +45,14 @@ export interface UpdateTaskEdit extends BaseEdit {
   task: Task
 }
 
-export interface DeleteTaskEdit extends BaseEdit {
+export interface DeleteTaskEdit extends DeadlineEdit {
   kind: 'deleteTask'
+  body: DeleteTaskBody
 }
 
 export type StageSummary = Pick<SettlementSummary, 'progress' | 'status' | 'currentStage'>
 
-export interface UpdateStageEdit extends BaseEdit {
+export interface UpdateStageEdit extends DeadlineEdit {
   kind: 'updateStage'
   body: UpdateStageBody
   patch: Partial<Stage>
@@ -52,8 +60,41 @@ export interface UpdateStageEdit extends BaseEdit {
   summary: StageSummary
 }
 
-/** A queued request, with everything that screens need to show its effect before it is sent. */
+/** A write to a task or stage, with everything that screens need to show it before it is sent. */
 export type Edit = CreateTaskEdit | UpdateTaskEdit | DeleteTaskEdit | UpdateStageEdit
+
+export type UpdateEdit = UpdateTaskEdit | UpdateStageEdit
+
+/** A new message on the record `recordId`. It takes the edit's id, which makes a repeat harmless. */
+export interface MessageEdit extends BaseEdit {
+  kind: 'createQueryMessage'
+  text: string
+}
+
+/** Every kind has an entry in `editKinds.ts`. */
+export type QueuedEdit = Edit | MessageEdit
+
+export interface Refusal {
+  id: string
+  /** Of an update, only the refused fields. A new task includes the later edits made to it. */
+  edit: QueuedEdit
+  error: ErrorBody
+}
+
+export interface EditAcceptance {
+  /** False if the edit is waiting in the queue. */
+  isSaved: boolean
+}
+
+/** At most one of its functions is called, once. A later refusal goes to the Not saved list. */
+export interface EditListener {
+  onAccepted?: (acceptance: EditAcceptance) => void
+  /**
+   * Returns whether the user was shown `refusal`, which keeps it out of the Not saved list.
+   * After a conflict, `currentValues` holds each edited field's server value, or its resent one.
+   */
+  onRefused?: (refusal: Refusal, currentValues?: object) => boolean
+}
 
 /** A record as screens see it. The flag is set while a queued edit applies to it. */
 export type Syncable<Row> = Row & { isWaitingToSync?: boolean }

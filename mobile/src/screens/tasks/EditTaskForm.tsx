@@ -8,10 +8,15 @@ import type { Settlement } from '@/types/api'
 interface EditTaskFormProps {
   settlement: Settlement
   taskId: string
+  refusalId?: string
 }
 
-export const EditTaskForm = ({ settlement, taskId }: EditTaskFormProps): ReactElement => (
+export const EditTaskForm = ({
+  settlement,
+  taskId,
+  refusalId,
+}: EditTaskFormProps): ReactElement => (
   <QueryScreen query={useTask(settlement.id, taskId)}>
-    {(task) => <TaskForm settlement={settlement} task={task} />}
+    {(task) => <TaskForm settlement={settlement} task={task} refusalId={refusalId} />}
   </QueryScreen>
 )

@@ -1,9 +1,12 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 
 import { Button } from '@/components/buttons/Button'
 import { BottomSheet } from '@/components/overlays/BottomSheet'
+import { RefusalNotice } from '@/components/sync/RefusalNotice'
 import { useEditActions } from '@/hooks/useEdits'
+import { useEditSubmit } from '@/hooks/useEditSubmit'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import { DueFields } from '@/screens/tasks/DueFields'
 import { resolveDueAt, toDueValues } from '@/screens/tasks/dueValues'
@@ -17,12 +20,12 @@ interface MoveTaskSheetProps {
 
 export const MoveTaskSheet = ({ task, onClose }: MoveTaskSheetProps): ReactElement => {
   const { updateTask } = useEditActions()
-  const [seenTask] = useState(task)
-  const form = useForm({ defaultValues: toDueValues(seenTask.dueAt) })
+  const { baseRecord: baseTask, refusal, submitEdit } = useEditSubmit(task, onClose)
+  const form = useForm({ defaultValues: toDueValues(baseTask.dueAt) })
 
-  const submitForm = form.handleSubmit((values) => {
-    updateTask(seenTask, { dueAt: resolveDueAt(values, seenTask.dueAt) })
-    onClose()
+  const submitForm = useFormSubmit(form, (values) => {
+    const dueAt = resolveDueAt(values, baseTask.dueAt)
+    return submitEdit((listener) => updateTask(baseTask, { dueAt }, listener))
   })
 
   return (
@@ -30,10 +33,17 @@ export const MoveTaskSheet = ({ task, onClose }: MoveTaskSheetProps): ReactEleme
       isVisible
       title={translate('tasks.detail.changeDue')}
       onClose={onClose}
-      footer={<Button label={translate('tasks.detail.saveDue')} onPress={submitForm} />}
+      footer={
+        <Button
+          label={translate('tasks.detail.saveDue')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <FormProvider {...form}>
-        <DueFields savedDueAt={seenTask.dueAt} />
+        {refusal && <RefusalNotice refusal={refusal} />}
+        <DueFields savedDueAt={baseTask.dueAt} />
         {form.formState.isDirty && (
           <ReminderPlanNotice kind={task.kind} assignee={task.assignee} creator={task.creator} />
         )}

@@ -21,6 +21,7 @@ interface TaskFormProps {
   settlement: Settlement
   /** Omit it to create a task. */
   task?: Task
+  refusalId?: string
 }
 
 const CREATABLE_KINDS = ['General', 'Inspection'] as const
@@ -37,10 +38,10 @@ const getInputProps = (
   submitBehavior: 'blurAndSubmit',
 })
 
-export const TaskForm = ({ settlement, task }: TaskFormProps): ReactElement => {
-  const { form, submitForm } = useTaskForm(settlement.id, task)
+export const TaskForm = ({ settlement, task, refusalId }: TaskFormProps): ReactElement => {
+  const { form, refusal, submitForm } = useTaskForm(settlement.id, task, refusalId)
   const { control, setValue } = form
-  const { dirtyFields } = form.formState
+  const { dirtyFields, defaultValues } = form.formState
   const [kind, title, assigneeId] = useWatch({ control, name: ['kind', 'title', 'assigneeId'] })
 
   const assignee = settlement.members.find(({ userId }) => userId === assigneeId)
@@ -49,7 +50,9 @@ export const TaskForm = ({ settlement, task }: TaskFormProps): ReactElement => {
 
   return (
     <FormProvider {...form}>
-      <FormScreen footer={<TaskFormFooter label={submitLabel} onPress={submitForm} />}>
+      <FormScreen
+        footer={<TaskFormFooter label={submitLabel} refusal={refusal} onPress={submitForm} />}
+      >
         {!task && settlement.permissions.canCreateInspection && (
           <FilterChips
             options={CREATABLE_KINDS.map((value) => ({
@@ -68,7 +71,7 @@ export const TaskForm = ({ settlement, task }: TaskFormProps): ReactElement => {
             requiredMessage: translate('tasks.form.titleRequired'),
             maxCharacters: characterLimits.title,
           })}
-          {...getInputProps(task?.title)}
+          {...getInputProps(defaultValues?.title)}
         />
         {!task && (
           <FilterChips
@@ -98,7 +101,7 @@ export const TaskForm = ({ settlement, task }: TaskFormProps): ReactElement => {
             name="location"
             label={translate('tasks.form.location')}
             rules={buildTextRules({ maxCharacters: characterLimits.note })}
-            {...getInputProps(task?.location)}
+            {...getInputProps(defaultValues?.location)}
           />
         )}
         {assignee && startsNewReminders && (

@@ -7,15 +7,15 @@ import { EditTaskForm } from '@/screens/tasks/EditTaskForm'
 import { TaskForm } from '@/screens/tasks/TaskForm'
 
 export const TaskFormScreen = ({ route }: RootScreenProps<'TaskForm'>): ReactElement => {
-  const { settlementId, taskId } = route.params
+  const { settlementId, taskId, refusalId } = route.params
 
   return (
     <QueryScreen query={useSettlement(settlementId)}>
       {(settlement) =>
         taskId ? (
-          <EditTaskForm settlement={settlement} taskId={taskId} />
+          <EditTaskForm settlement={settlement} taskId={taskId} refusalId={refusalId} />
         ) : (
-          <TaskForm settlement={settlement} />
+          <TaskForm settlement={settlement} refusalId={refusalId} />
         )
       }
     </QueryScreen>

@@ -21,12 +21,12 @@ interface TaskListInput {
 }
 
 const URGENCIES = ['overdue', 'dueSoon', 'later'] as const
-const JUST_DONE_MINUTES = 5
+const RECENT_COMPLETION_MINUTES = 5
 
 const getDoneTime = ({ doneAt, dueAt }: Task): string => doneAt ?? dueAt
 
-const isJustDone = (task: ListedTask, now: Date): boolean =>
-  task.isWaitingToSync || differenceInMinutes(now, getDoneTime(task)) < JUST_DONE_MINUTES
+const isRecentlyCompleted = (task: ListedTask, now: Date): boolean =>
+  task.isWaitingToSync || differenceInMinutes(now, getDoneTime(task)) < RECENT_COMPLETION_MINUTES
 
 const groupByUrgency = (tasks: ListedTask[], now: Date): CardSection<ListedTask>[] =>
   URGENCIES.map((urgency) => {
@@ -61,7 +61,7 @@ export const buildTaskSections = ({
     {
       key: 'justDone',
       title: translate('tasks.list.justDone'),
-      data: doneTasks.filter((task) => matchesFilter(task) && isJustDone(task, now)),
+      data: doneTasks.filter((task) => matchesFilter(task) && isRecentlyCompleted(task, now)),
     },
     ...groupByUrgency(listedTasks, now),
   ]

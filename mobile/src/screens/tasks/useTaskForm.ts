@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
 
 import { useUser } from '@/context/SessionContext'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useEditActions } from '@/hooks/useEdits'
+import { useEditSubmit } from '@/hooks/useEditSubmit'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
+import { useRefusedTaskValues } from '@/hooks/useNotSaved'
 import { translate } from '@/lang/i18n'
+import type { Refusal } from '@/offline/edits/types'
 import {
   defaultDueValues,
   resolveDueAt,
@@ -23,47 +26,50 @@ interface TaskValues extends DueValues {
   location: string
 }
 
-const buildDefaultValues = (userId: string, task?: Task): TaskValues => ({
-  kind: task?.kind ?? 'General',
-  title: task?.title ?? '',
-  assigneeId: task?.assigneeId ?? userId,
-  location: task?.location ?? '',
-  ...(task ? toDueValues(task.dueAt) : defaultDueValues),
+const buildDefaultValues = (userId: string, task: Partial<Task>): TaskValues => ({
+  kind: task.kind ?? 'General',
+  title: task.title ?? '',
+  assigneeId: task.assigneeId ?? userId,
+  location: task.location ?? '',
+  ...(task.dueAt ? toDueValues(task.dueAt) : defaultDueValues),
 })
 
-/** Edits `task`, or creates a task when it is omitted. A successful submit closes the screen. */
+/** Edits `task`, or creates a task when it is omitted. The screen closes unless that is refused. */
 export const useTaskForm = (
   settlementId: string,
   task?: Task,
-): { form: UseFormReturn<TaskValues>; submitForm: () => Promise<void> } => {
+  refusalId?: string,
+): { form: UseFormReturn<TaskValues>; refusal?: Refusal; submitForm: () => Promise<void> } => {
   const navigation = useNavigation()
   const { createTask, updateTask } = useEditActions()
   const limitMessage = useTaskLimitMessage(settlementId)
-  // Edits are relative to the task as the form first showed it, so a concurrent change is kept.
-  const [seenTask] = useState(task)
-  const form = useForm({ defaultValues: buildDefaultValues(useUser().id, seenTask) })
+  const { refusedValues, removeRefusal } = useRefusedTaskValues(refusalId)
+  const initialTask = { ...task, ...refusedValues }
+  const form = useForm({ defaultValues: buildDefaultValues(useUser().id, initialTask) })
   const releaseGuard = useDiscardGuard(form.formState.isDirty)
 
-  const saveTask = ({ kind, title, assigneeId, location, ...dueValues }: TaskValues): void => {
-    const fields = {
-      title,
-      assigneeId,
-      dueAt: resolveDueAt(dueValues, seenTask?.dueAt),
-      location: kind === 'Inspection' ? location : undefined,
-    }
-    if (seenTask) return updateTask(seenTask, fields)
-
-    const createdTask = createTask({ ...fields, settlementId, kind })
-    showSuccessToast(translate('tasks.form.createdToast'), createdTask.title)
-  }
-
-  const submitForm = form.handleSubmit((values) => {
-    if (!seenTask && limitMessage) return form.setError('root', { message: limitMessage })
-
-    saveTask(values)
+  const { baseRecord, refusal, submitEdit } = useEditSubmit(task, () => {
+    if (!task)
+      showSuccessToast(translate('tasks.form.createdToast'), form.getValues('title').trim())
+    removeRefusal()
     releaseGuard()
     navigation.goBack()
   })
 
-  return { form, submitForm }
+  const submitForm = useFormSubmit(form, ({ kind, title, assigneeId, location, ...dueValues }) => {
+    if (!baseRecord && limitMessage) return form.setError('root', { message: limitMessage })
+
+    const fields = {
+      title,
+      assigneeId,
+      dueAt: resolveDueAt(dueValues, baseRecord?.dueAt),
+      location: kind === 'Inspection' ? location : undefined,
+    }
+    return submitEdit((listener) => {
+      if (baseRecord) updateTask(baseRecord, fields, listener)
+      else createTask({ ...fields, settlementId, kind }, listener)
+    })
+  })
+
+  return { form, refusal, submitForm }
 }

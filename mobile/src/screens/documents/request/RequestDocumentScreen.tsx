@@ -25,6 +25,7 @@ export const RequestDocumentScreen = ({
         settlement={settlement}
         otherMembers={otherMembers}
         defaultAssignee={defaultAssignee}
+        refusalId={route.params.refusalId}
       />
     ) : (
       <ScrollScreen>

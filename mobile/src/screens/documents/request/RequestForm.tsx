@@ -20,6 +20,7 @@ interface RequestFormProps {
   settlement: Settlement
   otherMembers: readonly Member[]
   defaultAssignee: Member
+  refusalId?: string
 }
 
 /** `Other` has no suggestion, because only the requester can say what they need. */
@@ -30,8 +31,13 @@ export const RequestForm = ({
   settlement,
   otherMembers,
   defaultAssignee,
+  refusalId,
 }: RequestFormProps): ReactElement => {
-  const { form, submitForm } = useRequestForm(settlement.id, defaultAssignee.userId)
+  const { form, refusal, submitForm } = useRequestForm(
+    settlement,
+    defaultAssignee.userId,
+    refusalId,
+  )
   const { control, getValues, setValue } = form
   const { isSubmitted } = form.formState
   const [type, assigneeId] = useWatch({ control, name: ['type', 'assigneeId'] })
@@ -49,7 +55,11 @@ export const RequestForm = ({
     <FormProvider {...form}>
       <FormScreen
         footer={
-          <TaskFormFooter label={translate('documents.request.submit')} onPress={submitForm} />
+          <TaskFormFooter
+            label={translate('documents.request.submit')}
+            refusal={refusal}
+            onPress={submitForm}
+          />
         }
       >
         <DocumentTypeField onChange={replaceSuggestedTitle} />

@@ -3,11 +3,19 @@ import { useForm, type UseFormReturn } from 'react-hook-form'
 
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useEditActions } from '@/hooks/useEdits'
-import { useIsOnline } from '@/hooks/useIsOnline'
+import { useEditSubmit } from '@/hooks/useEditSubmit'
+import { useFormSubmit } from '@/hooks/useFormSubmit'
+import { useRefusedTaskValues } from '@/hooks/useNotSaved'
 import { translate } from '@/lang/i18n'
-import { defaultDueValues, resolveDueAt, type DueValues } from '@/screens/tasks/dueValues'
+import type { Refusal } from '@/offline/edits/types'
+import {
+  defaultDueValues,
+  resolveDueAt,
+  toDueValues,
+  type DueValues,
+} from '@/screens/tasks/dueValues'
 import { useTaskLimitMessage } from '@/screens/tasks/useTaskLimitMessage'
-import type { DocumentType } from '@/types/api'
+import type { DocumentType, Settlement } from '@/types/api'
 import { showSuccessToast } from '@/utils/toast'
 
 interface RequestValues extends DueValues {
@@ -16,36 +24,44 @@ interface RequestValues extends DueValues {
   assigneeId: string
 }
 
-/** A request is a task, so it is queued and works offline. A successful submit closes the screen. */
+/** A request is a task, so it is queued and works offline. The screen closes unless it is refused. */
 export const useRequestForm = (
-  settlementId: string,
+  { id: settlementId, members }: Settlement,
   defaultAssigneeId: string,
-): { form: UseFormReturn<RequestValues>; submitForm: () => Promise<void> } => {
+  refusalId?: string,
+): { form: UseFormReturn<RequestValues>; refusal?: Refusal; submitForm: () => Promise<void> } => {
   const navigation = useNavigation()
-  const isOnline = useIsOnline()
   const { createTask } = useEditActions()
   const limitMessage = useTaskLimitMessage(settlementId)
+  const { refusedValues, removeRefusal } = useRefusedTaskValues(refusalId)
   const form = useForm<RequestValues>({
-    defaultValues: { type: null, title: '', assigneeId: defaultAssigneeId, ...defaultDueValues },
+    defaultValues: {
+      type: refusedValues.linkedDocType ?? null,
+      title: refusedValues.title ?? '',
+      assigneeId: refusedValues.assigneeId ?? defaultAssigneeId,
+      ...(refusedValues.dueAt ? toDueValues(refusedValues.dueAt) : defaultDueValues),
+    },
   })
   const releaseGuard = useDiscardGuard(form.formState.isDirty)
 
-  const submitForm = form.handleSubmit(({ type, title, assigneeId, ...dueValues }) => {
-    if (limitMessage) return form.setError('root', { message: limitMessage })
-
-    const request = createTask({
-      settlementId,
-      kind: 'DocumentRequest',
-      linkedDocType: type,
-      title,
-      assigneeId,
-      dueAt: resolveDueAt(dueValues),
-    })
-    const titleKey = isOnline ? 'documents.request.sent' : 'documents.vault.waitingToSync'
-    showSuccessToast(translate(titleKey, { name: request.assignee.shortName }), request.title)
+  const { refusal, submitEdit } = useEditSubmit(undefined, ({ isSaved }) => {
+    const { title, assigneeId } = form.getValues()
+    const name = members.find(({ userId }) => userId === assigneeId)?.shortName
+    const titleKey = isSaved ? 'documents.request.sent' : 'documents.vault.waitingToSync'
+    showSuccessToast(translate(titleKey, { name }), title.trim())
+    removeRefusal()
     releaseGuard()
     navigation.goBack()
   })
 
-  return { form, submitForm }
+  const submitForm = useFormSubmit(form, ({ type, title, assigneeId, ...dueValues }) => {
+    if (limitMessage) return form.setError('root', { message: limitMessage })
+
+    const fields = { settlementId, title, assigneeId, dueAt: resolveDueAt(dueValues) }
+    return submitEdit((listener) =>
+      createTask({ ...fields, kind: 'DocumentRequest', linkedDocType: type }, listener),
+    )
+  })
+
+  return { form, refusal, submitForm }
 }

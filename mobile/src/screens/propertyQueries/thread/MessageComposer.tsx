@@ -3,9 +3,7 @@ import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
 
 import { IconButton } from '@/components/buttons/IconButton'
 import { FieldMessage } from '@/components/form/FieldMessage'
-import { OfflineNote } from '@/components/sync/OfflineNote'
 import { radii, sizes, spacing, typography } from '@/config/theme'
-import { useIsOnline } from '@/hooks/useIsOnline'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
 import { formatNumber } from '@/utils/locale'
@@ -14,7 +12,7 @@ import { characterLimits } from '@/utils/validation'
 
 interface MessageComposerProps {
   text: string
-  /** False while the thread could not show an unsent message. */
+  /** False while the thread is read-only, or could not show an unsent message. */
   canSend: boolean
   onChange: (text: string) => void
   /** Receives the trimmed text. */
@@ -29,7 +27,6 @@ export const MessageComposer = ({
 }: MessageComposerProps): ReactElement => {
   const { colors, tones } = useTheme()
   const { fontScale } = useWindowDimensions()
-  const isOnline = useIsOnline()
   const body = text.trim()
   const characterCount = countCharacters(body)
   const isTooLong = characterCount > characterLimits.note
@@ -39,44 +36,41 @@ export const MessageComposer = ({
   }
 
   return (
-    <>
-      <OfflineNote text={translate('propertyQueries.thread.offline')} />
-      <View>
-        <View style={styles.row}>
-          <TextInput
-            aria-label={translate('propertyQueries.thread.reply')}
-            placeholder={translate('propertyQueries.thread.reply')}
-            placeholderTextColor={tones.neutral.color}
-            cursorColor={tones.primary.color}
-            multiline
-            value={text}
-            onChangeText={onChange}
-            style={[
-              styles.input,
-              {
-                color: colors.text,
-                backgroundColor: colors.background,
-                borderColor: isTooLong ? tones.danger.color : colors.border,
-              },
-              text === '' && { height: sizes.touchTarget * fontScale },
-            ]}
-          />
-          <IconButton
-            icon="send"
-            label={translate('propertyQueries.thread.send')}
-            isFilled
-            disabled={!canSend || !isOnline || body === '' || isTooLong}
-            onPress={() => onSend(body)}
-          />
-        </View>
-        {body !== '' && (
-          <FieldMessage
-            error={isTooLong ? translate('common.form.tooLong', counts) : undefined}
-            counterText={translate('common.form.characterCount', counts)}
-          />
-        )}
+    <View>
+      <View style={styles.row}>
+        <TextInput
+          aria-label={translate('propertyQueries.thread.reply')}
+          placeholder={translate('propertyQueries.thread.reply')}
+          placeholderTextColor={tones.neutral.color}
+          cursorColor={tones.primary.color}
+          multiline
+          value={text}
+          onChangeText={onChange}
+          style={[
+            styles.input,
+            {
+              color: colors.text,
+              backgroundColor: colors.background,
+              borderColor: isTooLong ? tones.danger.color : colors.border,
+            },
+            text === '' && { height: sizes.touchTarget * fontScale },
+          ]}
+        />
+        <IconButton
+          icon="send"
+          label={translate('propertyQueries.thread.send')}
+          isFilled
+          disabled={!canSend || body === '' || isTooLong}
+          onPress={() => onSend(body)}
+        />
       </View>
-    </>
+      {body !== '' && (
+        <FieldMessage
+          error={isTooLong ? translate('common.form.tooLong', counts) : undefined}
+          counterText={translate('common.form.characterCount', counts)}
+        />
+      )}
+    </View>
   )
 }
 

@@ -5,43 +5,42 @@ import { Spinner } from '@/components/states/Spinner'
 import { spacing } from '@/config/theme'
 import { useNow } from '@/context/ClockContext'
 import type { PagedQueryState } from '@/hooks/queryState'
+import { useUnsentMessages } from '@/hooks/useEdits'
+import type { MessageEdit } from '@/offline/edits/types'
 import { SentMessageRow } from '@/screens/propertyQueries/thread/SentMessageRow'
 import { UnsentMessageRow } from '@/screens/propertyQueries/thread/UnsentMessageRow'
-import type {
-  MessageOutbox,
-  UnsentMessage,
-} from '@/screens/propertyQueries/thread/useMessageOutbox'
 import type { Member, QueryMessage } from '@/types/api'
 import { groupByDay } from '@/utils/daySections'
 
 interface MessageListProps {
   ref: Ref<FlatList>
+  queryId: string
   messagesQuery: PagedQueryState<QueryMessage>
-  outbox: MessageOutbox
   members?: readonly Member[]
 }
 
 /** Inverted, so that it opens at the newest message and loads older ones upwards. */
 export const MessageList = ({
   ref,
+  queryId,
   messagesQuery,
-  outbox,
   members,
 }: MessageListProps): ReactElement => {
   const now = useNow()
   const { data: sentMessages = [], loadMore, isLoadingMore } = messagesQuery
+  const unsentMessages = useUnsentMessages(queryId, sentMessages)
   const days = groupByDay(sentMessages, ({ createdAt }) => createdAt, now)
   const dayTitlesByMessageId = new Map(days.map(({ data, title }) => [data.at(-1)?.id, title]))
 
   return (
-    <FlatList<QueryMessage | UnsentMessage>
+    <FlatList<QueryMessage | MessageEdit>
       ref={ref}
       inverted
-      data={[...outbox.unsentMessages, ...sentMessages]}
+      data={[...unsentMessages, ...sentMessages]}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) =>
-        'hasFailed' in item ? (
-          <UnsentMessageRow message={item} outbox={outbox} />
+        'text' in item ? (
+          <UnsentMessageRow edit={item} />
         ) : (
           <SentMessageRow
             message={item}

@@ -1,11 +1,12 @@
-import { useRef, useState, type ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import type { FlatList } from 'react-native'
 
 import { FootNote } from '@/components/FootNote'
 import { KeyboardScreen } from '@/components/layout/KeyboardScreen'
 import { ScreenFooter } from '@/components/layout/ScreenFooter'
 import { QueryScreen } from '@/components/sync/QueryScreen'
-import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useDraft } from '@/hooks/useDraft'
+import { useEditActions } from '@/hooks/useEdits'
 import { useQueryMessages } from '@/hooks/usePropertyQueries'
 import { useSettlement } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
@@ -13,7 +14,6 @@ import { MessageComposer } from '@/screens/propertyQueries/thread/MessageCompose
 import { MessageList } from '@/screens/propertyQueries/thread/MessageList'
 import { MessagesSkeleton } from '@/screens/propertyQueries/thread/MessagesSkeleton'
 import { ThreadHeader } from '@/screens/propertyQueries/thread/ThreadHeader'
-import { useMessageOutbox } from '@/screens/propertyQueries/thread/useMessageOutbox'
 import type { PropertyQuery } from '@/types/api'
 
 interface ThreadProps {
@@ -24,14 +24,13 @@ export const Thread = ({ propertyQuery }: ThreadProps): ReactElement => {
   const { id, settlementId, permissions } = propertyQuery
   const { data: settlement } = useSettlement(settlementId)
   const messagesQuery = useQueryMessages(settlementId, id)
-  const outbox = useMessageOutbox(propertyQuery, messagesQuery.data)
-  const [draft, setDraft] = useState('')
+  const { sendMessage } = useEditActions()
+  const [draft, saveDraft] = useDraft(settlementId, id)
   const listRef = useRef<FlatList>(null)
-  useDiscardGuard(draft.trim() !== '' || outbox.unsentMessages.length > 0)
 
   const sendDraft = (body: string): void => {
-    outbox.sendMessage(body)
-    setDraft('')
+    sendMessage('createQueryMessage', propertyQuery, body)
+    saveDraft('')
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }
 
@@ -42,21 +41,22 @@ export const Thread = ({ propertyQuery }: ThreadProps): ReactElement => {
         {() => (
           <MessageList
             ref={listRef}
+            queryId={id}
             messagesQuery={messagesQuery}
-            outbox={outbox}
             members={settlement?.members}
           />
         )}
       </QueryScreen>
       <ScreenFooter>
-        {permissions.canReply ? (
+        {(permissions.canReply || draft !== '') && (
           <MessageComposer
             text={draft}
-            canSend={messagesQuery.status === 'ready'}
-            onChange={setDraft}
+            canSend={permissions.canReply && messagesQuery.status === 'ready'}
+            onChange={saveDraft}
             onSend={sendDraft}
           />
-        ) : (
+        )}
+        {!permissions.canReply && (
           <FootNote icon="lock" text={translate('propertyQueries.thread.closed')} isCentered />
         )}
       </ScreenFooter>

@@ -4,35 +4,33 @@ import { StyleSheet, View } from 'react-native'
 import { TextButton } from '@/components/buttons/TextButton'
 import { FootNote } from '@/components/FootNote'
 import { spacing } from '@/config/theme'
+import { useSyncEngine } from '@/context/SessionContext'
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard'
 import { useIsOnline } from '@/hooks/useIsOnline'
+import { useStore } from '@/hooks/useStore'
 import { translate } from '@/lang/i18n'
+import type { MessageEdit } from '@/offline/edits/types'
 import { MessageBubble } from '@/screens/propertyQueries/thread/MessageBubble'
-import type {
-  MessageOutbox,
-  UnsentMessage,
-} from '@/screens/propertyQueries/thread/useMessageOutbox'
 
 interface UnsentMessageRowProps {
-  message: UnsentMessage
-  outbox: MessageOutbox
+  edit: MessageEdit
 }
 
-export const UnsentMessageRow = ({ message, outbox }: UnsentMessageRowProps): ReactElement => {
+export const UnsentMessageRow = ({ edit }: UnsentMessageRowProps): ReactElement => {
+  const engine = useSyncEngine()
   const isOnline = useIsOnline()
   const confirmDiscard = useConfirmDiscard()
+  const hasFailed = useStore(engine.queue.failureCount) > 0 && isOnline
+  const captionKey = isOnline ? 'propertyQueries.thread.sending' : 'propertyQueries.thread.waiting'
 
   const discardMessage = async (): Promise<void> => {
-    if (await confirmDiscard()) outbox.discardMessage(message)
+    if (await confirmDiscard()) engine.discardEdit(edit)
   }
 
   return (
     <View style={styles.row}>
-      <MessageBubble
-        body={message.body}
-        caption={message.hasFailed ? undefined : translate('propertyQueries.thread.sending')}
-      />
-      {message.hasFailed && (
+      <MessageBubble body={edit.text} caption={hasFailed ? undefined : translate(captionKey)} />
+      {hasFailed && (
         <View style={styles.actions}>
           <FootNote icon="error" tone="danger" text={translate('propertyQueries.thread.notSent')} />
           <TextButton
@@ -44,8 +42,7 @@ export const UnsentMessageRow = ({ message, outbox }: UnsentMessageRowProps): Re
           <TextButton
             label={translate('common.retry')}
             aria-label={translate('propertyQueries.thread.retry')}
-            disabled={!isOnline}
-            onPress={() => outbox.retryMessage(message)}
+            onPress={() => engine.retryEdits()}
           />
         </View>
       )}

@@ -3,21 +3,17 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
 import { TextButton } from '@/components/buttons/TextButton'
-import { ReasonSheet } from '@/components/overlays/ReasonSheet'
 import { spacing } from '@/config/theme'
 import { useEditActions } from '@/hooks/useEdits'
 import { translate } from '@/lang/i18n'
+import { BlockStageSheet } from '@/screens/stages/detail/BlockStageSheet'
 import { useStageCompletion } from '@/screens/stages/detail/useStageCompletion'
 import type { StageProps } from '@/screens/stages/types'
-import type { Stage } from '@/types/api'
-
-const MIN_BLOCKED_REASON_LENGTH = 5
 
 export const OpenStageActions = ({ settlement, stage }: StageProps): ReactElement => {
   const { updateStage } = useEditActions()
   const completeStage = useStageCompletion(settlement, stage)
-  // The stage as it was when the sheet opened, so that a concurrent change is a conflict.
-  const [seenStage, setSeenStage] = useState<Stage | null>(null)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
   const isBlocked = stage.status === 'Blocked'
 
   const startStage = (): void => {
@@ -40,7 +36,7 @@ export const OpenStageActions = ({ settlement, stage }: StageProps): ReactElemen
         <TextButton
           icon={isBlocked ? 'edit' : 'block'}
           label={translate(isBlocked ? 'stages.actions.editReason' : 'stages.actions.block')}
-          onPress={() => setSeenStage(stage)}
+          onPress={() => setIsSheetOpen(true)}
         />
       </View>
       <Button
@@ -48,22 +44,7 @@ export const OpenStageActions = ({ settlement, stage }: StageProps): ReactElemen
         label={translate('stages.actions.complete')}
         onPress={() => completeStage()}
       />
-      {seenStage && (
-        <ReasonSheet
-          isVisible
-          title={translate('stages.block.title')}
-          label={translate('stages.block.reason')}
-          helperText={translate('stages.block.reasonHelp')}
-          submitLabel={translate(isBlocked ? 'common.save' : 'stages.actions.block')}
-          defaultValue={seenStage.blockedReason ?? ''}
-          minLength={MIN_BLOCKED_REASON_LENGTH}
-          onSubmit={(blockedReason) => {
-            updateStage(seenStage, { status: 'Blocked', blockedReason })
-            setSeenStage(null)
-          }}
-          onClose={() => setSeenStage(null)}
-        />
-      )}
+      {isSheetOpen && <BlockStageSheet stage={stage} onClose={() => setIsSheetOpen(false)} />}
     </>
   )
 }

@@ -1,0 +1,73 @@
+import type { QueryClient } from '@tanstack/react-query'
+import type { AxiosInstance } from 'axios'
+
+import { queryKeys } from '@/offline/cache/queryKeys'
+import { updateCachedRows, upsertRow } from '@/offline/cache/rows'
+import type { QueuedEdit } from '@/offline/edits/types'
+import { writeEditToCache } from '@/offline/edits/writeEditToCache'
+import { createQueryMessage } from '@/services/propertyQueryService'
+import { updateStage } from '@/services/stageService'
+import { createTask, deleteTask, updateTask } from '@/services/taskService'
+import type { QueryMessage, RecordKind } from '@/types/api'
+
+type EditsByKind = { [Edit in QueuedEdit as Edit['kind']]: Edit }
+
+/** Makes the server's response part of the cached data. */
+type CacheWrite = (queryClient: QueryClient) => void
+
+interface EditKind<Edit> {
+  /** The kind of the record `edit.recordId`, which decides what is refetched. */
+  recordKind: RecordKind
+  /** Must be harmless to repeat for the same edit. */
+  send: (http: AxiosInstance, edit: Edit) => Promise<CacheWrite>
+}
+
+const editKinds: { [Kind in keyof EditsByKind]: EditKind<EditsByKind[Kind]> } = {
+  createTask: {
+    recordKind: 'Task',
+    send: async (http, edit) => {
+      const task = await createTask(http, edit.body)
+      return (queryClient) => writeEditToCache(queryClient, { ...edit, task })
+    },
+  },
+  updateTask: {
+    recordKind: 'Task',
+    send: async (http, edit) => {
+      const task = await updateTask(http, edit.recordId, edit.body, edit.id)
+      return (queryClient) => writeEditToCache(queryClient, { ...edit, task, patch: task })
+    },
+  },
+  deleteTask: {
+    recordKind: 'Task',
+    send: async (http, edit) => {
+      await deleteTask(http, edit.recordId, edit.body)
+      return (queryClient) => writeEditToCache(queryClient, edit)
+    },
+  },
+  updateStage: {
+    recordKind: 'Stage',
+    send: async (http, edit) => {
+      const stage = await updateStage(http, edit.recordId, edit.body, edit.id)
+      return (queryClient) => writeEditToCache(queryClient, { ...edit, patch: stage })
+    },
+  },
+  createQueryMessage: {
+    recordKind: 'Query',
+    send: async (http, { id, settlementId, recordId, text }) => {
+      const message = await createQueryMessage(http, recordId, { id, body: text })
+      const queryKey = queryKeys.queryMessages(settlementId, recordId)
+      return (queryClient) =>
+        updateCachedRows<QueryMessage>(queryClient, queryKey, (rows) => upsertRow(rows, message))
+    },
+  },
+}
+
+export const getRecordKind = ({ kind }: QueuedEdit): RecordKind => editKinds[kind].recordKind
+
+export const sendEdit = <Kind extends keyof EditsByKind>(
+  http: AxiosInstance,
+  edit: EditsByKind[Kind] & { kind: Kind },
+): Promise<CacheWrite> => {
+  const editKind: EditKind<EditsByKind[Kind]> = editKinds[edit.kind as Kind]
+  return editKind.send(http, edit)
+}
