@@ -64,7 +64,7 @@ it('downloads from the list in one tap', async () => {
 
 it('shows why a download failed', async () => {
   const { server } = await renderVault()
-  server.refuseNext('downloadDocument', 500, {
+  server.refuseNext('getFileInfo', 500, {
     code: 'FILE_CORRUPT',
     message: 'The stored file is damaged.',
   })

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Image } from 'react-native'
 
 import { createFakeGateways } from '../../../dev/createFakeGateways'
 import { buildDocument, SETTLEMENT_ID } from '../../../dev/server/builders'
@@ -11,7 +12,11 @@ const image = buildDocument({ title: 'Passport', fileName: 'Scan.jpg', mimeType:
 
 let server: InMemoryServer
 
+const setImageSize = (width: number, height: number) =>
+  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSize) => onSize(width, height))
+
 beforeEach(() => {
+  setImageSize(2000, 3000)
   server = new InMemoryServer({ documents: [pdf, image] })
 })
 
@@ -33,6 +38,19 @@ describe('an image', () => {
     expect(gateways.files.downloads).toMatchObject([
       { url: `${server.gateway.apiUrl}/documents/${image.id}/file?version=1&purpose=View` },
     ])
+  })
+
+  it.each([
+    [3000, 'none'],
+    [30_000, 'resize'],
+  ])('that is %i pixels high is decoded with resizeMethod %s', async (height, resizeMethod) => {
+    setImageSize(2000, height)
+
+    await renderDetail(image)
+
+    await waitFor(() =>
+      expect(screen.getByLabelText('Image of Passport')).toHaveProp('resizeMethod', resizeMethod),
+    )
   })
 
   it('zooms on the whole screen without a second download', async () => {
