@@ -1,7 +1,11 @@
+import { jest } from '@jest/globals'
+
 import { createDependencies } from '../../src/dependencies.js'
 import { dispatchDueAlerts } from '../../src/jobs/dispatchDueAlerts.js'
 import { lockSettlement } from '../../src/models/settlements.js'
+import { createAccount } from '../support/accounts.js'
 import {
+  DATE_DUE_AT_HOUR_80,
   dispatchAlertsAtHour,
   dispatchAlertsAtHours,
   listAlertThresholds,
@@ -10,7 +14,7 @@ import { getTimeInHours } from '../support/clock.js'
 import { createSettlement } from '../support/settlements.js'
 import { createTask } from '../support/tasks.js'
 import { createTeam } from '../support/team.js'
-import { database, dependencies, settings } from '../support/testServer.js'
+import { database, dependencies, logLines, settings } from '../support/testServer.js'
 
 const dispatchDuringWrite = ({ id }: { id: string }, hourCount: number) =>
   database.runSystemTransaction(async (transaction) => {
@@ -32,7 +36,7 @@ it('sends one overdue alert when two connection pools run the job at once', asyn
   const task = await createTask(buyer, settlement)
   const secondDependencies = await createDependencies(settings, dependencies.logger)
   // This run connects the second pool, so that the two runs below overlap.
-  await dispatchDueAlerts(secondDependencies, getTimeInHours(0))
+  await dispatchDueAlerts(secondDependencies, getTimeInHours(-1))
 
   await Promise.all([
     dispatchDueAlerts(dependencies, getTimeInHours(72)),
@@ -69,4 +73,51 @@ it('sends the alerts of a locked settlement on the next run', async () => {
   await dispatchAlertsAtHour(72)
 
   expect(await listAlertThresholds(buyer, task)).toEqual(['Overdue'])
+})
+
+it('opens no transaction while no alert is due', async () => {
+  const runSystemTransaction = jest.fn<typeof database.runSystemTransaction>()
+  const idleDependencies = { ...dependencies, database: { ...database, runSystemTransaction } }
+
+  await dispatchDueAlerts(idleDependencies, getTimeInHours(-1))
+
+  expect(runSystemTransaction).not.toHaveBeenCalled()
+})
+
+describe('a settlement whose time zone PostgreSQL does not know', () => {
+  const saveTimeZone = ({ id }: { id: string }, timeZone: string) =>
+    database.system.execute('UPDATE settlements SET time_zone = $2 WHERE id = $1', [id, timeZone])
+
+  const dispatchWithFailingSettlement = async () => {
+    const buyer = await createAccount()
+    const fields = { targetDate: DATE_DUE_AT_HOUR_80 }
+    const failingSettlement = await createSettlement(buyer, fields)
+    const otherSettlement = await createSettlement(buyer, fields)
+    await saveTimeZone(failingSettlement, 'Europe/Atlantis')
+    await dispatchAlertsAtHour(80)
+    await saveTimeZone(failingSettlement, 'Europe/London')
+    return { buyer, failingSettlement, otherSettlement }
+  }
+
+  it('delays no alert of another settlement', async () => {
+    const { buyer, otherSettlement } = await dispatchWithFailingSettlement()
+
+    expect(await listAlertThresholds(buyer, otherSettlement)).toEqual(['Overdue'])
+  })
+
+  it('is logged by id', async () => {
+    const { failingSettlement } = await dispatchWithFailingSettlement()
+
+    expect(logLines.map((line) => JSON.parse(line))).toContainEqual(
+      expect.objectContaining({ level: 'error', settlementId: failingSettlement.id }),
+    )
+  })
+
+  it('gets its alerts on a later run, once it is repaired', async () => {
+    const { buyer, failingSettlement } = await dispatchWithFailingSettlement()
+
+    await dispatchAlertsAtHour(81)
+
+    expect(await listAlertThresholds(buyer, failingSettlement)).toEqual(['Overdue'])
+  })
 })

@@ -30,6 +30,16 @@ describe('a task alert', () => {
     expect(await listResolutions(adviser)).toEqual([expected])
   })
 
+  it('stays Moved beside the new alert once the task moves away and back', async () => {
+    const { buyer, adviser, task } = await createAlertedTask()
+    await updateTask(buyer, task, { dueAt: getTimeInHours(200) })
+    await updateTask(buyer, task, { dueAt: task.dueAt })
+
+    await dispatchAlertsAtHour(24)
+
+    expect(await listResolutions(adviser)).toEqual([null, 'Moved'])
+  })
+
   it('is Deleted with its task', async () => {
     const { buyer, adviser, task } = await createAlertedTask()
 

@@ -99,6 +99,15 @@ describe('GET /me/deadline-counts', () => {
     expect(body).toEqual({ overdue: 1, dueSoon: 3, later: 2 })
   })
 
+  it('counts a Monday deadline as due soon on Friday, and a Tuesday one as later', async () => {
+    const { buyer, settlement } = await createTeam('Buyer', { targetDate: '2027-01-12' })
+    await createTask(buyer, settlement, { dueAt: '2027-01-11T17:00:00Z' })
+
+    const { body } = await buyer.get('/me/deadline-counts').expect(200)
+
+    expect(body).toEqual({ overdue: 0, dueSoon: 1, later: 1 })
+  })
+
   it('counts Waiting tasks at the current time', async () => {
     const { buyer, lawyer, settlement } = await createTeam()
     await createTask(lawyer, settlement, { assigneeId: buyer.id, dueAt: getTimeInHours(72) })

@@ -1,9 +1,14 @@
+import type { Response } from 'supertest'
+
+import { MAX_TITLE_LENGTH } from '../../src/config/limits.js'
 import type { Account } from '../support/accounts.js'
 import { dispatchAlertsAtHour } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
 import { listItems } from '../support/lists.js'
 import { createTask, getTask, updateTask } from '../support/tasks.js'
 import { createTeam } from '../support/team.js'
+
+const HOURS_PER_WEEK = 168
 
 const formatHour = (hourCount: number) => getTimeInHours(hourCount).toISOString()
 
@@ -27,9 +32,14 @@ describe('GET /me/scheduled-alerts', () => {
   it('counts elapsed hours across a daylight saving change', async () => {
     const { buyer } = await createTeam('Buyer', { targetDate: '2027-03-29' })
 
-    const [firstAlert] = await listItems(buyer, '/me/scheduled-alerts')
+    const alerts = await listItems(buyer, '/me/scheduled-alerts')
 
-    expect(firstAlert.sendAt).toBe('2027-03-27T16:00:00.000Z')
+    expect(alerts.map(({ sendAt }) => sendAt)).toEqual([
+      '2027-03-26T09:00:00.000Z',
+      '2027-03-27T16:00:00.000Z',
+      '2027-03-28T16:00:00.000Z',
+      '2027-03-29T16:00:00.000Z',
+    ])
   })
 
   it('omits a send time that has passed', async () => {
@@ -70,13 +80,44 @@ describe('GET /me/scheduled-alerts', () => {
   it('lists the next 60 send times', async () => {
     const { buyer, settlement } = await createTeam()
     for (let index = 1; index <= 21; index++) {
-      await createTask(buyer, settlement, { dueAt: getTimeInHours(index * 100) })
+      await createTask(buyer, settlement, { dueAt: getTimeInHours(index * HOURS_PER_WEEK) })
     }
 
     const alerts = await listItems(buyer, '/me/scheduled-alerts')
 
     expect(alerts).toHaveLength(60)
-    expect(alerts.at(-1).sendAt).toBe(formatHour(2000))
+    expect(alerts.at(-1).sendAt).toBe(formatHour(20 * HOURS_PER_WEEK))
+  })
+
+  describe('with more deadlines than fit in 100 KB', () => {
+    const TASKS_PER_DUE_TIME = 25
+    let response: Response
+
+    beforeAll(async () => {
+      const { buyer, settlement } = await createTeam()
+      const title = '🏠'.repeat(MAX_TITLE_LENGTH)
+      for (const dueAt of ['2027-01-14T17:00:00Z', '2027-01-21T17:00:00Z']) {
+        for (let index = 0; index < TASKS_PER_DUE_TIME; index++) {
+          await createTask(buyer, settlement, { title, dueAt })
+        }
+      }
+      response = await buyer.get('/me/scheduled-alerts').expect(200)
+    })
+
+    it('stays within that size', () => {
+      expect(Buffer.byteLength(response.text)).toBeLessThanOrEqual(100_000)
+    })
+
+    it('lists every deadline of the earliest alert', () => {
+      expect(response.body.items[0].deadlines).toHaveLength(TASKS_PER_DUE_TIME)
+    })
+
+    it('lists one deadline of a later alert, and counts all', () => {
+      expect(response.body.items[5]).toMatchObject({
+        deadlineCount: TASKS_PER_DUE_TIME,
+        deadlines: [{ threshold: 'Overdue' }],
+      })
+    })
   })
 
   it('is empty while deadlines are toggled off', async () => {
@@ -97,10 +138,21 @@ describe('the reminders of GET /tasks/{id}', () => {
     await dispatchAlertsAtHour(50)
 
     expect((await getTask(lawyer, task)).reminders).toEqual([
+      { threshold: 'LastWorkingDay', scheduledAt: formatHour(0), sentAt: null },
       { threshold: 'Due48h', scheduledAt: formatHour(24), sentAt: null },
       { threshold: 'Due24h', scheduledAt: formatHour(48), sentAt: formatHour(50) },
       { threshold: 'Overdue', scheduledAt: formatHour(72), sentAt: null },
     ])
+  })
+
+  it('show nothing as sent to a new assignee', async () => {
+    const { buyer, lawyer, settlement } = await createTeam()
+    const task = await createTask(buyer, settlement)
+    await dispatchAlertsAtHour(24)
+
+    await updateTask(buyer, task, { assigneeId: lawyer.id })
+
+    expect((await getTask(buyer, task)).reminders.filter(({ sentAt }) => sentAt)).toEqual([])
   })
 
   it('start again after a move', async () => {

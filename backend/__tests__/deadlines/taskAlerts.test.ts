@@ -26,9 +26,9 @@ describe('thresholds', () => {
 
   it('sends nothing 1 ms before the 48 h threshold', async () => {
     const { buyer, settlement } = await createTeam()
-    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(72) })
+    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(120) })
 
-    await dispatchDueAlerts(dependencies, subMilliseconds(getTimeInHours(24), 1))
+    await dispatchDueAlerts(dependencies, subMilliseconds(getTimeInHours(72), 1))
 
     expect(await listAlertThresholds(buyer, task)).toEqual([])
   })
@@ -48,9 +48,9 @@ describe('thresholds', () => {
 
   it('sends the 24 h alert alone after downtime from 50 h to 20 h before the due time', async () => {
     const { buyer, settlement } = await createTeam()
-    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(72) })
+    const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(120) })
 
-    await dispatchAlertsAtHours(22, 52, 53)
+    await dispatchAlertsAtHours(70, 100, 101)
 
     expect(await listAlertThresholds(buyer, task)).toEqual(['Due24h'])
   })
@@ -157,18 +157,18 @@ describe('changes to the task', () => {
     expect(await listAlertThresholds(buyer, task)).toEqual(['Due48h'])
   })
 
-  it('sends all three alerts again, each at its time, once an overdue task moves 72 h ahead', async () => {
+  it('sends all three alerts again, each at its time, once an overdue task moves 120 h ahead', async () => {
     const { buyer, settlement } = await createTeam()
     const task = await createTask(buyer, settlement, { dueAt: getTimeInHours(-1) })
     await dispatchAlertsAtHour(0)
 
-    await updateTask(buyer, task, { dueAt: getTimeInHours(72) })
-    await dispatchAlertsAtHours(23, 24, 47, 48, 71, 72)
+    await updateTask(buyer, task, { dueAt: getTimeInHours(120) })
+    await dispatchAlertsAtHours(71, 72, 95, 96, 119, 120)
 
     expect(await listUnreadNotifications(buyer)).toMatchObject([
-      { threshold: 'Overdue', createdAt: getTimeInHours(72).toISOString() },
-      { threshold: 'Due24h', createdAt: getTimeInHours(48).toISOString() },
-      { threshold: 'Due48h', createdAt: getTimeInHours(24).toISOString() },
+      { threshold: 'Overdue', createdAt: getTimeInHours(120).toISOString() },
+      { threshold: 'Due24h', createdAt: getTimeInHours(96).toISOString() },
+      { threshold: 'Due48h', createdAt: getTimeInHours(72).toISOString() },
       { threshold: 'Overdue', createdAt: getTimeInHours(0).toISOString() },
     ])
   })

@@ -2,12 +2,12 @@ import type { Transaction } from '../../src/database/database.js'
 import { pollUntil } from './polling.js'
 import { database } from './testServer.js'
 
-const hasWaitingConnection = async () => {
-  const rowCount = await database.system.execute(
+export const countWaitingConnections = () =>
+  database.system.execute(
     "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
   )
-  return rowCount > 0
-}
+
+const hasWaitingConnection = async () => (await countWaitingConnections()) > 0
 
 /** Runs `action` while `request` waits for the settlement's write lock. Returns the response. */
 export const runDuringWrite = async <Response>(
