@@ -190,3 +190,16 @@ it('starts a new set of alerts for the settlement date and the selected deadline
   expect(await listAlertThresholds(buyer, settlement)).toEqual(['Overdue', 'Due48h'])
   expect(await listAlertThresholds(buyer, task)).toEqual(['Overdue', 'Due48h'])
 })
+
+it('refuses the whole move when a reviewed deadline has another due time', async () => {
+  const { agent, lawyer, settlement, task } = await createTeamWithDeadlines()
+  await updateTask(lawyer, task, { dueAt: '2027-02-01T17:00:00Z' })
+
+  const { body } = await postReschedule(agent, settlement, {
+    deadlineIds: [task.id],
+    expectedDeadlines: [{ id: task.id, dueAt: task.dueAt }],
+  })
+
+  expect(body.code).toBe('EDIT_CONFLICT')
+  expect((await getSettlement(agent, settlement)).targetDate).toBe(settlement.targetDate)
+})

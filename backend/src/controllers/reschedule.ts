@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns'
+import { differenceInCalendarDays, isEqual, parseISO } from 'date-fns'
 
 import type { UserContext } from '../context.js'
 import {
@@ -44,12 +44,15 @@ const createMoveEvent = (deadline: ShiftedDeadlineRow): EventInput => {
 
 const moveDeadlines = async (
   scope: SettlementScope,
-  deadlineIds: string[],
-  dayOffset: number,
+  { targetDate, deadlineIds, expectedDeadlines }: RescheduleBody,
 ): Promise<void> => {
+  const dayOffset = getDayOffset(scope, targetDate)
   const deadlines = await selectShiftedDeadlines(scope.transaction, scope.settlement, dayOffset)
 
   for (const deadline of deadlines.filter(({ id }) => deadlineIds.includes(id))) {
+    const expectedDueAt = expectedDeadlines.find(({ id }) => id === deadline.id)?.dueAt
+    if (expectedDueAt && !isEqual(expectedDueAt, deadline.dueAt))
+      throw new ApiError('EDIT_CONFLICT')
     if (!isSupportedYear(deadline.newDueAt)) {
       throw createInputError({
         field: 'targetDate',
@@ -86,10 +89,11 @@ export const previewReschedule = (
 export const rescheduleSettlement = (
   context: UserContext,
   id: string,
-  { targetDate, reason, deadlineIds, expectedTargetDate }: RescheduleBody,
+  body: RescheduleBody,
 ): Promise<Settlement> =>
   writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
     assertWritePermitted(scope, getSettlementPermissions(scope).canReschedule)
+    const { targetDate, reason, expectedTargetDate } = body
     const currentDate = scope.settlement.targetDate
     const isOutdated = expectedTargetDate !== undefined && expectedTargetDate !== currentDate
     if (isOutdated && !(await isRepeatedMove(scope, targetDate))) {
@@ -97,7 +101,7 @@ export const rescheduleSettlement = (
     }
     if (targetDate === currentDate) return loadSettlement(scope)
 
-    await moveDeadlines(scope, deadlineIds, getDayOffset(scope, targetDate))
+    await moveDeadlines(scope, body)
     await recordSettlementEvent(scope, {
       type: 'SettlementRescheduled',
       details: { note: reason, dueChange: { unit: 'date', from: currentDate, to: targetDate } },

@@ -7,9 +7,12 @@ import {
   dateSchema,
   idInputSchema,
   idSchema,
+  timestampInputSchema,
   timestampSchema,
 } from './common.js'
 import { STAGE_KEYS } from './stages.js'
+
+const MAX_DEADLINE_COUNT = MAX_OPEN_TASK_COUNT + STAGE_KEYS.length
 
 export const reschedulePreviewQuerySchema = z.object({ targetDate: dateInputSchema })
 
@@ -41,12 +44,17 @@ export const rescheduleSchema = z
     reason: createTextSchema(MAX_NOTE_LENGTH),
     deadlineIds: z
       .array(idInputSchema)
-      .max(MAX_OPEN_TASK_COUNT + STAGE_KEYS.length)
+      .max(MAX_DEADLINE_COUNT)
       .default([])
       .describe('The open tasks and stages that move by the same number of days.'),
     expectedTargetDate: dateInputSchema
       .optional()
       .describe('The date that the preview was based on. A different current date is a conflict.'),
+    expectedDeadlines: z
+      .array(z.strictObject({ id: idInputSchema, dueAt: timestampInputSchema }))
+      .max(MAX_DEADLINE_COUNT)
+      .default([])
+      .describe('The due times in the preview. An open deadline with another one is a conflict.'),
   })
   .meta({ id: 'RescheduleBody' })
 export type RescheduleBody = z.output<typeof rescheduleSchema>

@@ -179,6 +179,10 @@ export const settlements = {
     reason: 'Reason',
     reasonHelp: 'All members will see this',
     submit: 'Move settlement date',
+    conflict: {
+      title: 'Not moved: a date just changed',
+      body: 'Check the new preview. Your reason is kept.',
+    },
     done: 'Settlement moved to %{date}',
     forbiddenTitle: 'You can’t move this date',
     forbiddenBody: 'The agent or the settlement’s owner can, while it is active.',

@@ -9,15 +9,16 @@ import { ReasonSheet } from '@/components/overlays/ReasonSheet'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useNow } from '@/context/ClockContext'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
-import type { FailureReporter } from '@/hooks/useRetryToast'
 import { useRescheduleSettlement } from '@/hooks/useSettlementMutations'
 import { useReschedulePreview } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
+import { ConflictNotice } from '@/screens/settlements/reschedule/ConflictNotice'
 import { NewDateField } from '@/screens/settlements/reschedule/NewDateField'
 import { ReschedulePreviewList } from '@/screens/settlements/reschedule/ReschedulePreviewList'
 import { useDeadlineSelection } from '@/screens/settlements/reschedule/useDeadlineSelection'
-import type { Settlement } from '@/types/api'
+import { hasErrorCode } from '@/services/http/ApiError'
+import type { RescheduleBody, Settlement } from '@/types/api'
 import { formatDate } from '@/utils/dateFormat'
 import { parseDate, toDateOnly } from '@/utils/dates'
 import { showSuccessToast } from '@/utils/toast'
@@ -29,32 +30,43 @@ interface RescheduleFormProps {
 export const RescheduleForm = ({ settlement }: RescheduleFormProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
   const now = useNow()
-  const [isSheetVisible, setIsSheetVisible] = useState(false)
+  // The preview as it was when the sheet opened. The server refuses the move if it has changed.
+  const [reviewedMove, setReviewedMove] = useState<Required<Omit<RescheduleBody, 'reason'>>>()
+  const [refusedReason, setRefusedReason] = useState<string>()
   const { control, handleSubmit } = useForm({ defaultValues: { targetDate: '' }, mode: 'onChange' })
   const targetDate = useWatch({ control, name: 'targetDate' })
   const hasNewDate = targetDate !== '' && targetDate !== settlement.targetDate
-  const releaseGuard = useDiscardGuard(hasNewDate)
+  const releaseGuard = useDiscardGuard(hasNewDate || refusedReason !== undefined)
 
   const previewQuery = useReschedulePreview(settlement.id, hasNewDate ? targetDate : '')
   const { items = [], dayOffset = 0 } = previewQuery.data ?? {}
   const selection = useDeadlineSelection()
-  const deadlineIds = items.filter(selection.isSelected).map(({ id }) => id)
+  const deadlines = items.filter(selection.isSelected)
   const date = formatDate(targetDate || settlement.targetDate, now)
 
   const reschedule = useRescheduleSettlement(settlement.id, {
     onSuccess: () => {
-      setIsSheetVisible(false)
+      setReviewedMove(undefined)
       releaseGuard()
       navigation.goBack()
       showSuccessToast(translate('settlements.reschedule.done', { date }))
     },
+    onError: (error, { reason }) => {
+      if (!hasErrorCode(error, 'EDIT_CONFLICT')) return false
+      setReviewedMove(undefined)
+      setRefusedReason(reason)
+      void previewQuery.refetch()
+      return true
+    },
   })
 
-  const submitReason = (reason: string, reportFailure: FailureReporter): Promise<boolean> => {
-    // The server refuses the move if the date that the preview was computed from has changed.
-    const expectedTargetDate = toDateOnly(subDays(parseDate(targetDate), dayOffset))
-    return reschedule.submit({ targetDate, expectedTargetDate, deadlineIds, reason }, reportFailure)
-  }
+  const openSheet = (): void =>
+    setReviewedMove({
+      targetDate,
+      deadlineIds: deadlines.map(({ id }) => id),
+      expectedTargetDate: toDateOnly(subDays(parseDate(targetDate), dayOffset)),
+      expectedDeadlines: deadlines.map(({ id, dueAt }) => ({ id, dueAt })),
+    })
 
   return (
     <Screen>
@@ -64,21 +76,27 @@ export const RescheduleForm = ({ settlement }: RescheduleFormProps): ReactElemen
         selection={selection}
       />
       <ScreenFooter>
+        {refusedReason !== undefined && !reviewedMove && <ConflictNotice />}
         <OnlineButton
           label={translate('settlements.reschedule.continue')}
           disabled={hasNewDate && previewQuery.status !== 'ready'}
-          onPress={handleSubmit(() => setIsSheetVisible(true))}
+          onPress={handleSubmit(openSheet)}
         />
       </ScreenFooter>
       <ReasonSheet
-        isVisible={isSheetVisible}
+        isVisible={reviewedMove !== undefined}
+        defaultValue={refusedReason}
         title={translate('settlements.reschedule.confirmTitle', { date })}
-        body={translate('settlements.reschedule.confirmBody', { count: deadlineIds.length })}
+        body={translate('settlements.reschedule.confirmBody', {
+          count: reviewedMove?.deadlineIds.length ?? 0,
+        })}
         label={translate('settlements.reschedule.reason')}
         helperText={translate('settlements.reschedule.reasonHelp')}
         submitLabel={translate('settlements.reschedule.submit')}
-        onSubmit={submitReason}
-        onClose={() => setIsSheetVisible(false)}
+        onSubmit={(reason, reportFailure) =>
+          reviewedMove && reschedule.submit({ ...reviewedMove, reason }, reportFailure)
+        }
+        onClose={() => setReviewedMove(undefined)}
       />
     </Screen>
   )
