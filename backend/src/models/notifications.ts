@@ -10,6 +10,7 @@ import type {
 } from '../schemas/notifications.js'
 import { getSequenceBound } from './cursors.js'
 import { EVENT_COLUMNS, type EventRow } from './events.js'
+import { createExportSelect } from './exportPaging.js'
 
 export interface NotificationRow extends EventRow {
   kind: NotificationKind
@@ -63,6 +64,11 @@ export const selectRecordNotifications = (
      ORDER BY event_id DESC LIMIT $4`,
     [userId, settlementId, refId, limit + 1],
   )
+
+export const selectUserNotifications = createExportSelect<NotificationRow>(
+  `SELECT ${NOTIFICATION_COLUMNS} FROM ${NOTIFICATIONS_WITH_EVENTS}
+   WHERE user_id = $1 AND notifications.settlement_id = ANY ($2)`,
+)
 
 export const countUnreadNotifications = (
   client: Queryable,
