@@ -10,6 +10,7 @@ import {
   uploadDocument,
 } from '../support/documents.js'
 import { listEvents } from '../support/feeds.js'
+import { readListResponses } from '../support/memberView.js'
 import { collectLiveMessages } from '../support/sockets.js'
 import { createTask, requestDocument } from '../support/tasks.js'
 import { createTeam, type Team } from '../support/team.js'
@@ -31,37 +32,13 @@ const runLifecycle = async ({ buyer, adviser, settlement }: Team, onStep = async
   await onStep()
 }
 
-/** The Agent's response from every route that lists or counts a settlement's records. */
-const readAgentResponses = async ({ agent, settlement: { id } }: Team) => {
-  const paths = [
-    '/settlements',
-    `/settlements/${id}`,
-    `/settlements/${id}/reschedule-preview?targetDate=2027-10-07`,
-    `/tasks?settlementId=${id}`,
-    `/tasks?settlementId=${id}&done=true`,
-    `/documents?settlementId=${id}`,
-    `/queries?settlementId=${id}`,
-    `/activity?settlementId=${id}`,
-    '/notifications',
-    '/notifications/unread-count',
-    '/me/deadlines',
-    '/me/deadlines?involvement=Waiting',
-    '/me/deadline-counts',
-    '/me/scheduled-alerts',
-    '/me/deletion-preview',
-    '/me/export',
-  ]
-  const responses = await Promise.all(paths.map((path) => agent.get(path).expect(200)))
-  return responses.map(({ body: { exportedAt, ...body } }) => body)
-}
-
 describe('a DepositProof in a settlement that the Agent owns', () => {
   it('changes none of the Agent’s responses, from request to deletion', async () => {
     const team = await createTeam('Agent')
-    const initialResponses = await readAgentResponses(team)
+    const initialResponses = await readListResponses(team.agent, team.settlement)
 
     await runLifecycle(team, async () => {
-      expect(await readAgentResponses(team)).toEqual(initialResponses)
+      expect(await readListResponses(team.agent, team.settlement)).toEqual(initialResponses)
     })
   })
 

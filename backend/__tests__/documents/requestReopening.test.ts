@@ -53,6 +53,7 @@ describe('RequiresUpdate', () => {
 
   it('reopens a request that the reviewer cannot see', async () => {
     const { buyer, adviser, request, document } = await createFulfilledRequest('Lawyer')
+    await buyer.patch(`/documents/${document.id}`, { addedRoles: ['Lawyer'] }).expect(200)
 
     await postReview(adviser, document, UPDATE_REQUIRED).expect(201)
 

@@ -6,7 +6,7 @@ import { createInvite, redeemInvite, revokeMember, transferOwnership } from './m
 import { openQuery } from './propertyQueries.js'
 import { createSettlement } from './settlements.js'
 import { getStage } from './stages.js'
-import { createTask } from './tasks.js'
+import { createTask, requestDocument } from './tasks.js'
 
 /** Part of every text in a populated settlement, so that one search finds any leak. */
 export const CONFIDENTIAL_TEXT = 'Confidential'
@@ -36,7 +36,15 @@ export const createPopulatedSettlement = async (owner: Account) => {
   await createTask(owner, settlement, { title, assigneeId: buyer.id })
   await dispatchAlertsAtHour(0)
 
-  const document = await uploadDocument(owner, settlement, { type: 'Contract', title })
+  const request = await requestDocument(owner, settlement, owner, {
+    linkedDocType: 'Contract',
+    title,
+  })
+  const document = await uploadDocument(owner, settlement, {
+    type: 'Contract',
+    title,
+    requestId: request.id,
+  })
   await postReview(owner, document, { comment: title }).expect(201)
   const propertyQuery = await openQuery(owner, settlement, { title, body: title })
 

@@ -77,6 +77,7 @@ const SETTLEMENT_INPUTS: InputFactories<PopulatedSettlement> = {
       deadlineIds: [task.id],
     }),
   removeMember: ({ settlement, buyer }) => ({ path: { id: settlement.id, userId: buyer.id } }),
+  approveMember: ({ settlement, owner }) => ({ path: { id: settlement.id, userId: owner.id } }),
   transferOwnership: ({ settlement, buyer }) => createRecordInput(settlement, { userId: buyer.id }),
   listInvites: createListInput,
   createInvite: ({ settlement }) => ({ json: { settlementId: settlement.id, role: 'Adviser' } }),

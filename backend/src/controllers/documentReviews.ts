@@ -8,7 +8,7 @@ import { assertWritePermitted, getMemberIds } from '../rules/access.js'
 import { getDocumentPermissions } from '../rules/documents.js'
 import type { DocumentDetail, ReviewDocumentBody } from '../schemas/documents.js'
 import { loadDocumentDetail, recordDocumentEvent } from '../services/documentRecords.js'
-import { changeLinkedRequests } from '../services/documentRequests.js'
+import { completeUpdateRequests, requestDocumentUpdate } from '../services/documentRequests.js'
 import { writeSettlement } from '../services/settlementScope.js'
 import { ApiError, requireRecord } from '../utils/ApiError.js'
 
@@ -28,11 +28,22 @@ export const reviewDocument = (
       throw new ApiError('DOCUMENT_VERSION_OUTDATED', { values: { version: document.version } })
     }
     const isRepeated = status === document.status && comment === document.reviewComment
-    if (isRepeated) return loadDocumentDetail(scope, id)
+    if (isRepeated) {
+      // A retry after a lost response may carry a corrected due time.
+      if (status === 'RequiresUpdate' && body.dueAt)
+        await requestDocumentUpdate(scope, document, dueAt)
+      return loadDocumentDetail(scope, id)
+    }
 
     const review = { documentId: id, version, reviewerId: userId, status, comment, createdAt: now }
     await insertReview(transaction, review)
     await saveDocument(transaction, { ...document, status, reviewComment: comment }, now)
+
+    const assigneeIds =
+      status === 'RequiresUpdate' ? await requestDocumentUpdate(scope, document, dueAt) : []
+    if (status === 'Verified' && document.status === 'RequiresUpdate') {
+      await completeUpdateRequests(scope, id)
+    }
 
     const uploaderIds = [document.uploaderId, document.versionUploaderId]
     await recordDocumentEvent(scope, document, {
@@ -40,13 +51,8 @@ export const reviewDocument = (
       details: { version, note: comment },
       notify: {
         kind: 'Approval',
-        recipientIds: [...uploaderIds, ...getMemberIds(scope, ['Buyer'])],
+        recipientIds: [...uploaderIds, ...assigneeIds, ...getMemberIds(scope, ['Buyer'])],
       },
     })
-    if (status === 'RequiresUpdate') {
-      await changeLinkedRequests(scope, id, { done: false, dueAt })
-    } else if (document.status === 'RequiresUpdate') {
-      await changeLinkedRequests(scope, id, { done: true })
-    }
     return loadDocumentDetail(scope, id)
   })

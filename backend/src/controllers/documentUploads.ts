@@ -7,24 +7,21 @@ import type { UserContext } from '../context.js'
 import {
   countDocuments,
   findDocument,
-  insertDocument,
   saveDocument,
   type DocumentRow,
-  type NewDocument,
 } from '../models/documents.js'
 import { selectVersions } from '../models/documentVersions.js'
-import { assertWritePermitted, toVisibleRoles } from '../rules/access.js'
-import { DOCUMENT_TYPE_RULES, getDocumentPermissions, getVerifierIds } from '../rules/documents.js'
+import { assertWritePermitted } from '../rules/access.js'
+import { getDocumentPermissions } from '../rules/documents.js'
 import { getSettlementPermissions } from '../rules/settlements.js'
 import {
   uploadDocumentFieldsSchema,
   uploadVersionFieldsSchema,
   type DocumentDetail,
   type UploadDocumentFields,
-  type UploadVersionFields,
 } from '../schemas/documents.js'
-import { loadDocumentDetail, recordDocumentEvent } from '../services/documentRecords.js'
-import { changeLinkedRequests, linkRequest } from '../services/documentRequests.js'
+import { createDocument, recordUpload } from '../services/documentChanges.js'
+import { loadDocumentDetail } from '../services/documentRecords.js'
 import { getNextVersion, saveVersion } from '../services/documentVersions.js'
 import { receiveUpload, type Upload } from '../services/fileUpload.js'
 import {
@@ -35,22 +32,6 @@ import {
 import { ApiError, requireRecord } from '../utils/ApiError.js'
 
 // Each upload is authorized twice: before the file streams, and again under the write lock.
-
-const addVersion = async (
-  scope: SettlementScope,
-  document: NewDocument,
-  version: number,
-  { fields, file }: Upload<UploadVersionFields>,
-): Promise<void> => {
-  await saveVersion(scope, document.id, version, { fields, file })
-  await recordDocumentEvent(scope, document, {
-    type: version === 1 ? 'DocumentUploaded' : 'DocumentVersionUploaded',
-    details: { version },
-    notify: { kind: 'Approval', recipientIds: getVerifierIds(scope, document) },
-  })
-  if (fields.requestId) await linkRequest(scope, document, fields.requestId)
-  await changeLinkedRequests(scope, document.id, { done: true })
-}
 
 const authorizeUpload = async (scope: SettlementScope): Promise<void> =>
   assertWritePermitted(scope, getSettlementPermissions(scope).canUploadDocument)
@@ -66,23 +47,9 @@ const addDocument = async (
     throw new ApiError('DOCUMENT_LIMIT_REACHED', { values: { limit: MAX_DOCUMENT_COUNT } })
   }
 
-  const {
-    type,
-    title,
-    visibleRoles = DOCUMENT_TYPE_RULES[type].defaultVisibleRoles,
-  } = upload.fields
-  const document = {
-    id,
-    settlementId,
-    type,
-    title,
-    uploaderId: scope.userId,
-    uploaderRole: scope.role,
-    visibleRoles: toVisibleRoles([...visibleRoles, scope.role]),
-  }
-  const isInserted = await insertDocument(scope.transaction, document, scope.now)
-  if (!isInserted) throw new ApiError('RECORD_UNAVAILABLE')
-  await addVersion(scope, document, 1, upload)
+  await createDocument(scope, id, upload.fields)
+  await saveVersion(scope, id, 1, upload)
+  await recordUpload(scope, id, upload.fields.requestId)
 }
 
 export const uploadDocument = async (
@@ -129,7 +96,8 @@ export const uploadDocumentVersion = async (
         const version = await getNextVersion(scope, document)
         const changes = { version, status: 'UnderReview', reviewComment: null } as const
         await saveDocument(scope.transaction, { ...document, ...changes }, scope.now)
-        await addVersion(scope, document, version, upload)
+        await saveVersion(scope, id, version, upload)
+        await recordUpload(scope, id, upload.fields.requestId)
       }
       return loadDocumentDetail(scope, id)
     }),

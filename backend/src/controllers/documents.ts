@@ -1,19 +1,13 @@
 import type { UserContext } from '../context.js'
-import {
-  findDocument,
-  markDocumentDeleted,
-  saveDocument,
-  selectDocuments,
-} from '../models/documents.js'
-import { publishLiveMessage } from '../models/events.js'
+import { findDocument, markDocumentDeleted, selectDocuments } from '../models/documents.js'
 import { presentDocument } from '../presenters/documents.js'
-import { assertWritePermitted, getMemberIds, toVisibleRoles } from '../rules/access.js'
+import { assertWritePermitted } from '../rules/access.js'
 import {
   DOCUMENT_TYPE_RULES,
   getDocumentPermissions,
+  getVerifierIds,
   isAwaitingReview,
 } from '../rules/documents.js'
-import type { Role } from '../schemas/common.js'
 import {
   documentTypeSchema,
   type Document,
@@ -23,28 +17,12 @@ import {
   type UpdateDocumentBody,
 } from '../schemas/documents.js'
 import { createPage, createSinglePage, encodeTimeCursor, type Page } from '../schemas/pagination.js'
+import { changeDocument } from '../services/documentChanges.js'
 import { loadDocumentDetail, recordDocumentEvent } from '../services/documentRecords.js'
-import { changeLinkedRequests } from '../services/documentRequests.js'
+import { reopenLinkedRequests } from '../services/documentRequests.js'
 import { removeUnreferencedFile } from '../services/fileRemoval.js'
-import {
-  readSettlement,
-  writeSettlement,
-  type SettlementScope,
-} from '../services/settlementScope.js'
+import { readSettlement, writeSettlement } from '../services/settlementScope.js'
 import { requireRecord } from '../utils/ApiError.js'
-
-/** Makes the apps of `excludedRoles` drop the document that they could see until now. */
-const publishAccessLoss = (
-  scope: SettlementScope,
-  documentId: string,
-  excludedRoles: Role[],
-): Promise<void> =>
-  publishLiveMessage(scope.transaction, getMemberIds(scope, excludedRoles), {
-    type: 'RecordChanged',
-    settlementId: scope.settlement.id,
-    refKind: 'Document',
-    refId: documentId,
-  })
 
 export const listDocumentTypes = async (): Promise<Page<DocumentTypeRule>> =>
   createSinglePage(
@@ -74,18 +52,7 @@ export const updateDocument = (
 ): Promise<DocumentDetail> =>
   writeSettlement(context, { kind: 'Document', id }, async (scope) => {
     const document = requireRecord(await findDocument(scope.transaction, id))
-    assertWritePermitted(scope, getDocumentPermissions(scope, document).canEdit)
-
-    const { title = document.title, visibleRoles: chosenRoles = document.visibleRoles } = body
-    const visibleRoles = toVisibleRoles([...chosenRoles, document.uploaderRole, scope.role])
-
-    if (title !== document.title || visibleRoles.join() !== document.visibleRoles.join()) {
-      const changedDocument = { ...document, title, visibleRoles }
-      const excludedRoles = document.visibleRoles.filter((role) => !visibleRoles.includes(role))
-      await saveDocument(scope.transaction, changedDocument, scope.now)
-      await recordDocumentEvent(scope, changedDocument, { type: 'DocumentEdited' })
-      await publishAccessLoss(scope, id, excludedRoles)
-    }
+    await changeDocument(scope, document, body)
     return loadDocumentDetail(scope, id)
   })
 
@@ -96,8 +63,12 @@ export const deleteDocument = async (context: UserContext, id: string): Promise<
     if (!document) return []
 
     assertWritePermitted(scope, getDocumentPermissions(scope, document).canDelete)
-    await recordDocumentEvent(scope, document, { type: 'DocumentDeleted' })
-    if (isAwaitingReview(scope, document)) await changeLinkedRequests(scope, id, { done: false })
+    const recipientIds = document.isReviewed ? getVerifierIds(scope, document) : []
+    await recordDocumentEvent(scope, document, {
+      type: 'DocumentDeleted',
+      notify: { kind: 'Approval', recipientIds },
+    })
+    if (isAwaitingReview(scope, document)) await reopenLinkedRequests(scope, id)
     return markDocumentDeleted(scope.transaction, id, scope.now)
   })
 

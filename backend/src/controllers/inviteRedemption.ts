@@ -1,14 +1,15 @@
 import type { UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
 import { findInvite, markInviteUsed, type InviteRow } from '../models/invites.js'
-import { insertMembership, selectMembers } from '../models/memberships.js'
+import { findLastBuyer, insertMembership, selectMembers } from '../models/memberships.js'
 import { findSettlement, lockSettlement, type SettlementRow } from '../models/settlements.js'
 import { presentPerson } from '../presenters/people.js'
-import { assertRoleAvailable, requireOpenInvite } from '../rules/invites.js'
+import { assertRoleAvailable, isApprovedInvite, requireOpenInvite } from '../rules/invites.js'
 import type { InvitePreview } from '../schemas/invites.js'
 import type { Settlement } from '../schemas/settlements.js'
 import { lockAccount } from '../services/accountChecks.js'
 import { assertUserCanJoinAsBuyer } from '../services/buyerChange.js'
+import { requestBuyerApproval } from '../services/memberApproval.js'
 import { recordMemberEvent } from '../services/recordEvent.js'
 import { assertSettlementLimit } from '../services/recordLimits.js'
 import { loadSettlement } from '../services/settlementChanges.js'
@@ -61,11 +62,16 @@ export const joinSettlement = (context: UserContext, code: string): Promise<Sett
     await lockSettlement(transaction, ref)
     const { invite } = await requireRedeemableInvite(context, transaction, code)
 
+    const lastBuyer = await findLastBuyer(transaction, settlementId)
+    const isApproved = isApprovedInvite(invite, lastBuyer?.userId)
+
     await markInviteUsed(transaction, code, userId)
     await insertMembership(transaction, settlementId, {
       userId,
       role: invite.role,
       joinedAt: getNow(),
+      invitedBy: invite.createdBy,
+      isApproved,
     })
 
     return writeSettlementInTransaction(context, transaction, ref, async (scope) => {
@@ -75,6 +81,7 @@ export const joinSettlement = (context: UserContext, code: string): Promise<Sett
         details: { role: invite.role },
         notify: { kind: 'Critical' },
       })
+      if (!isApproved) await requestBuyerApproval(scope)
       return loadSettlement(scope)
     })
   })

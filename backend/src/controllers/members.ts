@@ -1,10 +1,16 @@
 import type { UserContext } from '../context.js'
 import { excludeFromOpenInvites } from '../models/invites.js'
-import { isFormerMember } from '../models/memberships.js'
-import { assertPermitted, getMemberIds, requireMember } from '../rules/access.js'
+import { isFormerMember, markMembershipApproved } from '../models/memberships.js'
+import {
+  assertPermitted,
+  assertWritePermitted,
+  getMemberIds,
+  requireMember,
+} from '../rules/access.js'
 import { getSettlementPermissions } from '../rules/settlements.js'
 import type { Settlement } from '../schemas/settlements.js'
 import { changeOwner, endMembership } from '../services/membershipChanges.js'
+import { recordMemberEvent } from '../services/recordEvent.js'
 import { loadSettlement } from '../services/settlementChanges.js'
 import { writeSettlement } from '../services/settlementScope.js'
 import { ApiError } from '../utils/ApiError.js'
@@ -29,6 +35,31 @@ const revokeMember = (context: UserContext, id: string, userId: string): Promise
 
 export const removeMember = (context: UserContext, id: string, userId: string): Promise<void> =>
   userId === context.userId ? leaveSettlement(context, id) : revokeMember(context, id, userId)
+
+export const approveMember = (
+  context: UserContext,
+  id: string,
+  userId: string,
+): Promise<Settlement> =>
+  writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
+    const { transaction } = scope
+    const { role, isApproved } = requireMember(scope, userId)
+    if (isApproved) return loadSettlement(scope)
+    assertWritePermitted(scope, scope.role === 'Buyer')
+
+    // keyday_app cannot update a membership, so that no member can approve themselves.
+    await transaction.bypassRowSecurity(() => markMembershipApproved(transaction, id, userId))
+    await recordMemberEvent(scope, {
+      type: 'MemberApproved',
+      subjectId: userId,
+      details: { role },
+      notify: { kind: 'Approval', recipientIds: [userId] },
+    })
+    const members = scope.members.map((member) =>
+      member.userId === userId ? { ...member, isApproved: true } : member,
+    )
+    return loadSettlement({ ...scope, members })
+  })
 
 export const transferOwnership = (
   context: UserContext,

@@ -13,30 +13,14 @@ import {
   type UploadedVersionRow,
 } from '../models/documentVersions.js'
 import { markUploadCancelled } from '../models/recentUploads.js'
-import { selectFulfilledTaskIds } from '../models/requestFulfillments.js'
-import { findTask } from '../models/tasks.js'
 import { deleteVersionNotifications, selectVersionAccesses } from '../models/versionEvents.js'
 import { toVisibleRoles } from '../rules/access.js'
-import { hasActiveAssignee } from '../rules/tasks.js'
+import { saveDocumentAccess } from '../services/documentChanges.js'
 import { recordDocumentEvent } from '../services/documentRecords.js'
+import { reopenLinkedRequests } from '../services/documentRequests.js'
 import { removeUnreferencedFile } from '../services/fileRemoval.js'
 import { writeSettlement, type SettlementScope } from '../services/settlementScope.js'
-import { changeTask } from '../services/taskChanges.js'
 import { requireRecord } from '../utils/ApiError.js'
-
-/** An upload completes its requests in its own transaction, so `doneAt` equals its `createdAt`. */
-const reopenCompletedRequests = (
-  scope: SettlementScope,
-  { documentId, createdAt }: UploadedVersionRow,
-): Promise<void> =>
-  scope.transaction.bypassRowSecurity(async () => {
-    for (const requestId of await selectFulfilledTaskIds(scope.transaction, documentId)) {
-      const request = await findTask(scope.transaction, requestId)
-      if (request?.doneAt?.getTime() === createdAt.getTime() && hasActiveAssignee(scope, request)) {
-        await changeTask(scope, request, { done: false })
-      }
-    }
-  })
 
 /** Makes `version` the newest again, with the status of its last review. */
 const restoreVersion = async (
@@ -53,10 +37,11 @@ const restoreVersion = async (
 
 /** Its events stay visible only to the Buyer and the roles of the uploader and `readerIds`. */
 const withdrawDocument = async (
-  { transaction, members, role, now }: SettlementScope,
+  scope: SettlementScope,
   document: DocumentRow,
   readerIds: string[],
 ): Promise<void> => {
+  const { transaction, members, role, now } = scope
   const readerRoles = members
     .filter(({ userId }) => readerIds.includes(userId))
     .map((reader) => reader.role)
@@ -65,7 +50,7 @@ const withdrawDocument = async (
     keptRoles.includes(visibleRole),
   )
 
-  await saveDocument(transaction, { ...document, visibleRoles }, now)
+  await saveDocumentAccess(scope, { ...document, visibleRoles })
   await markDocumentDeleted(transaction, document.id, now)
 }
 
@@ -88,7 +73,8 @@ const removeVersion = async (scope: SettlementScope, upload: UploadedVersionRow)
   await deleteVersion(transaction, documentId, version)
   if (version !== document.version) return
 
-  await reopenCompletedRequests(scope, upload)
+  // An upload completes its requests in its own transaction, so `doneAt` equals its `createdAt`.
+  await reopenLinkedRequests(scope, documentId, upload.createdAt)
   const [previous] = await selectVersions(transaction, documentId)
   if (previous) await restoreVersion(scope, document, previous.version)
   else await withdrawDocument(scope, document, readerIds)

@@ -1,20 +1,34 @@
 import type { Queryable } from '../database/queryable.js'
-import type { Document, DocumentListQuery, DocumentType } from '../schemas/documents.js'
+import type { Role } from '../schemas/common.js'
+import type { Document, DocumentListQuery } from '../schemas/documents.js'
 import { getUpperBound } from './cursors.js'
 
-export type DocumentRow = Omit<Document, 'verifierIds' | 'permissions'> & {
+export type DocumentRow = Omit<Document, 'withheldFromIds' | 'verifierIds' | 'permissions'> & {
   versionUploaderId: string
+  /** The active members who can see the document. */
+  viewerIds: string[]
+  /** True once any version has a review. */
+  isReviewed: boolean
 }
 
 export type NewDocument = Pick<
   DocumentRow,
-  'id' | 'settlementId' | 'type' | 'title' | 'uploaderId' | 'uploaderRole' | 'visibleRoles'
+  | 'id'
+  | 'settlementId'
+  | 'type'
+  | 'title'
+  | 'uploaderId'
+  | 'uploaderRole'
+  | 'visibleRoles'
+  | 'isPersonal'
 >
 
 /** A deleted document has no version, so the join leaves it out. */
 const SELECT_DOCUMENTS = `SELECT id, settlement_id, type, title, documents.uploader_id,
     uploader_role, visible_roles, status, documents.version, review_comment, documents.created_at,
-    updated_at, file_name, size_bytes, mime_type, versions.uploader_id AS version_uploader_id
+    updated_at, file_name, size_bytes, mime_type, versions.uploader_id AS version_uploader_id,
+    is_personal, get_viewer_ids(settlement_id, 'Document', id) AS viewer_ids,
+    EXISTS (SELECT FROM document_reviews WHERE document_id = documents.id OFFSET 0) AS is_reviewed
   FROM documents
   JOIN document_versions AS versions ON (document_id, versions.version) = (id, documents.version)`
 
@@ -57,16 +71,32 @@ export const hasBuyerRecords = async (
   client: Queryable,
   settlementId: string,
   buyerId: string,
-  personalTypes: DocumentType[],
 ): Promise<boolean> => {
   const rowCount = await client.execute(
-    `SELECT FROM documents WHERE settlement_id = $1 AND type = ANY ($3)
+    `SELECT FROM documents WHERE settlement_id = $1 AND is_personal
      UNION ALL
      SELECT FROM activity_events
      WHERE settlement_id = $1 AND actor_id = $2
        AND type IN ('DocumentUploaded', 'DocumentVersionUploaded')
      LIMIT 1`,
-    [settlementId, buyerId, personalTypes],
+    [settlementId, buyerId],
+  )
+  return rowCount > 0
+}
+
+/** Whether a document is visible to `role` but hidden from `userId`, who holds that role. */
+export const hasWithheldDocument = async (
+  client: Queryable,
+  settlementId: string,
+  userId: string,
+  role: Role,
+): Promise<boolean> => {
+  const rowCount = await client.execute(
+    `SELECT FROM documents
+     WHERE settlement_id = $1 AND deleted_at IS NULL AND $3 = ANY (visible_roles)
+       AND $2 <> ALL (get_viewer_ids(settlement_id, 'Document', id))
+     LIMIT 1`,
+    [settlementId, userId, role],
   )
   return rowCount > 0
 }
@@ -74,31 +104,41 @@ export const hasBuyerRecords = async (
 /** Returns false if the id exists. */
 export const insertDocument = async (
   client: Queryable,
-  { id, settlementId, type, title, uploaderId, uploaderRole, visibleRoles }: NewDocument,
+  {
+    id,
+    settlementId,
+    type,
+    title,
+    uploaderId,
+    uploaderRole,
+    visibleRoles,
+    isPersonal,
+  }: NewDocument,
   now: Date,
 ): Promise<boolean> => {
   const rowCount = await client.execute(
     `INSERT INTO documents (
        id, settlement_id, type, title, uploader_id, uploader_role, visible_roles,
-       created_at, updated_at
+       is_personal, last_membership_id, created_at, updated_at
      )
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8) ON CONFLICT DO NOTHING`,
-    [id, settlementId, type, title, uploaderId, uploaderRole, visibleRoles, now],
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, get_last_membership_id($2), $9, $9)
+     ON CONFLICT DO NOTHING`,
+    [id, settlementId, type, title, uploaderId, uploaderRole, visibleRoles, isPersonal, now],
   )
   return rowCount > 0
 }
 
 export const saveDocument = async (
   client: Queryable,
-  { id, title, visibleRoles, status, version, reviewComment }: DocumentRow,
+  { id, title, visibleRoles, status, version, reviewComment, type, isPersonal }: DocumentRow,
   now: Date,
 ): Promise<void> => {
   await client.execute(
     `UPDATE documents
      SET title = $2, visible_roles = $3, status = $4, version = $5, review_comment = $6,
-       updated_at = $7
+       type = $7, is_personal = $8, updated_at = $9
      WHERE id = $1`,
-    [id, title, visibleRoles, status, version, reviewComment, now],
+    [id, title, visibleRoles, status, version, reviewComment, type, isPersonal, now],
   )
 }
 

@@ -21,6 +21,8 @@ export interface EventDetails {
   /** Set on TaskEdited. */
   editedFields?: string[]
   isCausedByDeparture?: boolean
+  /** A request was completed with a document that its requester cannot see. */
+  isUnshared?: boolean
   /** An alert that is already in the feed, sent to a recipient who was added later. */
   isRedelivery?: boolean
 }
@@ -46,7 +48,7 @@ export interface NewEvent {
   refKind: RecordKind
   refId: string
   type: EventType
-  actorId: string
+  actorId: string | null
   subjectId?: string
   details?: EventDetails
   createdAt: Date
@@ -58,7 +60,10 @@ export const EVENT_COLUMNS = `events.id, events.settlement_id, events.kind AS re
   subject_id, get_display_name(subject_id) AS subject_name,
   details, threshold, events.due_at, events.created_at`
 
-/** Inserts the event and its notifications. A trigger publishes the live message. */
+/**
+ * Inserts the event, and a notification for each recipient who can see its record. A trigger
+ * publishes the live message.
+ */
 export const insertEvent = async (client: Queryable, event: NewEvent): Promise<void> => {
   await client.execute(
     `WITH event AS (
@@ -67,7 +72,8 @@ export const insertEvent = async (client: Queryable, event: NewEvent): Promise<v
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING id
      )
      INSERT INTO notifications (event_id, settlement_id, ref_id, kind, user_id)
-     SELECT id, $1, $3, $9, unnest($10::uuid[]) FROM event`,
+     SELECT id, $1, $3, $9, user_id FROM event, unnest(get_viewer_ids($1, $2, $3)) AS user_id
+     WHERE user_id = ANY ($10)`,
     [
       event.settlementId,
       event.refKind,

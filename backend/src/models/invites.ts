@@ -5,13 +5,15 @@ import type { Invite } from '../schemas/invites.js'
 export interface InviteRow extends Invite {
   createdBy: string
   creatorName: string | null
+  /** The creator and each later owner, all of whom could read the code. */
+  disclosedTo: string[]
   usedBy: string | null
   cancelledAt: Date | null
   revokedUserIds: string[]
 }
 
 const INVITE_COLUMNS = `code, settlement_id, role, expires_at, created_by,
-  get_display_name(created_by) AS creator_name, used_by, cancelled_at, revoked_user_ids`
+  get_display_name(created_by) AS creator_name, disclosed_to, used_by, cancelled_at, revoked_user_ids`
 
 /** Matches the open invites of the settlement $1 at the time $2. */
 const OPEN_INVITES_SQL =

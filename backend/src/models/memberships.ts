@@ -7,7 +7,13 @@ export interface MemberRow {
   displayName: string
   role: Role
   joinedAt: Date
+  invitedBy: string | null
+  isApproved: boolean
 }
+
+/** The defaults describe the settlement's creator. */
+type NewMembership = Pick<MemberRow, 'userId' | 'role' | 'joinedAt'> &
+  Partial<Pick<MemberRow, 'invitedBy' | 'isApproved'>>
 
 export interface MembershipRow {
   settlementId: string
@@ -20,7 +26,9 @@ export interface MembershipRow {
 /** The active members of the settlement that holds `ref`, longest-standing first. */
 export const selectMembers = (client: Queryable, ref: RecordRef): Promise<MemberRow[]> =>
   client.queryRows(
-    `SELECT user_id, get_display_name(user_id) AS display_name, role, joined_at FROM memberships
+    `SELECT user_id, get_display_name(user_id) AS display_name, role, joined_at, invited_by,
+       is_approved
+     FROM memberships
      WHERE settlement_id = ${SETTLEMENT_ID_SQL[ref.kind]} AND active ORDER BY id`,
     [ref.id],
   )
@@ -44,11 +52,23 @@ export const selectUserMemberships = (
 export const insertMembership = async (
   client: Queryable,
   settlementId: string,
-  { userId, role, joinedAt }: Omit<MemberRow, 'displayName'>,
+  { userId, role, joinedAt, invitedBy = null, isApproved = true }: NewMembership,
 ): Promise<void> => {
   await client.execute(
-    'INSERT INTO memberships (settlement_id, user_id, role, joined_at) VALUES ($1, $2, $3, $4)',
-    [settlementId, userId, role, joinedAt],
+    `INSERT INTO memberships (settlement_id, user_id, role, joined_at, invited_by, is_approved)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [settlementId, userId, role, joinedAt, invitedBy, isApproved],
+  )
+}
+
+export const markMembershipApproved = async (
+  client: Queryable,
+  settlementId: string,
+  userId: string,
+): Promise<void> => {
+  await client.execute(
+    'UPDATE memberships SET is_approved = true WHERE settlement_id = $1 AND user_id = $2 AND active',
+    [settlementId, userId],
   )
 }
 

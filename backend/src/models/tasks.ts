@@ -16,6 +16,8 @@ export interface TaskRow {
   dueAt: Date
   location: string | null
   linkedDocType: DocumentType | null
+  /** The request's document. Only row-level security makes it null for a hidden or deleted one. */
+  documentId: string | null
   visibleRoles: Role[]
   createdAt: Date
   done: boolean
@@ -25,6 +27,9 @@ export interface TaskRow {
 const TASK_COLUMNS = `id, settlement_id, title, kind,
   assignee_id, get_display_name(assignee_id) AS assignee_name,
   creator_id, get_display_name(creator_id) AS creator_name,
+  CASE WHEN kind = 'DocumentRequest'
+    THEN (SELECT document_id FROM request_fulfillments WHERE task_id = tasks.id)
+  END AS document_id,
   due_at, location, linked_doc_type, visible_roles, created_at, done_at IS NOT NULL AS done, done_at`
 const SELECT_TASKS = `SELECT ${TASK_COLUMNS} FROM tasks WHERE deleted_at IS NULL`
 
@@ -84,7 +89,7 @@ export const countOpenTasks = async (client: Queryable, settlementId: string): P
 /** Returns undefined if the id exists. */
 export const insertTask = (
   client: Queryable,
-  task: Omit<TaskRow, 'assigneeName' | 'creatorName' | 'done' | 'doneAt'>,
+  task: Omit<TaskRow, 'assigneeName' | 'creatorName' | 'documentId' | 'done' | 'doneAt'>,
 ): Promise<TaskRow | undefined> =>
   client.queryOptionalRow(
     `INSERT INTO tasks (

@@ -18,14 +18,20 @@ const hasDepartureSummary = (type: EventType): type is keyof typeof events.depar
 const getSummaryKey = (event: EventRow): TranslationKey => {
   const { type, details } = event
   if (type === 'DeadlineAlert') return getAlertKey(event)
+  if (details.isUnshared) return 'events.unsharedUpload'
   if (details.isCausedByDeparture && hasDepartureSummary(type)) return `events.departure.${type}`
   return `events.${type}`
 }
 
 const hasHeadline = (type: EventType): type is keyof typeof headlines => type in headlines
 
-const getHeadlineKey = (event: EventRow): TranslationKey =>
-  hasHeadline(event.type) ? `headlines.${event.type}` : getSummaryKey(event)
+/** The subject of a document event is the Buyer, whom a "to review" headline does not address. */
+const getHeadlineKey = (event: EventRow, viewerId: string): TranslationKey => {
+  const isDocumentSubject = event.refKind === 'Document' && event.subjectId === viewerId
+  return hasHeadline(event.type) && !isDocumentSubject
+    ? `headlines.${event.type}`
+    : getSummaryKey(event)
+}
 
 const getActorName = ({ actorId, actorName }: EventRow, viewerId: string): string | null => {
   if (actorId === viewerId) return translate('labels.youAsActor')
@@ -88,7 +94,7 @@ export const presentEvent = (event: EventRow, viewerId: string): ActivityEvent =
   Object.assign(describeEvent(event, viewerId, getSummaryKey(event)), { kind: event.refKind })
 
 export const presentNotification = (row: NotificationRow, viewerId: string): Notification =>
-  Object.assign(describeEvent(row, viewerId, getHeadlineKey(row)), {
+  Object.assign(describeEvent(row, viewerId, getHeadlineKey(row, viewerId)), {
     kind: row.kind,
     refKind: row.refKind,
     settlementAddress: row.settlementAddress,

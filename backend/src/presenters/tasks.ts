@@ -27,5 +27,6 @@ export const presentTaskData = (
 export const presentTask = (access: Access, task: TaskRow): Task =>
   Object.assign(presentTaskData(task), {
     lastWorkingDayAlertAt: getLastWorkingDayAlertTime(task.dueAt, access.settlement),
+    documentId: task.documentId ?? undefined,
     permissions: getTaskPermissions(access, task),
   })

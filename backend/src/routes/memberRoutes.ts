@@ -1,4 +1,4 @@
-import { removeMember, transferOwnership } from '../controllers/members.js'
+import { approveMember, removeMember, transferOwnership } from '../controllers/members.js'
 import { idParamsSchema } from '../schemas/common.js'
 import {
   memberParamsSchema,
@@ -15,6 +15,15 @@ export const memberRoutes: Route[] = [
     summary: "Revoke a member, or leave with the caller's own id",
     params: memberParamsSchema,
     handle: (context, { params }) => removeMember(context, params.id, params.userId),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/settlements/{id}/members/{userId}/approve',
+    operationId: 'approveMember',
+    summary: 'As the Buyer, let a member see the personal documents from before they joined',
+    params: memberParamsSchema,
+    response: settlementSchema,
+    handle: (context, { params }) => approveMember(context, params.id, params.userId),
   }),
   defineRoute({
     method: 'post',

@@ -30,3 +30,11 @@ export const assertRoleAvailable = (members: MemberRow[], role: Role): void => {
     throw new ApiError('MEMBER_LIMIT_REACHED', { values: { limit: MAX_MEMBER_COUNT } })
   }
 }
+
+/**
+ * Whether the member who redeems `invite` needs no approval. `buyerId` is the current or last
+ * Buyer, and undefined before one has joined. A code that a later owner could read is no longer
+ * the Buyer's own.
+ */
+export const isApprovedInvite = (invite: InviteRow, buyerId: string | undefined): boolean =>
+  invite.role === 'Buyer' || !buyerId || invite.disclosedTo.every((id) => id === buyerId)

@@ -38,6 +38,9 @@ const documentTypeRuleSchema = z
     type: documentTypeSchema,
     defaultVisibleRoles: z.array(roleSchema).describe("The uploader's role is added to these."),
     verifierRoles: z.array(roleSchema),
+    personalUploaderRoles: z
+      .array(roleSchema)
+      .describe('An upload by one of these roles is a personal document.'),
   })
   .meta({ id: 'DocumentTypeRule' })
 export type DocumentTypeRule = z.output<typeof documentTypeRuleSchema>
@@ -57,6 +60,10 @@ export const documentSchema = z
     uploaderId: idSchema,
     uploaderRole: roleSchema,
     visibleRoles: z.array(roleSchema),
+    isPersonal: z.boolean().describe('Only the Buyer can add the Agent to a personal document.'),
+    withheldFromIds: z
+      .array(idSchema)
+      .describe("The members of visibleRoles who cannot see it without the Buyer's approval."),
     status: documentStatusSchema,
     version: z.int(),
     ...fileFields,
@@ -68,6 +75,8 @@ export const documentSchema = z
       canReview: z.boolean(),
       canUploadVersion: z.boolean(),
       canEdit: z.boolean(),
+      canChangeType: z.boolean(),
+      canChangeVisibility: z.boolean(),
       canDelete: z.boolean(),
     }),
   })
@@ -125,7 +134,15 @@ export const uploadDocumentFieldsSchema = uploadVersionFieldsSchema.extend({
 export type UploadDocumentFields = z.output<typeof uploadDocumentFieldsSchema>
 
 export const updateDocumentSchema = z
-  .strictObject({ title: createLineSchema(MAX_TITLE_LENGTH), visibleRoles: z.array(roleSchema) })
+  .strictObject({
+    title: createLineSchema(MAX_TITLE_LENGTH),
+    type: documentTypeSchema,
+    visibleRoles: z.array(roleSchema).describe('Replaces the whole list.'),
+    addedRoles: z
+      .array(roleSchema)
+      .describe('Adds these roles, and leaves the others as they are.'),
+    removedRoles: z.array(roleSchema).describe('Removes these roles, after addedRoles is applied.'),
+  })
   .partial()
   .meta({ id: 'UpdateDocumentBody' })
 export type UpdateDocumentBody = z.output<typeof updateDocumentSchema>
@@ -137,7 +154,7 @@ export const reviewDocumentSchema = z
     comment: createTextSchema(MAX_NOTE_LENGTH, 0).nullish(),
     dueAt: timestampInputSchema
       .optional()
-      .describe('The due time of a request that RequiresUpdate reopens. Defaults to 3 days ahead.'),
+      .describe('The due time of the request that RequiresUpdate opens. Defaults to 3 days ahead.'),
   })
   .refine(({ status, comment }) => status !== 'RequiresUpdate' || Boolean(comment), {
     path: ['comment'],

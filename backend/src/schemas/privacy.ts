@@ -33,7 +33,9 @@ export const dataExportSchema = z
         active: z.boolean(),
       }),
     ),
-    documents: z.array(documentSchema.omit({ permissions: true, verifierIds: true })),
+    documents: z.array(
+      documentSchema.omit({ permissions: true, verifierIds: true, withheldFromIds: true }),
+    ),
     tasks: z.array(taskSchema.omit({ lastWorkingDayAlertAt: true, permissions: true })),
     messages: z.array(queryMessageSchema),
     events: z.array(activityEventSchema),

@@ -31,6 +31,10 @@ const memberSchema = z
     shortName: z.string(),
     role: roleSchema,
     joinedAt: timestampSchema,
+    invitedBy: idSchema.nullable(),
+    isApproved: z
+      .boolean()
+      .describe('While false, personal documents from before joinedAt are hidden from the member.'),
   })
   .meta({ id: 'Member' })
 

@@ -37,6 +37,9 @@ export const taskSchema = z
     done: z.boolean(),
     doneAt: timestampSchema.nullable(),
     linkedDocType: z.union([documentTypeSchema, z.null()]),
+    documentId: idSchema
+      .optional()
+      .describe('The document that was uploaded for the request, if the caller can see it.'),
     visibleRoles: z.array(roleSchema),
     createdAt: timestampSchema,
     permissions: z.object({

@@ -2,7 +2,6 @@ import type { Queryable } from '../database/queryable.js'
 import { translate } from '../lang/i18n.js'
 import { hasBuyerRecords } from '../models/documents.js'
 import { findLastBuyer } from '../models/memberships.js'
-import { PERSONAL_DOCUMENT_TYPES } from '../rules/documents.js'
 import { ApiError } from '../utils/ApiError.js'
 
 // A Buyer sees every document, so a new one must not inherit the records of the last.
@@ -12,7 +11,7 @@ const assertNoBuyerRecords = async (
   settlementId: string,
   formerBuyerId: string,
 ): Promise<void> => {
-  if (await hasBuyerRecords(client, settlementId, formerBuyerId, PERSONAL_DOCUMENT_TYPES)) {
+  if (await hasBuyerRecords(client, settlementId, formerBuyerId)) {
     const detail = translate('errorDetails.formerBuyerRecords')
     throw new ApiError('BUYER_CHANGE_FORBIDDEN', { detail })
   }

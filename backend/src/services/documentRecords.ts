@@ -1,5 +1,5 @@
 import { selectReviews } from '../models/documentReviews.js'
-import { findDocument, type NewDocument } from '../models/documents.js'
+import { findDocument, type DocumentRow } from '../models/documents.js'
 import { selectVersions } from '../models/documentVersions.js'
 import { presentDocumentDetail } from '../presenters/documents.js'
 import type { DocumentDetail } from '../schemas/documents.js'
@@ -21,13 +21,12 @@ export const loadDocumentDetail = async (
 
 export const recordDocumentEvent = (
   scope: SettlementScope,
-  document: NewDocument,
+  document: Pick<DocumentRow, 'id' | 'title' | 'type'>,
   event: RecordEventInput,
 ): Promise<void> =>
   recordEvent(scope, {
     ...event,
     refKind: 'Document',
     refId: document.id,
-    visibleRoles: document.visibleRoles,
     details: { ...event.details, title: document.title, documentType: document.type },
   })

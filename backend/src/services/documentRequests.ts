@@ -1,22 +1,53 @@
-import type { NewDocument } from '../models/documents.js'
-import { saveFulfillment, selectFulfilledTaskIds } from '../models/requestFulfillments.js'
-import { findTask } from '../models/tasks.js'
-import { hasActiveAssignee } from '../rules/tasks.js'
-import { createInputError } from '../utils/ApiError.js'
-import type { SettlementScope } from './settlementScope.js'
-import { changeTask } from './taskChanges.js'
+import { randomUUID } from 'node:crypto'
 
-// A member may see a request but not its document, so a request's events never mention it.
+import type { DocumentRow } from '../models/documents.js'
+import { selectViewerIds } from '../models/recordViewers.js'
+import {
+  restrictTaskToDocument,
+  saveFulfillment,
+  selectFulfilledTaskIds,
+  selectUpdateRequestIds,
+} from '../models/requestFulfillments.js'
+import { findTask, insertTask, type TaskRow } from '../models/tasks.js'
+import { getMemberIds, requireMember, toVisibleRoles } from '../rules/access.js'
+import { chooseUpdaterId, getUpdaterIds } from '../rules/documents.js'
+import { createInputError, requireRecord } from '../utils/ApiError.js'
+import { changeRecordAccess } from './recordAccess.js'
+import type { SettlementScope } from './settlementScope.js'
+import { changeTask, recordTaskEvent } from './taskChanges.js'
+
+// A member may see a request but not its document, so a request's events never mention it. The
+// actor may see the document but not its requests, so these steps bypass row-level security.
+
+interface LinkedRequest extends TaskRow {
+  viewerIds: string[]
+}
+
+/** The requests linked to the document, except those whose assignee can no longer see them. */
+const loadLinkedRequests = async (
+  { transaction, settlement }: SettlementScope,
+  documentId: string,
+): Promise<LinkedRequest[]> => {
+  const requests: LinkedRequest[] = []
+  for (const id of await selectFulfilledTaskIds(transaction, documentId)) {
+    const [request, viewerIds] = await Promise.all([
+      findTask(transaction, id),
+      selectViewerIds(transaction, settlement.id, { kind: 'Task', id }),
+    ])
+    if (request && viewerIds.includes(request.assigneeId)) requests.push({ ...request, viewerIds })
+  }
+  return requests
+}
 
 /** Records that `document` was uploaded for the request `requestId`. */
 export const linkRequest = async (
   { transaction }: SettlementScope,
-  document: NewDocument,
+  document: DocumentRow,
   requestId: string,
 ): Promise<void> => {
   const request = await findTask(transaction, requestId)
   // A request deleted during the upload must not cost the user their file.
-  if (!request) return
+  if (!request || request.documentId === document.id) return
 
   if (request.settlementId !== document.settlementId || request.linkedDocType !== document.type) {
     throw createInputError({
@@ -27,17 +58,105 @@ export const linkRequest = async (
   await transaction.bypassRowSecurity(() => saveFulfillment(transaction, request.id, document.id))
 }
 
-/** Completes or reopens the requests linked to the document, including those hidden from the actor. */
-export const changeLinkedRequests = (
+/** After an upload. A requester who cannot see the document is told that it was not shared. */
+export const completeLinkedRequests = (
   scope: SettlementScope,
-  documentId: string,
-  changes: { done: boolean; dueAt?: Date },
+  document: DocumentRow,
 ): Promise<void> =>
   scope.transaction.bypassRowSecurity(async () => {
-    for (const requestId of await selectFulfilledTaskIds(scope.transaction, documentId)) {
-      const request = await findTask(scope.transaction, requestId)
-      if (request && hasActiveAssignee(scope, request)) {
-        await changeTask(scope, request, changes)
-      }
+    const excludedIds = getMemberIds(scope).filter((id) => !document.viewerIds.includes(id))
+    for (const request of await loadLinkedRequests(scope, document.id)) {
+      const isUnshared = excludedIds.includes(request.creatorId)
+      await changeTask(scope, request, { done: true }, { isUnshared })
+    }
+  })
+
+/** After an upload is removed. With `doneAt`, only the requests that were completed at that time. */
+export const reopenLinkedRequests = (
+  scope: SettlementScope,
+  documentId: string,
+  doneAt?: Date,
+): Promise<void> =>
+  scope.transaction.bypassRowSecurity(async () => {
+    for (const request of await loadLinkedRequests(scope, documentId)) {
+      const isSelected = !doneAt || request.doneAt?.getTime() === doneAt.getTime()
+      if (isSelected) await changeTask(scope, request, { done: false })
+    }
+  })
+
+const createUpdateRequest = async (
+  scope: SettlementScope,
+  document: DocumentRow,
+  dueAt: Date,
+): Promise<TaskRow> => {
+  const { transaction } = scope
+  const assignee = requireMember(scope, chooseUpdaterId(scope, document))
+  const request = requireRecord(
+    await insertTask(transaction, {
+      id: randomUUID(),
+      settlementId: document.settlementId,
+      title: document.title,
+      kind: 'DocumentRequest',
+      assigneeId: assignee.userId,
+      creatorId: scope.userId,
+      dueAt,
+      location: null,
+      linkedDocType: document.type,
+      visibleRoles: toVisibleRoles([scope.role, assignee.role]),
+      createdAt: scope.now,
+    }),
+  )
+  await saveFulfillment(transaction, request.id, document.id)
+  await restrictTaskToDocument(transaction, request.id, document.id)
+  await recordTaskEvent(scope, request, { type: 'DocumentRequested' })
+  return request
+}
+
+/**
+ * Reopens each linked request that only viewers of the document can see and whose assignee may
+ * upload a version. If there is none, creates one. Returns the ids of the assignees.
+ */
+export const requestDocumentUpdate = (
+  scope: SettlementScope,
+  document: DocumentRow,
+  dueAt: Date,
+): Promise<string[]> =>
+  scope.transaction.bypassRowSecurity(async () => {
+    const updaterIds = getUpdaterIds(scope, document)
+    const requests = (await loadLinkedRequests(scope, document.id)).filter(
+      ({ assigneeId, viewerIds }) =>
+        updaterIds.includes(assigneeId) && viewerIds.every((id) => document.viewerIds.includes(id)),
+    )
+    if (requests.length === 0) {
+      const { assigneeId } = await createUpdateRequest(scope, document, dueAt)
+      return [assigneeId]
+    }
+
+    for (const request of requests) {
+      await restrictTaskToDocument(scope.transaction, request.id, document.id)
+      await changeTask(scope, request, { done: false, dueAt })
+    }
+    return requests.map(({ assigneeId }) => assigneeId)
+  })
+
+/** After a verifier accepts the version for which an update was requested. */
+export const completeUpdateRequests = (scope: SettlementScope, documentId: string): Promise<void> =>
+  scope.transaction.bypassRowSecurity(async () => {
+    for (const id of await selectUpdateRequestIds(scope.transaction, documentId)) {
+      const request = await findTask(scope.transaction, id)
+      if (request) await changeTask(scope, request, { done: true })
+    }
+  })
+
+/** Applies a change of the document's visibility to its update requests. */
+export const syncUpdateRequestAccess = (
+  scope: SettlementScope,
+  documentId: string,
+): Promise<void> =>
+  scope.transaction.bypassRowSecurity(async () => {
+    for (const id of await selectUpdateRequestIds(scope.transaction, documentId)) {
+      await changeRecordAccess(scope, { kind: 'Task', id }, () =>
+        restrictTaskToDocument(scope.transaction, id, documentId),
+      )
     }
   })

@@ -1,6 +1,5 @@
 import { insertEvent, type NewEvent } from '../models/events.js'
 import { getMemberIds } from '../rules/access.js'
-import type { Role } from '../schemas/common.js'
 import type { NotificationKind } from '../schemas/notifications.js'
 import type { SettlementScope } from './settlementScope.js'
 
@@ -8,29 +7,29 @@ export interface EventInput extends Pick<
   NewEvent,
   'refKind' | 'refId' | 'type' | 'subjectId' | 'details'
 > {
-  /** Who can see the record. Defaults to every role. */
-  visibleRoles?: Role[]
+  /** Null for an event that the server raises. Defaults to the scope's user. */
+  actorId?: null
   /** `recipientIds` defaults to every member. */
   notify?: { kind: NotificationKind; recipientIds?: string[] }
 }
 
 /** What varies between the events of one record. */
-export type RecordEventInput = Omit<EventInput, 'refKind' | 'refId' | 'visibleRoles'>
+export type RecordEventInput = Omit<EventInput, 'refKind' | 'refId'>
 
 /** Never notifies the actor, a former member, or a member who cannot see the record. */
 export const recordEvent = (
   scope: SettlementScope,
-  { visibleRoles, notify, ...event }: EventInput,
+  { notify, ...event }: EventInput,
 ): Promise<void> => {
   scope.changedKinds.add(event.refKind)
   return insertEvent(scope.transaction, {
+    actorId: scope.userId,
     ...event,
     settlementId: scope.settlement.id,
-    actorId: scope.userId,
     createdAt: scope.now,
     notification: notify && {
       kind: notify.kind,
-      recipientIds: getMemberIds(scope, visibleRoles)
+      recipientIds: getMemberIds(scope)
         .filter((memberId) => memberId !== scope.userId)
         .filter((memberId) => !notify.recipientIds || notify.recipientIds.includes(memberId)),
     },

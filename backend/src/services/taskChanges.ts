@@ -5,11 +5,13 @@ import type { SettlementScope } from './settlementScope.js'
 
 interface ChangeOptions {
   isCausedByDeparture?: boolean
+  /** The request is completed with a document that its creator cannot see. */
+  isUnshared?: boolean
 }
 
 const TEXT_FIELDS = ['title', 'location'] as const
 
-const recordTaskEvent = (
+export const recordTaskEvent = (
   scope: SettlementScope,
   task: TaskRow,
   event: RecordEventInput,
@@ -18,8 +20,7 @@ const recordTaskEvent = (
     ...event,
     refKind: 'Task',
     refId: task.id,
-    subjectId: task.assigneeId,
-    visibleRoles: task.visibleRoles,
+    subjectId: event.subjectId ?? task.assigneeId,
     details: { ...event.details, title: task.title },
   })
 
@@ -57,7 +58,12 @@ const listChangeEvents = (
   if (!before.done && after.done) {
     events.push(
       after.kind === 'DocumentRequest'
-        ? { type: 'DocumentRequestFulfilled', notify: { kind: 'DocumentRequest', recipientIds } }
+        ? {
+            type: 'DocumentRequestFulfilled',
+            subjectId: options.isUnshared ? after.creatorId : undefined,
+            details: options,
+            notify: { kind: 'DocumentRequest', recipientIds },
+          }
         : { type: 'TaskCompleted', notify },
     )
   }

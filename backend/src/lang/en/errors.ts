@@ -6,6 +6,7 @@ export const errors = {
   INVALID_CREDENTIALS: 'Wrong email or password.',
   RECORD_UNAVAILABLE: 'This is no longer available.',
   ACTION_FORBIDDEN: 'You don’t have permission to do this.',
+  AGENT_SHARING_FORBIDDEN: 'Only the Buyer can share a personal document with the Agent.',
   WRONG_PASSWORD: 'Wrong password.',
   INVITE_NOT_FOUND: 'Code not found',
   ROUTE_NOT_FOUND: 'No route matches this method and path.',

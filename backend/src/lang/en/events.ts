@@ -9,6 +9,8 @@ export const events = {
   MemberInvited: '%{actor} invited someone as %{role}',
   InviteCancelled: '%{actor} cancelled the %{role} invite',
   MemberJoined: '%{actor} joined as %{role}',
+  MemberApprovalRequested: '%{subject} needs your approval to see your earlier personal documents',
+  MemberApproved: '%{actor} approved %{subject} as %{role}',
   MemberLeft: '%{actor} left the settlement',
   MemberRevoked: '%{actor} removed %{subject} from the settlement',
   OwnershipTransferred: '%{actor} made %{subject} the owner',
@@ -33,6 +35,8 @@ export const events = {
   DocumentUpdateRequired: '%{actor} asked for an update',
   DocumentEdited: '%{actor} edited a document’s details',
   DocumentViewed: '%{actor} viewed version %{version}',
+  DocumentTypeChanged: '%{actor} changed a document’s type to %{documentType}',
+  DocumentShared: '%{actor} shared a document with the %{role}',
   DocumentDownloaded: '%{actor} downloaded a document',
   DocumentUploadCancelled: '%{actor} cancelled the upload of version %{version}',
   DocumentDeleted: '%{actor} deleted a document',
@@ -40,6 +44,7 @@ export const events = {
   QueryReplied: '%{actor} replied to a query',
   QueryResolved: '%{actor} resolved a query',
   QueryReopened: '%{actor} reopened a query',
+  unsharedUpload: '%{actor} uploaded a document, but did not share it with %{subject}',
   /** Changes that a member's departure causes. */
   departure: {
     InviteCancelled: 'The %{role} invite was cancelled because %{subject} left',
@@ -58,6 +63,7 @@ export const headlines = {
   DocumentRequested: 'Document request from %{actor}',
   DocumentUploaded: '%{documentType} to review',
   DocumentVersionUploaded: 'New version to review',
+  DocumentTypeChanged: '%{documentType} to review',
   DocumentVerified: '%{documentType} verified',
   DocumentUpdateRequired: '%{documentType} needs an update',
   QueryOpened: 'New query from %{actor}',

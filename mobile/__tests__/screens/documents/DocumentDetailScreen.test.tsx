@@ -82,6 +82,8 @@ it('says who can edit instead of offering actions that the user lacks', async ()
     canReview: false,
     canUploadVersion: false,
     canEdit: false,
+    canChangeType: false,
+    canChangeVisibility: false,
     canDelete: false,
   }
   await renderDocument(buildDocument({ permissions }))

@@ -8,7 +8,14 @@ import { navigateTo } from '../../support/renderApp'
 import { renderDocument } from './renderDocument'
 
 const document = buildDocument({
-  permissions: { canReview: true, canUploadVersion: true, canEdit: false, canDelete: false },
+  permissions: {
+    canReview: true,
+    canUploadVersion: true,
+    canEdit: false,
+    canChangeType: false,
+    canChangeVisibility: false,
+    canDelete: false,
+  },
 })
 
 const renderReview = () => renderDocument(document, { user: adviser })

@@ -8,30 +8,31 @@ import { adviser, buyer, toPerson } from './users'
 /** The content of every download. */
 export const FILE_CONTENT = '%PDF-1.4\n'
 
+const financeRule: Omit<DocumentTypeRule, 'type'> = {
+  defaultVisibleRoles: ['Buyer', 'Adviser'],
+  verifierRoles: ['Adviser'],
+  personalUploaderRoles: ['Buyer', 'Adviser', 'Lawyer', 'Agent'],
+}
+
+const legalRule: Omit<DocumentTypeRule, 'type'> = {
+  defaultVisibleRoles: ['Buyer', 'Lawyer', 'Agent'],
+  verifierRoles: ['Lawyer'],
+  personalUploaderRoles: [],
+}
+
 export const documentTypeRules: DocumentTypeRule[] = [
-  { type: 'DepositProof', defaultVisibleRoles: ['Buyer', 'Adviser'], verifierRoles: ['Adviser'] },
+  { type: 'DepositProof', ...financeRule },
+  { type: 'Identity', ...financeRule, defaultVisibleRoles: ['Buyer', 'Adviser', 'Lawyer'] },
+  { type: 'LoanOffer', ...financeRule },
+  { type: 'TitleDeed', ...legalRule },
+  { type: 'Contract', ...legalRule },
+  { type: 'SettlementStatement', ...legalRule },
   {
-    type: 'Identity',
-    defaultVisibleRoles: ['Buyer', 'Adviser', 'Lawyer'],
-    verifierRoles: ['Adviser'],
+    type: 'Other',
+    defaultVisibleRoles: ['Buyer'],
+    verifierRoles: ['Adviser', 'Lawyer'],
+    personalUploaderRoles: ['Buyer'],
   },
-  { type: 'LoanOffer', defaultVisibleRoles: ['Buyer', 'Adviser'], verifierRoles: ['Adviser'] },
-  {
-    type: 'TitleDeed',
-    defaultVisibleRoles: ['Buyer', 'Lawyer', 'Agent'],
-    verifierRoles: ['Lawyer'],
-  },
-  {
-    type: 'Contract',
-    defaultVisibleRoles: ['Buyer', 'Lawyer', 'Agent'],
-    verifierRoles: ['Lawyer'],
-  },
-  {
-    type: 'SettlementStatement',
-    defaultVisibleRoles: ['Buyer', 'Lawyer', 'Agent'],
-    verifierRoles: ['Lawyer'],
-  },
-  { type: 'Other', defaultVisibleRoles: ['Buyer'], verifierRoles: ['Adviser', 'Lawyer'] },
 ]
 
 /** Defaults to the Buyer's proof of deposit, with the uploader's permissions. */
@@ -53,12 +54,21 @@ export const buildDocument = ({
     uploaderId: buyer.id,
     uploaderRole: 'Buyer',
     visibleRoles: ['Buyer', 'Adviser'],
+    isPersonal: true,
+    withheldFromIds: [],
     status: 'UnderReview',
     ...versionFields,
     reviewComment: null,
     verifierIds: [adviser.id],
     updatedAt: createdAt,
-    permissions: { canReview: false, canUploadVersion: true, canEdit: true, canDelete: true },
+    permissions: {
+      canReview: false,
+      canUploadVersion: true,
+      canEdit: true,
+      canChangeType: true,
+      canChangeVisibility: true,
+      canDelete: true,
+    },
     versions: [{ ...versionFields, uploader: toPerson(buyer) }],
     reviews: [],
     ...overrides,

@@ -35,5 +35,5 @@ export const toPerson = ({ id, displayName }: User): Person => ({
 
 export const toMember = (user: User, role: Role): Member => {
   const { id, ...names } = toPerson(user)
-  return { userId: id, ...names, role, joinedAt: CREATED_AT }
+  return { userId: id, ...names, role, joinedAt: CREATED_AT, invitedBy: null, isApproved: true }
 }

@@ -79,6 +79,12 @@ export const settlementHandlers = {
     const settlement = getOwnSettlement(context, params.id)
     settlement.members = settlement.members.filter(({ userId }) => userId !== params.userId)
   },
+  approveMember: ({ params: { id, userId } }, context) =>
+    patchSettlement(context, id, {
+      members: getOwnSettlement(context, id).members.map((member) =>
+        member.userId === userId ? { ...member, isApproved: true } : member,
+      ),
+    }),
   transferOwnership: ({ params, body }, context) =>
     patchSettlement(context, params.id, { ownerId: body.userId }),
 

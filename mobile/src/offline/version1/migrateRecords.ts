@@ -8,7 +8,11 @@ import { toSearchText } from '@/utils/search'
 /** The saved session has no version, so `user` can be current: put new fields before the spread. */
 export const migrateUser = (user: version1.User): api.User => ({ ...user })
 
-const migrateMember = (member: version1.Member): api.Member => member
+const migrateMember = (member: version1.Member): api.Member => ({
+  ...member,
+  invitedBy: null,
+  isApproved: true,
+})
 
 /** An unneeded device alert before the first refetch is safer than a missing one. */
 const migrateStage = (stage: version1.Stage): api.Stage => ({
@@ -47,10 +51,23 @@ export const migrateTask = (task: version1.Task): TaskView => ({
   lastWorkingDayAlertAt: null,
 })
 
-export const migrateDocument = (document: version1.Document): DocumentView => document
+const getPersonalUploaderRoles = (type: api.DocumentType): api.Role[] => {
+  if (type === 'Other') return ['Buyer']
+  const isAlwaysPersonal = ['DepositProof', 'Identity', 'LoanOffer'].includes(type)
+  return isAlwaysPersonal ? ['Buyer', 'Adviser', 'Lawyer', 'Agent'] : []
+}
 
-export const migrateDocumentTypeRule = (rule: version1.DocumentTypeRule): api.DocumentTypeRule =>
-  rule
+export const migrateDocument = ({ permissions, ...document }: version1.Document): DocumentView => ({
+  ...document,
+  isPersonal: getPersonalUploaderRoles(document.type).includes(document.uploaderRole),
+  withheldFromIds: [],
+  permissions: { ...permissions, canChangeType: false, canChangeVisibility: permissions.canEdit },
+})
+
+export const migrateDocumentTypeRule = (rule: version1.DocumentTypeRule): api.DocumentTypeRule => ({
+  ...rule,
+  personalUploaderRoles: getPersonalUploaderRoles(rule.type),
+})
 
 export const migrateQueryMessage = (message: version1.QueryMessage): api.QueryMessage => message
 

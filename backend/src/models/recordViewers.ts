@@ -1,0 +1,32 @@
+import type { Queryable } from '../database/queryable.js'
+import { getOrderedLockSql } from './notifications.js'
+import type { RecordRef } from './settlements.js'
+
+/** The active members who can see the record, by the rule of its row-level security policy. */
+export const selectViewerIds = async (
+  client: Queryable,
+  settlementId: string,
+  { kind, id }: RecordRef,
+): Promise<string[]> => {
+  const { viewerIds } = await client.queryRow<{ viewerIds: string[] }>(
+    'SELECT get_viewer_ids($1, $2, $3) AS viewer_ids',
+    [settlementId, kind, id],
+  )
+  return viewerIds
+}
+
+export const deleteRecordNotifications = async (
+  client: Queryable,
+  settlementId: string,
+  { kind, id }: RecordRef,
+  userIds: string[],
+): Promise<void> => {
+  const condition = `settlement_id = $1 AND user_id = ANY ($4)
+    AND event_id IN (SELECT id FROM activity_events WHERE kind = $2 AND ref_id = $3)`
+  await client.execute(`DELETE FROM notifications WHERE ${getOrderedLockSql(condition)}`, [
+    settlementId,
+    kind,
+    id,
+    userIds,
+  ])
+}
