@@ -58,3 +58,30 @@ it('keeps the time of each withdrawal', async () => {
     { withdrawnAt: expect.stringContaining('T10:00') },
   ])
 })
+
+describe('accepting changed legal texts', () => {
+  const acceptVersion = (account: Account, legalVersion: string) =>
+    account.post('/me/consents', { legalVersion }).expect(200)
+
+  it('records both texts once, beside the earlier acceptance', async () => {
+    const account = await registerAccount({ legalVersion: '2027-01-08' })
+
+    await acceptVersion(account, '2027-01-08.2')
+    await acceptVersion(account, '2027-01-08.2')
+
+    expect(await listConsents(account)).toMatchObject([
+      { kind: 'PrivacyNotice', version: '2027-01-08.2' },
+      { kind: 'Terms', version: '2027-01-08.2' },
+      { kind: 'PrivacyNotice', version: '2027-01-08' },
+      { kind: 'Terms', version: '2027-01-08' },
+    ])
+  })
+
+  it('gives the user the newest version that they have accepted', async () => {
+    const account = await registerAccount({ legalVersion: '2027-01-08.2' })
+
+    const { body } = await acceptVersion(account, '2027-01-08')
+
+    expect(body.acceptedLegalVersion).toBe('2027-01-08.2')
+  })
+})

@@ -42,6 +42,7 @@ const ACCOUNT_INPUTS: InputFactories<Account> = {
   deleteAccount: () => ({ json: { password: PASSWORD } }),
   changePassword: () => ({ json: { currentPassword: PASSWORD, newPassword: PASSWORD } }),
   listConsents: createEmptyInput,
+  acceptLegalTexts: () => ({ json: { legalVersion: '2027-01-08' } }),
   exportUserData: createEmptyInput,
   previewAccountDeletion: createEmptyInput,
   listSettlements: createEmptyInput,

@@ -1,6 +1,11 @@
 import { CURRENT_LEGAL_VERSION } from '../config/legal.js'
 import type { UserContext } from '../context.js'
-import { insertConsent, selectConsents, withdrawConsent } from '../models/consents.js'
+import {
+  insertConsent,
+  insertLegalConsents,
+  selectConsents,
+  withdrawConsent,
+} from '../models/consents.js'
 import { publishLiveMessage } from '../models/events.js'
 import { publishRename } from '../models/renames.js'
 import { saveUserSettings } from '../models/users.js'
@@ -38,3 +43,13 @@ export const updateUser = (
 
 export const listConsents = async ({ database, userId }: UserContext): Promise<Page<Consent>> =>
   createSinglePage(await selectConsents(database.system, userId))
+
+export const acceptLegalTexts = (
+  { database, userId, getNow }: UserContext,
+  legalVersion: string,
+): Promise<User> =>
+  database.runSystemTransaction(async (transaction) => {
+    await lockAccount(transaction, userId)
+    await insertLegalConsents(transaction, userId, legalVersion, getNow())
+    return loadAccount(transaction, userId)
+  })

@@ -1,7 +1,7 @@
 import { createSecretToken, hashPassword, hashToken, verifyPassword } from '../auth/secrets.js'
 import type { PublicContext, UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
-import { insertConsent } from '../models/consents.js'
+import { insertLegalConsents } from '../models/consents.js'
 import {
   deleteSession,
   deleteSessionsOverLimit,
@@ -36,10 +36,8 @@ export const registerUser = async (
     const user = await insertUser(transaction, { email, displayName, passwordHash, createdAt: now })
     if (!user) throw new ApiError('EMAIL_TAKEN')
 
-    for (const kind of ['Terms', 'PrivacyNotice'] as const) {
-      await insertConsent(transaction, user.id, { kind, version: legalVersion, acceptedAt: now })
-    }
-    return startSession(context, transaction, user)
+    await insertLegalConsents(transaction, user.id, legalVersion, now)
+    return startSession(context, transaction, { ...user, acceptedLegalVersion: legalVersion })
   })
 }
 

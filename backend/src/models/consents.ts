@@ -29,3 +29,18 @@ export const selectConsents = (client: Queryable, userId: string): Promise<Conse
     'SELECT kind, version, accepted_at, withdrawn_at FROM consents WHERE user_id = $1 ORDER BY id DESC',
     [userId],
   )
+
+/** Records the acceptance of the terms and the privacy notice, once for each version. */
+export const insertLegalConsents = async (
+  client: Queryable,
+  userId: string,
+  version: string,
+  now: Date,
+): Promise<void> => {
+  await client.execute(
+    `INSERT INTO consents (user_id, kind, version, accepted_at)
+     SELECT $1, unnest(ARRAY['Terms', 'PrivacyNotice']), $2, $3
+     WHERE NOT EXISTS (SELECT FROM consents WHERE user_id = $1 AND kind = 'Terms' AND version = $2)`,
+    [userId, version, now],
+  )
+}

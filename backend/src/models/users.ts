@@ -5,8 +5,10 @@ export interface UserRow extends User {
   passwordHash: string
 }
 
-const USER_COLUMNS =
-  'id, email, display_name, password_hash, push_opt_in, email_opt_in, notif_prefs, created_at'
+const USER_COLUMNS = `id, email, display_name, password_hash, push_opt_in, email_opt_in,
+  notif_prefs, created_at,
+  (SELECT max(version COLLATE "C") FROM consents WHERE user_id = users.id AND kind = 'Terms')
+    AS accepted_legal_version`
 const SELECT_USER = `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 AND deleted_at IS NULL`
 
 /** Returns undefined if the email is taken. */

@@ -1,7 +1,9 @@
-import { listConsents } from '../controllers/account.js'
+import { acceptLegalTexts, listConsents } from '../controllers/account.js'
 import { deleteAccount, previewAccountDeletion } from '../controllers/accountDeletion.js'
 import { exportUserData } from '../controllers/dataExport.js'
+import { userSchema } from '../schemas/account.js'
 import {
+  acceptLegalTextsSchema,
   consentPageSchema,
   dataExportSchema,
   deleteAccountSchema,
@@ -17,6 +19,15 @@ export const privacyRoutes: Route[] = [
     summary: 'List consents, newest first',
     response: consentPageSchema,
     handle: listConsents,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/me/consents',
+    operationId: 'acceptLegalTexts',
+    summary: 'Accept a version of the terms and privacy notice',
+    body: acceptLegalTextsSchema,
+    response: userSchema,
+    handle: (context, { body }) => acceptLegalTexts(context, body.legalVersion),
   }),
   defineRoute({
     method: 'get',

@@ -6,7 +6,13 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '../config/limits.js'
-import { createLineSchema, idSchema, limitLength, timestampSchema } from './common.js'
+import {
+  createLineSchema,
+  dateInputSchema,
+  idSchema,
+  limitLength,
+  timestampSchema,
+} from './common.js'
 
 export const emailSchema = limitLength(z.string().trim().toLowerCase(), 1, 254).refine(
   (email) => validator.isEmail(email),
@@ -23,6 +29,15 @@ export const newPasswordSchema = limitLength(
   MAX_PASSWORD_LENGTH,
 )
 export const currentPasswordSchema = limitLength(normalizedPassword, 1, MAX_PASSWORD_LENGTH)
+
+/** A later version sorts after an earlier one. */
+export const legalVersionSchema = z
+  .string()
+  .regex(/^\d{4}-\d{2}-\d{2}(\.[2-9])?$/, 'must be a version such as 2027-01-08 or 2027-01-08.2')
+  .refine(
+    (version) => dateInputSchema.safeParse(version.slice(0, 10)).success,
+    'must start with a valid date',
+  )
 
 const notificationPreferencesSchema = z
   .object({
@@ -44,6 +59,10 @@ export const userSchema = z
     pushOptIn: z.boolean(),
     emailOptIn: z.boolean(),
     notifPrefs: notificationPreferencesSchema,
+    acceptedLegalVersion: z
+      .string()
+      .nullable()
+      .describe('The newest version of the terms and privacy notice that the user has accepted.'),
   })
   .meta({ id: 'User' })
 export type User = z.output<typeof userSchema>

@@ -5,10 +5,11 @@ import {
   currentPasswordSchema,
   displayNameSchema,
   emailSchema,
+  legalVersionSchema,
   newPasswordSchema,
   userSchema,
 } from './account.js'
-import { createTextSchema, dateInputSchema } from './common.js'
+import { createTextSchema } from './common.js'
 
 const tokenSchema = createTextSchema(200)
 
@@ -17,7 +18,7 @@ export const registerSchema = z
     email: emailSchema,
     password: newPasswordSchema,
     displayName: displayNameSchema,
-    legalVersion: dateInputSchema
+    legalVersion: legalVersionSchema
       .default(CURRENT_LEGAL_VERSION)
       .describe('The version of the terms and privacy notice that the user accepted.'),
   })

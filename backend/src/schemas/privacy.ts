@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { currentPasswordSchema, userSchema } from './account.js'
+import { currentPasswordSchema, legalVersionSchema, userSchema } from './account.js'
 import { activityEventSchema } from './activity.js'
 import { idSchema, personSchema, roleSchema, timestampSchema } from './common.js'
 import { documentSchema } from './documents.js'
@@ -18,6 +18,10 @@ const consentSchema = z
   .meta({ id: 'Consent' })
 export type Consent = z.output<typeof consentSchema>
 export const consentPageSchema = createPageSchema(consentSchema, 'ConsentPage')
+
+export const acceptLegalTextsSchema = z
+  .object({ legalVersion: legalVersionSchema })
+  .meta({ id: 'AcceptLegalTextsBody' })
 
 export const dataExportSchema = z
   .object({

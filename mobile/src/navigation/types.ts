@@ -48,6 +48,7 @@ export type RootStackParamList = {
   NotificationSettings: undefined
   PrivacyCentre: undefined
   DeleteAccount: undefined
+  LegalUpdate: undefined
 
   CreateSettlement: undefined
   /** `code` comes from an invite link. */

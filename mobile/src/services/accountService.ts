@@ -23,6 +23,9 @@ export const changePassword = (http: AxiosInstance, body: ChangePasswordBody): P
 export const listConsents = (http: AxiosInstance): Promise<Consent[]> =>
   readItems(http.get('/me/consents'))
 
+export const acceptLegalTexts = (http: AxiosInstance, legalVersion: string): Promise<User> =>
+  readBody(http.post('/me/consents', { legalVersion }))
+
 export const exportUserData = (http: AxiosInstance): Promise<DataExport> =>
   readBody(http.get('/me/export'))
 

@@ -1,3 +1,4 @@
+import { LEGAL_VERSION } from '@/config/legal'
 import type { Member, Person, Role, User } from '@/types/api'
 
 import { createId } from './ids'
@@ -19,6 +20,7 @@ export const buildUser = (overrides: Partial<User> = {}): User => ({
     StageChange: true,
     Query: true,
   },
+  acceptedLegalVersion: LEGAL_VERSION,
   ...overrides,
 })
 

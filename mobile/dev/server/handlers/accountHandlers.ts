@@ -34,6 +34,8 @@ export const accountHandlers = {
     return Object.assign(user, { ...body, notifPrefs: { ...user.notifPrefs, ...body.notifPrefs } })
   },
   listConsents: (_request, { records }) => toSinglePage(records.consents),
+  acceptLegalTexts: ({ body }, { getUser }) =>
+    Object.assign(getUser(), { acceptedLegalVersion: body.legalVersion }),
   exportUserData: (_request, { records, getUser }) => ({
     exportedAt: getTimeInHours(0),
     user: getUser(),

@@ -10,6 +10,7 @@ import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen'
 import { SignInScreen } from '@/screens/auth/SignInScreen'
 import { LegalHubScreen } from '@/screens/legal/LegalHubScreen'
 import { LegalTextScreen } from '@/screens/legal/LegalTextScreen'
+import { LegalUpdateScreen } from '@/screens/legal/LegalUpdateScreen'
 
 /** The first one is the initial route while signed out. */
 export const signedOutScreens = (
@@ -76,6 +77,11 @@ export const accountScreens = (
       name="DeleteAccount"
       component={DeleteAccountScreen}
       options={{ title: translate('account.deletion.title') }}
+    />
+    <RootStack.Screen
+      name="LegalUpdate"
+      component={LegalUpdateScreen}
+      options={{ title: translate('legal.update.title') }}
     />
   </>
 )

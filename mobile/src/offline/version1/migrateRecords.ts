@@ -6,7 +6,10 @@ import type * as api from '@/types/api'
 import { toSearchText } from '@/utils/search'
 
 /** The saved session has no version, so `user` can be current: put new fields before the spread. */
-export const migrateUser = (user: version1.User): api.User => ({ ...user })
+export const migrateUser = (user: version1.User): api.User => ({
+  acceptedLegalVersion: null,
+  ...user,
+})
 
 const migrateMember = (member: version1.Member): api.Member => ({
   ...member,
