@@ -12,6 +12,7 @@ import { createLogger } from '../src/utils/logger.js'
 import { runOrExit } from '../src/utils/runOrExit.js'
 import { createDatabaseIfMissing } from './databaseAdmin.js'
 import { DEV_SECRETS, devSettingsSchema } from './devSettings.js'
+import { createInboxRouter, INBOX_PATH, lastMailByAddress } from './inbox.js'
 import { seedEmptyDatabase } from './seed/index.js'
 import { startSmtpServer } from './smtpServer.js'
 import { TEST_LOGINS } from './testLogins.js'
@@ -24,8 +25,10 @@ const serverUrl = `http://localhost:${settings.PORT}`
 await runOrExit('Cannot start', () => createDatabaseIfMissing(settings.DATABASE_URL))
 await migrateDatabase(settings.DATABASE_URL)
 
-const smtpServer = await startSmtpServer(({ to, subject, text }) => {
-  console.log(`\nEmail to ${to}: ${subject}\n\n${text}`)
+const smtpServer = await startSmtpServer((mail) => {
+  const { to, subject, text } = mail
+  lastMailByAddress.set(to, mail)
+  console.log(`\nEmail to ${to}: ${subject}\n${serverUrl}${INBOX_PATH}/${to}\n\n${text}`)
 })
 const dependencies = await createDependencies(
   { ...settings, ...DEV_SECRETS, SMTP_URL: smtpServer.url, PUBLIC_URL: serverUrl },
@@ -34,7 +37,10 @@ const dependencies = await createDependencies(
 await seedEmptyDatabase(dependencies)
 
 // Only the browser preview needs CORS.
-const app = express().use(cors({ maxAge: 600 }), createApp(dependencies, PROXY_COUNT))
+const app = express()
+  .use(cors({ maxAge: 600 }))
+  .use(INBOX_PATH, createInboxRouter(dependencies))
+  .use(createApp(dependencies, PROXY_COUNT))
 await startServer(dependencies, createServer(app), settings.PORT)
 
 console.log(`Keyday API: ${serverUrl}\nTest logins:`)

@@ -3,6 +3,7 @@ import { getTimeInHours } from '../support/clock.js'
 import { listSubjects, sendDigestsAtMinutes } from '../support/digests.js'
 import { createTask, updateTask } from '../support/tasks.js'
 import { createTeam, type Team } from '../support/team.js'
+import { database } from '../support/testServer.js'
 
 let team: Team
 let task: Awaited<ReturnType<typeof createTask>>
@@ -100,4 +101,15 @@ it('returns to the hourly limit once the urgent alert is resolved', async () => 
 
   await sendDigestsAtMinutes([61])
   expect(listLaterSubjects()).toEqual(['A task moved'])
+})
+
+it('sends a digest about a settlement whose time zone is unknown', async () => {
+  await moveTitleSearch('2027-01-20')
+  await database.system.execute("UPDATE settlements SET time_zone = 'Area/Unknown' WHERE id = $1", [
+    team.settlement.id,
+  ])
+
+  await sendDigestsAtMinutes([10, 11])
+
+  expect(listLaterSubjects()).toEqual(['A stage moved earlier'])
 })

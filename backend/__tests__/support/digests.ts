@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns'
 
 import type { ReceivedMail } from '../../dev/smtpServer.js'
+import { enqueueOverdueSummaries } from '../../src/jobs/enqueueOverdueSummaries.js'
 import { scheduleDigests } from '../../src/jobs/scheduleDigests.js'
 import { sendDigests } from '../../src/jobs/sendDigests.js'
 import { START_TIME } from './clock.js'
@@ -9,7 +10,7 @@ import { dependencies } from './testServer.js'
 
 /** A digest is scheduled by one run, and sent by a run at least a minute later. */
 export const runDigestJobs = async (now: Date, overrides = {}) => {
-  for (const runJob of [scheduleDigests, sendDigests]) {
+  for (const runJob of [enqueueOverdueSummaries, scheduleDigests, sendDigests]) {
     await runJob({ ...dependencies, ...overrides }, now)
   }
 }

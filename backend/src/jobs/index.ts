@@ -4,6 +4,7 @@ import type { Dependencies } from '../context.js'
 import type { PoolOptions } from '../database/pool.js'
 import { describeError } from '../utils/logger.js'
 import { dispatchDueAlerts } from './dispatchDueAlerts.js'
+import { enqueueOverdueSummaries } from './enqueueOverdueSummaries.js'
 import { removeExpiredData } from './removeExpiredData.js'
 import { scheduleDigests } from './scheduleDigests.js'
 import { sendAccountMail } from './sendAccountMail.js'
@@ -21,6 +22,7 @@ const JOBS: Job[] = [
   { run: sendAccountMail, intervalMs: 1000 },
   { run: scheduleDigests, intervalMs: 5000 },
   { run: sendDigests, intervalMs: 5000 },
+  { run: enqueueOverdueSummaries, intervalMs: 30_000 },
   { run: removeExpiredData, intervalMs: 15 * 60_000 },
 ]
 

@@ -2,7 +2,7 @@ import { translate } from '../lang/i18n.js'
 import type { AppLink } from '../links/links.js'
 import type { DigestNotificationRow, DigestRecordRow } from '../models/digestNotifications.js'
 import type { OverdueDeadlineRow } from '../models/overdueSummaries.js'
-import { formatDueTime, formatWeekday } from './formatTime.js'
+import { formatDay, formatDueTime, formatWeekday } from './formatTime.js'
 
 /** Most urgent first. */
 export const LINE_CATEGORIES = ['Overdue', 'Urgent', 'DueSoon', 'MovedEarlier', 'Update'] as const
@@ -33,6 +33,13 @@ const describeOverdue = (row: DigestRecordRow, dueAt: Date): LineText => ({
   detail: translate('mail.digest.wasDue', { time: formatDueTime(dueAt, row.timeZone) }),
 })
 
+const isLastWorkingDay = (
+  { lastWorkingDayAlertAt, timeZone }: DigestNotificationRow,
+  now: Date,
+): boolean =>
+  lastWorkingDayAlertAt !== null &&
+  formatDay(lastWorkingDayAlertAt, timeZone) === formatDay(now, timeZone)
+
 const describeAlert = (row: DigestNotificationRow, dueAt: Date, now: Date): LineText => {
   const { threshold, timeZone } = row
   if (dueAt <= now || !threshold || threshold === 'Overdue') return describeOverdue(row, dueAt)
@@ -41,7 +48,9 @@ const describeAlert = (row: DigestNotificationRow, dueAt: Date, now: Date): Line
   return {
     category: 'DueSoon',
     headline: translate('mail.digest.dueSoon', { item: getItemName(row), time }),
-    detail: translate(`mail.digest.thresholds.${threshold}`),
+    detail: isLastWorkingDay(row, now)
+      ? translate('mail.digest.thresholds.LastWorkingDay')
+      : translate(`mail.digest.thresholds.${threshold}`),
   }
 }
 

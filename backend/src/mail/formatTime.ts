@@ -1,26 +1,39 @@
 import { LRUCache } from 'lru-cache'
 
+import { isTimeZoneName } from '../utils/timeZones.js'
+
+type Formatters = Record<'weekday' | 'shortWeekday' | 'date' | 'time', Intl.DateTimeFormat>
+
+/** UTC replaces an unknown `timeZone`, so that one settlement cannot block its members' digests. */
+const createFormatters = (timeZone: string): Formatters => {
+  const zoneOptions = { timeZone: isTimeZoneName(timeZone) ? timeZone : 'UTC' }
+  const createFormatter = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat('en-GB', { ...zoneOptions, ...options })
+
+  return {
+    weekday: createFormatter({ weekday: 'long' }),
+    shortWeekday: createFormatter({ weekday: 'short' }),
+    date: createFormatter({ day: 'numeric', month: 'short' }),
+    time: createFormatter({ hour: '2-digit', minute: '2-digit', timeZoneName: 'short' }),
+  }
+}
+
 /** Creating a formatter is slow, and a digest can have thousands of times. */
-const formatters = new LRUCache<string, Intl.DateTimeFormat>({
-  max: 200,
-  memoMethod: (optionsJson) => new Intl.DateTimeFormat('en-GB', JSON.parse(optionsJson)),
+const formattersByZone = new LRUCache<string, Formatters>({
+  max: 100,
+  memoMethod: createFormatters,
 })
 
-const formatInZone = (time: Date, timeZone: string, options: Intl.DateTimeFormatOptions): string =>
-  formatters.memo(JSON.stringify({ timeZone, ...options })).format(time)
-
 /** "Monday" */
-export const formatWeekday = (time: Date, timeZone: string): string =>
-  formatInZone(time, timeZone, { weekday: 'long' })
+export const formatWeekday = (instant: Date, timeZone: string): string =>
+  formattersByZone.memo(timeZone).weekday.format(instant)
 
 /** "Mon 11 Jan" */
-export const formatDay = (time: Date, timeZone: string): string => {
-  const weekday = formatInZone(time, timeZone, { weekday: 'short' })
-  return `${weekday} ${formatInZone(time, timeZone, { day: 'numeric', month: 'short' })}`
+export const formatDay = (instant: Date, timeZone: string): string => {
+  const { shortWeekday, date } = formattersByZone.memo(timeZone)
+  return `${shortWeekday.format(instant)} ${date.format(instant)}`
 }
 
 /** "Mon 11 Jan, 17:00 GMT". It names the zone, because the reader may be in another. */
-export const formatDueTime = (time: Date, timeZone: string): string => {
-  const options = { hour: '2-digit', minute: '2-digit', timeZoneName: 'short' } as const
-  return `${formatDay(time, timeZone)}, ${formatInZone(time, timeZone, options)}`
-}
+export const formatDueTime = (instant: Date, timeZone: string): string =>
+  `${formatDay(instant, timeZone)}, ${formattersByZone.memo(timeZone).time.format(instant)}`

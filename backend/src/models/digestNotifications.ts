@@ -24,7 +24,7 @@ export interface DigestNotificationRow extends DigestRecordRow {
   kind: NotificationKind
   type: EventType
   threshold: Threshold | null
-  createdAt: Date
+  lastWorkingDayAlertAt: Date | null
   isDeleted: boolean
   /** False for a resolved alert, and for what the user has turned off. */
   isEmailed: boolean
@@ -39,15 +39,18 @@ export const URGENCY_VALUES = [
   listNamesByUrgency('UrgentIfMovedEarlier'),
 ]
 
-/** The unread notifications that no digest has handled. The caller filters by `user_id`. */
+/**
+ * The unread notifications that no digest has handled. The caller filters by `user_id`. It reads the
+ * stored due time, because `deadlines.due_at` throws for a time zone that PostgreSQL does not know.
+ */
 export const DIGEST_NOTIFICATIONS = `(
-  SELECT user_id, event_id, pending.kind, type, threshold, created_at, pending.settlement_id,
-    ref_kind, ref_id, task_kind, CASE state WHEN 'Open' THEN due_at END AS due_at,
+  SELECT user_id, event_id, pending.kind, type, threshold, pending.settlement_id,
+    ref_kind, ref_id, task_kind, open_alert.due_at, open_alert.last_working_day_alert_at,
     (state = 'Deleted') IS TRUE AS is_deleted, is_emailed, is_moved_earlier,
     is_emailed AND (is_moved_earlier OR has_urgent_type AND coalesce(state, 'Open') = 'Open')
       AS is_urgent
   FROM (
-    SELECT user_id, event_id, notifications.kind, type, threshold, events.created_at,
+    SELECT user_id, event_id, notifications.kind, type, threshold,
       events.settlement_id, events.kind AS ref_kind, events.ref_id,
       coalesce(threshold::text, type) = ANY ($1) AS has_urgent_type,
       CASE WHEN type = ANY ($2) THEN details -> 'dueChange' END AS due_change,
@@ -59,10 +62,14 @@ export const DIGEST_NOTIFICATIONS = `(
     WHERE is_digest_pending AND read_at IS NULL
   ) AS pending
   LEFT JOIN get_deadline(ref_id, ref_kind) AS deadlines ON true
+  LEFT JOIN LATERAL (
+    SELECT due_at, last_working_day_alert_at FROM deadline_alerts
+    WHERE (deadline_id, deadline_kind, state) = (ref_id, ref_kind, 'Open') LIMIT 1
+  ) AS open_alert ON true
   CROSS JOIN LATERAL (
     SELECT (state = 'Open' AND CASE due_change ->> 'unit'
       WHEN 'date' THEN due_date < (due_change ->> 'from')::date
-      WHEN 'time' THEN due_at < (due_change ->> 'from')::timestamptz
+      WHEN 'time' THEN open_alert.due_at < (due_change ->> 'from')::timestamptz
     END) IS TRUE AS is_moved_earlier
   ) AS moves
 ) AS digest_notifications`

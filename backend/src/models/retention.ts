@@ -21,6 +21,9 @@ export const deleteExpiredRows = async (client: Queryable, now: Date): Promise<v
   await client.execute('DELETE FROM recent_uploads WHERE updated_at <= $1', [
     subHours(now, RECENT_UPLOAD_HOURS),
   ])
+  await client.execute('DELETE FROM overdue_summaries WHERE summary_date <= $1::timestamptz', [
+    subDays(now, MAIL_RETENTION_DAYS),
+  ])
   await client.execute('DELETE FROM idempotency_keys WHERE created_at <= $1', [
     subDays(now, IDEMPOTENCY_KEY_RETENTION_DAYS),
   ])

@@ -75,6 +75,7 @@ export const eraseUser = async (client: Queryable, userId: string, now: Date): P
     'idempotency_keys',
     'recent_uploads',
     'mail_outbox',
+    'overdue_summaries',
   ]) {
     await client.execute(`DELETE FROM ${table} WHERE user_id = $1`, [userId])
   }
