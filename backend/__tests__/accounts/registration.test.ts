@@ -1,3 +1,4 @@
+import { CURRENT_LEGAL_VERSION } from '../../src/config/legal.js'
 import { createEmail, PASSWORD } from '../support/accounts.js'
 import { postLogin, postRegistration, registerAccount } from '../support/auth.js'
 import { readDatabaseText } from '../support/catalog.js'
@@ -12,6 +13,7 @@ it('returns the user, with every notification on and device alerts off', async (
     id: expect.any(String),
     email,
     displayName: 'Erin Byrne',
+    acceptedLegalVersion: CURRENT_LEGAL_VERSION,
     createdAt: expect.stringContaining('2027-01-08T09:00'),
     pushOptIn: false,
     emailOptIn: true,

@@ -51,5 +51,6 @@ export const acceptLegalTexts = (
   database.runSystemTransaction(async (transaction) => {
     await lockAccount(transaction, userId)
     await insertLegalConsents(transaction, userId, legalVersion, getNow())
+    await publishLiveMessage(transaction, [userId], { type: 'AccountChanged' })
     return loadAccount(transaction, userId)
   })
