@@ -1,3 +1,7 @@
+/** How long a form whose response was lost can replace the password or message that it saved. */
+export const RESUBMISSION_HOURS = 24
+/** How long after the last wrong property address the count of them is kept. */
+export const PROPERTY_ADDRESS_LOCKOUT_HOURS = 24
 export const REOPENED_REQUEST_DUE_DAYS = 3
 
 // The privacy notice states the lifetimes and retention periods below.
@@ -6,6 +10,7 @@ export const SESSION_IDLE_DAYS = 30
 export const SESSION_LIFETIME_DAYS = 180
 export const RESET_TOKEN_LIFETIME_MINUTES = 30
 export const INVITE_LIFETIME_DAYS = 7
+export const EMAIL_CODE_LIFETIME_HOURS = 24
 
 export const EXPIRED_INVITE_RETENTION_DAYS = 30
 export const MAIL_RETENTION_DAYS = 7

@@ -31,6 +31,8 @@ export const MAX_SESSIONS_PER_USER = 20
 /** In one process. The app opens one, and a lost one stays open for up to 45 seconds. */
 export const MAX_SOCKETS_PER_SESSION = 20
 
+export const MAX_PROPERTY_ADDRESS_ATTEMPTS = 5
+
 export const RATE_LIMIT_WINDOW_MINUTES = 15
 /** The attempts allowed in each window. */
 export const RATE_LIMITS = {
@@ -40,6 +42,9 @@ export const RATE_LIMITS = {
   wrongCodesPerUser: 10,
   wrongCodesPerIpAddress: 100,
   registrationsPerIpAddress: 100,
+  emailChangesPerUser: 10,
+  confirmationEmailsPerUser: 3,
+  wrongEmailCodesPerUser: 10,
   resetRequestsPerEmail: 3,
   resetRequestsPerIpAddress: 100,
   exportsPerUser: 20,

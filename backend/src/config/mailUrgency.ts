@@ -50,6 +50,7 @@ const MAIL_URGENCIES: Record<Threshold | Exclude<EventType, 'DeadlineAlert'>, Ma
   DocumentUploadCancelled: 'Hourly',
   DocumentDeleted: 'Hourly',
   QueryOpened: 'Hourly',
+  QueryEdited: 'Hourly',
   QueryReplied: 'Hourly',
   QueryResolved: 'Hourly',
   QueryReopened: 'Hourly',

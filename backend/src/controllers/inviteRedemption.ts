@@ -9,11 +9,12 @@ import type { InvitePreview } from '../schemas/invites.js'
 import type { Settlement } from '../schemas/settlements.js'
 import { lockAccount } from '../services/accountChecks.js'
 import { assertUserCanJoinAsBuyer } from '../services/buyerChange.js'
+import { claimRequestKeys } from '../services/idempotency.js'
 import { requestBuyerApproval } from '../services/memberApproval.js'
 import { recordMemberEvent } from '../services/recordEvent.js'
 import { assertSettlementLimit } from '../services/recordLimits.js'
 import { loadSettlement } from '../services/settlementChanges.js'
-import { writeSettlementInTransaction } from '../services/settlementScope.js'
+import { findScope, writeSettlementInTransaction } from '../services/settlementScope.js'
 import { ApiError, requireRecord } from '../utils/ApiError.js'
 
 /** The code is the caller's only authority, so guesses are limited. */
@@ -52,14 +53,24 @@ export const previewInvite = (context: UserContext, code: string): Promise<Invit
     return { ...invite, address: settlement.address, inviter }
   })
 
-export const joinSettlement = (context: UserContext, code: string): Promise<Settlement> =>
+export const joinSettlement = (
+  context: UserContext,
+  code: string,
+  idempotencyKey?: string,
+): Promise<Settlement> =>
   runCodeTransaction(context, async (transaction) => {
     const { userId, getNow } = context
-    const { settlementId } = requireOpenInvite(await findInvite(transaction, code), getNow())
+    const settlementId = (await findInvite(transaction, code))?.settlementId
+    if (!settlementId) throw new ApiError('INVITE_NOT_FOUND')
     const ref = { kind: 'Settlement', id: settlementId } as const
 
     await lockAccount(transaction, userId)
     await lockSettlement(transaction, ref)
+    const requestScope = { transaction, userId, now: getNow() }
+    if (!(await claimRequestKeys(requestScope, settlementId, { idempotencyKey }))) {
+      return loadSettlement(requireRecord(await findScope(context, transaction, ref)))
+    }
+
     const { invite } = await requireRedeemableInvite(context, transaction, code)
 
     const lastBuyer = await findLastBuyer(transaction, settlementId)

@@ -17,8 +17,10 @@ import type {
   PropertyQuery,
   PropertyQueryListQuery,
 } from '../schemas/propertyQueries.js'
+import { claimRevision } from '../services/idempotency.js'
 import { recordQueryEvent } from '../services/queryEvents.js'
 import { assertQueryLimit } from '../services/recordLimits.js'
+import { reviseQuery } from '../services/resubmissions.js'
 import {
   readSettlement,
   writeSettlement,
@@ -50,16 +52,19 @@ export const getPropertyQuery = (context: UserContext, id: string): Promise<Prop
 
 export const createPropertyQuery = (
   context: UserContext,
-  { id = randomUUID(), settlementId, title, body }: CreatePropertyQueryBody,
+  { id = randomUUID(), revision, settlementId, title, body }: CreatePropertyQueryBody,
 ): Promise<PropertyQuery> =>
   writeSettlement(context, { kind: 'Settlement', id: settlementId }, async (scope) => {
     assertWritePermitted(scope, getSettlementPermissions(scope).canOpenQuery)
     const authorship = { authorId: scope.userId, createdAt: scope.now }
+    const isRevised = await claimRevision(scope, id, revision)
 
     if (await insertPropertyQuery(scope.transaction, { id, settlementId, title, ...authorship })) {
       await assertQueryLimit(scope)
       await insertMessage(scope.transaction, { id: randomUUID(), queryId: id, body, ...authorship })
       await recordQueryEvent(scope, { id, title }, 'QueryOpened')
+    } else if (isRevised) {
+      await reviseQuery(scope, { id, title, body })
     }
     return loadPropertyQuery(scope, id)
   })

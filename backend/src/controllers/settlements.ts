@@ -19,8 +19,10 @@ import type {
   UpdateSettlementBody,
 } from '../schemas/settlements.js'
 import { lockAccount } from '../services/accountChecks.js'
+import { claimRevision } from '../services/idempotency.js'
 import { recordSettlementEvent } from '../services/recordEvent.js'
 import { assertSettlementLimit } from '../services/recordLimits.js'
+import { deleteSupersededSettlement } from '../services/resubmissions.js'
 import { changeSettlement, loadSettlement } from '../services/settlementChanges.js'
 import {
   readSettlement,
@@ -49,7 +51,7 @@ export const getSettlement = (context: UserContext, id: string): Promise<Settlem
 
 export const createSettlement = async (
   context: UserContext,
-  { id = randomUUID(), role, ...fields }: CreateSettlementBody,
+  { id = randomUUID(), revision, role, ...fields }: CreateSettlementBody,
 ): Promise<Settlement> => {
   const { database, userId } = context
   if (!(await isKnownTimeZone(database.system, fields.timeZone))) {
@@ -59,6 +61,10 @@ export const createSettlement = async (
   const createdSettlement = await database.runSystemTransaction(async (transaction) => {
     const now = context.getNow()
     await lockAccount(transaction, userId)
+    if (await claimRevision({ transaction, userId, now }, id, revision)) {
+      await deleteSupersededSettlement(transaction, id, userId)
+    }
+
     const settlement = { ...fields, id, ownerId: userId, createdAt: now }
     if (!(await insertSettlement(transaction, settlement))) return undefined
 

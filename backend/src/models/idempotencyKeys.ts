@@ -12,3 +12,16 @@ export const insertIdempotencyKey = async (
   )
   return rowCount > 0
 }
+
+/** Inserts a key for each revision from 2 to `revision`. Returns false if none was new. */
+export const insertRevisionKeys = async (
+  client: Queryable,
+  entry: { userId: string; recordId: string; revision: number; createdAt: Date },
+): Promise<boolean> => {
+  const rowCount = await client.execute(
+    `INSERT INTO idempotency_keys (user_id, record_id, key, created_at)
+     SELECT $1, $2, 'revision:' || generate_series(2, $3::int), $4 ON CONFLICT DO NOTHING`,
+    [entry.userId, entry.recordId, entry.revision, entry.createdAt],
+  )
+  return rowCount > 0
+}

@@ -24,17 +24,31 @@ export const insertInvite = async (
   client: Queryable,
   { code, settlementId, role, expiresAt }: Invite,
   createdBy: string,
+  submissionId: string,
 ): Promise<boolean> => {
   const rowCount = await client.execute(
-    `INSERT INTO invites (code, settlement_id, role, expires_at, created_by, disclosed_to)
-     VALUES ($1, $2, $3, $4, $5, ARRAY[$5::uuid]) ON CONFLICT DO NOTHING`,
-    [code, settlementId, role, expiresAt, createdBy],
+    `INSERT INTO invites
+       (code, settlement_id, role, expires_at, created_by, disclosed_to, submission_id)
+     VALUES ($1, $2, $3, $4, $5, ARRAY[$5::uuid], $6) ON CONFLICT DO NOTHING`,
+    [code, settlementId, role, expiresAt, createdBy, submissionId],
   )
   return rowCount > 0
 }
 
 export const findInvite = (client: Queryable, code: string): Promise<InviteRow | undefined> =>
   client.queryOptionalRow(`SELECT ${INVITE_COLUMNS} FROM invites WHERE code = $1`, [code])
+
+/** The newest invite that the form `submissionId` created. */
+export const findSubmittedInvite = (
+  client: Queryable,
+  settlementId: string,
+  submissionId: string,
+): Promise<InviteRow | undefined> =>
+  client.queryOptionalRow(
+    `SELECT ${INVITE_COLUMNS} FROM invites WHERE settlement_id = $1 AND submission_id = $2
+     ORDER BY cancelled_at DESC NULLS FIRST LIMIT 1`,
+    [settlementId, submissionId],
+  )
 
 export const selectOpenInvites = (
   client: Queryable,

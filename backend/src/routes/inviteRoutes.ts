@@ -1,5 +1,6 @@
 import { joinSettlement, previewInvite } from '../controllers/inviteRedemption.js'
 import { cancelInvite, createInvite, listInvites } from '../controllers/invites.js'
+import { idempotencyHeadersSchema } from '../schemas/common.js'
 import {
   createInviteSchema,
   inviteListQuerySchema,
@@ -54,7 +55,9 @@ export const inviteRoutes: Route[] = [
     operationId: 'joinSettlement',
     summary: 'Redeem a code',
     params: inviteParamsSchema,
+    headers: idempotencyHeadersSchema,
     response: settlementSchema,
-    handle: (context, { params }) => joinSettlement(context, params.code),
+    handle: (context, { params, headers }) =>
+      joinSettlement(context, params.code, headers['idempotency-key']),
   }),
 ]

@@ -64,6 +64,7 @@ const eventTypeSchema = z
     'DocumentUploadCancelled',
     'DocumentDeleted',
     'QueryOpened',
+    'QueryEdited',
     'QueryReplied',
     'QueryResolved',
     'QueryReopened',

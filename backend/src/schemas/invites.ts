@@ -9,6 +9,7 @@ import {
   timestampSchema,
 } from './common.js'
 import { createPageSchema } from './pagination.js'
+import { revisionSchema } from './submissions.js'
 
 export const inviteSchema = z
   .object({
@@ -35,7 +36,12 @@ export type InvitePreview = z.output<typeof invitePreviewSchema>
 export const inviteListQuerySchema = z.object({ settlementId: idInputSchema })
 
 export const createInviteSchema = z
-  .object({ settlementId: idInputSchema, role: roleSchema })
+  .object({
+    id: idInputSchema.optional().describe('A repeated id returns the existing invite.'),
+    revision: revisionSchema,
+    settlementId: idInputSchema,
+    role: roleSchema,
+  })
   .meta({ id: 'CreateInviteBody' })
 export type CreateInviteBody = z.output<typeof createInviteSchema>
 

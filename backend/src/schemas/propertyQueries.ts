@@ -11,6 +11,7 @@ import {
   timestampSchema,
 } from './common.js'
 import { createPageSchema, timePageQuerySchema } from './pagination.js'
+import { revisionSchema } from './submissions.js'
 
 export const queryMessageSchema = z
   .object({
@@ -51,6 +52,7 @@ export type PropertyQueryListQuery = z.output<typeof propertyQueryListQuerySchem
 export const createPropertyQuerySchema = z
   .object({
     id: idInputSchema.optional().describe('A repeated id returns the existing query.'),
+    revision: revisionSchema,
     settlementId: idInputSchema,
     title: createLineSchema(MAX_TITLE_LENGTH),
     body: createTextSchema(MAX_NOTE_LENGTH),

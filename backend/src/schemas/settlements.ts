@@ -18,6 +18,7 @@ import { deadlineSchema } from './deadlines.js'
 import { holidayRegionInputSchema } from './holidays.js'
 import { createPageSchema, timePageQuerySchema } from './pagination.js'
 import { stageSchema } from './stages.js'
+import { revisionSchema } from './submissions.js'
 
 const settlementStatusSchema = z
   .enum(['Active', 'Settled', 'Cancelled'])
@@ -132,6 +133,7 @@ const timeZoneSchema = z
 export const createSettlementSchema = z
   .object({
     id: idInputSchema.optional().describe('A repeated id returns the existing settlement.'),
+    revision: revisionSchema,
     address: addressSchema,
     price: priceSchema.default(null),
     currency: currencySchema.default('EUR'),

@@ -1,5 +1,7 @@
-import { insertIdempotencyKey } from '../models/idempotencyKeys.js'
+import { insertIdempotencyKey, insertRevisionKeys } from '../models/idempotencyKeys.js'
 import type { SettlementScope } from './settlementScope.js'
+
+type RequestScope = Pick<SettlementScope, 'transaction' | 'userId' | 'now'>
 
 interface RequestKeys {
   idempotencyKey?: string
@@ -12,7 +14,7 @@ interface RequestKeys {
  * Resolves with whether to apply the request: not a repeat, or an undo of one that never arrived.
  */
 export const claimRequestKeys = async (
-  { transaction, userId, now }: SettlementScope,
+  { transaction, userId, now }: RequestScope,
   recordId: string,
   { idempotencyKey, undoneKey }: RequestKeys,
 ): Promise<boolean> => {
@@ -23,3 +25,14 @@ export const claimRequestKeys = async (
   const hasNothingToUndo = undoneKey !== undefined && (await insertKey(undoneKey))
   return !isRepeat && !hasNothingToUndo
 }
+
+/**
+ * Stores a create's `revision` and every earlier one, so that a delayed attempt is a repeat.
+ * Resolves with whether its values replace those of an existing record. Call it for a new one too.
+ */
+export const claimRevision = async (
+  { transaction, userId, now }: RequestScope,
+  recordId: string,
+  revision: number,
+): Promise<boolean> =>
+  revision > 1 && insertRevisionKeys(transaction, { userId, recordId, revision, createdAt: now })

@@ -53,6 +53,7 @@ const symbolsByType: Record<EventType, EventSymbol> = {
   DocumentUploadCancelled: { icon: 'cancel', tone: 'neutral' },
   DocumentDeleted: { icon: 'delete', tone: 'neutral' },
   QueryOpened: { icon: 'forum', tone: 'primary' },
+  QueryEdited: { icon: 'edit', tone: 'neutral' },
   QueryReplied: { icon: 'forum', tone: 'primary' },
   QueryResolved: { icon: 'mark-chat-read', tone: 'success' },
   QueryReopened: { icon: 'replay', tone: 'primary' },

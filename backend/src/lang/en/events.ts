@@ -41,6 +41,7 @@ export const events = {
   DocumentUploadCancelled: '%{actor} cancelled the upload of version %{version}',
   DocumentDeleted: '%{actor} deleted a document',
   QueryOpened: '%{actor} opened a query',
+  QueryEdited: '%{actor} corrected a query',
   QueryReplied: '%{actor} replied to a query',
   QueryResolved: '%{actor} resolved a query',
   QueryReopened: '%{actor} reopened a query',

@@ -43,6 +43,7 @@ const events = {
   DocumentUploadCancelled: 'An upload was cancelled',
   DocumentDeleted: 'A document was deleted',
   QueryOpened: 'There’s a new query',
+  QueryEdited: 'A query was corrected',
   QueryReplied: 'A query has a new reply',
   QueryResolved: 'A query was resolved',
   QueryReopened: 'A query was reopened',
@@ -107,6 +108,7 @@ export const mail = {
     nowDue: 'Now due %{time}',
     wasDue: 'It was due %{time}',
     waiting: '%{detail} · Waiting on someone else',
+    lastWorkingDayToday: 'Today is the last working day before it',
     thresholds: {
       LastWorkingDay: 'Last working day reminder',
       Due48h: 'Less than 48 hours left',
