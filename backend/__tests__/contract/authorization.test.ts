@@ -124,7 +124,8 @@ it.each(inviteCodeOperations)(
 )
 
 describe.each(EXCLUSION_CASES)('the account of a $userKind', ({ createInaccessibleSettlement }) => {
-  it.each(accountOperations)(
+  // The export holds what a revoked member wrote, as formerSettlementExport.test.ts checks.
+  it.each(accountOperations.filter(({ operationId }) => operationId !== 'exportUserData'))(
     'neither reveals nor changes the settlement through $operationId',
     async (operation) => {
       const user = await createAccountWithSettlement()

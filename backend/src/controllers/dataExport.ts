@@ -1,38 +1,58 @@
+import { pipeline } from 'node:stream/promises'
+
+import type { Response } from 'express'
+
 import type { UserContext } from '../context.js'
-import { selectConsents } from '../models/consents.js'
-import { selectUserDocuments } from '../models/documents.js'
-import { selectUserEvents } from '../models/events.js'
-import { selectUserMemberships } from '../models/memberships.js'
-import { selectUserMessages } from '../models/queryMessages.js'
-import { selectUserTasks } from '../models/tasks.js'
-import { presentEvent } from '../presenters/events.js'
-import { presentMessage } from '../presenters/propertyQueries.js'
-import { presentTaskData } from '../presenters/tasks.js'
-import type { DataExport } from '../schemas/privacy.js'
+import { selectExportSettlements } from '../models/authoredRecords.js'
+import {
+  EXPORT_LIST_SCHEMAS,
+  exportHeaderSchema,
+  type ExportListName,
+} from '../schemas/dataExport.js'
 import { loadAccount } from '../services/accountChecks.js'
+import { EXPORT_SECTIONS, type ExportSource } from '../services/exportSections.js'
 
-/** Settlement records are read under row-level security, so the export holds nothing hidden. */
-export const exportUserData = async (context: UserContext): Promise<DataExport> => {
-  const { database, userId } = context
-  const [documents, tasks, messages, events] = await database.runUserTransaction(
-    userId,
-    (transaction) =>
-      Promise.all([
-        selectUserDocuments(transaction, userId),
-        selectUserTasks(transaction, userId),
-        selectUserMessages(transaction, userId),
-        selectUserEvents(transaction, userId),
-      ]),
-  )
+type JsonChunks = AsyncIterable<string>
 
-  return {
-    exportedAt: context.getNow(),
-    user: await loadAccount(database.system, userId),
-    consents: await selectConsents(database.system, userId),
-    memberships: await selectUserMemberships(database.system, userId),
-    documents,
-    tasks: tasks.map(presentTaskData),
-    messages: messages.map(presentMessage),
-    events: events.map((event) => presentEvent(event, userId)),
+/** The JSON of an object or array, without its enclosing braces or brackets. */
+const serializeMembers = (value: object): string => JSON.stringify(value).slice(1, -1)
+
+async function* serializeList(source: ExportSource, name: ExportListName): JsonChunks {
+  let separator = ''
+  for await (const items of EXPORT_SECTIONS[name](source)) {
+    if (items.length === 0) continue
+    // Parsing drops every property that the schema does not list.
+    yield separator + serializeMembers(EXPORT_LIST_SCHEMAS[name].parse(items))
+    separator = ','
   }
 }
+
+async function* serializeExport(source: ExportSource, header: object): JsonChunks {
+  yield `{${serializeMembers(header)}`
+  for (const name of Object.keys(EXPORT_SECTIONS) as ExportListName[]) {
+    yield `,"${name}":[`
+    yield* serializeList(source, name)
+    yield ']'
+  }
+  yield '}'
+}
+
+/** Reads the records as the result is consumed, so memory use does not grow with their number. */
+export const exportUserData = async (context: UserContext): Promise<JsonChunks> => {
+  const { database, userId } = context
+  await context.rateLimiter.countAttempt({ exportsPerUser: userId })
+
+  const user = await loadAccount(database.system, userId)
+  const header = exportHeaderSchema.parse({ exportedAt: context.getNow(), user })
+  const settlements = await selectExportSettlements(database.system, userId)
+  const settlementIds = {
+    all: settlements.map(({ id }) => id),
+    current: settlements.filter(({ isCurrent }) => isCurrent).map(({ id }) => id),
+    former: settlements.filter(({ isCurrent }) => !isCurrent).map(({ id }) => id),
+  }
+  return serializeExport({ database, userId, settlementIds }, header)
+}
+
+/** A failure resets the connection, so that a partial export never looks complete. */
+export const sendExport = (response: Response, chunks: JsonChunks): Promise<void> =>
+  pipeline(chunks, response.type('json'))

@@ -2,6 +2,7 @@ import type { Queryable } from '../database/queryable.js'
 import type { Role } from '../schemas/common.js'
 import type { Document, DocumentListQuery } from '../schemas/documents.js'
 import { getUpperBound } from './cursors.js'
+import { createExportSelect } from './exportPaging.js'
 
 export type DocumentRow = Omit<Document, 'withheldFromIds' | 'verifierIds' | 'permissions'> & {
   versionUploaderId: string
@@ -48,15 +49,19 @@ export const selectDocuments = (
     [settlementId, ...getUpperBound(cursor), limit + 1],
   )
 
-/** The documents of which the user uploaded a version, in all of their settlements. */
-export const selectUserDocuments = (client: Queryable, userId: string): Promise<DocumentRow[]> =>
-  client.queryRows(
-    `${SELECT_DOCUMENTS}
-     WHERE settlement_id IN (SELECT settlement_id FROM current_memberships)
-       AND $1 IN (SELECT uploader_id FROM document_versions WHERE document_id = id)
-     ORDER BY documents.created_at, id`,
-    [userId],
-  )
+type VersionFile = Pick<DocumentRow, 'version' | 'fileName' | 'sizeBytes' | 'mimeType'>
+
+/** The documents of which the user uploaded a version, each with the newest such version. */
+export const selectUserDocuments = createExportSelect<DocumentRow & { ownFile: VersionFile }>(
+  `SELECT * FROM (${SELECT_DOCUMENTS}) AS documents, LATERAL (
+     SELECT json_build_object(
+       'version', version, 'fileName', file_name, 'sizeBytes', size_bytes, 'mimeType', mime_type
+     ) AS own_file
+     FROM document_versions WHERE document_id = documents.id AND uploader_id = $1
+     ORDER BY version DESC LIMIT 1
+   ) AS own_version
+   WHERE settlement_id = ANY ($2)`,
+)
 
 export const countDocuments = async (client: Queryable, settlementId: string): Promise<number> => {
   const { count } = await client.queryRow<{ count: number }>(

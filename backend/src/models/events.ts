@@ -7,6 +7,7 @@ import type { NotificationKind } from '../schemas/notifications.js'
 import type { StageKey } from '../schemas/stages.js'
 import type { TaskKind } from '../schemas/tasks.js'
 import { getSequenceBound } from './cursors.js'
+import { createExportSelect } from './exportPaging.js'
 
 /** Stored as JSON. It never holds a person's name. */
 export interface EventDetails {
@@ -102,14 +103,11 @@ export const selectEvents = (
     [settlementId, getSequenceBound(cursor), kind, refId, limit + 1],
   )
 
-/** The user's own actions, in all of their settlements. */
-export const selectUserEvents = (client: Queryable, userId: string): Promise<EventRow[]> =>
-  client.queryRows(
-    `SELECT ${EVENT_COLUMNS} FROM activity_events AS events
-     WHERE actor_id = $1 AND settlement_id IN (SELECT settlement_id FROM current_memberships)
-     ORDER BY id`,
-    [userId],
-  )
+/** The user's own actions. */
+export const selectUserEvents = createExportSelect<EventRow>(
+  `SELECT ${EVENT_COLUMNS} FROM activity_events AS events
+   WHERE actor_id = $1 AND settlement_id = ANY ($2)`,
+)
 
 /** For users who can no longer see a record, and whom its events therefore do not reach. */
 export const publishLiveMessage = async (

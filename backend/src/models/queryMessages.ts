@@ -1,6 +1,7 @@
 import type { Queryable } from '../database/queryable.js'
 import type { SequencePageQuery } from '../schemas/pagination.js'
 import { getSequenceBound } from './cursors.js'
+import { createExportSelect } from './exportPaging.js'
 
 export interface MessageRow {
   id: string
@@ -36,15 +37,12 @@ export const selectMessages = (
     [queryId, getSequenceBound(cursor), limit + 1],
   )
 
-/** The messages that the user wrote, in all of their settlements. */
-export const selectUserMessages = (client: Queryable, userId: string): Promise<MessageRow[]> =>
-  client.queryRows(
-    `SELECT ${MESSAGE_COLUMNS} FROM query_messages
-     WHERE author_id = $1
-       AND query_id IN (SELECT id FROM property_queries JOIN current_memberships USING (settlement_id))
-     ORDER BY sequence_id`,
-    [userId],
-  )
+/** The messages that the user wrote. */
+export const selectUserMessages = createExportSelect<MessageRow>(
+  `SELECT ${MESSAGE_COLUMNS} FROM query_messages
+   WHERE author_id = $1
+     AND query_id IN (SELECT id FROM property_queries WHERE settlement_id = ANY ($2))`,
+)
 
 export const selectMessageAuthorIds = async (
   client: Queryable,

@@ -3,6 +3,7 @@ import type { Role } from '../schemas/common.js'
 import type { DocumentType } from '../schemas/documents.js'
 import type { TaskKind, TaskListQuery } from '../schemas/tasks.js'
 import { getLowerBound, getUpperBound } from './cursors.js'
+import { createExportSelect } from './exportPaging.js'
 
 export interface TaskRow {
   id: string
@@ -68,14 +69,10 @@ export const selectOpenAssignedTasks = (
     [settlementId, assigneeId],
   )
 
-/** The tasks that the user created or is assigned, in all of their settlements. */
-export const selectUserTasks = (client: Queryable, userId: string): Promise<TaskRow[]> =>
-  client.queryRows(
-    `${SELECT_TASKS} AND $1 IN (assignee_id, creator_id)
-       AND settlement_id IN (SELECT settlement_id FROM current_memberships)
-     ORDER BY created_at, id`,
-    [userId],
-  )
+/** The tasks that the user created or is assigned. */
+export const selectUserTasks = createExportSelect<TaskRow>(
+  `${SELECT_TASKS} AND $1 IN (assignee_id, creator_id) AND settlement_id = ANY ($2)`,
+)
 
 export const countOpenTasks = async (client: Queryable, settlementId: string): Promise<number> => {
   const { count } = await client.queryRow<{ count: number }>(

@@ -54,6 +54,10 @@ export interface Route extends Omit<
 const parsePart = <Value>(schema: z.ZodType<Value> | undefined, input: unknown): Value =>
   schema ? parseInput(schema, input) : (undefined as Value)
 
+const ignoreClientCancellation = (error: NodeJS.ErrnoException): void => {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error
+}
+
 const createRouteFactory =
   <Context>(
     isPublic: boolean,
@@ -78,7 +82,7 @@ const createRouteFactory =
         // Parsing drops every property that the response schema does not list.
         response.status(definition.status ?? 200).json(responseSchema.parse(result))
       } else if (definition.sendFile) {
-        await definition.sendFile(response, result)
+        await definition.sendFile(response, result).catch(ignoreClientCancellation)
       } else {
         response.status(204).end()
       }

@@ -1,11 +1,11 @@
 import { acceptLegalTexts, listConsents } from '../controllers/account.js'
 import { deleteAccount, previewAccountDeletion } from '../controllers/accountDeletion.js'
-import { exportUserData } from '../controllers/dataExport.js'
+import { exportUserData, sendExport } from '../controllers/dataExport.js'
+import { dataExportSchema } from '../schemas/dataExport.js'
 import { userSchema } from '../schemas/account.js'
 import {
   acceptLegalTextsSchema,
   consentPageSchema,
-  dataExportSchema,
   deleteAccountSchema,
   deletionPreviewSchema,
 } from '../schemas/privacy.js'
@@ -34,7 +34,8 @@ export const privacyRoutes: Route[] = [
     path: '/me/export',
     operationId: 'exportUserData',
     summary: "Export the caller's data",
-    response: dataExportSchema,
+    streamedResponse: dataExportSchema,
+    sendFile: sendExport,
     handle: exportUserData,
   }),
   defineRoute({

@@ -1,14 +1,10 @@
 import { z } from 'zod'
 
-import { currentPasswordSchema, legalVersionSchema, userSchema } from './account.js'
-import { activityEventSchema } from './activity.js'
-import { idSchema, personSchema, roleSchema, timestampSchema } from './common.js'
-import { documentSchema } from './documents.js'
+import { currentPasswordSchema, legalVersionSchema } from './account.js'
+import { idSchema, personSchema, timestampSchema } from './common.js'
 import { createPageSchema } from './pagination.js'
-import { queryMessageSchema } from './propertyQueries.js'
-import { taskSchema } from './tasks.js'
 
-const consentSchema = z
+export const consentSchema = z
   .object({
     kind: z.enum(['Terms', 'PrivacyNotice', 'DeviceAlerts']),
     version: z.string(),
@@ -22,30 +18,6 @@ export const consentPageSchema = createPageSchema(consentSchema, 'ConsentPage')
 export const acceptLegalTextsSchema = z
   .object({ legalVersion: legalVersionSchema })
   .meta({ id: 'AcceptLegalTextsBody' })
-
-export const dataExportSchema = z
-  .object({
-    exportedAt: timestampSchema,
-    user: userSchema,
-    consents: z.array(consentSchema),
-    memberships: z.array(
-      z.object({
-        settlementId: idSchema,
-        address: z.string().nullable().describe('Null once the membership has ended.'),
-        role: roleSchema,
-        joinedAt: timestampSchema,
-        active: z.boolean(),
-      }),
-    ),
-    documents: z.array(
-      documentSchema.omit({ permissions: true, verifierIds: true, withheldFromIds: true }),
-    ),
-    tasks: z.array(taskSchema.omit({ lastWorkingDayAlertAt: true, permissions: true })),
-    messages: z.array(queryMessageSchema),
-    events: z.array(activityEventSchema),
-  })
-  .meta({ id: 'DataExport' })
-export type DataExport = z.output<typeof dataExportSchema>
 
 export const deletionPreviewSchema = z
   .object({

@@ -11,6 +11,9 @@ import type {
   User,
 } from '@/types/api'
 
+/** A professional's export can be tens of megabytes. */
+const EXPORT_TIMEOUT_MS = 5 * 60_000
+
 export const getUser = (http: AxiosInstance): Promise<User> => readBody(http.get('/me'))
 
 export const updateUser = (http: AxiosInstance, body: UpdateUserBody): Promise<User> =>
@@ -27,7 +30,7 @@ export const acceptLegalTexts = (http: AxiosInstance, legalVersion: string): Pro
   readBody(http.post('/me/consents', { legalVersion }))
 
 export const exportUserData = (http: AxiosInstance): Promise<DataExport> =>
-  readBody(http.get('/me/export'))
+  readBody(http.get('/me/export', { timeout: EXPORT_TIMEOUT_MS }))
 
 export const previewAccountDeletion = (http: AxiosInstance): Promise<DeletionPreview> =>
   readBody(http.get('/me/deletion-preview'))

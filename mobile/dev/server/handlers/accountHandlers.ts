@@ -45,6 +45,12 @@ export const accountHandlers = {
     tasks: records.tasks,
     messages: records.queryMessages,
     events: records.activity,
+    notifications: records.notifications,
+    settlements: [],
+    documentVersions: [],
+    reviews: [],
+    queries: [],
+    formerSettlementTexts: [],
   }),
   previewAccountDeletion: (_request, { records }) => records.deletionPreview,
   deleteAccount: (_request, { records, getUser }) => {
