@@ -147,3 +147,18 @@ it('leaves out an alert whose task is done', async () => {
 
   expect(listMail(buyer)).toEqual([])
 })
+
+it.each([
+  ['Friday', 0, 'Today is the last working day before it'],
+  ['Saturday', 24, 'Last working day reminder'],
+])('words the early alert of a Monday deadline on %s', async (_weekday, hourCount, detail) => {
+  const { buyer, settlement } = await createTeam()
+  await createTask(buyer, settlement, { dueAt: '2027-01-11T17:00:00Z' })
+  await dispatchAlertsAtHour(hourCount)
+
+  await sendDigestsAtMinutes([hourCount * 60, hourCount * 60 + 1])
+
+  expect(listLines(buyer)).toMatchObject([
+    { headline: 'A task is due Mon 11 Jan, 17:00 GMT', detail },
+  ])
+})

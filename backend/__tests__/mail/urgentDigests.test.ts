@@ -11,8 +11,8 @@ let task: Awaited<ReturnType<typeof createTask>>
 const moveTask = (hourCount: number) =>
   updateTask(team.lawyer, task, { dueAt: getTimeInHours(hourCount) })
 
-const moveTitleSearch = (dueDate: string) =>
-  team.lawyer.patch(`/stages/${team.settlement.stages[4]!.id}`, { dueDate }).expect(200)
+const moveDeposit = (dueDate: string) =>
+  team.agent.patch(`/stages/${team.settlement.stages[2]!.id}`, { dueDate }).expect(200)
 
 const moveSettlementDate = (targetDate: string) =>
   team.lawyer
@@ -38,7 +38,7 @@ beforeEach(async () => {
   team = await createTeam('Lawyer')
   const fields = { assigneeId: team.buyer.id, dueAt: getTimeInHours(300) }
   task = await createTask(team.lawyer, team.settlement, fields)
-  await moveTitleSearch('2027-02-08')
+  await moveDeposit('2027-02-08')
   await sendDigestsAtMinutes([0, 1])
 })
 
@@ -46,7 +46,7 @@ it.each([
   ['A task is due Fri 8 Jan, 17:00 GMT', () => alertBuyer(8)],
   ['A task is overdue', () => alertBuyer(-1)],
   ['A task moved earlier', () => moveTask(200)],
-  ['A stage moved earlier', () => moveTitleSearch('2027-01-20')],
+  ['A stage moved earlier', () => moveDeposit('2027-01-20')],
   ['A settlement moved earlier', () => moveSettlementDate('2027-01-22')],
 ])('sends "%s" after a minute, within the hourly limit', async (subject, notifyBuyer) => {
   await notifyBuyer()
@@ -104,7 +104,7 @@ it('returns to the hourly limit once the urgent alert is resolved', async () => 
 })
 
 it('sends a digest about a settlement whose time zone is unknown', async () => {
-  await moveTitleSearch('2027-01-20')
+  await moveDeposit('2027-01-20')
   await database.system.execute("UPDATE settlements SET time_zone = 'Area/Unknown' WHERE id = $1", [
     team.settlement.id,
   ])

@@ -49,7 +49,7 @@ const describeAlert = (row: DigestNotificationRow, dueAt: Date, now: Date): Line
     category: 'DueSoon',
     headline: translate('mail.digest.dueSoon', { item: getItemName(row), time }),
     detail: isLastWorkingDay(row, now)
-      ? translate('mail.digest.thresholds.LastWorkingDay')
+      ? translate('mail.digest.lastWorkingDayToday')
       : translate(`mail.digest.thresholds.${threshold}`),
   }
 }
