@@ -106,7 +106,7 @@ test('keeps a stage Blocked that was completed offline, and says so', async ({ o
 
   await page.context().setOffline(false)
 
-  await expect(getVisibleText(page, 'It is now Blocked: Payslips are missing')).toBeVisible()
+  await expect(getVisibleText(page, '1 change wasn’t saved')).toBeVisible()
   await pressButtons(page, 'Back')
   await expect(page.getByRole('button', { name: /^Pre-approval, Blocked/ })).toBeVisible()
 })

@@ -59,7 +59,7 @@ test('queries and a thread', async ({ openApp }) => {
 
   await page.context().setOffline(true)
   await waitForToastToHide(page)
-  await captureWithText(page, 'You can reply when', 'query-thread-offline')
+  await captureWithText(page, 'Sends when you’re back online', 'query-thread-offline')
 })
 
 test('thread that is long, unloaded or read-only', async ({ openApp }) => {

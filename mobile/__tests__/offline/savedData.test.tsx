@@ -134,5 +134,5 @@ it("stays within Android's limit for 300 opened settlements, by evicting only th
   expect(storedKeys).not.toContain(settlements[0].id)
   expect(storedKeys).toContain(settlements[299].id)
   expect(storedKeys).toContain('["settlements"')
-  expect(storedKeys).toContain('queue.v1')
+  expect(storedKeys).toContain('queue.v2')
 })

@@ -79,7 +79,7 @@ describe('a session that the server ends', () => {
   it('leaves only the queue in storage', async () => {
     const app = await expireWithQueuedEdit()
 
-    expect(await app.gateways.storage.getAllKeys()).toEqual([expect.stringContaining('queue.v1')])
+    expect(await app.gateways.storage.getAllKeys()).toEqual([expect.stringContaining('queue.v2')])
   })
 
   it('replays the queue when the same user signs in', async () => {

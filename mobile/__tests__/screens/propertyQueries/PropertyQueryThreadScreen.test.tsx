@@ -85,23 +85,23 @@ describe('composer', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
   })
 
-  it('asks before a draft is lost', async () => {
-    await renderThread()
+  it('keeps a draft through a restart', async () => {
+    const { restartApp } = await renderThread()
     await writeReply('Thank you')
 
-    await pressButton('Back')
+    await restartApp()
 
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
+    expect(await screen.findByDisplayValue('Thank you')).toBeOnTheScreen()
   })
 
-  it('disables Send offline, and says why', async () => {
+  it('queues a reply offline, and says when it will be sent', async () => {
     const { setOnline } = await renderThread()
+    await setOnline(false)
     await writeReply('Thank you')
 
-    await setOnline(false)
+    await pressButton('Send')
 
-    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
-    expect(screen.getByText('You can reply when you’re back online.')).toBeOnTheScreen()
+    expect(screen.getByLabelText('You, Thank you, Sends when you’re back online')).toBeOnTheScreen()
   })
 
   it('is absent from a read-only thread', async () => {
@@ -141,14 +141,6 @@ describe('failed reply', () => {
     await pressButton('Discard')
 
     await waitFor(() => expect(screen.queryByText('Thank you')).not.toBeOnTheScreen())
-  })
-
-  it('is not lost by leaving the thread without a question', async () => {
-    await renderFailedReply()
-
-    await pressButton('Back')
-
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
   })
 })
 

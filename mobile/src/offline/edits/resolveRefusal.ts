@@ -29,7 +29,7 @@ interface ResolvedRefusal {
 const FIELD_GROUPS = [
   ['assigneeId', 'assignee'],
   ['done', 'doneAt'],
-  ['dueDate', 'dueAt'],
+  ['dueDate', 'dueAt', 'lastWorkingDayAlertAt'],
   ['status', 'blockedReason', 'completedAt', 'completedBy'],
 ]
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { QueryScreen } from '@/components/sync/QueryScreen'
 import { useTask } from '@/hooks/useTasks'
@@ -15,8 +15,15 @@ export const EditTaskForm = ({
   settlement,
   taskId,
   refusalId,
-}: EditTaskFormProps): ReactElement => (
-  <QueryScreen query={useTask(settlement.id, taskId)}>
-    {(task) => <TaskForm settlement={settlement} task={task} refusalId={refusalId} />}
-  </QueryScreen>
-)
+}: EditTaskFormProps): ReactElement => {
+  const query = useTask(settlement.id, taskId)
+  // Keeps the form, and what was typed in it, if another member deletes the task.
+  const [firstLoadedQuery, setFirstLoadedQuery] = useState<typeof query>()
+  if (query.data && !firstLoadedQuery) setFirstLoadedQuery(query)
+
+  return (
+    <QueryScreen query={query.data ? query : (firstLoadedQuery ?? query)}>
+      {(task) => <TaskForm settlement={settlement} task={task} refusalId={refusalId} />}
+    </QueryScreen>
+  )
+}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
@@ -6,14 +6,21 @@ import { TextButton } from '@/components/buttons/TextButton'
 import { spacing } from '@/config/theme'
 import { useEditActions } from '@/hooks/useEdits'
 import { translate } from '@/lang/i18n'
-import { BlockStageSheet } from '@/screens/stages/detail/BlockStageSheet'
 import { useStageCompletion } from '@/screens/stages/detail/useStageCompletion'
 import type { StageProps } from '@/screens/stages/types'
 
-export const OpenStageActions = ({ settlement, stage }: StageProps): ReactElement => {
+export interface StageActionsProps extends StageProps {
+  /** Opens the screen's sheet, which outlasts these actions if another member closes the stage. */
+  onBlock: () => void
+}
+
+export const OpenStageActions = ({
+  settlement,
+  stage,
+  onBlock,
+}: StageActionsProps): ReactElement => {
   const { updateStage } = useEditActions()
   const completeStage = useStageCompletion(settlement, stage)
-  const [isSheetOpen, setIsSheetOpen] = useState(false)
   const isBlocked = stage.status === 'Blocked'
 
   const startStage = (): void => {
@@ -36,7 +43,7 @@ export const OpenStageActions = ({ settlement, stage }: StageProps): ReactElemen
         <TextButton
           icon={isBlocked ? 'edit' : 'block'}
           label={translate(isBlocked ? 'stages.actions.editReason' : 'stages.actions.block')}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={onBlock}
         />
       </View>
       <Button
@@ -44,7 +51,6 @@ export const OpenStageActions = ({ settlement, stage }: StageProps): ReactElemen
         label={translate('stages.actions.complete')}
         onPress={() => completeStage()}
       />
-      {isSheetOpen && <BlockStageSheet stage={stage} onClose={() => setIsSheetOpen(false)} />}
     </>
   )
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen'
 import { MessageState } from '@/components/states/MessageState'
@@ -8,6 +8,7 @@ import { useSettlement, type SettlementView } from '@/hooks/useSettlements'
 import type { RootScreenProps } from '@/navigation/types'
 import { HistorySection } from '@/screens/activity/HistorySection'
 import { BankDetailsWarning } from '@/screens/stages/BankDetailsWarning'
+import { BlockStageSheet } from '@/screens/stages/detail/BlockStageSheet'
 import { LinkedDocumentsSection } from '@/screens/stages/detail/LinkedDocumentsSection'
 import { NoMortgageAction } from '@/screens/stages/detail/NoMortgageAction'
 import { StageFooter } from '@/screens/stages/detail/StageFooter'
@@ -18,6 +19,7 @@ import { StageSummaryCard } from '@/screens/stages/detail/StageSummaryCard'
 export const StageDetailScreen = ({ route }: RootScreenProps<'StageDetail'>): ReactElement => {
   const { settlementId, stageId } = route.params
   const query = useSettlement(settlementId)
+  const [isBlockSheetOpen, setIsBlockSheetOpen] = useState(false)
   useMarkReadOnOpen(stageId)
 
   const renderStage = (settlement: SettlementView): ReactElement => {
@@ -26,7 +28,13 @@ export const StageDetailScreen = ({ route }: RootScreenProps<'StageDetail'>): Re
 
     return (
       <ScrollScreen
-        footer={<StageFooter settlement={settlement} stage={stage} />}
+        footer={
+          <StageFooter
+            settlement={settlement}
+            stage={stage}
+            onBlock={() => setIsBlockSheetOpen(true)}
+          />
+        }
         onRefresh={query.refetch}
       >
         <StageSummaryCard settlement={settlement} stage={stage} />
@@ -38,6 +46,9 @@ export const StageDetailScreen = ({ route }: RootScreenProps<'StageDetail'>): Re
           <LinkedDocumentsSection settlement={settlement} type={stage.linkedDocType} />
         )}
         <HistorySection settlement={settlement} refId={stageId} />
+        {isBlockSheetOpen && (
+          <BlockStageSheet stage={stage} onClose={() => setIsBlockSheetOpen(false)} />
+        )}
       </ScrollScreen>
     )
   }

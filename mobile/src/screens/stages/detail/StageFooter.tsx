@@ -9,11 +9,10 @@ import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
 import { formatAlternativeNames } from '@/screens/members/memberNames'
 import { describeMemberNotification } from '@/screens/stages/detail/describeMemberNotification'
-import { OpenStageActions } from '@/screens/stages/detail/OpenStageActions'
-import type { StageProps } from '@/screens/stages/types'
+import { OpenStageActions, type StageActionsProps } from '@/screens/stages/detail/OpenStageActions'
 
 /** Shows the status actions, or who has them when the user does not. */
-export const StageFooter = ({ settlement, stage }: StageProps): ReactElement => {
+export const StageFooter = ({ settlement, stage, onBlock }: StageActionsProps): ReactElement => {
   const confirm = useConfirm()
   const isOnline = useIsOnline()
   const user = useUser()
@@ -38,7 +37,9 @@ export const StageFooter = ({ settlement, stage }: StageProps): ReactElement => 
     const names = formatAlternativeNames(settlement.members, stage.editorIds, user.id)
     return <FootNote icon="lock" text={translate('stages.actions.editors', { names })} isCentered />
   }
-  if (stage.status !== 'Complete') return <OpenStageActions settlement={settlement} stage={stage} />
+  if (stage.status !== 'Complete') {
+    return <OpenStageActions settlement={settlement} stage={stage} onBlock={onBlock} />
+  }
 
   return (
     <Button
