@@ -10,6 +10,7 @@ import {
   insertInvite,
   markInviteCancelled,
   selectOpenInvites,
+  type NewInvite,
   type InviteRow,
 } from '../models/invites.js'
 import { assertPermitted, assertWritePermitted, isOwner } from '../rules/access.js'
@@ -29,11 +30,16 @@ import {
 } from '../services/settlementScope.js'
 import { ApiError, requireRecord } from '../utils/ApiError.js'
 
+const presentInvite = ({ links }: UserContext, invite: NewInvite): Invite => ({
+  ...invite,
+  url: links.getAppUrl({ path: 'join', code: invite.code }),
+})
+
 const insertInviteWithUniqueCode = async (
   scope: SettlementScope,
   role: Role,
   submissionId: string,
-): Promise<Invite> => {
+): Promise<NewInvite> => {
   const expiresAt = addHours(scope.now, INVITE_LIFETIME_DAYS * 24)
   while (true) {
     const invite = {
@@ -60,7 +66,8 @@ const cancelUnusedInvite = async (
 export const listInvites = (context: UserContext, settlementId: string): Promise<Page<Invite>> =>
   readSettlement(context, { kind: 'Settlement', id: settlementId }, async (scope) => {
     assertPermitted(isOwner(scope))
-    return createSinglePage(await selectOpenInvites(scope.transaction, settlementId, scope.now))
+    const invites = await selectOpenInvites(scope.transaction, settlementId, scope.now)
+    return createSinglePage(invites.map((invite) => presentInvite(context, invite)))
   })
 
 export const createInvite = (
@@ -72,7 +79,9 @@ export const createInvite = (
 
     const isRevised = await claimRevision(scope, id, revision)
     const earlierInvite = await findSubmittedInvite(scope.transaction, settlementId, id)
-    if (earlierInvite && !isRevised) return requireOpenInvite(earlierInvite, scope.now)
+    if (earlierInvite && !isRevised) {
+      return presentInvite(context, requireOpenInvite(earlierInvite, scope.now))
+    }
     if (earlierInvite?.usedBy) throw new ApiError('ALREADY_SAVED')
     // The earlier code may have been shared from another device, so it never changes role.
     if (earlierInvite) await cancelUnusedInvite(scope, earlierInvite)
@@ -83,7 +92,7 @@ export const createInvite = (
     await recordMemberEvent(scope, { type: 'MemberInvited', details: { role } })
     const invite = await insertInviteWithUniqueCode(scope, role, id)
     await assertInviteLimit(scope)
-    return invite
+    return presentInvite(context, invite)
   })
 
 /** Only the owner can see an invite. For anyone else the code is unknown, and nothing happens. */

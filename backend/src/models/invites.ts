@@ -2,7 +2,9 @@ import { MAX_PAGE_SIZE } from '../config/limits.js'
 import type { Queryable } from '../database/queryable.js'
 import type { Invite } from '../schemas/invites.js'
 
-export interface InviteRow extends Invite {
+export type NewInvite = Omit<Invite, 'url'>
+
+export interface InviteRow extends NewInvite {
   createdBy: string
   creatorName: string | null
   /** The creator and each later owner, all of whom could read the code. */
@@ -22,7 +24,7 @@ const OPEN_INVITES_SQL =
 /** Returns false if the code exists. */
 export const insertInvite = async (
   client: Queryable,
-  { code, settlementId, role, expiresAt }: Invite,
+  { code, settlementId, role, expiresAt }: NewInvite,
   createdBy: string,
   submissionId: string,
 ): Promise<boolean> => {

@@ -14,6 +14,7 @@ import { revisionSchema } from './submissions.js'
 export const inviteSchema = z
   .object({
     code: z.string(),
+    url: z.string().describe('Opens the app with the code filled in.'),
     settlementId: idSchema,
     role: roleSchema,
     expiresAt: timestampSchema,

@@ -17,13 +17,13 @@ it('copies the code, offline too', async () => {
   expect(gateways.device.copiedTexts).toEqual(['K7M4XP'])
 })
 
-it('shares a message with the role, the address and the code', async () => {
+it('shares a message with the role, the address, the link and the code', async () => {
   const { gateways } = await renderInvites()
 
   await pressButton('Share the lawyer’s code')
 
   expect(gateways.device.sharedTexts).toEqual([
-    expect.stringMatching(/lawyer for 14 Harbour View.*K7M4XP/),
+    expect.stringMatching(/lawyer for 14 Harbour View:\nhttps:\S+#code=K7M4XP\n\n.* K7M4XP/),
   ])
 })
 

@@ -101,6 +101,7 @@ export const buildSettlement = ({
 
 export const buildInvite = (overrides: Partial<Invite> = {}): Invite => ({
   code: 'K7M4XP',
+  url: 'https://keyday.test/open/join#code=K7M4XP',
   settlementId: SETTLEMENT_ID,
   role: 'Lawyer',
   expiresAt: getTimeInHours(7 * 24),

@@ -55,7 +55,8 @@ export const members = {
     sharedRecordsList: 'Address, price, stages, tasks and queries',
     submit: 'Create invite code',
     createdTitle: 'The code is ready',
-    createdBody: 'Send it to the %{role}. They sign in to Keyday and tap “Enter invite code”.',
+    createdBody:
+      'Send it to the %{role}. They open the link you share, or enter the code in Keyday.',
     privacyWarning: 'Anyone with this code can join, so send it privately.',
     done: 'Done',
     forbiddenTitle: 'You can’t invite anyone',
@@ -72,7 +73,7 @@ export const members = {
     share: 'Share',
     shareLabel: 'Share the %{role}’s code',
     shareMessage:
-      'Join me on Keyday as the %{role} for %{address}. Tap “Enter invite code” in the app and use %{code}. It works once, until %{date}.',
+      'Join me on Keyday as the %{role} for %{address}:\n%{url}\n\nOr tap “Enter invite code” in the app and use %{code}. It works once, until %{date}.',
     cancelLabel: 'Cancel the %{role}’s invite',
     cancelTitle: 'Cancel this invite?',
     cancelBody: 'The code %{code} will stop working.',

@@ -86,7 +86,10 @@ export const migrateNotification = (notification: version1.Notification): api.No
   involvement: null,
 })
 
-export const migrateInvite = (invite: version1.Invite): api.Invite => invite
+export const migrateInvite = (invite: version1.Invite): api.Invite => ({
+  ...invite,
+  url: `keyday://join?code=${invite.code}`,
+})
 
 export const migrateConsent = (consent: version1.Consent): api.Consent => consent
 

@@ -24,7 +24,7 @@ interface InviteCardProps {
 
 export const InviteCard = ({ invite, address, headerControl }: InviteCardProps): ReactElement => {
   const { device } = useGateways()
-  const { code } = invite
+  const { code, url } = invite
   const role = getRoleNoun(invite.role)
   const date = formatDate(invite.expiresAt, useNow())
 
@@ -34,7 +34,7 @@ export const InviteCard = ({ invite, address, headerControl }: InviteCardProps):
   }
 
   const shareCode = (): Promise<void> => {
-    const values = { role, code, date, address: splitAddress(address).firstLine }
+    const values = { role, code, url, date, address: splitAddress(address).firstLine }
     return device.shareText(translate('members.openInvites.shareMessage', values))
   }
 
