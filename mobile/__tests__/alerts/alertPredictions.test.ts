@@ -62,6 +62,16 @@ it('replaces the alerts of a moved task', () => {
   ])
 })
 
+it('keeps a newer due time when an older copy of the task is renamed', () => {
+  const outdatedTask = buildTask({ dueAt: getTimeInHours(300) })
+  const rename = buildUpdateTaskEdit(context, outdatedTask, { title: 'Call the insurer' })!
+
+  expect(applyEditsToAlerts([buildOverdueAlert(outdatedTask.id)], [rename]).at(-1)).toMatchObject({
+    sendAt: dueAt,
+    deadlines: [{ title: 'Call the insurer' }],
+  })
+})
+
 it('drops the alerts of a task that its assignee passes to another member', () => {
   const task = buildTask({ dueAt })
   const reassignment = buildUpdateTaskEdit(context, task, { assigneeId: lawyer.id })!

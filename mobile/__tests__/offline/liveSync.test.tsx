@@ -25,7 +25,7 @@ const renderLists = async () => {
 it('refetches the record and the unread count after a live message', async () => {
   const app = await renderLists()
   app.server.records.tasks.push(task)
-  app.server.records.notifications.push(buildNotification())
+  app.server.records.notifications.push(buildNotification({ refId: task.id }))
 
   app.server.emitChange('Task', task)
   await advanceClock(200)
@@ -58,7 +58,7 @@ it.each([
 it('refetches again when a message arrives while an older response is in flight', async () => {
   const app = await renderLists()
   const staleResponse = app.server.deferNextResponse('listTasks')
-  app.server.emitChange('Task', task)
+  app.server.emitChange('Member', { id: SETTLEMENT_ID })
   await advanceClock(200)
   app.server.records.tasks.push(task)
   app.server.emitChange('Task', task)

@@ -85,6 +85,7 @@ export const renderDataHook = async <Result,>(useResult: () => Result, options?:
               state.fetchStatus !== 'idle' || (state.isInvalidated && !state.error),
           })
         expect(getEngine().queue.edits.getState()).toEqual([])
+        expect(getEngine().scheduler.isIdle()).toBe(true)
         expect(pendingQueries.map(({ queryKey }) => queryKey)).toEqual([])
       })
       await getEngine().persister.flush()

@@ -5,7 +5,6 @@ import {
 } from '@tanstack/react-query'
 
 import { hasErrorCode } from '@/services/http/ApiError'
-import type { Page } from '@/services/http/requests'
 import { showErrorToast } from '@/utils/errorToast'
 
 /** `offline`: it was never loaded on this device. `unavailable`: it is deleted or hidden. */
@@ -28,13 +27,6 @@ export interface PagedQueryState<Row> extends QueryState<Row[]> {
 
 type QueryResult<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
   refetch: () => Promise<Pick<UseQueryResult, 'error' | 'isRefetchError'>>
-}
-
-/** The paging options of every cursor-paged list. */
-export const cursorPaging = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: ({ nextCursor }: Pick<Page<unknown>, 'nextCursor'>): string | null =>
-    nextCursor,
 }
 
 const getStatus = (result: QueryResult<unknown>): QueryStatus => {

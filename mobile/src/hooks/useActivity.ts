@@ -1,17 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
 
 import { useHttp } from '@/context/SessionContext'
-import { cursorPaging, toPagedQueryState, type PagedQueryState } from '@/hooks/queryState'
-import { queryKeys } from '@/offline/cache/queryKeys'
+import { toPagedQueryState, type PagedQueryState } from '@/hooks/queryState'
 import { listUniqueRows } from '@/offline/cache/rows'
-import { listActivity } from '@/services/activityService'
-import type { ActivityEvent, RecordKind } from '@/types/api'
-
-interface ActivityFilter {
-  kind?: RecordKind
-  /** Selects one record's history. */
-  refId?: string
-}
+import { savedQueries } from '@/offline/cache/savedQueries'
+import type { ActivityFilter } from '@/offline/cache/types'
+import type { ActivityEvent } from '@/types/api'
 
 /** Returns a settlement's events, newest first. */
 export const useActivity = (
@@ -22,10 +16,7 @@ export const useActivity = (
 
   return toPagedQueryState(
     useInfiniteQuery({
-      queryKey: queryKeys.activity(settlementId, filter),
-      queryFn: ({ pageParam }) =>
-        listActivity(http, { settlementId, ...filter, cursor: pageParam }),
-      ...cursorPaging,
+      ...savedQueries.activity(http, settlementId, filter),
       select: listUniqueRows<ActivityEvent>,
     }),
   )

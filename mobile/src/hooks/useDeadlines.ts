@@ -1,11 +1,9 @@
 import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query'
-import type { AxiosInstance } from 'axios'
 import { useCallback } from 'react'
 
 import { useNow } from '@/context/ClockContext'
 import { useHttp } from '@/context/SessionContext'
 import {
-  cursorPaging,
   toPagedQueryState,
   toQueryState,
   type PagedQueryState,
@@ -14,30 +12,18 @@ import {
 import { usePendingEdits } from '@/hooks/useEdits'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listUniqueRows } from '@/offline/cache/rows'
+import { savedQueries } from '@/offline/cache/savedQueries'
 import type { Syncable } from '@/offline/edits/types'
 import { applyEditsToAlerts } from '@/offline/predictions/alertPredictions'
 import {
   applyEditsToDeadlinePages,
   applyEditsToDeadlines,
   countDeadlines,
-  type CountedDeadlinePage,
   type DeadlinePages,
 } from '@/offline/predictions/deadlinePredictions'
 import { markWaitingRows } from '@/offline/predictions/markWaitingRows'
-import { getDeadlineCounts, listDeadlines, listScheduledAlerts } from '@/services/deadlineService'
-import { MAX_PAGE_SIZE } from '@/services/http/requests'
+import { listScheduledAlerts } from '@/services/deadlineService'
 import type { Deadline, DeadlineCounts, Involvement, ScheduledAlert } from '@/types/api'
-
-const fetchDeadlinePage = async (
-  http: AxiosInstance,
-  involvement: Involvement,
-  cursor?: string,
-): Promise<CountedDeadlinePage> => {
-  const page = await listDeadlines(http, { involvement, cursor, limit: MAX_PAGE_SIZE })
-  const isFirstOfSeveral = !cursor && page.nextCursor !== null
-
-  return isFirstOfSeveral ? { ...page, counts: await getDeadlineCounts(http, involvement) } : page
-}
 
 const useDeadlinePages = <Data>(
   involvement: Involvement,
@@ -45,12 +31,7 @@ const useDeadlinePages = <Data>(
 ): UseInfiniteQueryResult<Data> => {
   const http = useHttp()
 
-  return useInfiniteQuery({
-    queryKey: queryKeys.deadlines(involvement),
-    queryFn: ({ pageParam }) => fetchDeadlinePage(http, involvement, pageParam),
-    ...cursorPaging,
-    select,
-  })
+  return useInfiniteQuery({ ...savedQueries.deadlines(http, involvement), select })
 }
 
 /** Returns open deadlines across settlements, earliest first. */

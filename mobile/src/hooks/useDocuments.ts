@@ -9,16 +9,15 @@ import {
   type ServerMutation,
 } from '@/hooks/useServerMutation'
 import { queryKeys } from '@/offline/cache/queryKeys'
-import { findCachedRow, updateCachedRows, upsertRow } from '@/offline/cache/rows'
+import { findCachedRow, updateCachedRows } from '@/offline/cache/rows'
+import { savedQueries } from '@/offline/cache/savedQueries'
 import {
   deleteDocument,
   getDocument,
-  listDocuments,
   listDocumentTypes,
   reviewDocument,
   updateDocument,
 } from '@/services/documentService'
-import { readAllPages } from '@/services/http/requests'
 import type {
   Document,
   DocumentDetail,
@@ -50,12 +49,7 @@ export const useDocumentTypeRule = (type: DocumentType | null): DocumentTypeRule
 export const useDocuments = (settlementId: string): QueryState<Document[]> => {
   const http = useHttp()
 
-  return toQueryState(
-    useQuery({
-      queryKey: queryKeys.documents(settlementId),
-      queryFn: () => readAllPages((paging) => listDocuments(http, { settlementId, ...paging })),
-    }),
-  )
+  return toQueryState(useQuery(savedQueries.documents(http, settlementId)))
 }
 
 /** Until the server responds, and offline, it comes from the list: no `versions` or `reviews`. */
@@ -87,12 +81,9 @@ export const useDocumentMutation = <Variables>(
   return useServerMutation(async (variables) => {
     const document = await sendRequest(http, variables)
     const { settlementId, id } = document
-    engine.applyChange(settlementId, 'Document', () => {
-      queryClient.setQueryData(queryKeys.document(settlementId, id), document)
-      updateCachedRows<Document>(queryClient, queryKeys.documents(settlementId), (rows) =>
-        upsertRow(rows, document),
-      )
-    })
+    engine.applyChange(settlementId, 'Document', () =>
+      queryClient.setQueryData(queryKeys.document(settlementId, id), document),
+    )
     return document
   }, callbacks)
 }

@@ -10,13 +10,8 @@ import {
 import { useSettlementMutation, type SettlementCallbacks } from '@/hooks/useSettlementMutations'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { updateCachedRows } from '@/offline/cache/rows'
-import {
-  cancelInvite,
-  createInvite,
-  joinSettlement,
-  listInvites,
-  previewInvite,
-} from '@/services/inviteService'
+import { savedQueries } from '@/offline/cache/savedQueries'
+import { cancelInvite, createInvite, joinSettlement, previewInvite } from '@/services/inviteService'
 import type { Invite, InvitePreview, Role } from '@/types/api'
 
 type InvitesTransform = (invites: Invite[]) => Invite[]
@@ -34,12 +29,7 @@ const useInvitesWriter = (settlementId: string): ((transform: InvitesTransform) 
 /** Only the owner can see open invites. */
 export const useInvites = (settlementId: string): QueryState<Invite[]> => {
   const http = useHttp()
-  return toQueryState(
-    useQuery({
-      queryKey: queryKeys.invites(settlementId),
-      queryFn: () => listInvites(http, settlementId),
-    }),
-  )
+  return toQueryState(useQuery(savedQueries.invites(http, settlementId)))
 }
 
 export const useCreateInvite = (

@@ -1,21 +1,17 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useCallback, useEffect } from 'react'
 
 import { useHttp, useSyncEngine } from '@/context/SessionContext'
-import { cursorPaging, toPagedQueryState, type PagedQueryState } from '@/hooks/queryState'
+import { toPagedQueryState, type PagedQueryState } from '@/hooks/queryState'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useServerMutation, type ServerMutation } from '@/hooks/useServerMutation'
 import { useStore } from '@/hooks/useStore'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listUniqueRows } from '@/offline/cache/rows'
-import { getCachedSettlementIds } from '@/offline/cache/settlementCache'
+import { savedQueries } from '@/offline/cache/savedQueries'
 import { MAX_PAGE_SIZE } from '@/services/http/requests'
-import {
-  getUnreadCount,
-  listNotifications,
-  markNotificationsRead,
-} from '@/services/notificationService'
+import { getUnreadCount, markNotificationsRead } from '@/services/notificationService'
 import type { MarkReadBody, Notification, NotificationKind } from '@/types/api'
 import { logRejection } from '@/utils/logger'
 
@@ -35,9 +31,7 @@ export const useNotifications = ({
 
   return toPagedQueryState(
     useInfiniteQuery({
-      queryKey: queryKeys.notifications(params),
-      queryFn: ({ pageParam }) => listNotifications(http, { ...params, cursor: pageParam }),
-      ...cursorPaging,
+      ...savedQueries.notifications(http, params),
       select: listUniqueRows<Notification>,
     }),
   )
@@ -53,23 +47,16 @@ export const useUnreadCount = (): number => {
   return data?.count ?? 0
 }
 
-/** The server sends no live message for this write, so the app refetches each unread marker. */
 const useMarkReadRequest = (): ((body: MarkReadBody) => Promise<void>) => {
   const http = useHttp()
-  const { scheduler } = useSyncEngine()
-  const queryClient = useQueryClient()
+  const engine = useSyncEngine()
 
   return useCallback(
     async (body) => {
       await markNotificationsRead(http, body)
-      scheduler.schedule([
-        queryKeys.notifications(),
-        queryKeys.unreadCount(),
-        queryKeys.settlements(),
-        ...[...getCachedSettlementIds(queryClient)].map((id) => queryKeys.propertyQueries(id)),
-      ])
+      engine.refetchReadState(body.refId)
     },
-    [http, scheduler, queryClient],
+    [http, engine],
   )
 }
 

@@ -3,7 +3,6 @@ import type { AxiosInstance } from 'axios'
 
 import { useHttp, useSyncEngine } from '@/context/SessionContext'
 import {
-  cursorPaging,
   toPagedQueryState,
   toQueryState,
   type PagedQueryState,
@@ -16,12 +15,11 @@ import {
   type ServerMutation,
 } from '@/hooks/useServerMutation'
 import { queryKeys } from '@/offline/cache/queryKeys'
-import { findCachedRow, listUniqueRows, updateCachedRows, upsertRow } from '@/offline/cache/rows'
+import { findCachedRow, listUniqueRows } from '@/offline/cache/rows'
+import { savedQueries } from '@/offline/cache/savedQueries'
 import {
   createPropertyQuery,
   getPropertyQuery,
-  listPropertyQueries,
-  listQueryMessages,
   setPropertyQueryResolved,
 } from '@/services/propertyQueryService'
 import type { CreatePropertyQueryBody, PropertyQuery, QueryMessage } from '@/types/api'
@@ -35,10 +33,7 @@ export const usePropertyQueries = (
 
   return toPagedQueryState(
     useInfiniteQuery({
-      queryKey: queryKeys.propertyQueries(settlementId, resolved),
-      queryFn: ({ pageParam }) =>
-        listPropertyQueries(http, { settlementId, resolved: `${resolved}`, cursor: pageParam }),
-      ...cursorPaging,
+      ...savedQueries.propertyQueries(http, settlementId, resolved),
       select: listUniqueRows<PropertyQuery>,
     }),
   )
@@ -70,9 +65,7 @@ export const useQueryMessages = (
 
   return toPagedQueryState(
     useInfiniteQuery({
-      queryKey: queryKeys.queryMessages(settlementId, queryId),
-      queryFn: ({ pageParam }) => listQueryMessages(http, queryId, { cursor: pageParam }),
-      ...cursorPaging,
+      ...savedQueries.queryMessages(http, settlementId, queryId),
       select: listUniqueRows<QueryMessage>,
     }),
   )
@@ -89,20 +82,10 @@ const usePropertyQueryMutation = <Variables>(
 
   return useServerMutation(async (variables) => {
     const propertyQuery = await sendRequest(http, variables)
-    const { settlementId, id, resolved } = propertyQuery
-    engine.applyChange(settlementId, 'Query', () => {
-      queryClient.setQueryData(queryKeys.propertyQuery(settlementId, id), propertyQuery)
-      updateCachedRows<PropertyQuery>(
-        queryClient,
-        queryKeys.propertyQueries(settlementId, resolved),
-        (rows) => upsertRow(rows, propertyQuery),
-      )
-      updateCachedRows<PropertyQuery>(
-        queryClient,
-        queryKeys.propertyQueries(settlementId, !resolved),
-        (rows) => rows.filter((row) => row.id !== id),
-      )
-    })
+    const { settlementId, id } = propertyQuery
+    engine.applyChange(settlementId, 'Query', () =>
+      queryClient.setQueryData(queryKeys.propertyQuery(settlementId, id), propertyQuery),
+    )
     return propertyQuery
   }, callbacks)
 }

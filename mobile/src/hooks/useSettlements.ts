@@ -3,7 +3,6 @@ import { useCallback } from 'react'
 
 import { useHttp } from '@/context/SessionContext'
 import {
-  cursorPaging,
   toPagedQueryState,
   toQueryState,
   type PagedQueryState,
@@ -15,19 +14,15 @@ import { useIsOnline } from '@/hooks/useIsOnline'
 import { transientQueryOptions } from '@/offline/cache/createQueryClient'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listCachedRows, listUniqueRows, type PagedRows } from '@/offline/cache/rows'
+import { savedQueries } from '@/offline/cache/savedQueries'
 import type { Syncable } from '@/offline/edits/types'
 import { markWaitingRows } from '@/offline/predictions/markWaitingRows'
 import {
   applyEditsToCards,
   applyEditsToSettlement,
+  sortByUrgency,
 } from '@/offline/predictions/settlementPredictions'
-import { MAX_PAGE_SIZE } from '@/services/http/requests'
-import {
-  getSettlement,
-  listSettlements,
-  previewReschedule,
-  type SettlementListStatus,
-} from '@/services/settlementService'
+import { previewReschedule, type SettlementListStatus } from '@/services/settlementService'
 import type { Deadline, ReschedulePreview, Settlement, SettlementSummary, Stage } from '@/types/api'
 import { matchesSearch } from '@/utils/search'
 
@@ -65,18 +60,16 @@ export const useSettlements = (
 
   const select = useCallback(
     (list: PagedRows<SettlementSummary>) => {
-      const deadlines = listCachedRows<Deadline>(queryClient, queryKeys.deadlines('Responsible'))
-      return applyEditsToCards(listUniqueRows(list), edits, deadlines)
+      const deadlines = listCachedRows<Deadline>(queryClient, queryKeys.deadlines())
+      const cards = applyEditsToCards(listUniqueRows(list), edits, deadlines)
+      return status === 'Active' && !search ? sortByUrgency(cards) : cards
     },
-    [queryClient, edits],
+    [queryClient, edits, status, search],
   )
 
   return toPagedQueryState(
     useInfiniteQuery({
-      queryKey: queryKeys.settlements(status, search),
-      queryFn: ({ pageParam }) =>
-        listSettlements(http, { status, search, cursor: pageParam, limit: MAX_PAGE_SIZE }),
-      ...cursorPaging,
+      ...savedQueries.settlements(http, status, search),
       ...(search ? transientQueryOptions : {}),
       placeholderData: search
         ? searchCachedCards(queryClient, status, search, isOnline)
@@ -98,13 +91,7 @@ export const useSettlement = (settlementId: string): QueryState<SettlementView> 
     [edits],
   )
 
-  return toQueryState(
-    useQuery({
-      queryKey: queryKeys.settlement(settlementId),
-      queryFn: () => getSettlement(http, settlementId),
-      select,
-    }),
-  )
+  return toQueryState(useQuery({ ...savedQueries.settlement(http, settlementId), select }))
 }
 
 /** Stays `loading`, without a request, while `targetDate` is empty. */

@@ -3,25 +3,25 @@ import { useCallback } from 'react'
 
 import { useHttp } from '@/context/SessionContext'
 import {
-  cursorPaging,
   toPagedQueryState,
   toQueryState,
   type PagedQueryState,
   type QueryState,
 } from '@/hooks/queryState'
 import { usePendingEdits } from '@/hooks/useEdits'
+import { findCachedTask } from '@/offline/cache/copies/taskCopies'
 import { queryKeys } from '@/offline/cache/queryKeys'
-import { findCachedRow, listUniqueRows, type PagedRows } from '@/offline/cache/rows'
+import { listUniqueRows, type PagedRows } from '@/offline/cache/rows'
+import { savedQueries } from '@/offline/cache/savedQueries'
+import type { TaskView } from '@/offline/cache/types'
 import type { Syncable } from '@/offline/edits/types'
 import { markWaitingRow, markWaitingRows } from '@/offline/predictions/markWaitingRows'
 import {
   applyEditsToDoneTasks,
   applyEditsToOpenTasks,
   applyEditsToTask,
-  type TaskView,
 } from '@/offline/predictions/taskPredictions'
-import { readAllPages } from '@/services/http/requests'
-import { getTask, listTasks } from '@/services/taskService'
+import { getTask } from '@/services/taskService'
 import type { Task } from '@/types/api'
 
 /** Returns every open task, earliest due time first. */
@@ -33,14 +33,7 @@ export const useOpenTasks = (settlementId: string): QueryState<Syncable<Task>[]>
     [edits],
   )
 
-  return toQueryState(
-    useQuery({
-      queryKey: queryKeys.openTasks(settlementId),
-      queryFn: () =>
-        readAllPages((paging) => listTasks(http, { settlementId, done: 'false', ...paging })),
-      select,
-    }),
-  )
+  return toQueryState(useQuery({ ...savedQueries.openTasks(http, settlementId), select }))
 }
 
 /** Returns done tasks, last completed first. */
@@ -54,13 +47,7 @@ export const useDoneTasks = (settlementId: string): PagedQueryState<Syncable<Tas
   )
 
   return toPagedQueryState(
-    useInfiniteQuery({
-      queryKey: queryKeys.doneTasks(settlementId),
-      queryFn: ({ pageParam }) =>
-        listTasks(http, { settlementId, done: 'true', cursor: pageParam }),
-      ...cursorPaging,
-      select,
-    }),
+    useInfiniteQuery({ ...savedQueries.doneTasks(http, settlementId), select }),
   )
 }
 
@@ -76,10 +63,7 @@ export const useTask = (settlementId: string, taskId: string): QueryState<Syncab
       queryKey: queryKeys.task(settlementId, taskId),
       queryFn: (): Promise<TaskView> => getTask(http, taskId),
       enabled: !creation,
-      placeholderData: () =>
-        creation?.task ??
-        findCachedRow<Task>(queryClient, queryKeys.openTasks(settlementId), taskId) ??
-        findCachedRow<Task>(queryClient, queryKeys.doneTasks(settlementId), taskId),
+      placeholderData: () => creation?.task ?? findCachedTask(queryClient, settlementId, taskId),
       select: (task) => markWaitingRow(applyEditsToTask(task, edits), edits),
     }),
   )

@@ -12,12 +12,15 @@ import { Store } from '@/utils/Store'
 
 const PROBE_INTERVAL_MS = 3000
 const REAUTHORIZE_DELAY_MS = 5000
+const FIRST_CONNECT_TIMEOUT_MS = 2000
 
 interface ConnectionOptions {
   gateways: Pick<Gateways, 'connectivity' | 'server'>
   http: AxiosInstance
   sessionSource: SessionSource
   onMessage: (message: LiveMessage) => void
+  /** Called in place of `onResume` for a first connection that precedes every read. */
+  onLaunch: () => void
   /** Called when changes may have been missed: on reconnecting, and on entering the foreground. */
   onResume: () => void
 }
@@ -36,6 +39,8 @@ export class ConnectionManager {
   private liveConnection?: LiveConnection
   private probeTimer?: ReturnType<typeof setTimeout>
   private reauthorizeTimer?: ReturnType<typeof setTimeout>
+  /** Set while reads wait for the socket's first connection. */
+  private releaseReads?: () => void
   private subscriptions: Unsubscribe[] = []
 
   constructor(private readonly options: ConnectionOptions) {}
@@ -46,12 +51,10 @@ export class ConnectionManager {
     onlineManager.setOnline(true)
 
     this.subscriptions = [this.watchRequests(), this.watchForeground(), this.watchConnectivity()]
+    this.deferReads()
     this.liveConnection = gateways.server.connectLive({
       getAccessToken: async () => sessionSource.getSession()?.accessToken ?? '',
-      onConnect: () => {
-        this.reauthorizeDelayMs = 0
-        this.resume()
-      },
+      onConnect: () => this.handleConnect(),
       onDisconnect: () => void this.probeServer(),
       onUnauthorized: () => this.scheduleReauthorization(),
       onMessage,
@@ -60,6 +63,7 @@ export class ConnectionManager {
 
   stop(): void {
     this.isStopped = true
+    this.releaseReads?.()
     clearTimeout(this.probeTimer)
     clearTimeout(this.reauthorizeTimer)
     this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe())
@@ -68,6 +72,7 @@ export class ConnectionManager {
 
   /** Goes offline or back online according to whether the server responds now. */
   async probeServer(): Promise<void> {
+    this.releaseReads?.()
     if (this.isProbing || !this.isDeviceOnline) return
     this.isProbing = true
     try {
@@ -78,6 +83,32 @@ export class ConnectionManager {
     } finally {
       this.isProbing = false
     }
+  }
+
+  /** A read sent before the socket connects could miss a change, and would have to be repeated. */
+  private deferReads(): void {
+    const { request } = this.options.http.interceptors
+    const timer = setTimeout(() => this.releaseReads?.(), FIRST_CONNECT_TIMEOUT_MS)
+    const released = new Promise<void>((resolve) => {
+      this.releaseReads = () => {
+        this.releaseReads = undefined
+        clearTimeout(timer)
+        request.eject(interceptorId)
+        resolve()
+      }
+    })
+    const interceptorId = request.use(async (config) => {
+      if (config.method === 'get') await released
+      return config
+    })
+  }
+
+  private handleConnect(): void {
+    this.reauthorizeDelayMs = 0
+    if (!this.releaseReads) return this.resume()
+
+    this.releaseReads()
+    this.options.onLaunch()
   }
 
   private watchRequests(): Unsubscribe {
@@ -111,7 +142,7 @@ export class ConnectionManager {
   }
 
   private resume(): void {
-    if (this.isStopped || !this.isDeviceOnline) return
+    if (this.isStopped || !this.isDeviceOnline || this.releaseReads) return
     clearTimeout(this.probeTimer)
     onlineManager.setOnline(true)
     this.liveConnection?.reconnect()
@@ -120,6 +151,7 @@ export class ConnectionManager {
 
   private goOffline(): void {
     if (this.isStopped) return
+    this.releaseReads?.()
     onlineManager.setOnline(false)
     clearTimeout(this.probeTimer)
     this.probeTimer = setTimeout(() => void this.probeServer(), PROBE_INTERVAL_MS)

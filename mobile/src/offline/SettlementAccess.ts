@@ -11,9 +11,10 @@ import {
 } from '@/offline/cache/settlementCache'
 import type { EditQueue } from '@/offline/edits/EditQueue'
 import { hasErrorCode } from '@/services/http/ApiError'
-import { MAX_PAGE_SIZE } from '@/services/http/requests'
 import { removeMember } from '@/services/memberService'
-import { getSettlement, listSettlements } from '@/services/settlementService'
+import { getSettlement } from '@/services/settlementService'
+import { listSettlementVersions } from '@/services/syncService'
+import type { SettlementVersion } from '@/types/api'
 import { showToast, type ToastContent } from '@/utils/toast'
 
 interface SettlementAccessOptions {
@@ -22,6 +23,7 @@ interface SettlementAccessOptions {
   queue: EditQueue
   closeRoutes: (settlementId: string) => void
   addNotice: (notice: ToastContent) => void
+  removeNotice: (notice: ToastContent) => void
   /** Runs `write` so that no response in flight can undo it. */
   updateCache: (settlementId: string, write: () => void) => void
 }
@@ -30,14 +32,19 @@ interface SettlementAccessOptions {
 export class SettlementAccess {
   private readonly verifications = new Map<string, Promise<boolean>>()
   private readonly leavingIds = new Set<string>()
-  private isVerifyingCache = false
+  private readonly noticesBySettlementId = new Map<string, ToastContent>()
 
   constructor(private readonly options: SettlementAccessOptions) {}
 
   watchQueries(): Unsubscribe {
     return this.options.queryClient.getQueryCache().subscribe((event) => {
-      const error = event.type === 'updated' && event.action.type === 'error' && event.action.error
-      if (hasErrorCode(error, 'RECORD_UNAVAILABLE')) void this.handleUnavailableQuery(event.query)
+      if (event.type !== 'updated') return
+      const { action, query } = event
+
+      if (action.type === 'success') this.removeRejoinedNotices()
+      if (action.type === 'error' && hasErrorCode(action.error, 'RECORD_UNAVAILABLE')) {
+        void this.handleUnavailableQuery(query)
+      }
     })
   }
 
@@ -50,16 +57,15 @@ export class SettlementAccess {
     return verification
   }
 
-  /** Finds cached settlements whose `AccessEnded` message was missed. */
-  async verifyCachedSettlements(): Promise<void> {
-    if (this.isVerifyingCache) return
-    this.isVerifyingCache = true
-    try {
-      // A list can skip a row that moves between two pages, so absence alone proves nothing.
-      for (const settlementId of await this.findUnlistedIds()) await this.verifyAccess(settlementId)
-    } finally {
-      this.isVerifyingCache = false
-    }
+  /** Drops the settlements whose `AccessEnded` message was missed. Resolves with the others. */
+  async verifyCachedSettlements(): Promise<SettlementVersion[]> {
+    const { http, queryClient } = this.options
+    const unconfirmedIds = getCachedSettlementIds(queryClient)
+    const versions = await listSettlementVersions(http, [...unconfirmedIds])
+
+    versions.forEach(({ id }) => unconfirmedIds.delete(id))
+    unconfirmedIds.forEach((settlementId) => this.dropSettlement(settlementId))
+    return versions
   }
 
   async leaveSettlement(settlementId: string, userId: string): Promise<void> {
@@ -95,7 +101,20 @@ export class SettlementAccess {
       showToast({ title, body, caption, tone: 'success', icon: 'check-circle' })
     } else {
       const title = translate('sync.accessEnded.title')
-      this.options.addNotice({ title, body, caption, tone: 'warning', icon: 'lock' })
+      const notice: ToastContent = { title, body, caption, tone: 'warning', icon: 'lock' }
+      this.noticesBySettlementId.set(settlementId, notice)
+      this.options.addNotice(notice)
+    }
+  }
+
+  /** A dropped settlement returns to the cache only if the user has joined it again. */
+  private removeRejoinedNotices(): void {
+    const { queryClient, removeNotice } = this.options
+
+    for (const [settlementId, notice] of this.noticesBySettlementId) {
+      if (findCachedAddress(queryClient, settlementId) === undefined) continue
+      this.noticesBySettlementId.delete(settlementId)
+      removeNotice(notice)
     }
   }
 
@@ -115,23 +134,5 @@ export class SettlementAccess {
     const settlementId = getScopeSettlementId(query.queryKey)
     if (settlementId) await this.verifyAccess(settlementId)
     if (query.state.status === 'error') query.setState({ data: undefined })
-  }
-
-  private async findUnlistedIds(): Promise<Set<string>> {
-    const unlistedIds = getCachedSettlementIds(this.options.queryClient)
-
-    for (const status of ['Active', 'Closed'] as const) {
-      let cursor: string | null | undefined
-      while (cursor !== null && unlistedIds.size > 0) {
-        const page = await listSettlements(this.options.http, {
-          status,
-          cursor,
-          limit: MAX_PAGE_SIZE,
-        })
-        page.items.forEach(({ id }) => unlistedIds.delete(id))
-        cursor = page.nextCursor
-      }
-    }
-    return unlistedIds
   }
 }

@@ -4,8 +4,15 @@ import type { AxiosInstance } from 'axios'
 import type { Gateways, Unsubscribe } from '@/gateways/types'
 import { translate } from '@/lang/i18n'
 import { CachePersister } from '@/offline/cache/CachePersister'
-import { listAffectedKeys } from '@/offline/cache/queryKeys'
+import { watchResponses } from '@/offline/cache/copies/updateCopies'
+import { listAffectedKeys, queryKeys } from '@/offline/cache/queryKeys'
 import { RefetchScheduler } from '@/offline/cache/RefetchScheduler'
+import { listCachedRows } from '@/offline/cache/rows'
+import { listSavedSettlementIds } from '@/offline/cache/settlementCache'
+import {
+  predatesSettlementVersion,
+  saveSettlementVersions,
+} from '@/offline/cache/settlementVersions'
 import { ConnectionManager } from '@/offline/ConnectionManager'
 import { createEditActions, type EditActions } from '@/offline/edits/createEditActions'
 import { getRecordKind, sendEdit } from '@/offline/edits/editKinds'
@@ -16,7 +23,7 @@ import { UploadCancellations } from '@/offline/UploadCancellations'
 import { UserStorage } from '@/offline/UserStorage'
 import { hasErrorKind } from '@/services/http/ApiError'
 import type { SessionSource } from '@/services/http/createHttpClient'
-import type { ErrorBody, LiveMessage, RecordKind, User } from '@/types/api'
+import type { ErrorBody, LiveMessage, Notification, RecordKind, User } from '@/types/api'
 import { showErrorToast } from '@/utils/errorToast'
 import { logError, logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
@@ -53,14 +60,14 @@ export class SyncEngine {
   readonly scheduler: RefetchScheduler
   readonly connection: ConnectionManager
 
-  private unwatchQueries?: Unsubscribe
+  private subscriptions: Unsubscribe[] = []
 
   constructor(private readonly options: SyncEngineOptions) {
     const { gateways, http, queryClient, sessionSource, user } = options
 
     this.storage = new UserStorage(gateways, user.id)
     this.persister = new CachePersister(queryClient, this.storage)
-    this.scheduler = new RefetchScheduler(queryClient)
+    this.scheduler = new RefetchScheduler(queryClient, http)
     this.queue = new EditQueue({
       storage: this.storage,
       isOnline: () => onlineManager.isOnline(),
@@ -85,6 +92,7 @@ export class SyncEngine {
       queue: this.queue,
       closeRoutes: options.closeSettlementRoutes,
       addNotice: (notice) => this.addNotice(notice),
+      removeNotice: (notice) => this.removeNotice(notice),
       updateCache: (settlementId, write) => this.applyChange(settlementId, 'Settlement', write),
     })
     this.connection = new ConnectionManager({
@@ -92,6 +100,7 @@ export class SyncEngine {
       http,
       sessionSource,
       onMessage: (message) => this.handleMessage(message),
+      onLaunch: () => this.resynchronize({ includesFetching: false }),
       onResume: () => this.resynchronize(),
     })
   }
@@ -107,7 +116,8 @@ export class SyncEngine {
 
   start(): void {
     this.persister.start()
-    this.unwatchQueries = this.access.watchQueries()
+    this.scheduler.start()
+    this.subscriptions = [watchResponses(this.options.queryClient), this.access.watchQueries()]
     this.connection.start()
     void this.uploadCancellations.flush()
     if (onlineManager.isOnline()) void this.queue.flush()
@@ -119,7 +129,7 @@ export class SyncEngine {
     this.uploadCancellations.stop()
     this.scheduler.stop()
     this.persister.stop()
-    this.unwatchQueries?.()
+    this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe())
   }
 
   dismissFirstNotice(): void {
@@ -134,34 +144,61 @@ export class SyncEngine {
   discardEdit(edit: QueuedEdit): void {
     this.queue.discard(edit)
     // The server may have applied the edit and failed only to respond.
-    this.scheduleRefetch(edit.settlementId, getRecordKind(edit))
+    this.scheduler.scheduleChange(edit.settlementId, getRecordKind(edit), edit.recordId)
     if (onlineManager.isOnline()) void this.queue.flush()
   }
 
   /**
    * Call after the server has accepted a change to a record of `kind`. It cancels the responses in
    * flight, which may predate the change, runs `writeToCache`, and refetches what is affected.
+   * Pass `recordId` if only that record changed.
    */
-  applyChange(settlementId: string, kind: RecordKind, writeToCache?: () => void): void {
-    for (const queryKey of listAffectedKeys(settlementId, kind)) {
-      void this.options.queryClient.cancelQueries({ queryKey, fetchStatus: 'fetching' })
-    }
+  applyChange(
+    settlementId: string,
+    kind: RecordKind,
+    writeToCache?: () => void,
+    recordId?: string,
+  ): void {
+    this.scheduler.restartRequests(listAffectedKeys(settlementId, kind))
     writeToCache?.()
-    this.scheduleRefetch(settlementId, kind)
+    this.scheduler.scheduleChange(settlementId, kind, recordId)
+  }
+
+  /** Refetches every unread marker, or with `refId` only that record's. */
+  refetchReadState(refId?: string): void {
+    const { queryClient } = this.options
+    const notification = listCachedRows<Notification>(queryClient, queryKeys.notifications()).find(
+      (row) => row.refId === refId,
+    )
+    if (notification) {
+      return this.scheduler.scheduleChange(notification.settlementId, notification.refKind, refId)
+    }
+
+    this.scheduler.schedule([
+      queryKeys.notifications(),
+      queryKeys.unreadCount(),
+      queryKeys.settlements(),
+      ...listSavedSettlementIds(queryClient).map((id) => queryKeys.propertyQueries(id)),
+    ])
   }
 
   private addNotice(notice: ToastContent): void {
     this.notices.setState([...this.notices.getState(), notice])
   }
 
-  private scheduleRefetch(settlementId: string, kind: RecordKind): void {
-    this.scheduler.schedule(listAffectedKeys(settlementId, kind))
+  private removeNotice(notice: ToastContent): void {
+    this.notices.setState(this.notices.getState().filter((candidate) => candidate !== notice))
   }
 
   private async syncEdit(edit: QueuedEdit): Promise<void> {
     const { http, queryClient } = this.options
     const writeToCache = await sendEdit(http, edit)
-    this.applyChange(edit.settlementId, getRecordKind(edit), () => writeToCache(queryClient))
+    this.applyChange(
+      edit.settlementId,
+      getRecordKind(edit),
+      () => writeToCache(queryClient),
+      edit.recordId,
+    )
     // The saved cache must hold the edit before the saved queue loses it.
     await this.persister.flush()
   }
@@ -182,26 +219,43 @@ export class SyncEngine {
     if (!hasAccess) return
 
     // Changed permissions or a cancellation can be the cause, so the whole settlement is refetched.
-    this.scheduleRefetch(edit.settlementId, 'Settlement')
+    this.scheduler.scheduleChange(edit.settlementId, 'Settlement')
   }
 
   private handleMessage(message: LiveMessage): void {
     switch (message.type) {
       case 'RecordChanged':
-        return this.scheduleRefetch(message.settlementId, message.refKind)
+        return this.scheduler.scheduleChange(message.settlementId, message.refKind, message.refId)
       case 'AccessEnded':
         return this.access.dropSettlement(message.settlementId)
+      case 'NotificationsRead':
+        return this.refetchReadState(message.refId)
+      case 'AccountChanged':
+        this.scheduler.schedule([queryKeys.consents(), queryKeys.scheduledAlerts()])
+        return this.refetchUser()
       case 'MessagesMissed':
         return this.resynchronize()
     }
   }
 
   /** A step that fails is repeated by the next reconnect or foreground. */
-  private resynchronize(): void {
+  private resynchronize({ includesFetching = true } = {}): void {
     void this.uploadCancellations.flush()
     void this.queue.flush()
-    this.scheduler.scheduleAll()
-    this.access.verifyCachedSettlements().catch(logRejection('Verifying settlement access failed'))
+    this.scheduler.scheduleAll({ includesFetching })
+    this.refetchChangedSettlements().catch(logRejection('Checking settlement versions failed'))
+    this.refetchUser()
+  }
+
+  private async refetchChangedSettlements(): Promise<void> {
+    const { queryClient } = this.options
+    saveSettlementVersions(queryClient, await this.access.verifyCachedSettlements())
+    this.scheduler.scheduleMatching(
+      (query) => !query.isActive() && predatesSettlementVersion(queryClient, query),
+    )
+  }
+
+  private refetchUser(): void {
     this.options.refetchUser().catch(logRejection('Refetching the user failed'))
   }
 }

@@ -1,4 +1,4 @@
-import type { TaskView } from '@/offline/predictions/taskPredictions'
+import type { TaskView } from '@/offline/cache/types'
 import { describeReminderPlan, listReminderSteps } from '@/screens/tasks/reminders'
 
 import { buildTask } from '../../../dev/server/builders'

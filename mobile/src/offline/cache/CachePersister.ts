@@ -1,6 +1,7 @@
 import { hashKey, type QueryCacheNotifyEvent, type QueryClient } from '@tanstack/react-query'
 
 import type { Unsubscribe } from '@/gateways/types'
+import { updateCopies } from '@/offline/cache/copies/updateCopies'
 import { getScopeSettlementId } from '@/offline/cache/queryKeys'
 import { isPaged } from '@/offline/cache/rows'
 import type { CacheEntry } from '@/offline/cache/types'
@@ -55,7 +56,7 @@ export class CachePersister {
     const version1Names = names.filter((name) => name.startsWith(VERSION_1_PREFIX))
     const currentNames = names.filter((name) => name.startsWith(ENTRY_PREFIX))
     await Promise.all(currentNames.map((name) => this.restoreEntry(name)))
-    for (const name of version1Names) await this.migrateEntry(name)
+    await this.migrateEntries(version1Names)
     await this.queryClient.invalidateQueries({ refetchType: 'none' })
     await this.storage.remove(names.filter((name) => !this.statsByName.has(name)))
   }
@@ -92,15 +93,22 @@ export class CachePersister {
     this.recordStats(name, entry.value, entry.sizeBytes)
   }
 
-  /** Deletes each old entry at once, because storage has no room for two copies of the cache. */
-  private async migrateEntry(name: string): Promise<void> {
-    const savedEntry = await this.storage.read<CacheEntry>(name)
-    const entry = savedEntry && migrateCacheEntry(savedEntry.value)
-    if (entry) {
-      this.queryClient.setQueryData(entry.queryKey, entry.data, { updatedAt: entry.updatedAt })
-      await this.saveQuery(hashKey(entry.queryKey))
+  private async migrateEntries(names: string[]): Promise<void> {
+    const savedEntries = await Promise.all(names.map((name) => this.storage.read<CacheEntry>(name)))
+    const entries = savedEntries.flatMap((entry) => (entry && migrateCacheEntry(entry.value)) ?? [])
+
+    // Version 1 can hold differing copies of a record. In this order, the newest is written last.
+    entries.sort((first, second) => first.updatedAt - second.updatedAt)
+    for (const { queryKey, data, updatedAt } of entries) {
+      this.queryClient.setQueryData(queryKey, data, { updatedAt })
+      updateCopies(this.queryClient, queryKey, data)
     }
-    await this.storage.remove([name])
+
+    // One entry at a time, because storage has no room for two copies of the cache.
+    for (const queryHash of entries.map(({ queryKey }) => hashKey(queryKey))) {
+      await this.saveQuery(queryHash)
+      await this.storage.remove([VERSION_1_PREFIX + queryHash])
+    }
   }
 
   private handleCacheEvent(event: QueryCacheNotifyEvent): void {

@@ -19,8 +19,9 @@ export const createQueryClient = (): QueryClient => {
 
   const queryClient: QueryClient = new QueryClient({
     queryCache: new QueryCache({
-      onError: (error) => {
-        if (hasErrorKind(error, 'timeout')) showErrorToast(error, refetchFailedQueries)
+      onError: (error, query) => {
+        if (hasErrorKind(error, 'timeout') && query.isActive())
+          showErrorToast(error, refetchFailedQueries)
       },
     }),
     // Variables can hold a password. `gcTime: 0` would spin a timer while a mutation is pending.

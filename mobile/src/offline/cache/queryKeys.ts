@@ -1,4 +1,4 @@
-import type { QueryKey } from '@tanstack/react-query'
+import { partialMatchKey, type QueryKey } from '@tanstack/react-query'
 
 import type { RecordKind } from '@/types/api'
 
@@ -36,6 +36,7 @@ export const queryKeys = {
 
   settlementScope: createScopedKey(),
   settlement: createScopedKey('detail'),
+  settlementVersion: createScopedKey('version'),
   reschedulePreview: createScopedKey('reschedulePreview'),
   invites: createScopedKey('invites'),
   activity: createScopedKey('activity'),
@@ -55,6 +56,44 @@ export const queryKeys = {
 /** Returns `undefined` for a query that spans settlements. */
 export const getScopeSettlementId = ([scope, settlementId]: QueryKey): string | undefined =>
   scope === SETTLEMENT_SCOPE ? String(settlementId) : undefined
+
+/** The id of the one record that a query such as `task` or `queryMessages` is about. */
+export const getKeyRecordId = (queryKey: QueryKey): string | undefined => {
+  const [, , , , recordId] = queryKey
+  return typeof recordId === 'string' ? recordId : undefined
+}
+
+export const hasKeyPrefix = (queryKey: QueryKey, keyPrefixes: QueryKey[]): boolean =>
+  keyPrefixes.some((prefix) => partialMatchKey(queryKey, prefix))
+
+type QueryName = keyof typeof queryKeys
+export type QueryTable<Entry> = Partial<Record<QueryName, Entry>>
+
+/** Finds the entry of `table` for `queryKey`, and the arguments that the key was built from. */
+export const matchQueryKey = <Entry>(
+  table: QueryTable<Entry>,
+  queryKey: QueryKey,
+): { entry: Entry; keyParts: unknown[] } | undefined => {
+  const settlementId = getScopeSettlementId(queryKey)
+  const scopeParts = settlementId ? [settlementId] : []
+
+  for (const [name, entry] of Object.entries(table)) {
+    const createKey: (...parts: string[]) => QueryKey = queryKeys[name as QueryName]
+    const prefix = createKey(...scopeParts)
+    if (partialMatchKey(queryKey, prefix)) {
+      return { entry, keyParts: [...scopeParts, ...queryKey.slice(prefix.length)] }
+    }
+  }
+  return undefined
+}
+
+/** Every event can change these queries. */
+const listFeedKeys = (settlementId: string): QueryKey[] => [
+  queryKeys.activity(settlementId),
+  queryKeys.settlements(),
+  queryKeys.notifications(),
+  queryKeys.unreadCount(),
+]
 
 /** Lists the key prefixes of the queries that a change to a record of `kind` can make stale. */
 export const listAffectedKeys = (settlementId: string, kind: RecordKind): QueryKey[] => {
@@ -79,11 +118,27 @@ export const listAffectedKeys = (settlementId: string, kind: RecordKind): QueryK
     Settlement: settlementKeys,
   }
 
-  return [
-    ...keysByKind[kind],
-    queryKeys.activity(settlementId),
-    queryKeys.settlements(),
-    queryKeys.notifications(),
-    queryKeys.unreadCount(),
-  ]
+  return [...keysByKind[kind], ...listFeedKeys(settlementId)]
+}
+
+/** Lists those of `listAffectedKeys` that the record's snapshot brings up to date. */
+export const listSnapshotKeys = (settlementId: string, kind: RecordKind): QueryKey[] => {
+  const feedKeys = listFeedKeys(settlementId)
+  const deadlineKeys = [queryKeys.deadlines(), queryKeys.scheduledAlerts()]
+  const keysByKind: Record<RecordKind, QueryKey[]> = {
+    Task: [
+      ...feedKeys,
+      ...deadlineKeys,
+      queryKeys.openTasks(settlementId),
+      queryKeys.doneTasks(settlementId),
+    ],
+    // The last stage opens or closes the settlement's other deadlines.
+    Stage: feedKeys,
+    // A request that the document completes or reopens has a live message of its own.
+    Document: [...feedKeys, ...deadlineKeys],
+    Query: feedKeys,
+    Member: [],
+    Settlement: [],
+  }
+  return keysByKind[kind]
 }

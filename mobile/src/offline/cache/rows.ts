@@ -18,16 +18,24 @@ export const isPaged = (data: unknown): data is PagedRows<unknown> =>
 export const listRows = <Row>(list: RowList<Row> = []): Row[] =>
   Array.isArray(list) ? list : list.pages.flatMap((page) => page.items)
 
+const indexById = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
+  new Map(rows.map((row) => [row.id, row]))
+
 /** A row whose sort key changed between two requests can be in two pages. */
 export const listUniqueRows = <Row extends { id: string }>(list: PagedRows<Row>): Row[] => [
-  ...new Map(listRows(list).map((row) => [row.id, row])).values(),
+  ...indexById(listRows(list)).values(),
 ]
 
-/** Replaces the row that has the id of `row`, or prepends `row`. */
-export const upsertRow = <Row extends { id: string }>(rows: Row[], row: Row): Row[] =>
-  rows.some(({ id }) => id === row.id)
-    ? rows.map((listedRow) => (listedRow.id === row.id ? row : listedRow))
-    : [row, ...rows]
+export const replaceRows = <Row extends { id: string }>(rows: Row[], newRows: Row[]): Row[] => {
+  const newRowsById = indexById(newRows)
+  return rows.map((row) => newRowsById.get(row.id) ?? row)
+}
+
+/** Like `replaceRows`, and prepends those of `newRows` that `rows` lacks. */
+export const upsertRows = <Row extends { id: string }>(rows: Row[], newRows: Row[]): Row[] => {
+  const rowsById = indexById(rows)
+  return [...newRows.filter(({ id }) => !rowsById.has(id)), ...replaceRows(rows, newRows)]
+}
 
 /** Applies `transform` to the rows of each page. */
 export const mapPages = <Row, Result>(
@@ -52,20 +60,65 @@ export const findCachedRow = <Row extends { id: string }>(
 ): Row | undefined => listCachedRows<Row>(queryClient, queryKey).find((row) => row.id === id)
 
 /**
- * Rewrites every loaded list under the `queryKey` prefix. A paged list holds the result in its first
- * page and keeps its cursors, so paging and refetching continue as before.
+ * Rewrites the data of every loaded query under `keyPrefix`. Unlike `setQueryData`, it does not count
+ * as a response: a stale query stays stale, and `watchResponses` ignores the write.
+ */
+export const updateCachedData = <Data>(
+  queryClient: QueryClient,
+  keyPrefix: QueryKey,
+  transform: (data: Data, queryKey: QueryKey) => Data,
+): void => {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: keyPrefix })) {
+    const previous = query.state.data as Data | undefined
+    if (previous === undefined) continue
+
+    const data = shareRowsById(previous, transform(previous, query.queryKey))
+    if (data !== previous) query.setState({ data })
+  }
+}
+
+/**
+ * Rewrites every loaded list under `keyPrefix`. A paged list that changes holds the result in its
+ * first page and keeps its cursors, so paging and refetching continue as before.
  */
 export const updateCachedRows = <Row>(
   queryClient: QueryClient,
-  queryKey: QueryKey,
-  transform: (rows: Row[]) => Row[],
+  keyPrefix: QueryKey,
+  transform: (rows: Row[], queryKey: QueryKey) => Row[],
+): void =>
+  updateCachedData<RowList<Row>>(queryClient, keyPrefix, (list, queryKey) => {
+    const previousRows = listRows(list)
+    const rows = transform(previousRows, queryKey)
+    if (replaceEqualDeep(previousRows, rows) === previousRows) return list
+
+    return mapPages(list, (_rows, index) => (index === 0 ? rows : []))
+  })
+
+/** Writes each of `records` to its own query under `keyPrefix`, if that is loaded. */
+export const updateCachedRecords = <Row extends { id: string }>(
+  queryClient: QueryClient,
+  keyPrefix: QueryKey,
+  records: Row[],
+  mergeRecord = (_saved: Row, record: Row): Row => record,
 ): void => {
-  queryClient.setQueriesData<RowList<Row>>(
-    { queryKey },
-    (list) =>
-      list && mapPages(list, (_rows, index) => (index === 0 ? transform(listRows(list)) : [])),
-  )
+  const recordsById = indexById(records)
+  updateCachedData<Row>(queryClient, keyPrefix, (saved) => {
+    const record = recordsById.get(saved.id)
+    return record ? mergeRecord(saved, record) : saved
+  })
 }
+
+/** Leaves a query that is on screen, because its refetch makes the screen say that it is gone. */
+export const removeCachedRecords = <Row>(
+  queryClient: QueryClient,
+  keyPrefix: QueryKey,
+  isGone: (record: Row) => boolean,
+): void =>
+  queryClient.removeQueries({
+    queryKey: keyPrefix,
+    type: 'inactive',
+    predicate: ({ state }) => state.data !== undefined && isGone(state.data as Row),
+  })
 
 const isListOfRecords = (data: unknown): data is RowList<{ id: string }> =>
   (Array.isArray(data) || isPaged(data)) &&
@@ -79,7 +132,7 @@ export const shareRowsById = (previous: unknown, next: unknown): unknown => {
   const shared = replaceEqualDeep(previous, next)
   if (shared === previous || !isListOfRecords(previous) || !isListOfRecords(next)) return shared
 
-  const previousRows = new Map(listRows(previous).map((row) => [row.id, row]))
+  const previousRows = indexById(listRows(previous))
   return mapPages(next, (rows) =>
     rows.map((row) => replaceEqualDeep(previousRows.get(row.id), row)),
   )

@@ -38,15 +38,19 @@ export const findCachedAddress = (
   findCachedSettlement(queryClient, settlementId)?.address ??
   getListedAddresses(queryClient).get(settlementId)
 
-/** Returns the id of every settlement that the cache holds any data about. */
-export const getCachedSettlementIds = (queryClient: QueryClient): Set<string> => {
-  const scopeIds = queryClient
-    .getQueryCache()
-    .findAll({ predicate: ({ state }) => state.data !== undefined })
-    .flatMap(({ queryKey }) => getScopeSettlementId(queryKey) ?? [])
+/** Lists the settlements that have a loaded query of their own. */
+export const listSavedSettlementIds = (queryClient: QueryClient): string[] => [
+  ...new Set(
+    queryClient
+      .getQueryCache()
+      .findAll({ predicate: ({ state }) => state.data !== undefined })
+      .flatMap(({ queryKey }) => getScopeSettlementId(queryKey) ?? []),
+  ),
+]
 
-  return new Set([...scopeIds, ...getListedAddresses(queryClient).keys()])
-}
+/** Returns the id of every settlement that the cache holds any data about. */
+export const getCachedSettlementIds = (queryClient: QueryClient): Set<string> =>
+  new Set([...listSavedSettlementIds(queryClient), ...getListedAddresses(queryClient).keys()])
 
 /** Removes the settlement's own queries, and its rows from lists that span settlements. */
 export const removeCachedSettlement = (queryClient: QueryClient, settlementId: string): void => {

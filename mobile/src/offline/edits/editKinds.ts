@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query'
 import type { AxiosInstance } from 'axios'
 
 import { queryKeys } from '@/offline/cache/queryKeys'
-import { updateCachedRows, upsertRow } from '@/offline/cache/rows'
+import { updateCachedRows, upsertRows } from '@/offline/cache/rows'
 import type { QueuedEdit } from '@/offline/edits/types'
 import { writeEditToCache } from '@/offline/edits/writeEditToCache'
 import { createQueryMessage } from '@/services/propertyQueryService'
@@ -57,7 +57,7 @@ const editKinds: { [Kind in keyof EditsByKind]: EditKind<EditsByKind[Kind]> } = 
       const message = await createQueryMessage(http, recordId, { id, body: text })
       const queryKey = queryKeys.queryMessages(settlementId, recordId)
       return (queryClient) =>
-        updateCachedRows<QueryMessage>(queryClient, queryKey, (rows) => upsertRow(rows, message))
+        updateCachedRows<QueryMessage>(queryClient, queryKey, (rows) => upsertRows(rows, [message]))
     },
   },
 }

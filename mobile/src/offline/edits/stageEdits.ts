@@ -1,7 +1,8 @@
 import { pickChangedFields, pickExpectedValues } from '@/offline/edits/changedFields'
 import type { UpdateStageEdit } from '@/offline/edits/types'
 import { summarizeStages } from '@/offline/predictions/settlementPredictions'
-import type { Deadline, Settlement, Stage, UpdateStageBody } from '@/types/api'
+import { toStageDeadline } from '@/offline/predictions/toDeadline'
+import type { Settlement, Stage, UpdateStageBody } from '@/types/api'
 import { combineDateAndTime } from '@/utils/dates'
 
 export type StageChanges = Omit<UpdateStageBody, 'expected' | 'undoneKey'>
@@ -45,24 +46,6 @@ export const buildStagePatch = (
   return patch
 }
 
-const toDeadline = (stage: Stage, settlementAddress: string): Deadline | null => {
-  if (stage.status === 'Complete' || !stage.dueAt) return null
-
-  return {
-    id: stage.id,
-    kind: 'Stage',
-    settlementId: stage.settlementId,
-    settlementAddress,
-    title: stage.label,
-    dueAt: stage.dueAt,
-    lastWorkingDayAlertAt: stage.lastWorkingDayAlertAt,
-    dueDate: stage.dueDate,
-    stageOrder: stage.order,
-    taskKind: null,
-    assignee: null,
-  }
-}
-
 /** Returns `null` when `fields` changes nothing in `baseStage`. */
 export const buildUpdateStageEdit = (
   context: StageEditContext,
@@ -74,7 +57,11 @@ export const buildUpdateStageEdit = (
 
   const { settlement } = context
   const patch = buildStagePatch(context, changes)
-  const editedStage = { ...baseStage, ...patch }
+  const editedStage = {
+    ...baseStage,
+    ...settlement.stages.find(({ id }) => id === baseStage.id),
+    ...patch,
+  }
   const stages = settlement.stages.map((stage) => (stage.id === baseStage.id ? editedStage : stage))
 
   return {
@@ -88,7 +75,7 @@ export const buildUpdateStageEdit = (
     body: { ...changes, expected: pickExpectedValues(baseStage, changes) },
     patch,
     summary: summarizeStages(stages, settlement.status),
-    deadline: toDeadline(editedStage, settlement.address),
-    involvement: baseStage.involvement,
+    deadline: toStageDeadline(editedStage, settlement.address),
+    involvement: editedStage.involvement,
   }
 }

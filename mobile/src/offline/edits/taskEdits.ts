@@ -1,5 +1,6 @@
 import { pickChangedFields, pickExpectedValues } from '@/offline/edits/changedFields'
 import type { CreateTaskEdit, DeleteTaskEdit, UpdateTaskEdit } from '@/offline/edits/types'
+import { toTaskDeadline } from '@/offline/predictions/toDeadline'
 import type {
   CreateTaskBody,
   Deadline,
@@ -41,20 +42,6 @@ export const getInvolvement = (task: Task, userId: string): Involvement | null =
   return task.creator.id === userId ? 'Waiting' : null
 }
 
-export const toDeadline = (task: Task, settlementAddress: string): Deadline => ({
-  id: task.id,
-  kind: 'Task',
-  settlementId: task.settlementId,
-  settlementAddress,
-  title: task.title,
-  dueAt: task.dueAt,
-  lastWorkingDayAlertAt: task.lastWorkingDayAlertAt,
-  dueDate: null,
-  stageOrder: null,
-  taskKind: task.kind,
-  assignee: task.assignee,
-})
-
 const buildBaseEdit = (
   context: TaskEditContext,
   task: Task,
@@ -65,7 +52,7 @@ const buildBaseEdit = (
   recordId: task.id,
   createdAt: context.now.toISOString(),
   title: task.title,
-  deadline: task.done ? null : toDeadline(task, context.settlementAddress),
+  deadline: toTaskDeadline(task, context.settlementAddress),
   involvement: getInvolvement(task, context.user.id),
 })
 

@@ -1,8 +1,8 @@
 import { compareAsc } from 'date-fns/compareAsc'
 import { isAfter } from 'date-fns/isAfter'
 
-import type { Edit } from '@/offline/edits/types'
-import type { ScheduledAlert, ScheduledDeadline } from '@/types/api'
+import { applyEditToDeadline, type DeadlineChange } from '@/offline/predictions/deadlinePredictions'
+import type { Deadline, Involvement, ScheduledAlert, ScheduledDeadline } from '@/types/api'
 import { listAlertTimes } from '@/utils/thresholds'
 
 /** The server's limit, below the 64 pending notifications that iOS holds. */
@@ -21,15 +21,27 @@ export const filterAlertDeadlines = (
     })
     .filter(({ deadlineCount }) => deadlineCount > 0)
 
-/** A stage edit does not change who is involved, so the server's alerts for the stage tell. */
-const findInvolvement = (serverAlerts: ScheduledAlert[], edit: Edit): Edit['involvement'] => {
-  if (edit.involvement || edit.kind !== 'updateStage') return edit.involvement
+/** The deadline after `edit`, with what `alerts` know of the fields that `edit` does not change. */
+const predictDeadline = (alerts: ScheduledAlert[], edit: DeadlineChange): Deadline | null => {
+  const savedAlerts = alerts.flatMap(({ sendAt, deadlines }) =>
+    deadlines.filter(({ id }) => id === edit.recordId).map((deadline) => ({ ...deadline, sendAt })),
+  )
+  const lastAlert = savedAlerts.filter(({ sendAt }) => isAfter(sendAt, edit.createdAt)).at(-1)
+  const lastWorkingDayAlertAt =
+    savedAlerts.find(
+      ({ threshold, dueAt }) => threshold === 'LastWorkingDay' && dueAt === lastAlert?.dueAt,
+    )?.sendAt ?? null
 
-  const deadlines = serverAlerts.flatMap((alert) => alert.deadlines)
-  return deadlines.find(({ id }) => id === edit.recordId)?.involvement ?? null
+  return applyEditToDeadline(
+    lastAlert && { ...lastAlert, dueDate: null, lastWorkingDayAlertAt },
+    edit,
+  )
 }
 
-const buildAlerts = ({ deadline }: Edit, involvement: Edit['involvement']): ScheduledAlert[] => {
+const buildAlerts = (
+  deadline: Deadline | null,
+  involvement: Involvement | null,
+): ScheduledAlert[] => {
   if (!deadline || !involvement) return []
   const { id, kind, settlementId, title, dueAt, taskKind } = deadline
   const receivesReminders = involvement === 'Responsible' || taskKind === 'Inspection'
@@ -46,8 +58,7 @@ const buildAlerts = ({ deadline }: Edit, involvement: Edit['involvement']): Sche
 /** A threshold that had passed at `edit.createdAt` is left to the server, which sends it on sync. */
 const replaceUpcomingAlerts = (
   alerts: ScheduledAlert[],
-  edit: Edit,
-  involvement: Edit['involvement'],
+  edit: DeadlineChange,
 ): ScheduledAlert[] => {
   const isAfterEdit = (sendAt: string): boolean => isAfter(sendAt, edit.createdAt)
 
@@ -56,7 +67,9 @@ const replaceUpcomingAlerts = (
       alerts,
       ({ id }, sendAt) => id !== edit.recordId || !isAfterEdit(sendAt),
     ),
-    ...buildAlerts(edit, involvement).filter(({ sendAt }) => isAfterEdit(sendAt)),
+    ...buildAlerts(predictDeadline(alerts, edit), edit.involvement).filter(({ sendAt }) =>
+      isAfterEdit(sendAt),
+    ),
   ]
 }
 
@@ -77,14 +90,8 @@ const mergeBySendTime = (alerts: ScheduledAlert[]): ScheduledAlert[] => {
 /** Replaces the upcoming alerts of each edited deadline, so that they need not wait for a sync. */
 export const applyEditsToAlerts = (
   serverAlerts: ScheduledAlert[],
-  edits: Edit[],
-): ScheduledAlert[] => {
-  let alerts = serverAlerts
-  for (const edit of edits) {
-    alerts = replaceUpcomingAlerts(alerts, edit, findInvolvement(serverAlerts, edit))
-  }
-
-  return mergeBySendTime(alerts)
+  edits: DeadlineChange[],
+): ScheduledAlert[] =>
+  mergeBySendTime(edits.reduce(replaceUpcomingAlerts, serverAlerts))
     .sort((first, second) => compareAsc(first.sendAt, second.sendAt))
     .slice(0, MAX_SEND_TIME_COUNT)
-}

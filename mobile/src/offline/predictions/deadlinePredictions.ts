@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query'
+import { replaceEqualDeep, type InfiniteData } from '@tanstack/react-query'
 
 import { listRows } from '@/offline/cache/rows'
 import type { Edit } from '@/offline/edits/types'
@@ -15,27 +15,45 @@ type DueRow = Pick<Deadline, 'id' | 'dueAt'>
 export const compareByDueTime = (first: DueRow, second: DueRow): number =>
   Date.parse(first.dueAt) - Date.parse(second.dueAt) || (first.id < second.id ? -1 : 1)
 
-const getLastEditByRecordId = (edits: Edit[]): Map<string, Edit> =>
-  new Map(edits.map((edit) => [edit.recordId, edit]))
+/** A queued edit, or a change that the server reported, as the lists of deadlines see it. */
+export interface DeadlineChange extends Pick<
+  Edit,
+  'recordId' | 'settlementId' | 'createdAt' | 'deadline' | 'involvement'
+> {
+  /** The fields that an update changes. `deadline` has the others as they were when it was made. */
+  patch?: { title?: string; dueAt?: string | null }
+}
 
+type SavedDeadline = Pick<Deadline, 'title' | 'dueAt' | 'dueDate' | 'lastWorkingDayAlertAt'>
+
+/** Keeps the title and due time of `saved` unless the change sets them, since they can be newer. */
+export const applyEditToDeadline = (
+  saved: SavedDeadline | undefined,
+  { deadline, patch }: DeadlineChange,
+): Deadline | null => {
+  if (!deadline || !patch || !saved) return deadline
+
+  const { dueAt, dueDate, lastWorkingDayAlertAt } = patch.dueAt ? deadline : saved
+  return { ...deadline, title: patch.title ?? saved.title, dueAt, dueDate, lastWorkingDayAlertAt }
+}
+
+/** Without `involvement`, `deadlines` is a list of both involvements. */
 export const applyEditsToDeadlines = (
   deadlines: Deadline[],
-  edits: Edit[],
-  involvement: Involvement,
+  edits: DeadlineChange[],
+  involvement?: Involvement,
 ): Deadline[] => {
-  if (edits.length === 0) return deadlines
   const deadlinesById = new Map(deadlines.map((deadline) => [deadline.id, deadline]))
 
-  for (const [recordId, edit] of getLastEditByRecordId(edits)) {
+  for (const edit of edits) {
+    const listed = deadlinesById.get(edit.recordId)
+    const deadline = applyEditToDeadline(listed, edit)
     // The server decides who is involved, and only a new assignee changes its decision.
-    const listed = deadlinesById.get(recordId)
-    const staysListed = listed !== undefined && listed.assignee?.id === edit.deadline?.assignee?.id
+    const staysListed = listed !== undefined && listed.assignee?.id === deadline?.assignee?.id
+    const isInvolved = involvement ? edit.involvement === involvement : edit.involvement !== null
 
-    if (edit.deadline && (staysListed || edit.involvement === involvement)) {
-      deadlinesById.set(recordId, edit.deadline)
-    } else {
-      deadlinesById.delete(recordId)
-    }
+    if (deadline && (staysListed || isInvolved)) deadlinesById.set(edit.recordId, deadline)
+    else deadlinesById.delete(edit.recordId)
   }
   return [...deadlinesById.values()].sort(compareByDueTime)
 }
@@ -64,12 +82,14 @@ const adjustCounts = (
 /** The counts change by exactly as much as the rows do, so no edit is counted twice. */
 export const applyEditsToDeadlinePages = (
   data: DeadlinePages,
-  edits: Edit[],
+  edits: DeadlineChange[],
   involvement: Involvement,
   now: Date,
 ): DeadlinePages => {
   const previousItems = listRows(data)
   const items = applyEditsToDeadlines(previousItems, edits, involvement)
+  if (replaceEqualDeep(previousItems, items) === previousItems) return data
+
   const serverCounts = data.pages[0]?.counts
   const counts =
     serverCounts &&

@@ -1,5 +1,8 @@
 import type { Edit, StageSummary } from '@/offline/edits/types'
-import { applyEditsToDeadlines } from '@/offline/predictions/deadlinePredictions'
+import {
+  applyEditsToDeadlines,
+  type DeadlineChange,
+} from '@/offline/predictions/deadlinePredictions'
 import type { Deadline, Settlement, SettlementStatus, SettlementSummary, Stage } from '@/types/api'
 
 /** Predicts the figures that the server derives from `stages`. */
@@ -31,28 +34,39 @@ export const applyEditsToSettlement = (settlement: Settlement, edits: Edit[]): S
     return { ...result, stages, progress, status }
   }, settlement)
 
-const findNextDeadline = (
-  { id, nextDeadline }: SettlementSummary,
-  edits: Edit[],
-  userDeadlines: Deadline[],
-): Deadline | null => {
-  const candidates = userDeadlines.filter(({ settlementId }) => settlementId === id)
-  if (nextDeadline) candidates.push(nextDeadline)
-
-  return applyEditsToDeadlines(candidates, edits, 'Responsible')[0] ?? null
-}
-
 /** `userDeadlines` supplies a card's next deadline when an edit closes or moves its current one. */
+export const applyEditsToNextDeadlines = (
+  cards: SettlementSummary[],
+  edits: DeadlineChange[],
+  userDeadlines: Deadline[],
+): SettlementSummary[] =>
+  cards.map((card) => {
+    const isOfCard = (row: { settlementId: string }): boolean => row.settlementId === card.id
+    const cardEdits = edits.filter(isOfCard)
+    if (cardEdits.length === 0) return card
+
+    const candidates = userDeadlines.filter(isOfCard).concat(card.nextDeadline ?? [])
+    return { ...card, nextDeadline: applyEditsToDeadlines(candidates, cardEdits)[0] ?? null }
+  })
+
 export const applyEditsToCards = (
   cards: SettlementSummary[],
   edits: Edit[],
   userDeadlines: Deadline[],
-): SettlementSummary[] =>
-  cards.map((card) => {
-    const cardEdits = edits.filter(({ settlementId }) => settlementId === card.id)
-    if (cardEdits.length === 0) return card
+): SettlementSummary[] => {
+  const statusEdits = edits
+    .filter((edit) => edit.kind === 'updateStage')
+    .filter(({ patch }) => patch.status)
+  const summariesById = new Map(statusEdits.map((edit) => [edit.settlementId, edit.summary]))
 
-    const lastStageEdit = cardEdits.filter((edit) => edit.kind === 'updateStage').at(-1)
-    const nextDeadline = findNextDeadline(card, cardEdits, userDeadlines)
-    return { ...card, ...lastStageEdit?.summary, nextDeadline }
-  })
+  return applyEditsToNextDeadlines(cards, edits, userDeadlines).map((card) =>
+    summariesById.has(card.id) ? { ...card, ...summariesById.get(card.id) } : card,
+  )
+}
+
+const getUrgencyTime = ({ nextDeadline, targetDate }: SettlementSummary): number =>
+  Date.parse(nextDeadline?.dueAt ?? targetDate)
+
+/** The server's order of active settlements. */
+export const sortByUrgency = (cards: SettlementSummary[]): SettlementSummary[] =>
+  [...cards].sort((first, second) => getUrgencyTime(first) - getUrgencyTime(second))

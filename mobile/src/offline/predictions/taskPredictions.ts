@@ -1,9 +1,7 @@
+import type { TaskView } from '@/offline/cache/types'
 import type { Edit } from '@/offline/edits/types'
 import { compareByDueTime } from '@/offline/predictions/deadlinePredictions'
-import type { Reminder, Task } from '@/types/api'
-
-/** `reminders` is absent until the server has sent them for the current due time and assignee. */
-export type TaskView = Task & { reminders?: Reminder[] }
+import type { Task } from '@/types/api'
 
 /** Idempotent, since a refetch can contain an edit whose response was lost. */
 const applyEdit = (tasks: Task[], edit: Edit): Task[] => {
@@ -38,16 +36,18 @@ export const applyEditsToDoneTasks = (tasks: Task[], edits: Edit[]): Task[] =>
     .filter(({ done }) => done)
     .sort((first, second) => getDoneTime(second) - getDoneTime(first))
 
-export const applyEditsToTask = (task: TaskView, edits: Edit[]): TaskView => {
-  const editedTask = edits.reduce(
-    (result, edit) =>
-      edit.kind === 'updateTask' && edit.recordId === task.id
-        ? { ...result, ...edit.patch }
-        : result,
-    task,
-  )
+/** Drops the `reminders` of `task` if `patch` changes what they were computed from. */
+export const mergeTask = (task: TaskView, patch: Partial<Task>): TaskView => {
+  const mergedTask = { ...task, ...patch }
   const areRemindersCurrent =
-    editedTask.dueAt === task.dueAt && editedTask.assigneeId === task.assigneeId
+    mergedTask.dueAt === task.dueAt && mergedTask.assigneeId === task.assigneeId
 
-  return areRemindersCurrent ? editedTask : { ...editedTask, reminders: undefined }
+  return areRemindersCurrent ? mergedTask : { ...mergedTask, reminders: undefined }
+}
+
+export const applyEditsToTask = (task: TaskView, edits: Edit[]): TaskView => {
+  const patches = edits.flatMap((edit) =>
+    edit.kind === 'updateTask' && edit.recordId === task.id ? edit.patch : [],
+  )
+  return mergeTask(task, Object.assign({}, ...patches))
 }

@@ -50,6 +50,7 @@ export const migrateEdit = (edit: Version1Edit): Edit => {
       // Version 1 did not store the deleted task's values, so the deletion is unconditional.
       return { ...edit, ...sharedFields, body: {} }
     case 'updateStage':
-      return { ...edit, ...sharedFields }
+      // As in `migrateStage`, an unknown involvement keeps the stage's device alerts.
+      return { ...edit, ...sharedFields, involvement: 'Responsible' }
   }
 }

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text'
 import { useNow } from '@/context/ClockContext'
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { translate } from '@/lang/i18n'
-import type { TaskView } from '@/offline/predictions/taskPredictions'
+import type { TaskView } from '@/offline/cache/types'
 import { listReminderSteps, type ReminderStep } from '@/screens/tasks/reminders'
 
 interface RemindersSectionProps {

@@ -1,5 +1,5 @@
 import { translate } from '@/lang/i18n'
-import type { TaskView } from '@/offline/predictions/taskPredictions'
+import type { TaskView } from '@/offline/cache/types'
 import type { Threshold } from '@/types/api'
 import { formatDate, formatDayAndTime, formatShortDate, formatTime } from '@/utils/dateFormat'
 import { countDaysUntil } from '@/utils/dates'

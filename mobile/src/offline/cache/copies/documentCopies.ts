@@ -1,0 +1,38 @@
+import type { QueryClient } from '@tanstack/react-query'
+
+import { queryKeys } from '@/offline/cache/queryKeys'
+import {
+  removeCachedRecords,
+  updateCachedRecords,
+  updateCachedRows,
+  upsertRows,
+} from '@/offline/cache/rows'
+import type { DocumentView } from '@/offline/cache/types'
+import type { Document } from '@/types/api'
+
+/** An upload or a review outdates the saved `versions` and `reviews`. */
+const mergeDocument = (saved: DocumentView, document: Document): DocumentView =>
+  saved.version === document.version && saved.status === document.status
+    ? { ...saved, ...document }
+    : document
+
+export const saveDocument = (
+  queryClient: QueryClient,
+  { versions, reviews, ...document }: DocumentView,
+): void =>
+  updateCachedRows<Document>(queryClient, queryKeys.documents(document.settlementId), (rows) =>
+    upsertRows(rows, [document]),
+  )
+
+/** `documents` are all that the user can see in the settlement, so any other is deleted or hidden. */
+export const saveDocuments = (
+  queryClient: QueryClient,
+  settlementId: string,
+  documents: Document[],
+): void => {
+  const queryKey = queryKeys.document(settlementId)
+  const visibleIds = new Set(documents.map(({ id }) => id))
+
+  updateCachedRecords<DocumentView>(queryClient, queryKey, documents, mergeDocument)
+  removeCachedRecords<Document>(queryClient, queryKey, ({ id }) => !visibleIds.has(id))
+}
