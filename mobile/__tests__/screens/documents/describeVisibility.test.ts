@@ -1,9 +1,10 @@
 import {
   describeMissingVerifier,
+  describeRecipients,
   describeRoleMembers,
 } from '@/screens/documents/visibility/describeVisibility'
 
-import { adviser, lawyer, toMember } from '../../../dev/server/builders'
+import { adviser, agent, buyer, lawyer, toMember } from '../../../dev/server/builders'
 
 const context = {
   verifierRoles: ['Adviser', 'Lawyer'],
@@ -29,5 +30,33 @@ it('names the verifying role that has no member', () => {
 it('names every member who shares a verifying role', () => {
   const members = [toMember(adviser, 'Lawyer'), toMember(lawyer, 'Lawyer')]
 
-  expect(describeRoleMembers(members, true)).toBe('Tom Keane and Priya Nair verify this document')
+  expect(describeRoleMembers('Lawyer', { ...context, members, visibleRoles: ['Lawyer'] })).toBe(
+    'Tom Keane and Priya Nair verify it',
+  )
+})
+
+describe('a verifier whom the Buyer has not approved', () => {
+  const withheldContext = {
+    ...context,
+    visibleRoles: ['Lawyer'],
+    withheldFromIds: [lawyer.id],
+  } as const
+
+  it('is not said to see the document', () => {
+    expect(describeRoleMembers('Lawyer', withheldContext)).toBe(
+      'Hidden from Priya Nair until the Buyer approves',
+    )
+  })
+
+  it('is the reason that no one can verify it', () => {
+    expect(describeMissingVerifier(withheldContext)).toBe(
+      'Priya Nair can verify it once the Buyer approves them.',
+    )
+  })
+})
+
+it('shortens a list of more than three recipients to the requester and a count', () => {
+  const recipients = [buyer, adviser, lawyer, agent].map((user) => toMember(user, 'Lawyer'))
+
+  expect(describeRecipients(recipients, lawyer.id)).toBe('Send to Priya and 3 others')
 })

@@ -26,8 +26,15 @@ export const documentHandlers = {
     )
   },
   getDocument: ({ params }, context) => getDocument(context, params.id),
-  updateDocument: ({ params, body }, context) =>
-    Object.assign(getDocument(context, params.id), body),
+  updateDocument: (
+    { params, body: { addedRoles = [], removedRoles = [], ...fields } },
+    context,
+  ) => {
+    const document = Object.assign(getDocument(context, params.id), fields)
+    const roles = [...new Set([...document.visibleRoles, ...addedRoles])]
+    document.visibleRoles = roles.filter((role) => !removedRoles.includes(role))
+    return document
+  },
   deleteDocument: ({ params }, { records }) => {
     records.documents = records.documents.filter(({ id }) => id !== params.id)
   },

@@ -10,7 +10,7 @@ import type { DocumentType } from '@/types/api'
 interface DocumentTypeFieldProps {
   helperText?: string
   disabled?: boolean
-  onChange: (type: DocumentType) => void
+  onChange?: (type: DocumentType) => void
 }
 
 /** Edits `type` of the enclosing form. */
@@ -28,7 +28,7 @@ export const DocumentTypeField = ({
       label={translate('documents.fields.type')}
       rules={{
         required: translate('documents.fields.typeRequired'),
-        onChange: () => onChange(getValues('type')),
+        onChange: () => onChange?.(getValues('type')),
       }}
       options={DOCUMENT_TYPES.map((type) => ({
         value: type,

@@ -26,7 +26,7 @@ export const ManageSection = ({ document, onUploadVersion }: ManageSectionProps)
   const confirm = useConfirm()
   const isOnline = useIsOnline()
   const { id: documentId, settlementId, title } = document
-  const { canEdit, canDelete } = document.permissions
+  const { canEdit, canChangeVisibility, canDelete } = document.permissions
 
   const deletion = useDeleteDocument({
     onSuccess: () => {
@@ -53,7 +53,7 @@ export const ManageSection = ({ document, onUploadVersion }: ManageSectionProps)
 
   return (
     <>
-      {(onUploadVersion || canEdit || canDelete) && (
+      {(onUploadVersion || canChangeVisibility || canDelete) && (
         <Section title={translate('documents.detail.manage')}>
           <RowGroup>
             {onUploadVersion && (
@@ -65,9 +65,9 @@ export const ManageSection = ({ document, onUploadVersion }: ManageSectionProps)
                 onPress={onUploadVersion}
               />
             )}
-            {canEdit && (
+            {canChangeVisibility && (
               <ListRow
-                title={translate('documents.detail.edit')}
+                title={translate(`documents.detail.${canEdit ? 'edit' : 'changeVisibility'}`)}
                 leading={<IconTile icon="edit" />}
                 hasChevron
                 disabled={isDisabled}

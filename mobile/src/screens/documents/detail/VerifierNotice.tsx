@@ -25,6 +25,7 @@ export const VerifierNotice = ({ document, members }: VerifierNoticeProps): Reac
         verifierRoles={typeRule.verifierRoles}
         visibleRoles={visibleRoles}
         members={members}
+        withheldFromIds={document.withheldFromIds}
       />
     ) : null
   }

@@ -7,7 +7,7 @@ import { combineDateAndTime, toDateOnly } from '@/utils/dates'
 
 export interface UpdateRequestValues {
   comment: string
-  /** The due date, as `YYYY-MM-DD`, of a request that the review reopens. */
+  /** The due date, as `YYYY-MM-DD`, of the request that the review opens. */
   dueDate: string
 }
 

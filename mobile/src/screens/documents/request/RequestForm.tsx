@@ -63,16 +63,14 @@ export const RequestForm = ({
         }
       >
         <DocumentTypeField onChange={replaceSuggestedTitle} />
-        {typeRule && !typeRule.defaultVisibleRoles.includes(settlement.role) && (
-          <Notice
-            tone="warning"
-            icon="visibility-off"
-            body={translate('documents.request.outsideDefaults', {
-              role: translate(`common.roles.${settlement.role}`),
-              name: assignee.shortName,
-            })}
-          />
-        )}
+        {settlement.role === 'Agent' &&
+          typeRule?.defaultVisibleRoles.includes('Agent') === false && (
+            <Notice
+              tone="warning"
+              icon="visibility-off"
+              body={translate('documents.request.outsideDefaults')}
+            />
+          )}
         <DocumentTitleField />
         <AssigneeTiles
           members={otherMembers}

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react'
-import { useFormContext } from 'react-hook-form'
+import { useFormContext, useWatch } from 'react-hook-form'
 
 import { FieldMessage } from '@/components/form/FieldMessage'
 import { QueryScreen } from '@/components/sync/QueryScreen'
+import { useUser } from '@/context/SessionContext'
 import { useUploadDocumentVersion } from '@/hooks/useDocumentFiles'
 import { useDocument } from '@/hooks/useDocuments'
 import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import { DocumentSummary } from '@/screens/documents/DocumentSummary'
 import { ReviewCommentNotice } from '@/screens/documents/ReviewCommentNotice'
+import { ExcludedRequesterNotice } from '@/screens/documents/upload/ExcludedRequesterNotice'
 import { FileField } from '@/screens/documents/upload/FileField'
 import { RequestField } from '@/screens/documents/upload/RequestField'
 import { UploadLayout } from '@/screens/documents/upload/UploadLayout'
 import type { UploadValues } from '@/screens/documents/upload/uploadValues'
 import { useUploadCallbacks } from '@/screens/documents/upload/useUploadCallbacks'
-import type { Settlement, Task } from '@/types/api'
+import { describeRecipients } from '@/screens/documents/visibility/describeVisibility'
+import type { Document, Settlement, Task } from '@/types/api'
 
 interface NewVersionFormProps {
   settlement: Settlement
@@ -28,47 +31,53 @@ export const NewVersionForm = ({
   documentId,
   requests,
 }: NewVersionFormProps): ReactElement => {
+  const user = useUser()
   const form = useFormContext<UploadValues>()
+  const request = useWatch({ control: form.control, name: 'request' })
   const documentQuery = useDocument(settlement.id, documentId)
   const upload = useUploadDocumentVersion(settlement.id, documentId, useUploadCallbacks())
-  const matchingRequests = requests.filter(
-    ({ linkedDocType }) => linkedDocType === documentQuery.data?.type,
-  )
+  const requester = settlement.members.find(({ userId }) => userId === request?.creator.id)
 
-  const submitForm = useFormSubmit(form, async ({ file, requestId }, reportFailure) => {
-    if (!file) return
-
-    const request = matchingRequests.find(({ id }) => id === requestId)
-    await upload.submit({ file, requestId: request?.id }, reportFailure)
+  const submitForm = useFormSubmit(form, async ({ file }, reportFailure) => {
+    if (file) await upload.submit({ file, requestId: request?.id }, reportFailure)
   })
 
-  return (
-    <QueryScreen query={documentQuery}>
-      {(document) => (
-        <UploadLayout
-          upload={upload}
-          submitLabel={translate('documents.upload.submitVersion', {
-            version: document.version + 1,
-          })}
-          onSubmit={submitForm}
-        >
-          <DocumentSummary document={document} />
-          <ReviewCommentNotice document={document} />
-          <FileField disabled={upload.isPending} />
-          <FieldMessage helperText={translate('documents.upload.versionHint')} />
+  const renderForm = (document: Document): ReactElement => {
+    const { type, version, visibleRoles, withheldFromIds } = document
+    const viewers = settlement.members.filter(
+      ({ userId, role }) => visibleRoles.includes(role) && !withheldFromIds.includes(userId),
+    )
+    const recipients = viewers.filter(({ userId }) => userId !== user.id)
+
+    return (
+      <UploadLayout
+        upload={upload}
+        submitLabel={
+          request
+            ? describeRecipients(recipients, request.creator.id)
+            : translate('documents.upload.submitVersion', { version: version + 1 })
+        }
+        onSubmit={submitForm}
+      >
+        <DocumentSummary document={document} />
+        <ReviewCommentNotice document={document} />
+        <FileField disabled={upload.isPending} />
+        <FieldMessage helperText={translate('documents.upload.versionHint')} />
+        {/* Every version completes the document's own requests, so they are not a choice. */}
+        {request?.documentId !== documentId && (
           <RequestField
-            requests={matchingRequests}
-            members={settlement.members}
-            visibleRoles={document.visibleRoles}
-            helperText={
-              document.status === 'RequiresUpdate'
-                ? translate('documents.upload.reopenedRequest')
-                : undefined
-            }
+            requests={requests.filter(
+              (task) => task.linkedDocType === type && task.documentId !== documentId,
+            )}
             disabled={upload.isPending}
           />
-        </UploadLayout>
-      )}
-    </QueryScreen>
-  )
+        )}
+        {requester && !viewers.includes(requester) && (
+          <ExcludedRequesterNotice requester={requester} />
+        )}
+      </UploadLayout>
+    )
+  }
+
+  return <QueryScreen query={documentQuery}>{renderForm}</QueryScreen>
 }

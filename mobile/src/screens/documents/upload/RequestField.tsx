@@ -1,83 +1,60 @@
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 
-import { FieldMessage } from '@/components/form/FieldMessage'
 import { Section } from '@/components/layout/Section'
 import { CheckboxRow } from '@/components/list/CheckboxRow'
 import { RowGroup } from '@/components/list/RowGroup'
-import { Notice } from '@/components/Notice'
 import { useNow } from '@/context/ClockContext'
 import { useCaptionSeparator } from '@/hooks/useCaptionSeparator'
 import { translate } from '@/lang/i18n'
 import type { UploadValues } from '@/screens/documents/upload/uploadValues'
-import type { Member, Role, Task } from '@/types/api'
+import type { Task } from '@/types/api'
 import { formatDueStatus } from '@/utils/relativeTime'
 
 interface RequestFieldProps {
   requests: readonly Task[]
-  members: readonly Member[]
-  /** The roles that will see the upload. A requester outside them gets a warning. */
-  visibleRoles: readonly Role[]
-  helperText?: string
   disabled: boolean
-  /** Omit it where the visibility cannot be changed. */
-  onShare?: (role: Role) => void
+  onSelect?: (request: Task) => void
 }
 
-/** Edits `requestId` of the enclosing upload form. Renders nothing without `requests`. */
+/** Edits `request` of the enclosing upload form. Renders nothing without a request to offer. */
 export const RequestField = ({
   requests,
-  members,
-  visibleRoles,
-  helperText,
   disabled,
-  onShare,
+  onSelect,
 }: RequestFieldProps): ReactElement | null => {
   const now = useNow()
   const separator = useCaptionSeparator()
-  const { value: requestId, onChange } = useController<UploadValues, 'requestId'>({
-    name: 'requestId',
+  const { value: selectedRequest, onChange } = useController<UploadValues, 'request'>({
+    name: 'request',
   }).field
-  if (requests.length === 0) return null
+  // A request that closes while it is selected keeps its row, so that it can be deselected.
+  const isSelectionClosed = selectedRequest && !requests.some(({ id }) => id === selectedRequest.id)
+  const listedRequests = isSelectionClosed ? [selectedRequest, ...requests] : requests
+  if (listedRequests.length === 0) return null
 
-  const requesterId = requests.find(({ id }) => id === requestId)?.creator.id
-  const requester = members.find(({ userId }) => userId === requesterId)
-  const role = requester && translate(`common.roles.${requester.role}`)
+  const toggleRequest = (request: Task, isChecked: boolean): void => {
+    onChange(isChecked ? request : null)
+    if (isChecked) onSelect?.(request)
+  }
 
   return (
     <Section title={translate('documents.upload.requests')}>
       <RowGroup>
-        {requests.map(({ id, title, creator, dueAt }) => (
+        {listedRequests.map((request) => (
           <CheckboxRow
-            key={id}
-            title={title}
+            key={request.id}
+            title={request.title}
             subtitle={[
-              translate('documents.vault.requestedBy', { name: creator.shortName }),
-              formatDueStatus(dueAt, now),
+              translate('documents.vault.requestedBy', { name: request.creator.shortName }),
+              formatDueStatus(request.dueAt, now),
             ].join(separator)}
-            value={id === requestId}
+            value={request.id === selectedRequest?.id}
             disabled={disabled}
-            onChange={(isChecked) => onChange(isChecked ? id : null)}
+            onChange={(isChecked) => toggleRequest(request, isChecked)}
           />
         ))}
       </RowGroup>
-      <FieldMessage helperText={helperText} />
-      {requester && !visibleRoles.includes(requester.role) && (
-        <Notice
-          tone="warning"
-          icon="visibility-off"
-          title={translate('documents.upload.requesterExcluded', { name: requester.shortName })}
-          body={translate('documents.upload.requesterExcludedBody', { role })}
-          actionPosition="below"
-          action={
-            onShare && {
-              label: translate('documents.upload.shareWithRole', { role }),
-              disabled,
-              onPress: () => onShare(requester.role),
-            }
-          }
-        />
-      )}
     </Section>
   )
 }

@@ -13,10 +13,7 @@ interface UpdateSuggestionsProps {
   disabled: boolean
 }
 
-/**
- * Offers to switch the form to a new version of each document of `type` that requires an update.
- * A reopened request does not name its document, and would otherwise lead to a duplicate.
- */
+/** Offers to switch the form to a new version of each document of `type` that requires an update. */
 export const UpdateSuggestions = ({
   settlementId,
   type,

@@ -1,16 +1,19 @@
+import { useNavigation } from '@react-navigation/native'
 import { useEffect, type ReactElement } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 
 import { useUser } from '@/context/SessionContext'
+import type { RootScreenProps } from '@/navigation/types'
 import { NewDocumentForm } from '@/screens/documents/upload/NewDocumentForm'
 import { NewVersionForm } from '@/screens/documents/upload/NewVersionForm'
-import { getDefaultVisibleRoles, type UploadValues } from '@/screens/documents/upload/uploadValues'
-import type { DocumentType, DocumentTypeRule, Settlement, Task } from '@/types/api'
+import { findDocumentToUpdate, type UploadValues } from '@/screens/documents/upload/uploadValues'
+import type { Document, DocumentType, DocumentTypeRule, Settlement, Task } from '@/types/api'
 
 interface UploadFormProps {
   settlement: Settlement
   typeRules: readonly DocumentTypeRule[]
   openTasks: readonly Task[]
+  documents: readonly Document[]
   documentId?: string
   requestId?: string
   initialType?: DocumentType
@@ -21,42 +24,57 @@ export const UploadForm = ({
   settlement,
   typeRules,
   openTasks,
+  documents,
   documentId,
   requestId,
   initialType,
 }: UploadFormProps): ReactElement => {
+  const navigation = useNavigation<RootScreenProps<'UploadDocument'>['navigation']>()
   const user = useUser()
-  const requests = openTasks.filter(
-    ({ id, kind, assigneeId }) =>
-      kind === 'DocumentRequest' && (assigneeId === user.id || id === requestId),
-  )
-  const requestedType = requests.find(({ id }) => id === requestId)?.linkedDocType ?? initialType
+  const openedRequest = openTasks.find(({ id }) => id === requestId)
+  const targetDocumentId =
+    documentId ?? (openedRequest && findDocumentToUpdate(openedRequest, documents)?.id)
+  // An update request is completed only by the next version of its own document.
+  const requests = openTasks
+    .filter(({ kind, assigneeId }) => kind === 'DocumentRequest' && assigneeId === user.id)
+    .filter((request) => !findDocumentToUpdate(request, documents))
 
   const form = useForm<UploadValues>({
     defaultValues: {
       file: null,
-      requestId: requestId ?? null,
-      type: null,
-      title: '',
-      visibleRoles: [],
+      request: openedRequest ?? null,
+      type: openedRequest?.linkedDocType ?? initialType ?? null,
+      title: openedRequest?.title ?? '',
+      roleChoices: {},
     },
   })
 
-  // Not a default value, because a new request may be missing from the saved list at first.
-  const { getValues, reset } = form
+  // A new request may be missing from the saved list at first.
+  const { getValues, setValue } = form
   useEffect(() => {
-    if (!requestedType || getValues('type')) return
+    if (!openedRequest || getValues('request') || getValues('type')) return
 
-    const visibleRoles = getDefaultVisibleRoles(typeRules, requestedType, settlement.role)
-    reset({ ...getValues(), type: requestedType, visibleRoles })
-  }, [requestedType, typeRules, settlement.role, getValues, reset])
+    setValue('request', openedRequest)
+    setValue('type', openedRequest.linkedDocType)
+    setValue('title', getValues('title') || openedRequest.title)
+  }, [openedRequest, getValues, setValue])
+
+  // The route keeps the document, so that a retry stays a version after the request has closed.
+  useEffect(() => {
+    if (targetDocumentId !== documentId) navigation.setParams({ documentId: targetDocumentId })
+  }, [targetDocumentId, documentId, navigation])
 
   return (
     <FormProvider {...form}>
-      {documentId ? (
-        <NewVersionForm settlement={settlement} requests={requests} documentId={documentId} />
+      {targetDocumentId ? (
+        <NewVersionForm settlement={settlement} requests={requests} documentId={targetDocumentId} />
       ) : (
-        <NewDocumentForm settlement={settlement} requests={requests} typeRules={typeRules} />
+        <NewDocumentForm
+          settlement={settlement}
+          requests={requests}
+          typeRules={typeRules}
+          openedRequestId={requestId}
+        />
       )}
     </FormProvider>
   )

@@ -1,25 +1,27 @@
-import type { DocumentType, DocumentTypeRule, Role } from '@/types/api'
+import type { RoleChoices } from '@/screens/documents/visibility/useVisibility'
+import type { Document, DocumentType, Task } from '@/types/api'
 import type { ChosenFile } from '@/utils/chosenFile'
 import { characterLimits } from '@/utils/validation'
 
-/** A new version uses only `file` and `requestId`. */
+/** A new version uses only `file` and `request`. */
 export interface UploadValues {
   file: ChosenFile | null
-  requestId: string | null
+  /** A copy, because an upload whose response is lost takes the request off the open list. */
+  request: Task | null
   type: DocumentType | null
   title: string
-  visibleRoles: Role[]
+  roleChoices: RoleChoices
 }
 
-export const getDefaultVisibleRoles = (
-  typeRules: readonly DocumentTypeRule[],
-  type: DocumentType,
-  uploaderRole: Role,
-): Role[] => {
-  const typeRoles = typeRules.find((rule) => rule.type === type)?.defaultVisibleRoles ?? []
-
-  return [...new Set([...typeRoles, uploaderRole])]
-}
+/** The document whose next version `request` asks for. Undefined if it asks for a new document. */
+export const findDocumentToUpdate = (
+  request: Task,
+  documents: readonly Document[],
+): Document | undefined =>
+  documents.find(
+    ({ id, status, permissions }) =>
+      id === request.documentId && status === 'RequiresUpdate' && permissions.canUploadVersion,
+  )
 
 /** "Savings_statement.pdf" gives "Savings statement". */
 export const suggestTitle = (fileName: string): string => {

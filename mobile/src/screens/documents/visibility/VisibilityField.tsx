@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useController } from 'react-hook-form'
 
 import { Avatar } from '@/components/Avatar'
 import { Icon } from '@/components/Icon'
@@ -11,50 +10,50 @@ import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
 import { describeRoleMembers } from '@/screens/documents/visibility/describeVisibility'
 import { NoVerifierNotice } from '@/screens/documents/visibility/NoVerifierNotice'
+import type { Visibility } from '@/screens/documents/visibility/useVisibility'
 import { listRoleMembers } from '@/screens/members/memberLookup'
 import { ROLES } from '@/screens/members/roles'
-import type { Member, Role } from '@/types/api'
+import type { Member, Role, Settlement } from '@/types/api'
 
 interface VisibilityFieldProps {
-  members: readonly Member[]
-  /** The uploader's roles. The server always includes these and the Buyer. */
-  ownRoles: readonly Role[]
+  settlement: Settlement
+  visibility: Visibility
   verifierRoles: readonly Role[]
+  /** The member who asked for the document. Their role is listed first. */
+  requester?: Member
+  withheldFromIds?: readonly string[]
   disabled?: boolean
 }
 
-/** Edits `visibleRoles` of the enclosing form. */
+/** A row for each role. The Buyer, who sees every document, gets no row for themselves. */
 export const VisibilityField = ({
-  members,
-  ownRoles,
+  settlement: { members, role: userRole },
+  visibility: { visibleRoles, canSwitchRole, switchRole },
   verifierRoles,
+  requester,
+  withheldFromIds,
   disabled,
 }: VisibilityFieldProps): ReactElement => {
   const { tones } = useTheme()
-  const { value: visibleRoles, onChange } = useController<{ visibleRoles: Role[] }, 'visibleRoles'>(
-    {
-      name: 'visibleRoles',
-    },
-  ).field
+  const context = { verifierRoles, visibleRoles, members, withheldFromIds }
+  const roles = [...new Set(requester ? [requester.role, ...ROLES] : ROLES)].filter(
+    (role) => role !== 'Buyer' || userRole !== 'Buyer',
+  )
 
   const renderRole = (role: Role): ReactElement => {
     const title = translate(`common.roles.${role}`)
-    const roleMembers = listRoleMembers(members, role)
     const isVisible = visibleRoles.includes(role)
-    const subtitle = describeRoleMembers(roleMembers, isVisible && verifierRoles.includes(role))
-    const avatar = (
-      <Avatar name={roleMembers[0]?.displayName ?? title} role={roleMembers[0]?.role} />
+    const isRequesterRole = requester?.role === role
+    const member = isRequesterRole ? requester : listRoleMembers(members, role)[0]
+    const avatar = <Avatar name={member?.displayName ?? title} role={member?.role} />
+    const subtitle = isRequesterRole
+      ? translate('documents.visibility.requester', { name: requester.displayName })
+      : describeRoleMembers(role, context)
+    const lockReason = translate(
+      `documents.visibility.${isVisible ? 'alwaysIncluded' : 'buyerOnly'}`,
     )
 
-    return role === 'Buyer' || ownRoles.includes(role) ? (
-      <ListRow
-        key={role}
-        title={title}
-        subtitle={`${subtitle} · ${translate('documents.visibility.alwaysIncluded')}`}
-        leading={avatar}
-        trailing={<Icon name="lock" color={tones.neutral.color} size={22} />}
-      />
-    ) : (
+    return canSwitchRole(role) ? (
       <SwitchRow
         key={role}
         title={title}
@@ -62,12 +61,20 @@ export const VisibilityField = ({
         leading={avatar}
         value={isVisible}
         disabled={disabled}
-        onChange={(isOn) =>
-          onChange(
-            ROLES.filter((candidate) =>
-              candidate === role ? isOn : visibleRoles.includes(candidate),
-            ),
-          )
+        onChange={(isOn) => void switchRole(role, isOn)}
+      />
+    ) : (
+      <ListRow
+        key={role}
+        title={title}
+        subtitle={`${subtitle} · ${lockReason}`}
+        leading={avatar}
+        trailing={
+          <Icon
+            name={isVisible ? 'lock' : 'visibility-off'}
+            color={tones.neutral.color}
+            size={22}
+          />
         }
       />
     )
@@ -76,13 +83,9 @@ export const VisibilityField = ({
   return (
     <>
       <Section title={translate('documents.visibility.title')}>
-        <RowGroup>{ROLES.map(renderRole)}</RowGroup>
+        <RowGroup>{roles.map(renderRole)}</RowGroup>
       </Section>
-      <NoVerifierNotice
-        verifierRoles={verifierRoles}
-        visibleRoles={visibleRoles}
-        members={members}
-      />
+      <NoVerifierNotice {...context} />
     </>
   )
 }

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react'
+
+import { Notice } from '@/components/Notice'
+import { useNow } from '@/context/ClockContext'
+import { useCaptionSeparator } from '@/hooks/useCaptionSeparator'
+import { translate } from '@/lang/i18n'
+import type { Task } from '@/types/api'
+import { formatDueStatus } from '@/utils/relativeTime'
+
+interface RequestBannerProps {
+  request: Task
+}
+
+/** Says what the request that opened the upload form asks for. */
+export const RequestBanner = ({
+  request: { title, creator, linkedDocType, dueAt },
+}: RequestBannerProps): ReactElement => {
+  const now = useNow()
+  const separator = useCaptionSeparator()
+  const typeLabel = translate(`documents.types.${linkedDocType ?? 'Other'}`)
+  const isTypeInformative = linkedDocType !== 'Other' && typeLabel !== title
+
+  return (
+    <Notice
+      tone="primary"
+      icon="upload-file"
+      title={translate('documents.upload.requested', { name: creator.shortName, title })}
+      titleLineCount={3}
+      body={(isTypeInformative ? typeLabel + separator : '') + formatDueStatus(dueAt, now)}
+    />
+  )
+}
