@@ -25,29 +25,40 @@ export const getNextVersion = async (
   return Math.max(document.version, ...accesses.map(({ version }) => version)) + 1
 }
 
-/** Stores the upload as `version`, unless it is cancelled or exceeds a limit. */
-export const saveVersion = async (
+/** Counts the upload against the user's daily allowance. Throws if it is cancelled or too large. */
+const admitUpload = async (
   { transaction, userId, now }: SettlementScope,
-  documentId: string,
-  version: number,
-  { fields, file }: Upload<UploadVersionFields>,
+  uploadId: string,
+  sizeBytes: number,
 ): Promise<void> => {
-  const uploadId = fields.id ?? randomUUID()
-  // The statements run in order, so the sum includes this file.
-  const [isAdded, uploadedBytes, versionCount] = await Promise.all([
-    addUploadedBytes(transaction, { userId, uploadId }, file.sizeBytes, now),
-    sumUploadedBytes(transaction, userId, subHours(now, RECENT_UPLOAD_HOURS)),
-    countVersions(transaction, documentId),
-  ])
+  // The statements run in order, so the sum includes this upload.
+  const [isAdded, uploadedBytes] = await transaction.bypassRowSecurity(() =>
+    Promise.all([
+      addUploadedBytes(transaction, { userId, uploadId }, sizeBytes, now),
+      sumUploadedBytes(transaction, userId, subHours(now, RECENT_UPLOAD_HOURS)),
+    ]),
+  )
   if (!isAdded) throw new ApiError('UPLOAD_CANCELLED')
-  if (versionCount >= MAX_VERSION_COUNT) {
-    throw new ApiError('VERSION_LIMIT_REACHED', { values: { limit: MAX_VERSION_COUNT } })
-  }
   if (uploadedBytes > MAX_DAILY_UPLOAD_BYTES) {
     const limit = MAX_DAILY_UPLOAD_BYTES / 1024 ** 3
     throw new ApiError('DAILY_UPLOAD_LIMIT_REACHED', { values: { limit } })
   }
+}
 
+/** Stores the upload as `version`, unless it is cancelled or exceeds a limit. */
+export const saveVersion = async (
+  scope: SettlementScope,
+  documentId: string,
+  version: number,
+  { fields, file }: Upload<UploadVersionFields>,
+): Promise<void> => {
+  const { transaction, userId, now } = scope
+  if ((await countVersions(transaction, documentId)) >= MAX_VERSION_COUNT) {
+    throw new ApiError('VERSION_LIMIT_REACHED', { values: { limit: MAX_VERSION_COUNT } })
+  }
+
+  const uploadId = fields.id ?? randomUUID()
+  await admitUpload(scope, uploadId, file.sizeBytes)
   await cancelFileRemoval(transaction, file)
   await insertVersion(transaction, {
     ...file,

@@ -25,7 +25,7 @@ const revisedDocument = buildDocument({
 it('shows the metadata and who can see the document', async () => {
   await renderDocument(revisedDocument)
 
-  expect(await screen.findByText('PDF · 2.0 MB · Version 2')).toBeOnTheScreen()
+  expect(await screen.findByText('Proof of deposit · PDF · 2.0 MB · Version 2')).toBeOnTheScreen()
   expect(screen.getByText('Visible to Buyer and Adviser')).toBeOnTheScreen()
 })
 
@@ -50,7 +50,7 @@ it.each([
   await pressButton(buttonName)
 
   await waitFor(() => expect(gateways.files.sharedFiles).toMatchObject([{ name }]))
-  expect(String(server.listRequests('downloadDocument')[0].query.version)).toBe(version)
+  expect(String(server.listRequests('getFileInfo')[0].query.version)).toBe(version)
 })
 
 it('names the verifier to a member who cannot review', async () => {

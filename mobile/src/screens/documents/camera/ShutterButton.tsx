@@ -27,6 +27,7 @@ export const ShutterButton = (pressProps: Pick<Action, 'onPress' | 'disabled'>):
 const styles = StyleSheet.create({
   outerCircle: {
     alignSelf: 'center',
+    marginVertical: spacing.xs,
     padding: spacing.xs,
     borderWidth: 3,
     borderRadius: radii.pill,
