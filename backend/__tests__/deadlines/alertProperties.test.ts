@@ -11,7 +11,7 @@ import { AlertModel } from './AlertModel.js'
 
 const listInbox = async (member: Account) =>
   (await listAlerts(member)).map((alert) => ({
-    taskId: alert.refId,
+    deadlineId: alert.refId,
     dueHour: differenceInHours(alert.dueAt, START_TIME),
     threshold: alert.threshold,
     isResolved: alert.resolution !== null,
@@ -28,12 +28,16 @@ const assertInboxesMatch = async (model: AlertModel, { members }: Team) => {
 }
 
 it('sends no missing, duplicate or stale alert for any sequence of changes', async () => {
-  const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 60, size: 'max' })
+  const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: 'max' })
 
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     setClock(START_TIME)
     const team = await createTeam()
-    const model = new AlertModel()
+    const model = new AlertModel(team.settlement)
+    // A Pending stage would prevent completing the later ones.
+    for (const { id } of model.stages) {
+      await team.owner.patch(`/stages/${id}`, { status: 'InProgress' }).expect(200)
+    }
 
     for (const { commandName, parameters } of steps) {
       await COMMANDS[commandName](model, team, parameters)

@@ -3,7 +3,7 @@ import { getIds, listItems, listPagedIds } from '../support/lists.js'
 import { revokeMember } from '../support/members.js'
 import { cancelSettlement, createSettlement } from '../support/settlements.js'
 import { patchStage } from '../support/stages.js'
-import { createTask, updateTask } from '../support/tasks.js'
+import { createTask, requestDocument, updateTask } from '../support/tasks.js'
 import { createTeam } from '../support/team.js'
 
 describe('GET /me/deadlines', () => {
@@ -64,6 +64,16 @@ describe('GET /me/deadlines', () => {
 
     expect(await listItems(lawyer, '/me/deadlines', { involvement: 'Waiting' })).toMatchObject([
       { id: openTask.id, assignee: { displayName: 'Erin Byrne' } },
+    ])
+  })
+
+  it('lists as Waiting for the owner every task of others that they can see', async () => {
+    const { owner, buyer, lawyer, settlement } = await createTeam('Agent')
+    const task = await createTask(lawyer, settlement)
+    await requestDocument(lawyer, settlement, buyer)
+
+    expect(await listItems(owner, '/me/deadlines', { involvement: 'Waiting' })).toMatchObject([
+      { id: task.id },
     ])
   })
 

@@ -10,7 +10,7 @@ import {
 } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
 import { listUnreadNotifications } from '../support/feeds.js'
-import { createTask, updateTask } from '../support/tasks.js'
+import { createTask, requestDocument, updateTask } from '../support/tasks.js'
 import { createTeam } from '../support/team.js'
 import { dependencies } from '../support/testServer.js'
 
@@ -57,7 +57,7 @@ describe('thresholds', () => {
 })
 
 describe('recipients', () => {
-  it('sends the creator the overdue alert only, and the owner none', async () => {
+  it('sends the creator and the owner the overdue alert only', async () => {
     const team = await createTeam()
     const task = await createTask(team.lawyer, team.settlement, { assigneeId: team.adviser.id })
 
@@ -66,7 +66,29 @@ describe('recipients', () => {
     expect(await getThresholdsByRole(team, task)).toEqual({
       Adviser: ALL_THRESHOLDS,
       Lawyer: ['Overdue'],
+      Buyer: ['Overdue'],
     })
+  })
+
+  it("sends the owner only the overdue alert of a professional's own inspection", async () => {
+    const team = await createTeam()
+    const inspection = await createTask(team.agent, team.settlement, { kind: 'Inspection' })
+
+    await dispatchAlertsAtHours(24, 48, 72)
+
+    expect(await getThresholdsByRole(team, inspection)).toEqual({
+      Agent: ALL_THRESHOLDS,
+      Buyer: ['Overdue'],
+    })
+  })
+
+  it('sends the owner nothing about a request that they cannot see', async () => {
+    const { owner, buyer, lawyer, settlement } = await createTeam('Agent')
+    const request = await requestDocument(lawyer, settlement, buyer)
+
+    await dispatchAlertsAtHour(72)
+
+    expect(await listAlertThresholds(owner, request)).toEqual([])
   })
 
   it('sends the creator of an inspection its reminders too', async () => {

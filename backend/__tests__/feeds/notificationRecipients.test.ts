@@ -35,7 +35,7 @@ describe('TaskUpdate', () => {
     expect(kinds).toEqual({ ...ASSIGNEE_AND_CREATOR, Agent: ['TaskUpdate'] })
   })
 
-  it.each([{ dueAt: getTimeInHours(100) }, { done: true }])(
+  it.each([{ dueAt: getTimeInHours(100) }, { done: true }, { title: 'Compare insurers' }, { location: 'Side gate' }])(
     'tells the assignee and the creator of %j',
     async (changes) => {
       const { team, task } = await createAssignedTask()
@@ -75,16 +75,6 @@ describe('TaskUpdate', () => {
     )
 
     expect(kinds).toEqual({ Lawyer: ['TaskUpdate'] })
-  })
-
-  it('tells nobody of a new title', async () => {
-    const { team, task } = await createAssignedTask()
-
-    const kinds = await collectNotificationKinds(team, () =>
-      updateTask(team.owner, task, { title: 'Compare insurers' }),
-    )
-
-    expect(kinds).toEqual({})
   })
 })
 

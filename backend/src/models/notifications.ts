@@ -70,16 +70,33 @@ export const selectUserNotifications = createExportSelect<NotificationRow>(
    WHERE user_id = $1 AND notifications.settlement_id = ANY ($2)`,
 )
 
+/** The unread notifications of user `$1`, without the kinds that they have switched off. */
+export const COUNTED_NOTIFICATIONS = `notifications
+  WHERE user_id = $1 AND read_at IS NULL AND kind <> ALL ((SELECT get_muted_kinds($1))::text[])`
+
 export const countUnreadNotifications = (
   client: Queryable,
   userId: string,
 ): Promise<{ count: number }> =>
   client.queryRow(
     `SELECT count(*)::int FROM (
-       SELECT FROM notifications WHERE user_id = $1 AND read_at IS NULL LIMIT ${MAX_UNREAD_COUNT}
+       SELECT FROM ${COUNTED_NOTIFICATIONS} LIMIT ${MAX_UNREAD_COUNT}
      ) AS unread`,
     [userId],
   )
+
+/** Those of `userIds` who have switched `kind` off. */
+export const selectMutedUserIds = async (
+  client: Queryable,
+  userIds: string[],
+  kind: NotificationKind,
+): Promise<string[]> => {
+  const rows = await client.queryRows<{ id: string }>(
+    'SELECT id FROM unnest($1::uuid[]) AS id WHERE $2 = ANY (get_muted_kinds(id))',
+    [userIds, kind],
+  )
+  return rows.map(({ id }) => id)
+}
 
 /**
  * A condition for an UPDATE or DELETE of the notifications that match `condition`. It locks them

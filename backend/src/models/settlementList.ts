@@ -4,6 +4,7 @@ import type { SettlementListQuery } from '../schemas/settlements.js'
 import { toSearchTerms } from '../utils/addressSearch.js'
 import { getLowerBound, getUpperBound } from './cursors.js'
 import { DEADLINE_COLUMNS, type DeadlineRow } from './deadlines.js'
+import { COUNTED_NOTIFICATIONS } from './notifications.js'
 import { SETTLEMENT_COLUMNS, type SettlementRow } from './settlements.js'
 import type { StageRow } from './stages.js'
 
@@ -25,8 +26,7 @@ const SELECT_CARDS = `SELECT ${SETTLEMENT_COLUMNS}, ${DEADLINE_COLUMNS}, sort_ti
       WHERE settlement_id = settlements.id AND status <> 'Complete' ORDER BY stage_order LIMIT 1
     ) AS current_stage,
     (
-      SELECT count(*)::int FROM notifications
-      WHERE settlement_id = settlements.id AND user_id = $1 AND read_at IS NULL
+      SELECT count(*)::int FROM ${COUNTED_NOTIFICATIONS} AND settlement_id = settlements.id
     ) AS unread_count
   FROM settlement_list_entries AS entries
   JOIN settlements ON settlements.id = entries.settlement_id

@@ -1,4 +1,5 @@
 import { insertEvent, type NewEvent } from '../models/events.js'
+import { saveNotificationsRead } from '../models/notifications.js'
 import { getMemberIds } from '../rules/access.js'
 import type { NotificationKind } from '../schemas/notifications.js'
 import type { SettlementScope } from './settlementScope.js'
@@ -44,3 +45,9 @@ export const recordSettlementEvent = (
 
 export const recordMemberEvent = (scope: SettlementScope, event: RecordEventInput): Promise<void> =>
   recordEvent(scope, { ...event, refKind: 'Member', refId: scope.settlement.id })
+
+/** Marks the actor's notifications about the record `refId` read. */
+export const markRecordRead = (
+  { transaction, userId, now }: SettlementScope,
+  refId: string,
+): Promise<void> => saveNotificationsRead(transaction, userId, { refId }, now)

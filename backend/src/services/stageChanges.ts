@@ -3,7 +3,7 @@ import { areFundsReleased, calculateProgress } from '../rules/stages.js'
 import type { EventType } from '../schemas/activity.js'
 import type { StageFields } from '../schemas/stages.js'
 import { createInputError } from '../utils/ApiError.js'
-import { recordEvent, recordSettlementEvent, type RecordEventInput } from './recordEvent.js'
+import { markRecordRead, recordEvent, recordSettlementEvent, type RecordEventInput } from './recordEvent.js'
 import { changeSettlement } from './settlementChanges.js'
 import type { SettlementScope } from './settlementScope.js'
 
@@ -85,6 +85,7 @@ export const changeStage = async (
     const details = { ...event.details, stageKey: stage.key }
     await recordEvent(scope, { ...event, refKind: 'Stage', refId: stage.id, details })
   }
+  if (changes.status === 'Complete') await markRecordRead(scope, stage.id)
   await updateProgress(scope, stages.with(stages.indexOf(stage), changedStage))
   return changedStage
 }

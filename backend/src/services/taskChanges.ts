@@ -1,6 +1,6 @@
 import { markTaskDeleted, saveTask, type TaskRow } from '../models/tasks.js'
 import type { TaskFields } from '../schemas/tasks.js'
-import { recordEvent, type RecordEventInput } from './recordEvent.js'
+import { markRecordRead, recordEvent, type RecordEventInput } from './recordEvent.js'
 import type { SettlementScope } from './settlementScope.js'
 
 interface ChangeOptions {
@@ -43,7 +43,8 @@ const listChangeEvents = (
 
   const editedFields = TEXT_FIELDS.filter((field) => before[field] !== after[field])
   if (editedFields.length > 0) {
-    events.push({ type: 'TaskEdited', details: { editedFields } })
+    const note = editedFields.includes('location') ? after.location : null
+    events.push({ type: 'TaskEdited', details: { editedFields, note }, notify })
   }
   if (before.dueAt.getTime() !== after.dueAt.getTime()) {
     const [from, to] = [before.dueAt.toISOString(), after.dueAt.toISOString()]
@@ -87,6 +88,7 @@ export const changeTask = async (
   for (const event of listChangeEvents(task, changedTask, options)) {
     await recordTaskEvent(scope, changedTask, event)
   }
+  if (changes.done) await markRecordRead(scope, task.id)
   return changedTask
 }
 
