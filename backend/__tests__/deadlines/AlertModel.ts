@@ -35,7 +35,12 @@ const MONDAY_HOURS = { start: 63, end: 87 }
 const findPassedThreshold = (dueHour: number, currentHour: number) => {
   const hourOfWeek = dueHour % HOURS_PER_WEEK
   const isMonday = hourOfWeek >= MONDAY_HOURS.start && hourOfWeek < MONDAY_HOURS.end
-  const leadHours = { Overdue: 0, Due24h: 24, Due48h: 48, ...(isMonday && { LastWorkingDay: hourOfWeek }) }
+  const leadHours = {
+    Overdue: 0,
+    Due24h: 24,
+    Due48h: 48,
+    ...(isMonday && { LastWorkingDay: hourOfWeek }),
+  }
   return Object.entries(leadHours).find(([, hours]) => dueHour - currentHour <= hours)?.[0]
 }
 
@@ -101,7 +106,8 @@ export class AlertModel {
         dueHour,
         threshold,
         isResolved:
-          sentKeys !== deadline.sentKeys || !this.listRecipients(deadline, 'Overdue').includes(role),
+          sentKeys !== deadline.sentKeys ||
+          !this.listRecipients(deadline, 'Overdue').includes(role),
       }))
   }
 
@@ -129,7 +135,8 @@ export class AlertModel {
     const { dueHour, sentKeys } = deadline
     for (const recipient of this.listRecipients(deadline, threshold)) {
       const key = `${recipient} ${threshold}`
-      if (!sentKeys.has(key)) this.alerts.push({ recipient, deadline, dueHour, sentKeys, threshold })
+      if (!sentKeys.has(key))
+        this.alerts.push({ recipient, deadline, dueHour, sentKeys, threshold })
       sentKeys.add(key)
     }
   }

@@ -35,18 +35,18 @@ describe('TaskUpdate', () => {
     expect(kinds).toEqual({ ...ASSIGNEE_AND_CREATOR, Agent: ['TaskUpdate'] })
   })
 
-  it.each([{ dueAt: getTimeInHours(100) }, { done: true }, { title: 'Compare insurers' }, { location: 'Side gate' }])(
-    'tells the assignee and the creator of %j',
-    async (changes) => {
-      const { team, task } = await createAssignedTask()
+  it.each([
+    { dueAt: getTimeInHours(100) },
+    { done: true },
+    { title: 'Compare insurers' },
+    { location: 'Side gate' },
+  ])('tells the assignee and the creator of %j', async (changes) => {
+    const { team, task } = await createAssignedTask()
 
-      const kinds = await collectNotificationKinds(team, () =>
-        updateTask(team.owner, task, changes),
-      )
+    const kinds = await collectNotificationKinds(team, () => updateTask(team.owner, task, changes))
 
-      expect(kinds).toEqual(ASSIGNEE_AND_CREATOR)
-    },
-  )
+    expect(kinds).toEqual(ASSIGNEE_AND_CREATOR)
+  })
 
   it('tells the assignee and the creator of a reopening', async () => {
     const { team, task } = await createAssignedTask()

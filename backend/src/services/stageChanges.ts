@@ -3,7 +3,12 @@ import { areFundsReleased, calculateProgress } from '../rules/stages.js'
 import type { EventType } from '../schemas/activity.js'
 import type { StageFields } from '../schemas/stages.js'
 import { createInputError } from '../utils/ApiError.js'
-import { markRecordRead, recordEvent, recordSettlementEvent, type RecordEventInput } from './recordEvent.js'
+import {
+  markRecordRead,
+  recordEvent,
+  recordSettlementEvent,
+  type RecordEventInput,
+} from './recordEvent.js'
 import { changeSettlement } from './settlementChanges.js'
 import type { SettlementScope } from './settlementScope.js'
 

@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes'
 import { isFuture } from 'date-fns/isFuture'
 
 import {
@@ -10,7 +11,14 @@ import type { PushGateway } from '@/gateways/types'
 import type { Notification, ScheduledAlert } from '@/types/api'
 import { logError } from '@/utils/logger'
 
+/** An alert can count more deadlines than it lists. Those are recognised by their send time. */
+const countsNotification = (alert: ScheduledAlert, notification: Notification): boolean =>
+  alert.deadlineCount > alert.deadlines.length &&
+  notification.kind === 'Deadline' &&
+  differenceInMinutes(notification.createdAt, alert.sendAt) === 0
+
 const coversNotification = (alert: ScheduledAlert, notification: Notification): boolean =>
+  countsNotification(alert, notification) ||
   alert.deadlines.some(
     ({ id, threshold, dueAt }) =>
       id === notification.refId &&

@@ -1,3 +1,4 @@
+import { getDeadlineListTarget } from '@/alerts/getDeadlineListTarget'
 import type { AlertSummary } from '@/alerts/summarizeNotifications'
 import type { DeviceAlert } from '@/gateways/types'
 import { translate } from '@/lang/i18n'
@@ -25,7 +26,7 @@ export const buildScheduledAlert = (alert: ScheduledAlert): DeviceAlert => {
       body: title
         ? translate('notifications.batch.titles', { title, otherCount: deadlineCount - 1 })
         : '',
-      target: { kind: 'MyDeadlines' },
+      target: getDeadlineListTarget(alert.deadlines, deadlineCount),
     }
   }
 

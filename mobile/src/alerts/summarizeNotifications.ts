@@ -1,3 +1,4 @@
+import { getDeadlineListTarget } from '@/alerts/getDeadlineListTarget'
 import type { AlertTarget } from '@/gateways/types'
 import { translate } from '@/lang/i18n'
 import type { Notification, NotificationKind, Threshold } from '@/types/api'
@@ -76,7 +77,7 @@ export const summarizeNotifications = (
       ...symbol,
       title: translate('notifications.batch.deadlines', counts),
       body: translate('notifications.batch.titles', { ...counts, title }),
-      target: { kind: 'MyDeadlines' },
+      target: getDeadlineListTarget(items),
     }
   }
 

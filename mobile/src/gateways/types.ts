@@ -3,7 +3,7 @@ import type { ComponentType, ReactNode, Ref } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
 
 import type { Theme } from '@/config/theme'
-import type { LiveMessage } from '@/types/api'
+import type { Involvement, LiveMessage } from '@/types/api'
 
 export type Unsubscribe = () => void
 
@@ -17,7 +17,7 @@ export type AlertTarget =
       refKind: 'Stage' | 'Task' | 'Document' | 'Query' | 'Member' | 'Settlement'
       refId: string
     }
-  | { kind: 'MyDeadlines' }
+  | { kind: 'MyDeadlines'; involvement?: Involvement }
   | { kind: 'Notifications' }
 
 export interface DeviceAlert {

@@ -43,6 +43,8 @@ export const useUpdateUser = (
   const saveChanges = async (body: UpdateUserBody): Promise<void> => {
     await manager.saveUser(await updateUser(manager.http, body))
     engine.scheduler.schedule([queryKeys.consents(), queryKeys.scheduledAlerts()])
+    if (body.notifPrefs)
+      engine.scheduler.schedule([queryKeys.unreadCount(), queryKeys.settlements()])
     // Cached records of every kind repeat the name.
     if (body.displayName) engine.scheduler.scheduleAll()
   }

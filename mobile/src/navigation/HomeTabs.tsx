@@ -44,7 +44,7 @@ export const HomeTabs = ({ navigation, route }: RootScreenProps<'Home'>): ReactE
           <HeaderTabs
             tabs={tabs}
             value={selectedTab}
-            onChange={(tab) => navigation.setParams({ tab })}
+            onChange={(tab) => navigation.setParams({ tab, involvement: undefined })}
           />
         )}
       </AppHeader>

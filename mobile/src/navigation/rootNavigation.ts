@@ -58,7 +58,11 @@ export const openAlertTarget = (target: AlertTarget): void => {
     case 'Record':
       return openRecord(target)
     case 'MyDeadlines':
-      return navigationRef.navigate('Home', { tab: 'deadlines' }, { pop: true })
+      return navigationRef.navigate(
+        'Home',
+        { tab: 'deadlines', involvement: target.involvement },
+        { pop: true },
+      )
     case 'Notifications':
       return navigationRef.navigate('Notifications', undefined, { pop: true })
   }

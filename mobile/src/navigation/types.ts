@@ -6,7 +6,7 @@ import type {
 } from '@react-navigation/native-stack'
 
 import type { LocalFile } from '@/gateways/types'
-import type { DocumentType, Role } from '@/types/api'
+import type { DocumentType, Involvement, Role } from '@/types/api'
 
 export type LegalTextKey = 'terms' | 'privacy' | 'cookies'
 
@@ -40,7 +40,7 @@ export type RootStackParamList = {
   LegalHub: undefined
   LegalText: { textKey: LegalTextKey }
 
-  Home: { tab?: 'settlements' | 'deadlines' } | undefined
+  Home: { tab?: 'settlements' | 'deadlines'; involvement?: Involvement } | undefined
   Notifications: undefined
   NotSaved: undefined
   Account: undefined

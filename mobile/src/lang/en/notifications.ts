@@ -19,7 +19,7 @@ export const notifications = {
     unread: { title: 'You’re all caught up', body: 'You have read every notification.' },
     deadlines: {
       title: 'No deadline reminders yet',
-      body: 'They arrive 48 hours and 24 hours before a deadline, and if it becomes overdue.',
+      body: 'They arrive 48 hours and 24 hours before a deadline, earlier ahead of a weekend or holiday, and if it becomes overdue.',
     },
   },
   showAll: 'Show all notifications',
@@ -53,7 +53,7 @@ export const notifications = {
       'On Android 14 and later, alerts can arrive a little late. To get them on time, allow “Alarms & reminders” for Keyday.',
     kindsSection: 'Tell me about',
     kinds: {
-      Deadline: { title: 'Deadlines', hint: '48 hours, 24 hours and overdue' },
+      Deadline: { title: 'Deadlines', hint: 'Before they are due, and if overdue' },
       TaskUpdate: { title: 'Task updates', hint: 'Assigned, moved or done' },
       DocumentRequest: { title: 'Document requests', hint: 'When a document is needed' },
       Approval: { title: 'Approvals', hint: 'Reviews and their results' },
@@ -61,7 +61,7 @@ export const notifications = {
       Query: { title: 'Queries', hint: 'New questions and replies' },
     },
     kindsNote:
-      'Anything you turn off still appears in Notifications. You are always told about major changes, such as a new settlement date.',
+      'Anything you turn off still appears in Notifications, without a count on the bell. Members who give you a task can see if Deadlines is off. You are always told about major changes, such as a new settlement date.',
     emailSection: 'Also by email',
     email: 'Deadlines and requests',
     emailHint: 'Never with addresses or amounts',

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
-import { useState, type ReactElement } from 'react'
+import { useNavigation, useRoute } from '@react-navigation/native'
+import type { ReactElement } from 'react'
 
 import { FilterChips } from '@/components/form/FilterChips'
 import { CalendarIllustration } from '@/components/illustrations/CalendarIllustration'
@@ -10,7 +10,7 @@ import { QueryFallback } from '@/components/sync/QueryFallback'
 import { useNow } from '@/context/ClockContext'
 import { useDeadlineCounts, useDeadlines } from '@/hooks/useDeadlines'
 import { translate } from '@/lang/i18n'
-import type { RootNavigation } from '@/navigation/types'
+import type { RootScreenProps } from '@/navigation/types'
 import { CountTiles } from '@/screens/deadlines/CountTiles'
 import { DeadlineRow } from '@/screens/deadlines/DeadlineRow'
 import { buildDeadlineSections } from '@/screens/deadlines/deadlineSections'
@@ -18,7 +18,8 @@ import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
 import type { DeadlineCounts, Involvement } from '@/types/api'
 import type { Option } from '@/types/ui'
 
-/** An overdue alert can be about either list, and opens the screen on the first. */
+type HomeProps = RootScreenProps<'Home'>
+
 const listFilterOptions = (waitingCounts?: DeadlineCounts): Option<Involvement>[] => [
   { value: 'Responsible', label: translate('deadlines.filters.Responsible') },
   {
@@ -30,9 +31,9 @@ const listFilterOptions = (waitingCounts?: DeadlineCounts): Option<Involvement>[
 ]
 
 export const MyDeadlinesScreen = (): ReactElement => {
-  const navigation = useNavigation<RootNavigation>()
+  const navigation = useNavigation<HomeProps['navigation']>()
   const now = useNow()
-  const [filter, setFilter] = useState<Involvement>('Responsible')
+  const filter = useRoute<HomeProps['route']>().params?.involvement ?? 'Responsible'
   // Both lists load, so that either filter opens at once and works offline.
   const lists = { Responsible: useDeadlines('Responsible'), Waiting: useDeadlines('Waiting') }
   const list = lists[filter]
@@ -52,7 +53,7 @@ export const MyDeadlinesScreen = (): ReactElement => {
             <FilterChips
               options={listFilterOptions(waitingCounts)}
               value={filter}
-              onChange={setFilter}
+              onChange={(involvement) => navigation.setParams({ involvement })}
             />
             {deadlines.length > 0 && <DeviceAlertPrompt />}
           </>

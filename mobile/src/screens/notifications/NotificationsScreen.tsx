@@ -32,7 +32,8 @@ export const NotificationsScreen = ({
     useNotifications({ kind, isUnread: filter === 'unread' }),
     useNotifications().data?.filter((notification) => notification.kind === kind),
   )
-  const unreadCount = useUnreadCount()
+  // The count leaves out the kinds that are switched off.
+  const hasUnread = useUnreadCount() > 0 || notifications.data?.some(({ readAt }) => !readAt)
   const markRead = useMarkNotificationsRead()
 
   const openSettings = (): void => navigation.navigate('NotificationSettings')
@@ -47,7 +48,7 @@ export const NotificationsScreen = ({
 
   const sections = groupByDay(notifications.data ?? [], ({ createdAt }) => createdAt, now).map(
     (section, index) =>
-      index === 0 && unreadCount > 0 ? { ...section, action: markAllAction } : section,
+      index === 0 && hasUnread ? { ...section, action: markAllAction } : section,
   )
 
   return (
