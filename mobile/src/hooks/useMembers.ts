@@ -8,7 +8,7 @@ import {
 } from '@/hooks/useServerMutation'
 import { useSettlementMutation, type SettlementCallbacks } from '@/hooks/useSettlementMutations'
 import { queryKeys } from '@/offline/cache/queryKeys'
-import { removeMember, transferOwnership } from '@/services/memberService'
+import { approveMember, removeMember, transferOwnership } from '@/services/memberService'
 import type { Settlement } from '@/types/api'
 
 /** `submit` takes the member's user id. */
@@ -41,6 +41,13 @@ export const useLeaveSettlement = (settlementId: string): ServerMutation<void> =
   const user = useUser()
   return useServerMutation(() => access.leaveSettlement(settlementId, user.id))
 }
+
+/** `submit` takes the member's user id. */
+export const useApproveMember = (
+  settlementId: string,
+  callbacks?: SettlementCallbacks<string>,
+): ServerMutation<string> =>
+  useSettlementMutation((http, userId) => approveMember(http, settlementId, userId), callbacks)
 
 /** `submit` takes the new owner's user id. */
 export const useTransferOwnership = (

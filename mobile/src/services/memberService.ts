@@ -10,6 +10,13 @@ export const removeMember = (
   userId: string,
 ): Promise<void> => readBody(http.delete(`/settlements/${settlementId}/members/${userId}`))
 
+export const approveMember = (
+  http: AxiosInstance,
+  settlementId: string,
+  userId: string,
+): Promise<Settlement> =>
+  readBody(http.post(`/settlements/${settlementId}/members/${userId}/approve`))
+
 export const transferOwnership = (
   http: AxiosInstance,
   settlementId: string,

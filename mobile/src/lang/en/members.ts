@@ -23,6 +23,24 @@ export const members = {
     title: 'It’s just you so far',
     body: 'Invite the others on this purchase, so that everyone sees the same stages and deadlines.',
   },
+  approval: {
+    title: 'Is %{name} your %{role}?',
+    invitedBy: 'Invited by %{name}.',
+    invitedByFormerMember: 'Invited by a former member.',
+    invitedWithDisclosedCode: 'Joined with your code, which another owner could also see.',
+    body: {
+      one: 'Your earlier personal document stays hidden from %{name} until you say so.',
+      other: 'Your %{count} earlier personal documents stay hidden from %{name} until you say so.',
+    },
+    approve: { one: 'Yes, share it', other: 'Yes, share them' },
+    dismiss: 'Not now',
+    dismissLabel: 'Not now, keep them hidden from %{name}',
+    dismissed: 'You can approve %{name} later, in Members',
+    offline: 'You can approve when you’re back online',
+    done: 'Shared with %{name}',
+    inviteNote:
+      'They see personal documents from before they joined only once the buyer approves them.',
+  },
   revoke: {
     action: 'Revoke access',
     help: 'Removes them from this settlement',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { useForm, useWatch } from 'react-hook-form'
 
+import { FootNote } from '@/components/FootNote'
 import { ScrollScreen } from '@/components/layout/ScrollScreen'
 import { Notice } from '@/components/Notice'
 import { OnlineButton } from '@/components/sync/OnlineButton'
@@ -10,6 +11,7 @@ import { useCreateInvite } from '@/hooks/useInvites'
 import { translate } from '@/lang/i18n'
 import { getDefaultInviteRole, listInvitableRoles } from '@/screens/invites/inviteRoles'
 import { RoleAccessSection } from '@/screens/invites/RoleAccessSection'
+import { isRoleVacant } from '@/screens/members/memberLookup'
 import { RolePicker } from '@/screens/members/RolePicker'
 import type { Invite, Role, Settlement } from '@/types/api'
 
@@ -20,7 +22,7 @@ interface InviteFormProps {
 }
 
 export const InviteForm = ({
-  settlement: { id, members },
+  settlement: { id, members, role: userRole },
   initialRole = getDefaultInviteRole(members),
   onCreated,
 }: InviteFormProps): ReactElement => {
@@ -58,6 +60,9 @@ export const InviteForm = ({
         body={translate(`members.roleDescriptions.${role}`)}
       />
       <RoleAccessSection role={role} />
+      {userRole !== 'Buyer' && !isRoleVacant(members, 'Buyer') && (
+        <FootNote icon="lock" text={translate('members.approval.inviteNote')} />
+      )}
     </ScrollScreen>
   )
 }

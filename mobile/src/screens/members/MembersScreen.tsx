@@ -11,6 +11,7 @@ import { useSettlement } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import { OpenInvitesSection } from '@/screens/invites/OpenInvitesSection'
+import { ApprovalPrompts } from '@/screens/members/ApprovalPrompts'
 import { LeaveButton } from '@/screens/members/LeaveButton'
 import { MemberRow } from '@/screens/members/MemberRow'
 import { MembershipNote } from '@/screens/members/MembershipNote'
@@ -30,6 +31,7 @@ export const MembersScreen = ({ navigation, route }: RootScreenProps<'Members'>)
             renderItem={(member) => <MemberRow member={member} settlement={settlement} />}
             footer={
               <>
+                <ApprovalPrompts settlement={settlement} />
                 {settlement.permissions.canRevoke && (
                   <OfflineNote text={translate('members.offline')} />
                 )}

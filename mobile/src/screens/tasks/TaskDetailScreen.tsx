@@ -15,6 +15,7 @@ import { HistorySection } from '@/screens/activity/HistorySection'
 import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
 import { CompletionButtons } from '@/screens/tasks/CompletionButtons'
 import { RemindersSection } from '@/screens/tasks/RemindersSection'
+import { RequestDocumentSection } from '@/screens/tasks/RequestDocumentSection'
 import { TaskSummaryCard } from '@/screens/tasks/TaskSummaryCard'
 import { TaskVisibilityNote } from '@/screens/tasks/TaskVisibilityNote'
 import type { Settlement } from '@/types/api'
@@ -39,6 +40,9 @@ export const TaskDetailScreen = ({ route }: RootScreenProps<'TaskDetail'>): Reac
         <TaskSummaryCard task={task} settlement={settlement} />
         {canComplete && !canEdit && (
           <FootNote icon="info-outline" text={translate('tasks.detail.cannotEdit')} />
+        )}
+        {task.documentId && (
+          <RequestDocumentSection settlementId={settlementId} documentId={task.documentId} />
         )}
         <RemindersSection task={task} />
         {isOpen && task.assigneeId === user.id && <DeviceAlertPrompt />}

@@ -5,6 +5,7 @@ import { QueryScreen } from '@/components/sync/QueryScreen'
 import { useMarkReadOnOpen } from '@/hooks/useNotifications'
 import { useSettlement } from '@/hooks/useSettlements'
 import type { SettlementTabProps } from '@/navigation/types'
+import { ApprovalPrompts } from '@/screens/members/ApprovalPrompts'
 import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
 import { CancelledCard } from '@/screens/settlements/home/CancelledCard'
 import { MembersSection } from '@/screens/settlements/home/MembersSection'
@@ -35,6 +36,7 @@ export const SettlementHomeScreen = ({
         {settlement.status === 'Settled' && <SettledCard settlement={settlement} />}
         {settlement.status === 'Cancelled' && <CancelledCard settlement={settlement} />}
         <ProgressCard settlement={settlement} />
+        <ApprovalPrompts settlement={settlement} isDismissible />
         {currentStage && (
           <>
             <BankDetailsWarning settlement={settlement} stage={currentStage} />
