@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { addYears } from 'date-fns'
 
 import { createSecretToken, hashPassword, hashToken } from '../../src/auth/secrets.js'
+import { saveEmailState } from '../../src/models/emailAddresses.js'
 import { insertSession } from '../../src/models/sessions.js'
 import { insertUser } from '../../src/models/users.js'
 import { readClock } from './clock.js'
@@ -29,7 +30,7 @@ export const createClient = (accessToken: string) => {
   }
 }
 
-/** A signed-in user without consents, whose access token outlasts any move of the clock. */
+/** A confirmed user without consents, whose access token outlasts any move of the clock. */
 export const createAccount = async (displayName = 'Erin Byrne') => {
   const now = readClock()
   const email = createEmail()
@@ -39,6 +40,7 @@ export const createAccount = async (displayName = 'Erin Byrne') => {
     passwordHash,
     createdAt: now,
   })
+  await saveEmailState(database.system, user!.id, { ...user!, isEmailConfirmed: true })
 
   const refreshToken = createSecretToken()
   const identity = await insertSession(database.system, user!.id, hashToken(refreshToken), now)

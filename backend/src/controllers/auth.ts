@@ -8,9 +8,22 @@ import {
   extendSession,
   insertSession,
 } from '../models/sessions.js'
-import { findUserByEmail, insertUser, lockUser, type UserRow } from '../models/users.js'
+import {
+  findUserByEmail,
+  insertUser,
+  lockUser,
+  saveUserSettings,
+  type UserRow,
+} from '../models/users.js'
 import type { LoginBody, RegisterBody, Session } from '../schemas/auth.js'
 import { loadAccount } from '../services/accountChecks.js'
+import { changeEmailState, enqueueConfirmationMail } from '../services/emailChanges.js'
+import {
+  lockResubmittedAccount,
+  recordPasswordAttempt,
+  replacePassword,
+  type PasswordAttempt,
+} from '../services/passwordChanges.js'
 import { ApiError } from '../utils/ApiError.js'
 
 const startSession = async (
@@ -24,19 +37,51 @@ const startSession = async (
   return { user, refreshToken, accessToken: await accessTokens.sign(identity, getNow()) }
 }
 
+/** Applies a registration form's corrected values to the account that it has already created. */
+const reviseAccount = async (
+  transaction: Transaction,
+  user: UserRow,
+  { email, displayName }: Pick<RegisterBody, 'email' | 'displayName'>,
+  attempt: PasswordAttempt,
+): Promise<UserRow> => {
+  if (user.isEmailConfirmed) throw new ApiError('ALREADY_SAVED')
+
+  await replacePassword(transaction, user, attempt)
+  if (email !== user.email) {
+    const changedUser = await changeEmailState(transaction, user, { email }, attempt.now)
+    await enqueueConfirmationMail(transaction, changedUser, attempt.now)
+  }
+  return saveUserSettings(transaction, user.id, { displayName })
+}
+
 export const registerUser = async (
   context: PublicContext,
-  { email, password, displayName, legalVersion }: RegisterBody,
+  { email, password, displayName, legalVersion, ...submission }: RegisterBody,
 ): Promise<Session> => {
   await context.rateLimiter.countAttempt({ registrationsPerIpAddress: context.ipAddress })
   const passwordHash = await hashPassword(password)
   const now = context.getNow()
+  const attempt = { ...submission, namespace: 'registration', password, now }
 
   return context.database.runSystemTransaction(async (transaction) => {
+    const resubmission = await lockResubmittedAccount(transaction, attempt)
+    if (resubmission?.isRevised) {
+      const revisedUser = await reviseAccount(
+        transaction,
+        resubmission.user,
+        { email, displayName },
+        attempt,
+      )
+      return startSession(context, transaction, revisedUser)
+    }
+    if (resubmission) return startSession(context, transaction, resubmission.user)
+
     const user = await insertUser(transaction, { email, displayName, passwordHash, createdAt: now })
     if (!user) throw new ApiError('EMAIL_TAKEN')
 
     await insertLegalConsents(transaction, user.id, legalVersion, now)
+    await recordPasswordAttempt(transaction, user.id, attempt)
+    await enqueueConfirmationMail(transaction, user, now)
     return startSession(context, transaction, { ...user, acceptedLegalVersion: legalVersion })
   })
 }

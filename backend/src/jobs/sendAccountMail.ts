@@ -1,4 +1,5 @@
 import type { Dependencies } from '../context.js'
+import { buildAddressMail, prepareConfirmationMail } from '../mail/addressMail.js'
 import type { MailContent } from '../mail/mailContent.js'
 import { prepareResetMail } from '../mail/resetMail.js'
 import {
@@ -20,6 +21,9 @@ type PrepareMail = (
 
 const MAIL_PREPARERS: Record<AccountMailKind, PrepareMail> = {
   PasswordReset: prepareResetMail,
+  EmailConfirmation: prepareConfirmationMail,
+  EmailChangeRequested: async () => buildAddressMail('emailChangeRequested'),
+  EmailChanged: async () => buildAddressMail('emailChanged'),
 }
 
 const deliverMail = async (
@@ -28,9 +32,10 @@ const deliverMail = async (
   now: Date,
 ): Promise<void> => {
   const { database } = dependencies
+  const content = await MAIL_PREPARERS[row.kind](dependencies, row, now)
+  // Read last, so that a token created during a change of address never goes to the old one.
   const user = await findUser(database.system, row.userId)
-  const content = user && (await MAIL_PREPARERS[row.kind](dependencies, row, now))
-  if (!content) return deleteMail(database.system, row.id)
+  if (!content || !user) return deleteMail(database.system, row.id)
 
   await sendOrDiscardMail(dependencies, row.recipient ?? user.email, content)
   await markMailSent(database.system, row.id, now)

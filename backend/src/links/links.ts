@@ -2,16 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto'
 
 import type { LinkSettings } from '../config/env.js'
 import type { User } from '../schemas/account.js'
-import type { RecordKind } from '../schemas/common.js'
-
-/** A screen of the app, with its parameters. The app's `parseAppLink` reads the same names. */
-export type AppLink =
-  | { path: 'record'; refKind: RecordKind; settlementId: string; refId: string }
-  | { path: 'deadlines' }
-  | { path: 'notifications' }
-  | { path: 'notification-settings' }
-  | { path: 'join'; code: string }
-  | { path: 'reset-password'; token: string }
+import type { AppLink } from '../schemas/appLinks.js'
 
 type Subscriber = Pick<User, 'id' | 'email'>
 

@@ -2,8 +2,9 @@ import { createHash } from 'node:crypto'
 
 import type { LinkSettings } from '../config/env.js'
 import { translate } from '../lang/i18n.js'
+import type { AppLink } from '../schemas/appLinks.js'
 import { html, type Html } from '../utils/html.js'
-import { APP_LINK_PREFIX, type AppLink } from './links.js'
+import { APP_LINK_PREFIX } from './links.js'
 import { PAGE_STYLES } from './pageStyles.js'
 
 type MessagePageKey = 'unsubscribed' | 'invalidUnsubscribe' | 'failure'

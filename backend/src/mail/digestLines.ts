@@ -1,7 +1,7 @@
 import { translate } from '../lang/i18n.js'
-import type { AppLink } from '../links/links.js'
 import type { DigestNotificationRow, DigestRecordRow } from '../models/digestNotifications.js'
 import type { OverdueDeadlineRow } from '../models/overdueSummaries.js'
+import type { AppLink } from '../schemas/appLinks.js'
 import { formatDay, formatDueTime, formatWeekday } from './formatTime.js'
 
 /** Most urgent first. */

@@ -13,7 +13,7 @@ export interface MailContent {
   heading: string
   introduction?: string
   lines?: MailLine[]
-  button: { label: string; url: string }
+  button?: { label: string; url: string }
   /** For a reader whose mail is on another device than the app. */
   code?: { label: string; value: string }
   footnote: string

@@ -90,7 +90,7 @@ const renderLine = ({ headline, detail, color, url }: MailLine, index: number): 
 const renderCard = ({ heading, introduction, lines, button, code, footnote }: MailContent): Html =>
   html`<h1 ${styles.heading}>${heading}</h1>
     ${introduction && html`<p ${styles.introduction}>${introduction}</p>`} ${lines?.map(renderLine)}
-    <a href="${button.url}" ${styles.button}>${button.label}</a>
+    ${button && html`<a href="${button.url}" ${styles.button}>${button.label}</a>`}
     ${
       code &&
       html`<p ${styles.note}>${code.label}</p>

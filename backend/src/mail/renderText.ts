@@ -11,7 +11,7 @@ export const renderText = (content: MailContent): string => {
     heading,
     introduction,
     ...lines.map(({ headline, detail, url }) => joinPresent([headline, detail, url], '\n')),
-    `${button.label}:\n${button.url}`,
+    button && `${button.label}:\n${button.url}`,
     code && `${code.label}\n${code.value}`,
     footnote,
     unsubscribeUrl && `${translate('mail.unsubscribe')}:\n${unsubscribeUrl}`,

@@ -3,7 +3,12 @@ import { subMinutes } from 'date-fns'
 import { LATE_MAIL_MINUTES } from '../config/durations.js'
 import type { Queryable } from '../database/queryable.js'
 
-export const ACCOUNT_MAIL_KINDS = ['PasswordReset'] as const
+export const ACCOUNT_MAIL_KINDS = [
+  'PasswordReset',
+  'EmailConfirmation',
+  'EmailChangeRequested',
+  'EmailChanged',
+] as const
 export type AccountMailKind = (typeof ACCOUNT_MAIL_KINDS)[number]
 export type MailKind = AccountMailKind | 'Digest'
 
@@ -15,6 +20,18 @@ export interface OutboxRow<Kind extends MailKind = MailKind> {
   recipient: string | null
   attemptCount: number
   isExpedited: boolean
+}
+
+export const enqueueAccountMail = async (
+  client: Queryable,
+  { userId, kind, recipient }: { userId: string; kind: AccountMailKind; recipient: string },
+  now: Date,
+): Promise<void> => {
+  await client.execute(
+    `INSERT INTO mail_outbox (user_id, kind, recipient, next_attempt_at, created_at)
+     VALUES ($1, $2, $3, $4, $4)`,
+    [userId, kind, recipient, now],
+  )
 }
 
 /** One statement for known and unknown emails, so that timing does not tell them apart. */

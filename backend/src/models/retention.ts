@@ -8,9 +8,18 @@ import {
 import { RECENT_UPLOAD_HOURS } from '../config/transfers.js'
 import type { Queryable } from '../database/queryable.js'
 
+const EXPIRING_TABLES = [
+  'sessions',
+  'reset_tokens',
+  'email_codes',
+  'password_submissions',
+  'property_address_failures',
+]
+
 export const deleteExpiredRows = async (client: Queryable, now: Date): Promise<void> => {
-  await client.execute('DELETE FROM sessions WHERE expires_at <= $1', [now])
-  await client.execute('DELETE FROM reset_tokens WHERE expires_at <= $1', [now])
+  for (const table of EXPIRING_TABLES) {
+    await client.execute(`DELETE FROM ${table} WHERE expires_at <= $1`, [now])
+  }
   await client.execute('DELETE FROM rate_limits WHERE expire <= $1', [now.getTime()])
   await client.execute('DELETE FROM invites WHERE expires_at <= $1', [
     subDays(now, EXPIRED_INVITE_RETENTION_DAYS),

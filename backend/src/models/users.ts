@@ -5,8 +5,8 @@ export interface UserRow extends User {
   passwordHash: string
 }
 
-const USER_COLUMNS = `id, email, display_name, password_hash, push_opt_in, email_opt_in,
-  notif_prefs, created_at,
+const USER_COLUMNS = `id, email, is_email_confirmed, pending_email, display_name, password_hash,
+  push_opt_in, email_opt_in, notif_prefs, created_at,
   (SELECT max(version COLLATE "C") FROM consents WHERE user_id = users.id AND kind = 'Terms')
     AS accepted_legal_version`
 const SELECT_USER = `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 AND deleted_at IS NULL`
@@ -71,6 +71,9 @@ export const eraseUser = async (client: Queryable, userId: string, now: Date): P
   for (const table of [
     'sessions',
     'reset_tokens',
+    'email_codes',
+    'password_submissions',
+    'property_address_failures',
     'consents',
     'idempotency_keys',
     'recent_uploads',
@@ -81,7 +84,7 @@ export const eraseUser = async (client: Queryable, userId: string, now: Date): P
   }
   await client.execute(
     `UPDATE users
-     SET email = NULL, display_name = NULL, password_hash = NULL,
+     SET email = NULL, pending_email = NULL, display_name = NULL, password_hash = NULL,
        push_opt_in = false, email_opt_in = false, notif_prefs = DEFAULT, deleted_at = $2
      WHERE id = $1`,
     [userId, now],

@@ -2,18 +2,19 @@ import { Router, type ErrorRequestHandler, type Request, type Response } from 'e
 
 import type { Dependencies } from '../context.js'
 import { pages } from '../lang/en/pages.js'
-import { findUser, saveUserSettings } from '../models/users.js'
-import type { User } from '../schemas/account.js'
-import { idInputSchema } from '../schemas/common.js'
-import { describeError } from '../utils/logger.js'
 import { getAndroidAssociation, getIosAssociation } from '../links/appAssociations.js'
-import { APP_LINK_PREFIX, UNSUBSCRIBE_PATH, type AppLink } from '../links/links.js'
+import { APP_LINK_PREFIX, UNSUBSCRIBE_PATH } from '../links/links.js'
 import {
   PAGE_SECURITY_POLICY,
   renderAppLinkPage,
   renderMessagePage,
   renderUnsubscribePage,
 } from '../links/renderPage.js'
+import { findUser, saveUserSettings } from '../models/users.js'
+import type { User } from '../schemas/account.js'
+import type { AppLink } from '../schemas/appLinks.js'
+import { idInputSchema } from '../schemas/common.js'
+import { describeError } from '../utils/logger.js'
 
 const sendPage = (response: Response, status: number, markup: string): void => {
   response.status(status).set('Content-Security-Policy', PAGE_SECURITY_POLICY).send(markup)

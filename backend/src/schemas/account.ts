@@ -6,6 +6,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '../config/limits.js'
+import { removeInvisibleCharacters } from '../utils/invisibleCharacters.js'
 import {
   createLineSchema,
   dateInputSchema,
@@ -13,8 +14,13 @@ import {
   limitLength,
   timestampSchema,
 } from './common.js'
+import { passwordSubmissionSchema } from './submissions.js'
 
-export const emailSchema = limitLength(z.string().trim().toLowerCase(), 1, 254).refine(
+export const emailSchema = limitLength(
+  z.string().overwrite(removeInvisibleCharacters).trim().toLowerCase(),
+  1,
+  254,
+).refine(
   (email) => validator.isEmail(email),
   // `isEmail` throws on an unpaired surrogate, which an earlier check reports.
   { message: 'must be an email address', when: ({ issues }) => issues.length === 0 },
@@ -55,6 +61,8 @@ export const userSchema = z
     id: idSchema,
     displayName: z.string(),
     email: z.string(),
+    isEmailConfirmed: z.boolean(),
+    pendingEmail: z.string().nullable().describe('Replaces email once it is confirmed.'),
     createdAt: timestampSchema,
     pushOptIn: z.boolean(),
     emailOptIn: z.boolean(),
@@ -79,6 +87,25 @@ export const updateUserSchema = z
 export type UpdateUserBody = z.output<typeof updateUserSchema>
 
 export const changePasswordSchema = z
-  .object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema })
+  .object({
+    currentPassword: currentPasswordSchema,
+    newPassword: newPasswordSchema,
+    ...passwordSubmissionSchema.shape,
+  })
   .meta({ id: 'ChangePasswordBody' })
 export type ChangePasswordBody = z.output<typeof changePasswordSchema>
+
+export const changeEmailSchema = z
+  .object({ email: emailSchema, password: currentPasswordSchema })
+  .meta({ id: 'ChangeEmailBody' })
+export type ChangeEmailBody = z.output<typeof changeEmailSchema>
+
+const removeNonDigits = (text: string): string => text.replace(/\D/g, '')
+
+export const confirmEmailSchema = z
+  .object({
+    code: limitLength(z.string(), 1, 32)
+      .overwrite(removeNonDigits)
+      .describe('Only its digits count.'),
+  })
+  .meta({ id: 'ConfirmEmailBody' })

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { CURRENT_LEGAL_VERSION } from '../config/legal.js'
+import { MAX_ADDRESS_LENGTH } from '../config/limits.js'
 import {
   currentPasswordSchema,
   displayNameSchema,
@@ -9,7 +10,8 @@ import {
   newPasswordSchema,
   userSchema,
 } from './account.js'
-import { createTextSchema } from './common.js'
+import { createLineSchema, createTextSchema } from './common.js'
+import { passwordSubmissionSchema } from './submissions.js'
 
 const tokenSchema = createTextSchema(200)
 
@@ -21,6 +23,7 @@ export const registerSchema = z
     legalVersion: legalVersionSchema
       .default(CURRENT_LEGAL_VERSION)
       .describe('The version of the terms and privacy notice that the user accepted.'),
+    ...passwordSubmissionSchema.shape,
   })
   .meta({ id: 'RegisterBody' })
 export type RegisterBody = z.output<typeof registerSchema>
@@ -35,7 +38,16 @@ export const refreshSchema = z.object({ refreshToken: tokenSchema }).meta({ id: 
 export const resetRequestSchema = z.object({ email: emailSchema }).meta({ id: 'ResetRequestBody' })
 
 export const resetConfirmSchema = z
-  .object({ token: tokenSchema.toLowerCase(), password: newPasswordSchema })
+  .object({
+    token: tokenSchema.toLowerCase(),
+    password: newPasswordSchema,
+    propertyAddress: createLineSchema(MAX_ADDRESS_LENGTH)
+      .optional()
+      .describe(
+        "The first line of the address of one of the user's settlements. Required while their email is unconfirmed.",
+      ),
+    ...passwordSubmissionSchema.shape,
+  })
   .meta({ id: 'ResetConfirmBody' })
 export type ResetConfirmBody = z.output<typeof resetConfirmSchema>
 

@@ -1,5 +1,7 @@
 import { z } from 'zod'
 
+import { trimText } from '../utils/invisibleCharacters.js'
+
 export const ROLES = ['Buyer', 'Adviser', 'Lawyer', 'Agent'] as const
 export const roleSchema = z.enum(ROLES).meta({ id: 'Role' })
 export type Role = z.output<typeof roleSchema>
@@ -55,12 +57,12 @@ export const limitLength = (
 
 /** Trimmed text that keeps its line breaks. */
 export const createTextSchema = (maxLength: number, minLength = 1): z.ZodString =>
-  limitLength(z.string().trim(), minLength, maxLength)
+  limitLength(z.string().overwrite(trimText), minLength, maxLength)
 
 /** Trimmed text in which each run of white space, line breaks included, becomes one space. */
 export const createLineSchema = (maxLength: number, minLength = 1): z.ZodString =>
   limitLength(
-    z.string().overwrite((text) => text.trim().replace(/\s+/g, ' ')),
+    z.string().overwrite((text) => trimText(text).replace(/\s+/g, ' ')),
     minLength,
     maxLength,
   )

@@ -22,19 +22,19 @@ export const lockAccount = async (client: Queryable, userId: string): Promise<Us
  * Runs `callback` under the account's lock if `password` is the current one. Wrong attempts are
  * limited, so that a stolen session cannot guess the password.
  */
-export const runPasswordTransaction = (
+export const runPasswordTransaction = <Result>(
   { database, rateLimiter, userId }: UserContext,
   password: string,
-  callback: (transaction: Transaction) => Promise<void>,
-): Promise<void> =>
+  callback: (transaction: Transaction, user: UserRow) => Promise<Result>,
+): Promise<Result> =>
   rateLimiter.limitFailures({ wrongPasswordsPerUser: userId }, 'WRONG_PASSWORD', async () => {
     const { passwordHash } = await loadAccount(database.system, userId)
     if (!(await verifyPassword(passwordHash, password))) throw new ApiError('WRONG_PASSWORD')
 
-    await database.runSystemTransaction(async (transaction) => {
+    return database.runSystemTransaction(async (transaction) => {
       // The password may have been reset while it was being verified.
       const lockedUser = await lockAccount(transaction, userId)
       if (lockedUser.passwordHash !== passwordHash) throw new ApiError('WRONG_PASSWORD')
-      await callback(transaction)
+      return callback(transaction, lockedUser)
     })
   })

@@ -55,6 +55,32 @@ export const mail = {
   openLabel: 'Open: %{headline}',
   codeLabel: 'Or paste this code into the app:',
   unsubscribe: 'Stop these emails',
+  confirmation: {
+    subject: 'Confirm your email for Keyday',
+    heading: 'Confirm your email',
+    introduction:
+      'This makes sure that deadline alerts and password resets reach you. Open this link on your phone within %{hours} hours.',
+    button: 'Confirm my email',
+    codeLabel: 'Or enter this code in the app:',
+    footnote:
+      'If you don’t use Keyday, someone mistyped their address, and you can ignore this email. Never give this code to anyone.',
+  },
+  emailChangeRequested: {
+    subject: 'Your Keyday email is being changed',
+    heading: 'Your email is being changed',
+    introduction:
+      'Your password was used to move your Keyday account to another email address. This one stays in use until the new one is confirmed.',
+    footnote:
+      'If this wasn’t you, change or reset your password in the app now. That cancels the change and signs out other phones.',
+  },
+  emailChanged: {
+    subject: 'This address was removed from a Keyday account',
+    heading: 'This address was removed',
+    introduction:
+      'The Keyday account that used this address now has another one. This address can no longer sign in, reset the password or get alerts.',
+    footnote:
+      'If the account is yours and you didn’t do this, tell the others in your settlements now, and write to the contact in the app’s privacy notice.',
+  },
   reset: {
     subject: 'Reset your Keyday password',
     heading: 'Reset your password',

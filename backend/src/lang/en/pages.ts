@@ -1,4 +1,4 @@
-import type { AppLink } from '../../links/links.js'
+import type { AppLink } from '../../schemas/appLinks.js'
 
 interface PageText {
   heading: string
@@ -27,6 +27,10 @@ export const pages = {
     join: {
       heading: 'You’re invited to a settlement',
       body: 'Keyday keeps a home purchase’s deadlines, tasks and documents in one place. Sign in or create an account in the app, and your invite code is filled in.',
+    },
+    'confirm-email': {
+      heading: 'Confirm your email in the app',
+      body: 'Open Keyday on the phone where you’re signed in. You can also type the code from the email there.',
     },
     'reset-password': {
       heading: 'Choose a new password',

@@ -9,6 +9,8 @@ export const buildUser = (overrides: Partial<User> = {}): User => ({
   id: createId(),
   displayName: 'Erin Byrne',
   email: 'erin@keyday.test',
+  isEmailConfirmed: true,
+  pendingEmail: null,
   createdAt: CREATED_AT,
   pushOptIn: false,
   emailOptIn: true,

@@ -3,13 +3,13 @@ import { createSession, findSession, issueAccessToken } from '../sessions'
 import { HttpError, type Handlers } from '../types'
 import { toSinglePage } from './lookups'
 
-/** Every password and reset token is accepted. */
+/** Every password, code and reset token is accepted. */
 export const accountHandlers = {
   checkHealth: () => ({ status: 'ok' }),
   checkJobHealth: () => ({ status: 'ok' }),
 
   registerUser: ({ body: { email, displayName } }, { records }) => {
-    const user = buildUser({ email, displayName })
+    const user = buildUser({ email, displayName, isEmailConfirmed: false })
     records.users.push(user)
     return createSession(records, user.id)
   },
@@ -27,6 +27,14 @@ export const accountHandlers = {
   requestPasswordReset: () => {},
   confirmPasswordReset: () => {},
   changePassword: () => {},
+  changeEmail: ({ body }, { getUser }) => Object.assign(getUser(), { pendingEmail: body.email }),
+  cancelEmailChange: (_request, { getUser }) => Object.assign(getUser(), { pendingEmail: null }),
+  resendEmailConfirmation: () => {},
+  confirmEmail: (_request, { getUser }) => {
+    const user = getUser()
+    const email = user.pendingEmail ?? user.email
+    return Object.assign(user, { email, isEmailConfirmed: true, pendingEmail: null })
+  },
 
   getUser: (_request, { getUser }) => getUser(),
   updateUser: ({ body }, { getUser }) => {

@@ -8,6 +8,8 @@ import { toSearchText } from '@/utils/search'
 /** The saved session has no version, so `user` can be current: put new fields before the spread. */
 export const migrateUser = (user: version1.User): api.User => ({
   acceptedLegalVersion: null,
+  isEmailConfirmed: true,
+  pendingEmail: null,
   ...user,
 })
 
