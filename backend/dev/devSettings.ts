@@ -3,7 +3,13 @@ import { z } from 'zod'
 import { serverSettingsSchema } from '../src/config/env.js'
 
 export const devSettingsSchema = serverSettingsSchema
-  .pick({ DATABASE_URL: true, DATABASE_POOL_SIZE: true, PORT: true })
+  .pick({
+    DATABASE_URL: true,
+    DATABASE_POOL_SIZE: true,
+    PORT: true,
+    APP_STORE_URL: true,
+    PLAY_STORE_URL: true,
+  })
   .extend({ STORAGE_DIRECTORY: z.string().default('.storage') })
 
 /** Public values, fixed so that sessions and files survive a restart. */

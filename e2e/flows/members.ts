@@ -6,14 +6,19 @@ import type { Role } from '@/types/api'
 
 import { getVisibleText, pressButtons } from '../support'
 
-/** Starts on Sign in, and ends on the empty Settlements list. */
-export const submitRegistration = async (page: Page, displayName: string): Promise<void> => {
+/** Starts on Sign in. */
+export const fillRegistration = async (page: Page, displayName: string): Promise<void> => {
   await pressButtons(page, 'Create an account')
   await page.getByRole('textbox', { name: 'Your name' }).fill(displayName)
   await page.getByRole('textbox', { name: 'Email' }).fill(`${randomUUID()}@example.com`)
   await page.getByRole('textbox', { name: 'Password' }).fill(randomUUID())
   await page.getByRole('checkbox', { name: 'I accept the terms' }).click()
   await page.getByRole('checkbox', { name: 'I’ve read the privacy notice' }).click()
+}
+
+/** Starts on Sign in, and ends on the empty Settlements list. */
+export const submitRegistration = async (page: Page, displayName: string): Promise<void> => {
+  await fillRegistration(page, displayName)
   await pressButtons(page, 'Create account')
   await expect(page.getByRole('heading', { name: 'No settlements yet' })).toBeVisible()
 }

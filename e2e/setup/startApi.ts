@@ -57,6 +57,8 @@ export const startApi = async (storageDirectory: string): Promise<RunningServer>
       DATABASE_URL: database.url,
       PORT: String(port),
       STORAGE_DIRECTORY: storageDirectory,
+      APP_STORE_URL: 'https://app-store.example/keyday',
+      PLAY_STORE_URL: 'https://play-store.example/keyday',
     },
     stdio: ['ignore', 'ignore', 'inherit'],
   })

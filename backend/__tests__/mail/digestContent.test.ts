@@ -22,7 +22,7 @@ describe('a digest of every kind', () => {
     const { buyer, adviser, lawyer, agent, settlement } = team
     const dueAt = getTimeInHours(8)
     const task = await createTask(lawyer, settlement, { assigneeId: adviser.id, dueAt })
-    await requestDocument(lawyer, settlement, adviser)
+    await requestDocument(lawyer, settlement, adviser, { dueAt: getTimeInHours(200) })
     await uploadDocument(buyer, settlement)
     await completeStages(buyer, settlement, 1)
     await openQuery(buyer, settlement)

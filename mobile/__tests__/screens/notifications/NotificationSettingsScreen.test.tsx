@@ -20,7 +20,7 @@ const toggleSwitch = async (title: string) => userEvent.press(await findSwitch(t
 
 it.each([
   ['Stage changes', { notifPrefs: { StageChange: false } }],
-  ['Deadlines and requests', { emailOptIn: false }],
+  ['Deadlines and updates', { emailOptIn: false }],
   ['Phone alerts', { pushOptIn: true }],
 ])('saves the %s switch', async (title, expectedBody) => {
   const { server } = await renderSettings()
