@@ -7,7 +7,7 @@ import {
   withdrawConsent,
 } from '../models/consents.js'
 import { publishLiveMessage } from '../models/events.js'
-import { publishRename } from '../models/renames.js'
+import { publishRename, saveUserNamesakes } from '../models/renames.js'
 import { saveUserSettings } from '../models/users.js'
 import type { UpdateUserBody, User } from '../schemas/account.js'
 import { createSinglePage, type Page } from '../schemas/pagination.js'
@@ -37,7 +37,10 @@ export const updateUser = (
     }
 
     await publishLiveMessage(transaction, [userId], { type: 'AccountChanged' })
-    if (after.displayName !== before.displayName) await publishRename(transaction, userId)
+    if (after.displayName !== before.displayName) {
+      await saveUserNamesakes(transaction, userId)
+      await publishRename(transaction, userId)
+    }
     return after
   })
 

@@ -28,7 +28,11 @@ const describeOutcome = (access: Access): DeletionPreview['settlements'][number]
   const successor = findSuccessor(access)
   if (!successor) return { id, address, outcome: 'Deleted', newOwner: null }
 
-  const newOwner = presentPerson(successor.userId, successor.displayName)
+  const newOwner = presentPerson(
+    successor.userId,
+    successor.displayName,
+    access.settlement.namesakeIds,
+  )
   return { id, address, outcome: 'Transferred', newOwner }
 }
 

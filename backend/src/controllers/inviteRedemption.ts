@@ -2,6 +2,7 @@ import type { UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
 import { findInvite, markInviteUsed, type InviteRow } from '../models/invites.js'
 import { findLastBuyer, insertMembership, selectMembers } from '../models/memberships.js'
+import { saveSettlementNamesakes } from '../models/renames.js'
 import { findSettlement, lockSettlement, type SettlementRow } from '../models/settlements.js'
 import { presentPerson } from '../presenters/people.js'
 import { assertRoleAvailable, isApprovedInvite, requireOpenInvite } from '../rules/invites.js'
@@ -49,7 +50,7 @@ const requireRedeemableInvite = async (
 export const previewInvite = (context: UserContext, code: string): Promise<InvitePreview> =>
   runCodeTransaction(context, async (transaction) => {
     const { invite, settlement } = await requireRedeemableInvite(context, transaction, code)
-    const inviter = presentPerson(invite.createdBy, invite.creatorName)
+    const inviter = presentPerson(invite.createdBy, invite.creatorName, [])
     return { ...invite, address: settlement.address, inviter }
   })
 
@@ -84,6 +85,7 @@ export const joinSettlement = (
       invitedBy: invite.createdBy,
       isApproved,
     })
+    await saveSettlementNamesakes(transaction, settlementId)
 
     return writeSettlementInTransaction(context, transaction, ref, async (scope) => {
       await assertSettlementLimit(scope)

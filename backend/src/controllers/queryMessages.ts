@@ -18,12 +18,12 @@ export const listQueryMessages = (
   queryId: string,
   pageQuery: SequencePageQuery,
 ): Promise<Page<QueryMessage>> =>
-  readSettlement(context, { kind: 'Query', id: queryId }, async ({ transaction }) =>
+  readSettlement(context, { kind: 'Query', id: queryId }, async ({ transaction, settlement }) =>
     createPage(
       await selectMessages(transaction, queryId, pageQuery),
       pageQuery.limit,
       ({ sequenceId }) => sequenceId,
-      presentMessage,
+      (message) => presentMessage(message, settlement.namesakeIds),
     ),
   )
 
@@ -35,7 +35,7 @@ export const createQueryMessage = (
   writeSettlement(context, { kind: 'Query', id: queryId }, async (scope) => {
     const { transaction, userId: authorId, now: createdAt } = scope
     const existingMessage = await findMessage(transaction, queryId, id)
-    if (existingMessage) return presentMessage(existingMessage)
+    if (existingMessage) return presentMessage(existingMessage, scope.settlement.namesakeIds)
 
     const query = requireRecord(await findPropertyQuery(transaction, queryId))
     assertWritePermitted(scope, getQueryPermissions(scope, query).canReply)
@@ -43,5 +43,5 @@ export const createQueryMessage = (
     const message = await insertMessage(transaction, { id, queryId, authorId, body, createdAt })
     await assertMessageLimit(scope, queryId)
     await recordQueryEvent(scope, query, 'QueryReplied')
-    return presentMessage(message)
+    return presentMessage(message, scope.settlement.namesakeIds)
   })

@@ -20,12 +20,14 @@ export interface DeadlineRow {
   taskKind: TaskKind | null
   assigneeId: string | null
   assigneeName: string | null
+  namesakeIds: string[]
   stageKey: StageKey | null
 }
 
 export const DEADLINE_COLUMNS = `deadlines.id AS deadline_id, deadlines.kind,
   deadlines.settlement_id, deadlines.address AS settlement_address, deadlines.due_at, due_date,
-  task_title, task_kind, assignee_id, get_display_name(assignee_id) AS assignee_name, stage_key`
+  task_title, task_kind, assignee_id, get_display_name(assignee_id) AS assignee_name, stage_key,
+  (SELECT namesake_ids FROM settlements WHERE id = deadlines.settlement_id)`
 
 export const selectDeadlines = (
   client: Queryable,

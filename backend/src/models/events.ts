@@ -38,6 +38,7 @@ export interface EventRow {
   actorName: string | null
   subjectId: string | null
   subjectName: string | null
+  namesakeIds: string[]
   details: EventDetails
   threshold: Threshold | null
   dueAt: Date | null
@@ -59,7 +60,9 @@ export interface NewEvent {
 export const EVENT_COLUMNS = `events.id, events.settlement_id, events.kind AS ref_kind,
   events.ref_id, type, actor_id, get_display_name(actor_id) AS actor_name,
   subject_id, get_display_name(subject_id) AS subject_name,
-  details, threshold, events.due_at, events.created_at`
+  details, threshold, events.due_at, events.created_at,
+  coalesce((SELECT namesake_ids FROM settlements WHERE id = events.settlement_id), '{}')
+    AS namesake_ids`
 
 /**
  * Inserts the event, and a notification for each recipient who can see its record. A trigger
@@ -109,7 +112,7 @@ export const selectUserEvents = createExportSelect<EventRow>(
    WHERE actor_id = $1 AND settlement_id = ANY ($2)`,
 )
 
-/** For users who can no longer see a record, and whom its events therefore do not reach. */
+/** For a change that has no event, or whose event `userIds` cannot see. */
 export const publishLiveMessage = async (
   client: Queryable,
   userIds: string[],

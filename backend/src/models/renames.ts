@@ -1,5 +1,25 @@
 import type { Queryable } from '../database/queryable.js'
 
+/** Every settlement that shows the name of user `$1`. Each half uses a partial index. */
+const USER_SETTLEMENT_IDS = `SELECT settlement_id FROM memberships WHERE user_id = $1 AND active
+  UNION ALL
+  SELECT settlement_id FROM memberships WHERE user_id = $1 AND NOT active`
+
+const getNamesakeUpdateSql = (idsSql: string): string =>
+  `UPDATE settlements SET namesake_ids = get_namesake_ids(id)
+   WHERE id = ANY (${idsSql}) AND namesake_ids <> get_namesake_ids(id)`
+
+export const saveSettlementNamesakes = async (
+  client: Queryable,
+  settlementId: string,
+): Promise<void> => {
+  await client.execute(getNamesakeUpdateSql('$1'), [[settlementId]])
+}
+
+export const saveUserNamesakes = async (client: Queryable, userId: string): Promise<void> => {
+  await client.execute(getNamesakeUpdateSql(`ARRAY(${USER_SETTLEMENT_IDS})`), [userId])
+}
+
 /** Tells the members of each settlement that shows the user's name to refetch it. */
 export const publishRename = async (client: Queryable, userId: string): Promise<void> => {
   await client.execute(
@@ -8,11 +28,7 @@ export const publishRename = async (client: Queryable, userId: string): Promise<
        'refKind', 'Member', 'refId', settlement_id
      ))
      FROM memberships
-     WHERE active AND settlement_id IN (
-       SELECT settlement_id FROM memberships WHERE user_id = $1 AND active
-       UNION ALL
-       SELECT settlement_id FROM memberships WHERE user_id = $1 AND NOT active
-     )
+     WHERE active AND settlement_id IN (${USER_SETTLEMENT_IDS})
      GROUP BY settlement_id`,
     [userId],
   )

@@ -18,6 +18,8 @@ export interface SettlementRow {
   cancellationReason: string | null
   createdAt: Date
   closedAt: Date | null
+  /** The present and former members who share their first name with another. */
+  namesakeIds: string[]
 }
 
 /** A settlement, or a record that belongs to one. */
@@ -38,7 +40,7 @@ export const SETTLEMENT_ID_SQL: Record<RecordRef['kind'], string> = {
 /** pg returns a bigint as a string, and every accepted price is exact as a float8. */
 export const SETTLEMENT_COLUMNS = `settlements.id, settlements.owner_id, settlements.address,
   price::float8, currency, target_date, time_zone, holiday_region, settlements.status, progress,
-  cancellation_reason, settlements.created_at, closed_at`
+  cancellation_reason, settlements.created_at, closed_at, namesake_ids`
 
 const INVALID_PARAMETER_VALUE = '22023'
 
@@ -70,7 +72,10 @@ export const lockSettlement = (
 /** Returns false if the id exists. */
 export const insertSettlement = async (
   client: Queryable,
-  settlement: Omit<SettlementRow, 'status' | 'progress' | 'cancellationReason' | 'closedAt'>,
+  settlement: Omit<
+    SettlementRow,
+    'status' | 'progress' | 'cancellationReason' | 'closedAt' | 'namesakeIds'
+  >,
 ): Promise<boolean> => {
   const rowCount = await client.execute(
     `INSERT INTO settlements (

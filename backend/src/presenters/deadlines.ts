@@ -25,5 +25,7 @@ export const presentDeadline = (
   taskKind: deadline.taskKind,
   title: getDeadlineTitle(deadline),
   stageOrder: deadline.stageKey && STAGE_KEYS.indexOf(deadline.stageKey) + 1,
-  assignee: deadline.assigneeId ? presentPerson(deadline.assigneeId, deadline.assigneeName) : null,
+  assignee: deadline.assigneeId
+    ? presentPerson(deadline.assigneeId, deadline.assigneeName, deadline.namesakeIds)
+    : null,
 })

@@ -22,10 +22,14 @@ export const presentDocumentDetail = (
   ...presentDocument(access, document),
   versions: versions.map((version) => ({
     ...version,
-    uploader: presentPerson(version.uploaderId, version.uploaderName),
+    uploader: presentPerson(
+      version.uploaderId,
+      version.uploaderName,
+      access.settlement.namesakeIds,
+    ),
   })),
   reviews: reviews.map((review) => ({
     ...review,
-    reviewer: presentPerson(review.reviewerId, review.reviewerName),
+    reviewer: presentPerson(review.reviewerId, review.reviewerName, access.settlement.namesakeIds),
   })),
 })

@@ -33,9 +33,12 @@ const getHeadlineKey = (event: EventRow, viewerId: string): TranslationKey => {
     : getSummaryKey(event)
 }
 
-const getActorName = ({ actorId, actorName }: EventRow, viewerId: string): string | null => {
+const getActorName = (
+  { actorId, actorName, namesakeIds }: EventRow,
+  viewerId: string,
+): string | null => {
   if (actorId === viewerId) return translate('labels.youAsActor')
-  return actorId && presentPerson(actorId, actorName).shortName
+  return actorId && presentPerson(actorId, actorName, namesakeIds).shortName
 }
 
 const getSubjectName = (event: EventRow, viewerId: string): string | null => {
@@ -47,7 +50,7 @@ const getSubjectName = (event: EventRow, viewerId: string): string | null => {
     return translate(subjectId === viewerId ? 'labels.yourself' : 'labels.themselves')
   }
   if (subjectId === viewerId) return translate('labels.youAsSubject')
-  return presentPerson(subjectId, subjectName).shortName
+  return presentPerson(subjectId, subjectName, event.namesakeIds).shortName
 }
 
 const getTitle = ({ type, details }: EventRow): string | null => {
@@ -73,7 +76,7 @@ const describeEvent = (
     threshold: event.threshold,
     dueAt: event.dueAt,
     createdAt: event.createdAt,
-    actor: event.actorId ? presentPerson(event.actorId, event.actorName) : null,
+    actor: event.actorId ? presentPerson(event.actorId, event.actorName, event.namesakeIds) : null,
     summary: translate(summaryKey, {
       actor: getActorName(event, viewerId),
       subject: getSubjectName(event, viewerId),

@@ -10,10 +10,19 @@ const getShortName = (displayName: string): string => {
   return isGivenName ? firstWord : displayName
 }
 
-/** `displayName` is null for a deleted account. */
-export const presentPerson = (id: string, displayName: string | null): Person => {
-  if (displayName !== null) return { id, displayName, shortName: getShortName(displayName) }
-
-  const label = translate('labels.formerMember')
-  return { id, displayName: label, shortName: label }
+/** `displayName` is null for a deleted account. Those in `namesakeIds` go by their full name. */
+export const presentPerson = (
+  id: string,
+  displayName: string | null,
+  namesakeIds: string[],
+): Person => {
+  if (displayName === null) {
+    const label = translate('labels.formerMember')
+    return { id, displayName: label, shortName: label }
+  }
+  return {
+    id,
+    displayName,
+    shortName: namesakeIds.includes(id) ? displayName : getShortName(displayName),
+  }
 }

@@ -14,7 +14,7 @@ export const presentSettlement = (access: Access, stages: StageRow[]): Settlemen
   stages: stages.map((stage) => presentStage(access, stage)),
   members: access.members.map((member) => ({
     ...member,
-    ...presentPerson(member.userId, member.displayName),
+    ...presentPerson(member.userId, member.displayName, access.settlement.namesakeIds),
   })),
   permissions: getSettlementPermissions(access),
 })

@@ -31,7 +31,12 @@ export const describePendingStage = (access: Access, stage: StageRow): string =>
   const names = editorIds
     .filter((editorId) => editorId !== access.userId)
     .map(
-      (editorId) => presentPerson(editorId, requireMember(access, editorId).displayName).shortName,
+      (editorId) =>
+        presentPerson(
+          editorId,
+          requireMember(access, editorId).displayName,
+          access.settlement.namesakeIds,
+        ).shortName,
     )
   if (editorIds.includes(access.userId)) names.unshift(translate('labels.youAsActor'))
 

@@ -7,6 +7,7 @@ import { presentPerson } from './people.js'
 
 export const presentTaskData = (
   task: TaskRow,
+  namesakeIds: string[],
 ): Omit<Task, 'lastWorkingDayAlertAt' | 'permissions'> => ({
   id: task.id,
   settlementId: task.settlementId,
@@ -20,12 +21,12 @@ export const presentTaskData = (
   linkedDocType: task.linkedDocType,
   visibleRoles: task.visibleRoles,
   createdAt: task.createdAt,
-  assignee: presentPerson(task.assigneeId, task.assigneeName),
-  creator: presentPerson(task.creatorId, task.creatorName),
+  assignee: presentPerson(task.assigneeId, task.assigneeName, namesakeIds),
+  creator: presentPerson(task.creatorId, task.creatorName, namesakeIds),
 })
 
 export const presentTask = (access: Access, task: TaskRow): Task =>
-  Object.assign(presentTaskData(task), {
+  Object.assign(presentTaskData(task, access.settlement.namesakeIds), {
     lastWorkingDayAlertAt: getLastWorkingDayAlertTime(task.dueAt, access.settlement),
     documentId: task.documentId ?? undefined,
     permissions: getTaskPermissions(access, task),

@@ -8,7 +8,7 @@ import type { SettlementScope } from './settlementScope.js'
 
 /** Throws EDIT_CONFLICT, naming who last changed each of `conflictingFields`, unless it is empty. */
 export const assertNoConflict = async (
-  { transaction }: SettlementScope,
+  { transaction, settlement }: SettlementScope,
   currentRecord: Task | Stage,
   conflictingFields: EditableField[],
 ): Promise<void> => {
@@ -17,7 +17,9 @@ export const assertNoConflict = async (
   const conflicts: FieldConflict[] = []
   for (const field of conflictingFields) {
     const editor = await findFieldEditor(transaction, currentRecord.id, field)
-    const changedBy = editor ? presentPerson(editor.id, editor.displayName) : null
+    const changedBy = editor
+      ? presentPerson(editor.id, editor.displayName, settlement.namesakeIds)
+      : null
     conflicts.push({ field, changedBy })
   }
   throw new ApiError('EDIT_CONFLICT', { currentRecord, conflicts })

@@ -12,20 +12,11 @@ interface AssigneeTilesProps extends SelectionProps<string> {
   members: readonly Member[]
 }
 
-/** Lists the user first. Members who share a first name are shown by full name. */
+/** Lists the user first. */
 export const AssigneeTiles = ({ members, ...selectionProps }: AssigneeTilesProps): ReactElement => {
   const user = useUser()
   const isUser = ({ userId }: Member): boolean => userId === user.id
   const otherMembers = members.filter((member) => !isUser(member))
-
-  const getLabel = (member: Member): string => {
-    if (isUser(member)) return translate('common.you')
-    const sameNameCount = otherMembers.filter(
-      ({ shortName }) => shortName === member.shortName,
-    ).length
-
-    return sameNameCount > 1 ? member.displayName : member.shortName
-  }
 
   return (
     <Section title={translate('tasks.form.assignTo')}>
@@ -34,7 +25,7 @@ export const AssigneeTiles = ({ members, ...selectionProps }: AssigneeTilesProps
         label={translate('tasks.form.assignTo')}
         options={[...members.filter(isUser), ...otherMembers].map((member) => ({
           value: member.userId,
-          label: getLabel(member),
+          label: isUser(member) ? translate('common.you') : member.shortName,
           leading: <Avatar name={member.displayName} role={member.role} />,
         }))}
       />
