@@ -52,12 +52,18 @@ const startSession = async <Body extends LoginBody>(path: string, body: Body): P
 }
 
 /** Registers under a unique email, so that concurrent tests share no data. */
-export const registerAccount = (displayName: string): Promise<Account> =>
+export const registerUnconfirmedAccount = (displayName: string): Promise<Account> =>
   startSession('/auth/register', {
     displayName,
     email: `member-${randomBytes(4).toString('hex')}@example.com`,
     password: randomUUID(),
   })
+
+export const registerAccount = async (displayName: string): Promise<Account> => {
+  const account = await registerUnconfirmedAccount(displayName)
+  await sendRequest(null, 'POST', `/dev/inbox/skip-confirmation/${account.id}`)
+  return { ...account, isEmailConfirmed: true }
+}
 
 export const logInAccount = ({ email, password }: LoginBody): Promise<Account> =>
   startSession('/auth/login', { email, password })

@@ -6,6 +6,7 @@ import { createApp } from '../../src/app.js'
 import type { Dependencies } from '../../src/context.js'
 import { dispatchDueAlerts } from '../../src/jobs/dispatchDueAlerts.js'
 import type { Session } from '../../src/schemas/auth.js'
+import { skipEmailConfirmation } from '../skipEmailConfirmation.js'
 
 const MINUTES_PER_REQUEST = 2
 
@@ -28,8 +29,11 @@ export class SeedClient {
     }
   }
 
-  registerUser(login: object): Promise<Session> {
-    return this.readBody(supertest(this.app).post('/auth/register').send(login))
+  async registerUser(login: object): Promise<Session> {
+    const request = supertest(this.app).post('/auth/register').send(login)
+    const session = await this.readBody<Session>(request)
+    await skipEmailConfirmation(this.dependencies.database, session.user.id)
+    return session
   }
 
   async post<Result>(user: Session, path: string, body: object = {}): Promise<Result> {
