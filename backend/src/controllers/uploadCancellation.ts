@@ -89,7 +89,9 @@ export const cancelUpload = async (
   const ref = { kind: 'Settlement', id: settlementId } as const
   const removedVersion = await writeSettlement(context, ref, async (scope) => {
     const { transaction, userId, now } = scope
-    await markUploadCancelled(transaction, { userId, uploadId }, now)
+    await transaction.bypassRowSecurity(() =>
+      markUploadCancelled(transaction, { userId, uploadId }, now),
+    )
 
     const upload = await findUploadedVersion(transaction, { settlementId, userId, uploadId })
     if (upload) await removeVersion(scope, upload)
