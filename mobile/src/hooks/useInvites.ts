@@ -8,6 +8,7 @@ import {
   type ServerMutation,
 } from '@/hooks/useServerMutation'
 import { useSettlementMutation, type SettlementCallbacks } from '@/hooks/useSettlementMutations'
+import { useSubmission } from '@/hooks/useSubmission'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { updateCachedRows } from '@/offline/cache/rows'
 import { savedQueries } from '@/offline/cache/savedQueries'
@@ -38,9 +39,12 @@ export const useCreateInvite = (
 ): ServerMutation<Role> => {
   const http = useHttp()
   const writeInvites = useInvitesWriter(settlementId)
+  const sendSubmission = useSubmission()
 
   return useServerMutation(async (role) => {
-    const invite = await createInvite(http, { settlementId, role })
+    const invite = await sendSubmission(role, (submission) =>
+      createInvite(http, { settlementId, role, ...submission }),
+    )
     writeInvites((invites) => [invite, ...invites.filter(({ code }) => code !== invite.code)])
     return invite
   }, callbacks)
@@ -71,4 +75,10 @@ export const usePreviewInvite = (
 /** `submit` takes the code. */
 export const useJoinSettlement = (
   callbacks?: SettlementCallbacks<string>,
-): ServerMutation<string> => useSettlementMutation(joinSettlement, callbacks)
+): ServerMutation<string> => {
+  const sendSubmission = useSubmission()
+  return useSettlementMutation(
+    (http, code) => sendSubmission(code, ({ id }) => joinSettlement(http, code, id)),
+    callbacks,
+  )
+}

@@ -8,12 +8,12 @@ import {
   type PagedQueryState,
   type QueryState,
 } from '@/hooks/queryState'
-import { useRecordIdFactory } from '@/hooks/useRecordIdFactory'
 import {
   useServerMutation,
   type MutationCallbacks,
   type ServerMutation,
 } from '@/hooks/useServerMutation'
+import { useSubmission } from '@/hooks/useSubmission'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { findCachedRow, listUniqueRows } from '@/offline/cache/rows'
 import { savedQueries } from '@/offline/cache/savedQueries'
@@ -93,9 +93,10 @@ const usePropertyQueryMutation = <Variables>(
 export const useCreatePropertyQuery = (
   callbacks?: MutationCallbacks<CreatePropertyQueryBody, PropertyQuery>,
 ): ServerMutation<CreatePropertyQueryBody> => {
-  const getRecordId = useRecordIdFactory()
+  const sendSubmission = useSubmission()
   return usePropertyQueryMutation(
-    (http, body) => createPropertyQuery(http, { id: getRecordId(body), ...body }),
+    (http, body) =>
+      sendSubmission(body, (submission) => createPropertyQuery(http, { ...body, ...submission })),
     callbacks,
   )
 }

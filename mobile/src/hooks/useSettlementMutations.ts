@@ -2,12 +2,12 @@ import { useQueryClient } from '@tanstack/react-query'
 import type { AxiosInstance } from 'axios'
 
 import { useHttp, useSyncEngine } from '@/context/SessionContext'
-import { useRecordIdFactory } from '@/hooks/useRecordIdFactory'
 import {
   useServerMutation,
   type MutationCallbacks,
   type ServerMutation,
 } from '@/hooks/useServerMutation'
+import { useSubmission } from '@/hooks/useSubmission'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import {
   cancelSettlement,
@@ -47,9 +47,10 @@ export const useSettlementMutation = <Variables>(
 export const useCreateSettlement = (
   callbacks?: SettlementCallbacks<CreateSettlementBody>,
 ): ServerMutation<CreateSettlementBody> => {
-  const getRecordId = useRecordIdFactory()
+  const sendSubmission = useSubmission()
   return useSettlementMutation(
-    (http, body) => createSettlement(http, { id: getRecordId(body), ...body }),
+    (http, body) =>
+      sendSubmission(body, (submission) => createSettlement(http, { ...body, ...submission })),
     callbacks,
   )
 }

@@ -17,5 +17,13 @@ export const previewInvite = (http: AxiosInstance, code: string): Promise<Invite
 export const cancelInvite = (http: AxiosInstance, code: string): Promise<void> =>
   readBody(http.delete(getInvitePath(code)))
 
-export const joinSettlement = (http: AxiosInstance, code: string): Promise<Settlement> =>
-  readBody(http.post(`${getInvitePath(code)}/join`))
+export const joinSettlement = (
+  http: AxiosInstance,
+  code: string,
+  idempotencyKey: string,
+): Promise<Settlement> =>
+  readBody(
+    http.post(`${getInvitePath(code)}/join`, undefined, {
+      headers: { 'Idempotency-Key': idempotencyKey },
+    }),
+  )
