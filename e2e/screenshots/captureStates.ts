@@ -24,6 +24,7 @@ export const captureUnloadedStates = async (
   name: string,
   url: RegExp,
   openScreen: () => Promise<void>,
+  offlineText = 'Not saved on this phone yet',
 ) => {
   let failRequests = () => {}
   const failure = new Promise<void>((resolve) => (failRequests = resolve))
@@ -36,5 +37,5 @@ export const captureUnloadedStates = async (
 
   await page.context().setOffline(true)
   await page.getByRole('button', { name: 'Retry' }).click()
-  await captureWithText(page, 'Not saved on this phone yet', `${name}-never-loaded`)
+  await captureWithText(page, offlineText, `${name}-never-loaded`)
 }

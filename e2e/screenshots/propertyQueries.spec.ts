@@ -72,7 +72,7 @@ test('thread that is long, unloaded or read-only', async ({ openApp }) => {
 
   await page.context().setOffline(true)
   await pressButtons(page, 'Back', 'Boundary survey')
-  await captureWithText(page, 'Not saved on this phone yet', 'query-thread-never-loaded')
+  await captureWithText(page, 'Any earlier messages will load', 'query-thread-never-loaded')
 
   await page.context().setOffline(false)
   await captureWithText(page, 'Priya · Lawyer', 'query-thread-long')

@@ -81,7 +81,7 @@ test('settlement not loaded', async ({ openApp }) => {
   await page.context().setOffline(true)
   await pressButtons(page, 'Back')
   await openFirstSettlement(page)
-  await captureWithText(page, 'Not saved on this phone yet', 'settlement-home-never-loaded')
+  await captureWithText(page, 'Only part of this is saved', 'settlement-home-never-loaded')
 
   await page.route(SETTLEMENT_URL, () => {})
   await page.context().setOffline(false)

@@ -64,8 +64,12 @@ test('stage detail before it loads', async ({ openApp }) => {
   const page = await openApp(purchase.buyer)
   await page.getByRole('tab', { name: /^My deadlines/ }).click()
 
-  await captureUnloadedStates(page, 'stage-detail', SETTLEMENT_URL, () =>
-    pressButtons(page, 'Pre-approval'),
+  await captureUnloadedStates(
+    page,
+    'stage-detail',
+    SETTLEMENT_URL,
+    () => pressButtons(page, 'Pre-approval'),
+    'Only part of this is saved',
   )
 })
 

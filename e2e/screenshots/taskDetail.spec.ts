@@ -63,8 +63,12 @@ test('task detail before it loads', async ({ openApp }) => {
   const page = await openApp(buyer)
   await page.getByRole('tab', { name: /^My deadlines/ }).click()
 
-  await captureUnloadedStates(page, 'task-detail', /\/tasks\//, () =>
-    pressButtons(page, 'Arrange home insurance'),
+  await captureUnloadedStates(
+    page,
+    'task-detail',
+    /\/tasks\//,
+    () => pressButtons(page, 'Arrange home insurance'),
+    'Only part of this is saved',
   )
 })
 

@@ -7,8 +7,9 @@ import { toPagedQueryState, type PagedQueryState } from '@/hooks/queryState'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useServerMutation, type ServerMutation } from '@/hooks/useServerMutation'
 import { useStore } from '@/hooks/useStore'
+import { compareNewestFirst } from '@/offline/cache/copies/feedCopies'
 import { queryKeys } from '@/offline/cache/queryKeys'
-import { listUniqueRows } from '@/offline/cache/rows'
+import { listUniqueRows, upsertRows } from '@/offline/cache/rows'
 import { savedQueries } from '@/offline/cache/savedQueries'
 import { MAX_PAGE_SIZE } from '@/services/http/requests'
 import { getUnreadCount, markNotificationsRead } from '@/services/notificationService'
@@ -35,6 +36,14 @@ export const useNotifications = ({
       select: listUniqueRows<Notification>,
     }),
   )
+}
+
+/** Joins All with the unread list, which is always saved and can reach further back. */
+export const useLoadedNotifications = (): Notification[] => {
+  const { data: allRows = [] } = useNotifications()
+  const { data: unreadRows = [] } = useNotifications({ isUnread: true })
+
+  return upsertRows(allRows, unreadRows).sort(compareNewestFirst)
 }
 
 /** Returns 0 until the count has loaded. */

@@ -23,6 +23,15 @@ export const sync = {
     title: 'You’re offline',
     reason: 'You can do this when you’re back online.',
   },
+  partialData: {
+    title: 'Only part of this is saved on this phone',
+    body: 'The rest will load as soon as you’re back online.',
+    currentStage: 'Current stage',
+    assignee: 'Responsible',
+    deadlines: 'Deadlines',
+    notifications: 'Notifications',
+    earlierMessages: 'Any earlier messages will load when you’re back online.',
+  },
   accessEnded: {
     title: 'You no longer have access to this settlement',
     leftTitle: 'You left this settlement',

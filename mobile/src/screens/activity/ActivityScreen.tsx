@@ -9,10 +9,10 @@ import { EmptyState } from '@/components/states/EmptyState'
 import { QueryFallback } from '@/components/sync/QueryFallback'
 import { useNow } from '@/context/ClockContext'
 import { useActivity } from '@/hooks/useActivity'
+import { useOfflineRows } from '@/hooks/useOfflineRows'
 import { translate } from '@/lang/i18n'
 import type { SettlementTabProps } from '@/navigation/types'
 import { ActivityRow } from '@/screens/activity/ActivityRow'
-import { fillFromSavedRows } from '@/screens/activity/fillFromSavedRows'
 import type { RecordKind } from '@/types/api'
 import { groupByDay } from '@/utils/daySections'
 import { listKeys } from '@/utils/listKeys'
@@ -32,10 +32,9 @@ export const ActivityScreen = ({ route }: SettlementTabProps<'Activity'>): React
   const now = useNow()
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('All')
   const kind = filter === 'All' ? undefined : filter
-  const activity = fillFromSavedRows(
-    useActivity(settlementId, { kind }),
-    useActivity(settlementId).data?.filter((event) => event.kind === kind),
-  )
+  const query = useActivity(settlementId, { kind })
+  const matchingRows = useActivity(settlementId).data?.filter((event) => event.kind === kind)
+  const activity = useOfflineRows(query, query.data ?? matchingRows)
   const events = activity.data ?? []
 
   return (

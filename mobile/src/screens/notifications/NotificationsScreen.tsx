@@ -8,13 +8,14 @@ import { EmptyState } from '@/components/states/EmptyState'
 import { QueryFallback } from '@/components/sync/QueryFallback'
 import { useNow } from '@/context/ClockContext'
 import {
+  useLoadedNotifications,
   useMarkNotificationsRead,
   useNotifications,
   useUnreadCount,
 } from '@/hooks/useNotifications'
+import { useOfflineRows } from '@/hooks/useOfflineRows'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
-import { fillFromSavedRows } from '@/screens/activity/fillFromSavedRows'
 import { NotificationRow } from '@/screens/notifications/NotificationRow'
 import type { Action } from '@/types/ui'
 import { groupByDay } from '@/utils/daySections'
@@ -28,9 +29,12 @@ export const NotificationsScreen = ({
   const now = useNow()
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all')
   const kind = filter === 'deadlines' ? 'Deadline' : undefined
-  const notifications = fillFromSavedRows(
+  const savedRows = useLoadedNotifications().filter(
+    (row) => (!kind || row.kind === kind) && (filter !== 'unread' || !row.readAt),
+  )
+  const notifications = useOfflineRows(
     useNotifications({ kind, isUnread: filter === 'unread' }),
-    useNotifications().data?.filter((notification) => notification.kind === kind),
+    savedRows,
   )
   // The count leaves out the kinds that are switched off.
   const hasUnread = useUnreadCount() > 0 || notifications.data?.some(({ readAt }) => !readAt)

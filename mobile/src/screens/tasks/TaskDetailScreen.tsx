@@ -12,6 +12,7 @@ import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import type { TaskView } from '@/offline/cache/types'
 import { HistorySection } from '@/screens/activity/HistorySection'
+import { ListedRecordScreen } from '@/screens/listedRecord/ListedRecordScreen'
 import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
 import { CompletionButtons } from '@/screens/tasks/CompletionButtons'
 import { RemindersSection } from '@/screens/tasks/RemindersSection'
@@ -50,6 +51,10 @@ export const TaskDetailScreen = ({ route }: RootScreenProps<'TaskDetail'>): Reac
         <TaskVisibilityNote task={task} />
       </ScrollScreen>
     )
+  }
+
+  if (taskQuery.status === 'offline' || settlementQuery.status === 'offline') {
+    return <ListedRecordScreen settlementId={settlementId} recordId={taskId} />
   }
 
   return (

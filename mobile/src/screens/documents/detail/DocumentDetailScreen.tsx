@@ -18,6 +18,7 @@ import { DocumentSummary } from '@/screens/documents/DocumentSummary'
 import { isImage } from '@/screens/documents/fileFormat'
 import { ReadOnlyNotice } from '@/screens/documents/ReadOnlyNotice'
 import { ReviewCommentNotice } from '@/screens/documents/ReviewCommentNotice'
+import { ListedRecordScreen } from '@/screens/listedRecord/ListedRecordScreen'
 
 export const DocumentDetailScreen = ({
   navigation,
@@ -75,6 +76,10 @@ export const DocumentDetailScreen = ({
         )}
       </ScrollScreen>
     )
+  }
+
+  if (documentQuery.status === 'offline') {
+    return <ListedRecordScreen settlementId={settlementId} recordId={documentId} />
   }
 
   return <QueryScreen query={documentQuery}>{renderDocument}</QueryScreen>

@@ -1,11 +1,13 @@
 import type { ReactElement, Ref } from 'react'
-import { FlatList, StyleSheet } from 'react-native'
+import { FlatList, StyleSheet, View } from 'react-native'
 
 import { Spinner } from '@/components/states/Spinner'
+import { OfflineNote } from '@/components/sync/OfflineNote'
 import { spacing } from '@/config/theme'
 import { useNow } from '@/context/ClockContext'
 import type { PagedQueryState } from '@/hooks/queryState'
 import { useUnsentMessages } from '@/hooks/useEdits'
+import { translate } from '@/lang/i18n'
 import type { MessageEdit } from '@/offline/edits/types'
 import { SentMessageRow } from '@/screens/propertyQueries/thread/SentMessageRow'
 import { UnsentMessageRow } from '@/screens/propertyQueries/thread/UnsentMessageRow'
@@ -16,6 +18,8 @@ interface MessageListProps {
   ref: Ref<FlatList>
   queryId: string
   messagesQuery: PagedQueryState<QueryMessage>
+  /** Whether the device has only the thread's last message. */
+  isPartial: boolean
   members?: readonly Member[]
 }
 
@@ -24,6 +28,7 @@ export const MessageList = ({
   ref,
   queryId,
   messagesQuery,
+  isPartial,
   members,
 }: MessageListProps): ReactElement => {
   const now = useNow()
@@ -49,7 +54,16 @@ export const MessageList = ({
           />
         )
       }
-      ListFooterComponent={isLoadingMore ? <Spinner style={styles.spinner} /> : null}
+      ListFooterComponent={
+        <>
+          {isPartial && (
+            <View style={styles.footer}>
+              <OfflineNote text={translate('sync.partialData.earlierMessages')} />
+            </View>
+          )}
+          {isLoadingMore && <Spinner style={styles.footer} />}
+        </>
+      }
       onEndReached={loadMore}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -65,5 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
-  spinner: { paddingTop: spacing.md },
+  footer: { paddingTop: spacing.md },
 })

@@ -7,6 +7,7 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter'
 import { QueryScreen } from '@/components/sync/QueryScreen'
 import { useDraft } from '@/hooks/useDraft'
 import { useEditActions } from '@/hooks/useEdits'
+import { useOfflineRows } from '@/hooks/useOfflineRows'
 import { useQueryMessages } from '@/hooks/usePropertyQueries'
 import { useSettlement } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
@@ -21,9 +22,10 @@ interface ThreadProps {
 }
 
 export const Thread = ({ propertyQuery }: ThreadProps): ReactElement => {
-  const { id, settlementId, permissions } = propertyQuery
+  const { id, settlementId, lastMessage, permissions } = propertyQuery
   const { data: settlement } = useSettlement(settlementId)
-  const messagesQuery = useQueryMessages(settlementId, id)
+  const savedMessages = useQueryMessages(settlementId, id)
+  const messagesQuery = useOfflineRows(savedMessages, savedMessages.data ?? [lastMessage])
   const { sendMessage } = useEditActions()
   const [draft, saveDraft] = useDraft(settlementId, id)
   const listRef = useRef<FlatList>(null)
@@ -43,6 +45,7 @@ export const Thread = ({ propertyQuery }: ThreadProps): ReactElement => {
             ref={listRef}
             queryId={id}
             messagesQuery={messagesQuery}
+            isPartial={!savedMessages.data}
             members={settlement?.members}
           />
         )}

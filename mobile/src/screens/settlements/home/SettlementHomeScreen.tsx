@@ -5,6 +5,7 @@ import { QueryScreen } from '@/components/sync/QueryScreen'
 import { useMarkReadOnOpen } from '@/hooks/useNotifications'
 import { useSettlement } from '@/hooks/useSettlements'
 import type { SettlementTabProps } from '@/navigation/types'
+import { ListedSettlementScreen } from '@/screens/listedRecord/ListedSettlementScreen'
 import { ApprovalPrompts } from '@/screens/members/ApprovalPrompts'
 import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
 import { CancelledCard } from '@/screens/settlements/home/CancelledCard'
@@ -50,6 +51,8 @@ export const SettlementHomeScreen = ({
       </ScrollScreen>
     )
   }
+
+  if (query.status === 'offline') return <ListedSettlementScreen settlementId={settlementId} />
 
   return <QueryScreen query={query}>{renderSettlement}</QueryScreen>
 }

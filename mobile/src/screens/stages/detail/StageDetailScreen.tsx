@@ -7,6 +7,7 @@ import { useMarkReadOnOpen } from '@/hooks/useNotifications'
 import { useSettlement, type SettlementView } from '@/hooks/useSettlements'
 import type { RootScreenProps } from '@/navigation/types'
 import { HistorySection } from '@/screens/activity/HistorySection'
+import { ListedRecordScreen } from '@/screens/listedRecord/ListedRecordScreen'
 import { BankDetailsWarning } from '@/screens/stages/BankDetailsWarning'
 import { BlockStageSheet } from '@/screens/stages/detail/BlockStageSheet'
 import { LinkedDocumentsSection } from '@/screens/stages/detail/LinkedDocumentsSection'
@@ -51,6 +52,10 @@ export const StageDetailScreen = ({ route }: RootScreenProps<'StageDetail'>): Re
         )}
       </ScrollScreen>
     )
+  }
+
+  if (query.status === 'offline') {
+    return <ListedRecordScreen settlementId={settlementId} recordId={stageId} />
   }
 
   return <QueryScreen query={query}>{renderStage}</QueryScreen>

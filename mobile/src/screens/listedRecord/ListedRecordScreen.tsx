@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { Card } from '@/components/layout/Card'
+import { ScrollScreen } from '@/components/layout/ScrollScreen'
+import { Section } from '@/components/layout/Section'
+import { RowGroup } from '@/components/list/RowGroup'
+import { MessageState } from '@/components/states/MessageState'
+import { Text } from '@/components/Text'
+import { useUser } from '@/context/SessionContext'
+import { useLoadedNotifications } from '@/hooks/useNotifications'
+import { translate } from '@/lang/i18n'
+import { CompleteListedTaskButton } from '@/screens/listedRecord/CompleteListedTaskButton'
+import { ListedDeadlineDetails } from '@/screens/listedRecord/ListedDeadlineDetails'
+import { PartialDataNotice } from '@/screens/listedRecord/PartialDataNotice'
+import { useListedDeadlines } from '@/screens/listedRecord/useListedDeadlines'
+import { NotificationRow } from '@/screens/notifications/NotificationRow'
+import { SettlementLink } from '@/screens/tasks/SettlementLink'
+
+interface ListedRecordScreenProps {
+  settlementId: string
+  recordId: string
+}
+
+/** Offline, stands in for a record that only My deadlines or a notification holds. */
+export const ListedRecordScreen = ({
+  settlementId,
+  recordId,
+}: ListedRecordScreenProps): ReactElement => {
+  const user = useUser()
+  const deadline = useListedDeadlines(settlementId).find(({ id }) => id === recordId)
+  const notifications = useLoadedNotifications().filter(({ refId }) => refId === recordId)
+  const row = deadline ?? notifications[0]
+  const isOwnTask = deadline?.assignee?.id === user.id && deadline.taskKind !== 'DocumentRequest'
+
+  if (!row) {
+    return (
+      <ScrollScreen>
+        <MessageState kind="offline" />
+      </ScrollScreen>
+    )
+  }
+
+  return (
+    <ScrollScreen footer={isOwnTask && <CompleteListedTaskButton deadline={deadline} />}>
+      <Card>
+        <View>
+          <Text role="heading" variant="title">
+            {row.title}
+          </Text>
+          <SettlementLink settlement={{ id: settlementId, address: row.settlementAddress }} />
+        </View>
+        {deadline && <ListedDeadlineDetails deadline={deadline} />}
+      </Card>
+      <PartialDataNotice />
+      {notifications.length > 0 && (
+        <Section title={translate('sync.partialData.notifications')}>
+          <RowGroup>
+            {notifications.map((notification) => (
+              <NotificationRow key={notification.id} notification={notification} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </ScrollScreen>
+  )
+}

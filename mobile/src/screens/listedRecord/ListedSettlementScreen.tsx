@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react'
+
+import { IconTile } from '@/components/IconTile'
+import { Card } from '@/components/layout/Card'
+import { ScrollScreen } from '@/components/layout/ScrollScreen'
+import { Section } from '@/components/layout/Section'
+import { DetailRow } from '@/components/list/DetailRow'
+import { RowGroup } from '@/components/list/RowGroup'
+import { MessageState } from '@/components/states/MessageState'
+import { useSettlements } from '@/hooks/useSettlements'
+import { translate } from '@/lang/i18n'
+import { DeadlineRow } from '@/screens/deadlines/DeadlineRow'
+import { PartialDataNotice } from '@/screens/listedRecord/PartialDataNotice'
+import { useListedDeadlines } from '@/screens/listedRecord/useListedDeadlines'
+import { ProgressSummary } from '@/screens/settlements/home/ProgressSummary'
+
+interface ListedSettlementScreenProps {
+  settlementId: string
+}
+
+/** Offline, stands in for a settlement that was never opened, with what the saved lists know. */
+export const ListedSettlementScreen = ({
+  settlementId,
+}: ListedSettlementScreenProps): ReactElement => {
+  const { data: activeCards = [] } = useSettlements('Active')
+  const { data: closedCards = [] } = useSettlements('Closed')
+  const deadlines = useListedDeadlines(settlementId).filter(({ kind }) => kind !== 'Settlement')
+  const card = [...activeCards, ...closedCards].find(({ id }) => id === settlementId)
+
+  return (
+    <ScrollScreen>
+      {card && (
+        <Card>
+          <ProgressSummary settlement={card} date={card.targetDate} />
+          {card.status === 'Active' && card.currentStage && (
+            <DetailRow
+              leading={<IconTile icon="flag" tone="primary" />}
+              title={card.currentStage.label}
+              subtitle={translate('sync.partialData.currentStage')}
+            />
+          )}
+        </Card>
+      )}
+      {card || deadlines.length > 0 ? <PartialDataNotice /> : <MessageState kind="offline" />}
+      {deadlines.length > 0 && (
+        <Section title={translate('sync.partialData.deadlines')}>
+          <RowGroup>
+            {deadlines.map((deadline) => (
+              <DeadlineRow key={deadline.id} deadline={deadline} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </ScrollScreen>
+  )
+}
