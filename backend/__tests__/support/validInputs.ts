@@ -1,6 +1,6 @@
 import { createSecretToken, hashToken } from '../../src/auth/secrets.js'
 import { insertResetToken } from '../../src/models/resetTokens.js'
-import { createEmail, PASSWORD, type Account } from './accounts.js'
+import { createAccount, createEmail, PASSWORD, type Account } from './accounts.js'
 import { getTimeInHours } from './clock.js'
 import { operations, type Operation, type OperationInput } from './openApi.js'
 import { CONFIDENTIAL_TEXT, type PopulatedSettlement } from './populatedSettlement.js'
@@ -83,6 +83,14 @@ const SETTLEMENT_INPUTS: InputFactories<PopulatedSettlement> = {
     }),
   removeMember: ({ settlement, buyer }) => ({ path: { id: settlement.id, userId: buyer.id } }),
   approveMember: ({ settlement, owner }) => ({ path: { id: settlement.id, userId: owner.id } }),
+  takeOverTasks: async ({ settlement: { id, role } }) => {
+    const { id: userId } = await createAccount()
+    await database.system.execute(
+      'INSERT INTO memberships (settlement_id, user_id, role, joined_at) VALUES ($1, $2, $3, now())',
+      [id, userId, role],
+    )
+    return { path: { id, userId } }
+  },
   transferOwnership: ({ settlement, buyer }) => createRecordInput(settlement, { userId: buyer.id }),
   listInvites: createListInput,
   createInvite: ({ settlement }) => ({ json: { settlementId: settlement.id, role: 'Adviser' } }),

@@ -2,6 +2,7 @@ import type { UserContext } from '../context.js'
 import { excludeFromOpenInvites } from '../models/invites.js'
 import { isFormerMember, markMembershipApproved } from '../models/memberships.js'
 import {
+  areColleagues,
   assertPermitted,
   assertWritePermitted,
   getMemberIds,
@@ -12,29 +13,60 @@ import type { Settlement } from '../schemas/settlements.js'
 import { changeOwner, endMembership } from '../services/membershipChanges.js'
 import { recordMemberEvent } from '../services/recordEvent.js'
 import { loadSettlement } from '../services/settlementChanges.js'
-import { writeSettlement } from '../services/settlementScope.js'
+import { writeSettlement, type SettlementScope } from '../services/settlementScope.js'
+import { takeOverOpenTasks } from '../services/taskHandover.js'
 import { ApiError } from '../utils/ApiError.js'
 
-const leaveSettlement = async (context: UserContext, id: string): Promise<void> => {
+interface Departure {
+  userId: string
+  successorId?: string
+}
+
+const applyDeparture = (
+  scope: SettlementScope,
+  { userId, successorId }: Departure,
+): Promise<void> => {
+  if (successorId) assertPermitted(areColleagues(scope, userId, successorId))
+  return endMembership(scope, userId, successorId)
+}
+
+const leaveSettlement = async (
+  context: UserContext,
+  id: string,
+  departure: Departure,
+): Promise<void> => {
   const isRepeated = await isFormerMember(context.database.system, id, context.userId)
   if (isRepeated) return
 
   await writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
     if (!getSettlementPermissions(scope).canLeave) throw new ApiError('OWNER_CANNOT_LEAVE')
-    await endMembership(scope, scope.userId)
+    await applyDeparture(scope, departure)
   })
 }
 
-const revokeMember = (context: UserContext, id: string, userId: string): Promise<void> =>
+const revokeMember = (context: UserContext, id: string, departure: Departure): Promise<void> =>
   writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
+    const { userId } = departure
     assertPermitted(getSettlementPermissions(scope).canRevoke)
     // Also for a member who has just left, since they may hold another code.
     await excludeFromOpenInvites(scope.transaction, id, userId, scope.now)
-    if (getMemberIds(scope).includes(userId)) await endMembership(scope, userId)
+    if (getMemberIds(scope).includes(userId)) await applyDeparture(scope, departure)
   })
 
-export const removeMember = (context: UserContext, id: string, userId: string): Promise<void> =>
-  userId === context.userId ? leaveSettlement(context, id) : revokeMember(context, id, userId)
+export const removeMember = (
+  context: UserContext,
+  id: string,
+  departure: Departure,
+): Promise<void> =>
+  departure.userId === context.userId
+    ? leaveSettlement(context, id, departure)
+    : revokeMember(context, id, departure)
+
+export const takeOverTasks = (context: UserContext, id: string, userId: string): Promise<void> =>
+  writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
+    assertWritePermitted(scope, areColleagues(scope, scope.userId, userId))
+    await takeOverOpenTasks(scope, userId)
+  })
 
 export const approveMember = (
   context: UserContext,

@@ -58,15 +58,16 @@ export const selectDoneTasks = (
     [settlementId, ...getUpperBound(cursor), limit + 1],
   )
 
-export const selectOpenAssignedTasks = (
+/** The open tasks that the member holds or set. */
+export const selectOpenMemberTasks = (
   client: Queryable,
   settlementId: string,
-  assigneeId: string,
+  memberId: string,
 ): Promise<TaskRow[]> =>
   client.queryRows(
-    `${SELECT_TASKS} AND settlement_id = $1 AND assignee_id = $2 AND done_at IS NULL
+    `${SELECT_TASKS} AND settlement_id = $1 AND $2 IN (assignee_id, creator_id) AND done_at IS NULL
      ORDER BY due_at, id`,
-    [settlementId, assigneeId],
+    [settlementId, memberId],
   )
 
 /** The tasks that the user created or is assigned. */
@@ -119,6 +120,14 @@ export const saveTask = (
      WHERE id = $1 RETURNING ${TASK_COLUMNS}`,
     [id, title, assigneeId, dueAt, location, doneAt],
   )
+
+export const saveTaskCreator = async (
+  client: Queryable,
+  taskId: string,
+  creatorId: string,
+): Promise<void> => {
+  await client.execute('UPDATE tasks SET creator_id = $2 WHERE id = $1', [taskId, creatorId])
+}
 
 export const markTaskDeleted = async (
   client: Queryable,

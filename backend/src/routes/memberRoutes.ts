@@ -1,6 +1,12 @@
-import { approveMember, removeMember, transferOwnership } from '../controllers/members.js'
+import {
+  approveMember,
+  removeMember,
+  takeOverTasks,
+  transferOwnership,
+} from '../controllers/members.js'
 import { idParamsSchema } from '../schemas/common.js'
 import {
+  departureQuerySchema,
   memberParamsSchema,
   settlementSchema,
   transferOwnershipSchema,
@@ -14,7 +20,17 @@ export const memberRoutes: Route[] = [
     operationId: 'removeMember',
     summary: "Revoke a member, or leave with the caller's own id",
     params: memberParamsSchema,
-    handle: (context, { params }) => removeMember(context, params.id, params.userId),
+    query: departureQuerySchema,
+    handle: (context, { params, query }) =>
+      removeMember(context, params.id, { userId: params.userId, ...query }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/settlements/{id}/members/{userId}/take-over',
+    operationId: 'takeOverTasks',
+    summary: 'Take over the open tasks that a member in the same role holds or set',
+    params: memberParamsSchema,
+    handle: (context, { params }) => takeOverTasks(context, params.id, params.userId),
   }),
   defineRoute({
     method: 'post',

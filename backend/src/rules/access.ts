@@ -29,6 +29,11 @@ export const requireMember = ({ members }: Access, userId: string): MemberRow =>
   return member
 }
 
+/** Whether two different members hold one role. Throws if either is not a member. */
+export const areColleagues = (access: Access, firstId: string, secondId: string): boolean =>
+  firstId !== secondId &&
+  requireMember(access, firstId).role === requireMember(access, secondId).role
+
 /** For an action that stays possible in a Cancelled settlement. */
 export const assertPermitted = (isPermitted: boolean): void => {
   if (!isPermitted) throw new ApiError('ACTION_FORBIDDEN')

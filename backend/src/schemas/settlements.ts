@@ -167,3 +167,9 @@ export const transferOwnershipSchema = z
   .meta({ id: 'TransferOwnershipBody' })
 
 export const memberParamsSchema = z.object({ id: idInputSchema, userId: idInputSchema })
+
+export const departureQuerySchema = z.object({
+  successorId: idInputSchema
+    .optional()
+    .describe('A member in the same role, who takes over the open tasks and document requests.'),
+})

@@ -1,12 +1,11 @@
 import { publishLiveMessage } from '../models/events.js'
 import { cancelDisclosedInvites, markInvitesDisclosed } from '../models/invites.js'
 import { deactivateMembership } from '../models/memberships.js'
-import { selectOpenAssignedTasks } from '../models/tasks.js'
 import { endMemberAlerts } from './alertLifecycle.js'
 import { recordMemberEvent } from './recordEvent.js'
 import { changeSettlement } from './settlementChanges.js'
 import type { SettlementScope } from './settlementScope.js'
-import { changeTask, removeTask } from './taskChanges.js'
+import { redistributeOpenTasks } from './taskHandover.js'
 
 /** Returns the scope with the new owner. */
 export const changeOwner = async (
@@ -20,23 +19,6 @@ export const changeOwner = async (
     notify: { kind: 'Critical' },
   })
   return changeSettlement(scope, { ownerId })
-}
-
-/** A document request cannot be reassigned, so it is deleted. Other tasks go to the owner. */
-const reassignOrDeleteOpenTasks = async (
-  scope: SettlementScope,
-  assigneeId: string,
-): Promise<void> => {
-  const { transaction, settlement } = scope
-  const options = { isCausedByDeparture: true }
-
-  for (const task of await selectOpenAssignedTasks(transaction, settlement.id, assigneeId)) {
-    if (task.kind === 'DocumentRequest') {
-      await removeTask(scope, task, options)
-    } else {
-      await changeTask(scope, task, { assigneeId: settlement.ownerId }, options)
-    }
-  }
 }
 
 /** A former owner could return with a code that they saw. The owner is told, to invite again. */
@@ -53,8 +35,15 @@ const cancelFormerOwnerInvites = async (scope: SettlementScope, userId: string):
   }
 }
 
-/** Ends the membership of `userId`, who is not the owner. The caller has authorized it. */
-export const endMembership = (scope: SettlementScope, userId: string): Promise<void> =>
+/**
+ * Ends the membership of `userId`, who is not the owner. The caller has authorized it.
+ * `colleagueId` names the member in the same role who takes over their open tasks.
+ */
+export const endMembership = (
+  scope: SettlementScope,
+  userId: string,
+  colleagueId?: string,
+): Promise<void> =>
   // The actor may be the one who leaves, or may not see the member's document requests.
   scope.transaction.bypassRowSecurity(async () => {
     const { transaction } = scope
@@ -72,6 +61,6 @@ export const endMembership = (scope: SettlementScope, userId: string): Promise<v
       notify: { kind: 'Critical' },
     })
     await cancelFormerOwnerInvites(remainingScope, userId)
-    await reassignOrDeleteOpenTasks(remainingScope, userId)
+    await redistributeOpenTasks(remainingScope, userId, colleagueId)
     await publishLiveMessage(transaction, [userId], { type: 'AccessEnded', settlementId })
   })

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query'
 
-import { useHttp, useSyncEngine, useUser } from '@/context/SessionContext'
+import { useHttp, useSyncEngine } from '@/context/SessionContext'
 import {
   useServerMutation,
   type MutationCallbacks,
@@ -8,27 +8,32 @@ import {
 } from '@/hooks/useServerMutation'
 import { useSettlementMutation, type SettlementCallbacks } from '@/hooks/useSettlementMutations'
 import { queryKeys } from '@/offline/cache/queryKeys'
-import { approveMember, removeMember, transferOwnership } from '@/services/memberService'
+import {
+  approveMember,
+  removeMember,
+  takeOverTasks,
+  transferOwnership,
+  type Departure,
+} from '@/services/memberService'
 import type { Settlement } from '@/types/api'
 
-/** `submit` takes the member's user id. */
 export const useRevokeMember = (
   settlementId: string,
-  callbacks?: MutationCallbacks<string>,
-): ServerMutation<string> => {
+  callbacks?: MutationCallbacks<Departure>,
+): ServerMutation<Departure> => {
   const http = useHttp()
   const engine = useSyncEngine()
   const queryClient = useQueryClient()
 
-  return useServerMutation(async (userId) => {
-    await removeMember(http, settlementId, userId)
+  return useServerMutation(async (departure) => {
+    await removeMember(http, settlementId, departure)
     engine.applyChange(settlementId, 'Member', () =>
       queryClient.setQueryData<Settlement>(
         queryKeys.settlement(settlementId),
         (settlement) =>
           settlement && {
             ...settlement,
-            members: settlement.members.filter((member) => member.userId !== userId),
+            members: settlement.members.filter((member) => member.userId !== departure.userId),
           },
       ),
     )
@@ -36,10 +41,20 @@ export const useRevokeMember = (
 }
 
 /** On success it also closes the settlement's screens and confirms with a toast. */
-export const useLeaveSettlement = (settlementId: string): ServerMutation<void> => {
+export const useLeaveSettlement = (settlementId: string): ServerMutation<Departure> => {
   const { access } = useSyncEngine()
-  const user = useUser()
-  return useServerMutation(() => access.leaveSettlement(settlementId, user.id))
+  return useServerMutation((departure) => access.leaveSettlement(settlementId, departure))
+}
+
+/** `submit` takes the user id of the colleague whose tasks the user takes over. */
+export const useTakeOverTasks = (settlementId: string): ServerMutation<string> => {
+  const http = useHttp()
+  const engine = useSyncEngine()
+
+  return useServerMutation(async (userId) => {
+    await takeOverTasks(http, settlementId, userId)
+    engine.applyChange(settlementId, 'Member')
+  })
 }
 
 /** `submit` takes the member's user id. */

@@ -11,7 +11,7 @@ import {
 } from '@/offline/cache/settlementCache'
 import type { EditQueue } from '@/offline/edits/EditQueue'
 import { hasErrorCode } from '@/services/http/ApiError'
-import { removeMember } from '@/services/memberService'
+import { removeMember, type Departure } from '@/services/memberService'
 import { getSettlement } from '@/services/settlementService'
 import { listSettlementVersions } from '@/services/syncService'
 import type { SettlementVersion } from '@/types/api'
@@ -68,11 +68,11 @@ export class SettlementAccess {
     return versions
   }
 
-  async leaveSettlement(settlementId: string, userId: string): Promise<void> {
+  async leaveSettlement(settlementId: string, departure: Departure): Promise<void> {
     // The `AccessEnded` message can arrive before the response.
     this.leavingIds.add(settlementId)
     try {
-      await removeMember(this.options.http, settlementId, userId)
+      await removeMember(this.options.http, settlementId, departure)
       this.dropSettlement(settlementId)
     } finally {
       this.leavingIds.delete(settlementId)

@@ -24,6 +24,7 @@ export const events = {
   TaskEdited: '%{actor} edited a task',
   TaskMoved: '%{actor} moved the due date',
   TaskReassigned: '%{actor} reassigned a task to %{subject}',
+  TaskTakenOver: '%{actor} took over a task that a colleague set',
   TaskCompleted: '%{actor} completed a task',
   TaskReopened: '%{actor} reopened a task',
   TaskDeleted: '%{actor} deleted a task',
@@ -39,6 +40,7 @@ export const events = {
   DocumentShared: '%{actor} shared a document with the %{role}',
   DocumentDownloaded: '%{actor} downloaded a document',
   DocumentUploadCancelled: '%{actor} cancelled the upload of version %{version}',
+  DocumentVersionDeleted: '%{actor} deleted version %{version}',
   DocumentDeleted: '%{actor} deleted a document',
   QueryOpened: '%{actor} opened a query',
   QueryEdited: '%{actor} corrected a query',
@@ -50,6 +52,7 @@ export const events = {
   departure: {
     InviteCancelled: 'The %{role} invite was cancelled because %{subject} left',
     TaskReassigned: 'A departed member’s task passed to %{subject}',
+    TaskTakenOver: 'A task that a departed member set is now followed by %{subject}',
     TaskDeleted: 'A document request was deleted because %{subject} left',
   },
 }

@@ -79,6 +79,7 @@ export const settlementHandlers = {
     const settlement = getOwnSettlement(context, params.id)
     settlement.members = settlement.members.filter(({ userId }) => userId !== params.userId)
   },
+  takeOverTasks: () => {},
   approveMember: ({ params: { id, userId } }, context) =>
     patchSettlement(context, id, {
       members: getOwnSettlement(context, id).members.map((member) =>

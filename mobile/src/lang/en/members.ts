@@ -45,8 +45,31 @@ export const members = {
     action: 'Revoke access',
     help: 'Removes them from this settlement',
     title: 'Revoke access for %{name}?',
-    body: 'They lose access at once. Their open tasks pass to you, and document requests made of them are deleted.',
+    body: 'They lose access at once, and no code made so far lets them back in.',
+    tasks:
+      'Their open tasks pass to you. A private one that you can’t see returns to whoever set it, or else is deleted.',
+    requests:
+      'Document requests made of them are deleted, and whoever asked is told. What they asked of others stays open.',
+    handover:
+      '%{name} takes over their open tasks and document requests, including those they set for others.',
+    ownHandover:
+      'You take over their open tasks and document requests, including those they set for others.',
+    invites: 'If they’ve been the owner, invites still open from that time are cancelled.',
+    confirm: 'Revoke access',
     done: '%{name} no longer has access',
+  },
+  departure: {
+    successor: 'Who takes over?',
+    colleague: 'Fellow %{role}',
+    unapproved:
+      'Until the buyer approves the successor, requests about earlier personal documents are left out.',
+  },
+  takeOver: {
+    action: 'Take over tasks',
+    help: 'Covers for them on this settlement',
+    title: 'Take over from %{name}?',
+    body: 'The open tasks and document requests that they hold or set, and that you can see, become yours, with their alerts. They stay a member.',
+    done: 'You’ve taken over from %{name}',
   },
   transfer: {
     action: 'Make owner',
@@ -58,7 +81,14 @@ export const members = {
   leave: {
     action: 'Leave settlement',
     title: 'Leave this settlement?',
-    body: 'You lose access at once, and your open tasks pass to %{name}. You need a new invite to come back.',
+    body: 'You lose access at once, and need an invite to come back.',
+    tasks:
+      'Your open tasks pass to %{name}. A private one that %{name} can’t see returns to whoever set it, or else is deleted.',
+    requests:
+      'Document requests made of you are deleted, and whoever asked is told. What you asked of others stays open.',
+    handover:
+      '%{name} takes over your open tasks and document requests, including those you set for others.',
+    invites: 'If you’ve been the owner, invites still open from that time are cancelled.',
     confirm: 'Leave',
     offline: 'You can leave when you’re back online',
   },

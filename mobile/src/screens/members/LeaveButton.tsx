@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { OnlineButton } from '@/components/sync/OnlineButton'
-import { useConfirm } from '@/context/ConfirmContext'
+import { useUser } from '@/context/SessionContext'
 import { useLeaveSettlement } from '@/hooks/useMembers'
 import { translate } from '@/lang/i18n'
-import { getOwnerName } from '@/screens/members/memberNames'
+import { DepartureSheet } from '@/screens/members/DepartureSheet'
 import type { Settlement } from '@/types/api'
 
 interface LeaveButtonProps {
@@ -12,27 +12,30 @@ interface LeaveButtonProps {
 }
 
 export const LeaveButton = ({ settlement }: LeaveButtonProps): ReactElement => {
-  const confirm = useConfirm()
+  const user = useUser()
+  const [isConfirming, setIsConfirming] = useState(false)
   const leaveMutation = useLeaveSettlement(settlement.id)
-
-  const leaveSettlement = async (): Promise<void> => {
-    const isConfirmed = await confirm({
-      title: translate('members.leave.title'),
-      body: translate('members.leave.body', { name: getOwnerName(settlement) }),
-      confirmLabel: translate('members.leave.confirm'),
-      isDestructive: true,
-    })
-    if (isConfirmed) await leaveMutation.submit()
-  }
+  const member = settlement.members.find(({ userId }) => userId === user.id)
 
   return (
-    <OnlineButton
-      variant="dangerOutlined"
-      icon="logout"
-      label={translate('members.leave.action')}
-      offlineReason={translate('members.leave.offline')}
-      isLoading={leaveMutation.isPending}
-      onPress={leaveSettlement}
-    />
+    <>
+      <OnlineButton
+        variant="dangerOutlined"
+        icon="logout"
+        label={translate('members.leave.action')}
+        offlineReason={translate('members.leave.offline')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && member && (
+        <DepartureSheet
+          kind="leave"
+          member={member}
+          settlement={settlement}
+          isPending={leaveMutation.isPending}
+          onConfirm={(successorId) => leaveMutation.submit({ userId: user.id, successorId })}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
   )
 }

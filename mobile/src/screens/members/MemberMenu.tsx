@@ -3,56 +3,64 @@ import { useState, type ReactElement } from 'react'
 import { IconButton } from '@/components/buttons/IconButton'
 import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet'
 import { useConfirm } from '@/context/ConfirmContext'
-import { useRevokeMember, useTransferOwnership } from '@/hooks/useMembers'
+import { useRevokeMember, useTakeOverTasks, useTransferOwnership } from '@/hooks/useMembers'
 import { translate } from '@/lang/i18n'
+import { DepartureSheet } from '@/screens/members/DepartureSheet'
+import type { MemberOperation } from '@/screens/members/memberOperations'
 import type { Member, Settlement } from '@/types/api'
+import type { IconName } from '@/types/ui'
 import { requireOnline } from '@/utils/requireOnline'
 import { showSuccessToast } from '@/utils/toast'
 
 interface MemberMenuProps {
   member: Member
   settlement: Settlement
+  operations: MemberOperation[]
 }
 
-const OPERATIONS = [
-  { key: 'transfer', permission: 'canTransferOwnership', icon: 'manage-accounts' },
-  { key: 'revoke', permission: 'canRevoke', icon: 'person-remove' },
-] as const
+const ICONS: Record<MemberOperation, IconName> = {
+  takeOver: 'swap-horiz',
+  transfer: 'manage-accounts',
+  revoke: 'person-remove',
+}
 
-type OperationKey = (typeof OPERATIONS)[number]['key']
-
-export const MemberMenu = ({ member, settlement }: MemberMenuProps): ReactElement => {
+export const MemberMenu = ({ member, settlement, operations }: MemberMenuProps): ReactElement => {
   const confirm = useConfirm()
-  const [isSheetVisible, setIsSheetVisible] = useState(false)
+  const [openSheet, setOpenSheet] = useState<'actions' | 'revoke'>()
   const mutations = {
+    takeOver: useTakeOverTasks(settlement.id),
     transfer: useTransferOwnership(settlement.id),
     revoke: useRevokeMember(settlement.id),
   }
-  const name = member.displayName
+  const { userId, displayName: name } = member
+  const closeSheet = (): void => setOpenSheet(undefined)
 
-  const runOperation = async (key: OperationKey): Promise<void> => {
-    const isConfirmed = await confirm({
-      title: translate(`members.${key}.title`, { name }),
-      body: translate(`members.${key}.body`),
-      confirmLabel: translate(`members.${key}.action`),
-      isDestructive: key === 'revoke',
-    })
-
-    // Success unmounts this menu, after which an `onSuccess` callback would not run.
-    if (isConfirmed && (await mutations[key].submit(member.userId))) {
-      showSuccessToast(translate(`members.${key}.done`, { name }))
-    }
+  // Success can unmount this menu, after which an `onSuccess` callback would not run.
+  const reportSuccess = async (
+    operation: MemberOperation,
+    result: Promise<boolean>,
+  ): Promise<void> => {
+    if (await result) showSuccessToast(translate(`members.${operation}.done`, { name }))
   }
 
-  const actions = OPERATIONS.filter(({ permission }) => settlement.permissions[permission]).map(
-    ({ key, icon }): SheetAction => ({
-      label: translate(`members.${key}.action`),
-      subtitle: translate(`members.${key}.help`),
-      icon,
-      isDestructive: key === 'revoke',
-      onPress: () => runOperation(key),
-    }),
-  )
+  const startOperation = async (operation: MemberOperation): Promise<void> => {
+    if (operation === 'revoke') return setOpenSheet('revoke')
+
+    const isConfirmed = await confirm({
+      title: translate(`members.${operation}.title`, { name }),
+      body: translate(`members.${operation}.body`),
+      confirmLabel: translate(`members.${operation}.action`),
+    })
+    if (isConfirmed) await reportSuccess(operation, mutations[operation].submit(userId))
+  }
+
+  const actions = operations.map((operation): SheetAction => ({
+    label: translate(`members.${operation}.action`),
+    subtitle: translate(`members.${operation}.help`),
+    icon: ICONS[operation],
+    isDestructive: operation === 'revoke',
+    onPress: () => startOperation(operation),
+  }))
 
   return (
     <>
@@ -60,15 +68,27 @@ export const MemberMenu = ({ member, settlement }: MemberMenuProps): ReactElemen
         icon="more-vert"
         tone="neutral"
         label={translate('members.row.options', { name })}
-        isLoading={mutations.transfer.isPending || mutations.revoke.isPending}
-        onPress={requireOnline(() => setIsSheetVisible(true))}
+        isLoading={Object.values(mutations).some(({ isPending }) => isPending)}
+        onPress={requireOnline(() => setOpenSheet('actions'))}
       />
       <ActionSheet
-        isVisible={isSheetVisible}
+        isVisible={openSheet === 'actions'}
         title={name}
         actions={actions}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={closeSheet}
       />
+      {openSheet === 'revoke' && (
+        <DepartureSheet
+          kind="revoke"
+          member={member}
+          settlement={settlement}
+          isPending={mutations.revoke.isPending}
+          onConfirm={(successorId) =>
+            reportSuccess('revoke', mutations.revoke.submit({ userId, successorId }))
+          }
+          onClose={closeSheet}
+        />
+      )}
     </>
   )
 }

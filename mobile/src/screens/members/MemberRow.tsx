@@ -10,6 +10,7 @@ import { useUser } from '@/context/SessionContext'
 import { translate } from '@/lang/i18n'
 import { MemberMenu } from '@/screens/members/MemberMenu'
 import { formatMemberName } from '@/screens/members/memberNames'
+import { listMemberOperations } from '@/screens/members/memberOperations'
 import type { Member, Settlement } from '@/types/api'
 import { formatShortDate } from '@/utils/dateFormat'
 
@@ -22,8 +23,10 @@ export const MemberRow = memo(({ member, settlement }: MemberRowProps): ReactEle
   const now = useNow()
   const user = useUser()
   const { userId, displayName, role, joinedAt } = member
-  const { canRevoke, canTransferOwnership } = settlement.permissions
-  const hasMenuColumn = (canRevoke || canTransferOwnership) && settlement.members.length > 1
+  const operations = listMemberOperations(settlement, member, user.id)
+  const hasMenuColumn = settlement.members.some(
+    (other) => listMemberOperations(settlement, other, user.id).length > 0,
+  )
 
   return (
     <ListRow
@@ -38,7 +41,9 @@ export const MemberRow = memo(({ member, settlement }: MemberRowProps): ReactEle
       trailingControl={
         hasMenuColumn && (
           <View style={styles.menuColumn}>
-            {userId !== user.id && <MemberMenu member={member} settlement={settlement} />}
+            {operations.length > 0 && (
+              <MemberMenu member={member} settlement={settlement} operations={operations} />
+            )}
           </View>
         )
       }
@@ -47,6 +52,6 @@ export const MemberRow = memo(({ member, settlement }: MemberRowProps): ReactEle
 })
 
 const styles = StyleSheet.create({
-  // The user's own row keeps the empty column, so that all role chips are aligned.
+  // A row without a menu keeps the empty column, so that all role chips are aligned.
   menuColumn: { width: sizes.touchTarget, marginLeft: -spacing.xs, marginRight: -spacing.md },
 })

@@ -9,3 +9,7 @@ export const isRoleVacant = (members: readonly Member[], role: Role): boolean =>
 /** Returns `undefined` for a former member. */
 export const findMemberRole = (members: readonly Member[], userId: string): Role | undefined =>
   members.find((member) => member.userId === userId)?.role
+
+/** The other members in the member's role. */
+export const listColleagues = ({ members }: { members: Member[] }, member: Member): Member[] =>
+  members.filter(({ userId, role }) => role === member.role && userId !== member.userId)

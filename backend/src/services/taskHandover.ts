@@ -1,0 +1,83 @@
+import { selectViewerIds } from '../models/recordViewers.js'
+import { saveTaskCreator, selectOpenMemberTasks, type TaskRow } from '../models/tasks.js'
+import type { SettlementScope } from './settlementScope.js'
+import { changeTask, recordTaskEvent, removeTask } from './taskChanges.js'
+
+interface Handover {
+  memberId: string
+  /** A member in the same role, so a document request keeps its visibility. */
+  colleagueId: string
+  isCausedByDeparture?: boolean
+}
+
+const loadViewerIds = ({ transaction }: SettlementScope, task: TaskRow): Promise<string[]> =>
+  selectViewerIds(transaction, task.settlementId, { kind: 'Task', id: task.id })
+
+/** Makes the colleague the task's assignee, its creator or both, whichever the member was. */
+const transferTask = async (
+  scope: SettlementScope,
+  task: TaskRow,
+  { memberId, colleagueId, isCausedByDeparture }: Handover,
+): Promise<void> => {
+  if (task.creatorId === memberId) await saveTaskCreator(scope.transaction, task.id, colleagueId)
+
+  if (task.assigneeId === memberId) {
+    await changeTask(scope, task, { assigneeId: colleagueId }, { isCausedByDeparture })
+  } else {
+    await recordTaskEvent(scope, task, {
+      type: 'TaskTakenOver',
+      subjectId: colleagueId,
+      details: { isCausedByDeparture },
+      notify: { kind: 'TaskUpdate', recipientIds: [task.assigneeId, memberId, colleagueId] },
+    })
+  }
+}
+
+/** Gives the caller each open task that `memberId` holds or set, and that the caller can see. */
+export const takeOverOpenTasks = async (
+  scope: SettlementScope,
+  memberId: string,
+): Promise<void> => {
+  const tasks = await selectOpenMemberTasks(scope.transaction, scope.settlement.id, memberId)
+  for (const task of tasks) await transferTask(scope, task, { memberId, colleagueId: scope.userId })
+}
+
+/**
+ * A task goes to the owner, or to its creator if it is hidden from the owner. It is deleted if
+ * neither can see it, as is a document request, which no other role can fulfil.
+ */
+const reassignOrDeleteTask = async (
+  scope: SettlementScope,
+  task: TaskRow,
+  viewerIds: string[],
+): Promise<void> => {
+  const options = { isCausedByDeparture: true }
+  const assigneeId = [scope.settlement.ownerId, task.creatorId].find((id) => viewerIds.includes(id))
+
+  if (assigneeId && task.kind !== 'DocumentRequest') {
+    await changeTask(scope, task, { assigneeId }, options)
+  } else {
+    await removeTask(scope, task, options)
+  }
+}
+
+/** Leaves no open task with the departed `memberId`. `scope` must bypass row-level security. */
+export const redistributeOpenTasks = async (
+  scope: SettlementScope,
+  memberId: string,
+  colleagueId?: string,
+): Promise<void> => {
+  for (const task of await selectOpenMemberTasks(
+    scope.transaction,
+    scope.settlement.id,
+    memberId,
+  )) {
+    const viewerIds = await loadViewerIds(scope, task)
+
+    if (colleagueId && viewerIds.includes(colleagueId)) {
+      await transferTask(scope, task, { memberId, colleagueId, isCausedByDeparture: true })
+    } else if (task.assigneeId === memberId) {
+      await reassignOrDeleteTask(scope, task, viewerIds)
+    }
+  }
+}
