@@ -1,6 +1,5 @@
 import type { Response } from 'express'
 
-import { STALL_TIMEOUT_MS } from '../config/transfers.js'
 import type { UserContext } from '../context.js'
 import { findDocument } from '../models/documents.js'
 import { selectVersions, type VersionRow } from '../models/documentVersions.js'
@@ -91,10 +90,5 @@ export const sendDownload = async (
   { file, writePlaintext }: Download,
 ): Promise<void> => {
   response.attachment(file.fileName).type(file.mimeType).setHeader('Content-Length', file.sizeBytes)
-  response.setTimeout(STALL_TIMEOUT_MS)
-
-  await writePlaintext(response).catch((error: NodeJS.ErrnoException) => {
-    const isCancelledByClient = error.code === 'ERR_STREAM_PREMATURE_CLOSE'
-    if (!isCancelledByClient) throw error
-  })
+  await writePlaintext(response)
 }

@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import { authenticateToken } from '../auth/authenticateToken.js'
 import { normalizeClientAddress } from '../auth/clientAddress.js'
+import { STALL_TIMEOUT_MS } from '../config/transfers.js'
 import type { Dependencies, PublicContext, UserContext } from '../context.js'
 import { parseInput } from '../schemas/parseInput.js'
 
@@ -82,6 +83,7 @@ const createRouteFactory =
         // Parsing drops every property that the response schema does not list.
         response.status(definition.status ?? 200).json(responseSchema.parse(result))
       } else if (definition.sendFile) {
+        response.setTimeout(STALL_TIMEOUT_MS)
         await definition.sendFile(response, result).catch(ignoreClientCancellation)
       } else {
         response.status(204).end()

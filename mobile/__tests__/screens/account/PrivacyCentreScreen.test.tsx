@@ -99,6 +99,16 @@ it('retries a failed export from the toast', async () => {
   await waitFor(() => expect(gateways.files.sharedFiles).toHaveLength(1))
 })
 
+it('says how long to wait after too many exports', async () => {
+  const { server } = await renderApp({ route: ['PrivacyCentre'] })
+  const message = 'Too many data exports. Try again in 12 minutes.'
+  server.refuseNext('exportUserData', 429, { code: 'RATE_LIMITED', message })
+
+  await pressButton('Export my data')
+
+  expect(await screen.findByText(message)).toBeOnTheScreen()
+})
+
 it('disables the export while offline', async () => {
   const { setOnline } = await renderApp({ route: ['PrivacyCentre'] })
 

@@ -37,7 +37,7 @@ export const account = {
   export: {
     title: 'Get a copy of your data',
     format: 'One JSON file, to save or share',
-    body: 'It has your account, consents and memberships. From the settlements you’re still in, it adds your tasks, messages, activity and the details of your uploads, but not the files.',
+    body: 'It has your account, consents, settlements, tasks, messages, notifications and the details of your uploads, but not the files. From settlements you’ve left, it has only what you wrote.',
     submit: 'Export my data',
   },
   deletion: {

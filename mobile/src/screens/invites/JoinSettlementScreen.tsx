@@ -27,6 +27,7 @@ const FIELDS_BY_ERROR_CODE = {
   BUYER_EXISTS: 'code',
   BUYER_CHANGE_FORBIDDEN: 'code',
   MEMBER_LIMIT_REACHED: 'code',
+  SETTLEMENT_LIMIT_REACHED: 'code',
   SETTLEMENT_CANCELLED: 'code',
   RATE_LIMITED: 'code',
 } as const

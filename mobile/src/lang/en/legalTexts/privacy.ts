@@ -66,7 +66,7 @@ In any other settlement, including one you left earlier, your documents, tasks, 
 You can delete your own documents first, or ask us to erase more.
 
 # Your rights
-- **Access and portability.** Export your data as a JSON file in the Privacy centre. It has your account, consents and memberships, and your tasks, messages, activity and document details from the settlements you are still in. Files are downloaded from each document. For settlements you have left, or anything else we hold, write to us.
+- **Access and portability.** Export your data as a JSON file in the Privacy centre. It has your account, consents, memberships and notifications, the settlements you created, your tasks, messages and activity, and the details of every file you uploaded. From settlements you have left, it has only what you wrote. Files are downloaded from each document. For anything else we hold, write to us.
 - **Correction.** Change your name in Account. Write to us to correct anything else.
 - **Erasure.** Delete your account in the Privacy centre, or write to us.
 - **Withdrawing consent.** Stop phone alerts in the Privacy centre at any time. This doesn’t affect what was done before.
