@@ -34,7 +34,8 @@ export const fulfillDocumentRequest = async (page: Page, title: string): Promise
   await selectTab(page, 'Documents')
   await pressButtons(page, 'Upload for')
   await choosePdf(page, title)
-  await pressButtons(page, 'Upload document')
+  await page.getByRole('textbox', { name: 'Title' }).fill(title)
+  await pressButtons(page, 'Send to')
 }
 
 export const submitDocument = async (

@@ -10,8 +10,27 @@ import type {
 } from '@/types/api'
 
 import { pickFile, pressButtons } from './actions'
-import { createTask, sendRequest, type Account } from './api'
+import {
+  addMember,
+  createSettlement,
+  createTask,
+  registerAccount,
+  sendRequest,
+  uploadDocument,
+  type Account,
+} from './api'
 import type { TestFile } from './files'
+
+/** The Agent owns the settlement, and invites a Lawyer after the Buyer has uploaded two IDs. */
+export const createUnapprovedLawyer = async (): Promise<Record<'buyer' | 'lawyer', Account>> => {
+  const agent = await registerAccount('Jack O’Neill')
+  const settlement = await createSettlement(agent, { role: 'Agent' })
+  const buyer = await addMember(agent, settlement, 'Buyer', 'Erin Byrne')
+  for (const title of ['Passport', 'Utility bill']) {
+    await uploadDocument(buyer, settlement, { type: 'Identity', title })
+  }
+  return { buyer, lawyer: await addMember(agent, settlement, 'Lawyer', 'Priya Nair') }
+}
 
 export const requestDocument = (
   requester: Account,

@@ -42,7 +42,7 @@ it('creates a document request for the Buyer', async () => {
   expect(server.records.tasks[0]).toMatchObject({
     kind: 'DocumentRequest',
     linkedDocType: 'Identity',
-    title: 'Send proof of identity',
+    title: 'Proof of identity',
     assigneeId: buyer.id,
     dueAt: combineDateAndTime(getDateInDays(3), '17:00').toISOString(),
   })
@@ -54,7 +54,7 @@ it('replaces a suggested title when the type changes', async () => {
 
   await chooseType('Loan offer')
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Send the loan offer')
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Loan offer')
 })
 
 it('keeps a typed title when the type changes', async () => {
@@ -84,12 +84,12 @@ it('points to the due date beside the button when only that is missing', async (
   expect(await screen.findByText('Check the due date and time')).toBeOnTheScreen()
 })
 
-it('warns a requester whose role is outside the type’s default visibility', async () => {
+it('does not warn an Adviser, whom the upload form includes for any type', async () => {
   await renderRequestForm()
 
   await chooseType('Title deed')
 
-  expect(screen.getByText(/isn’t normally shared with the Adviser/)).toBeOnTheScreen()
+  expect(screen.queryByText(/isn’t normally shared/)).not.toBeOnTheScreen()
 })
 
 it('queues the request offline and shows it in the vault', async () => {
@@ -101,7 +101,7 @@ it('queues the request offline and shows it in the vault', async () => {
 
   expect(
     await screen.findByRole('button', {
-      name: 'Send proof of identity, Will be sent to Erin when you’re online',
+      name: 'Proof of identity, Will be sent to Erin when you’re online',
     }),
   ).toBeOnTheScreen()
 })

@@ -91,10 +91,10 @@ it('does not share with a role that was switched off before the retry', async ()
   const { server } = await renderUpload()
   server.timeOutNext('uploadDocument')
   await fillUploadForm()
-  await userEvent.press(getRoleSwitch('Agent'))
+  await userEvent.press(getRoleSwitch('Lawyer'))
   await pressButton('Upload document')
   await screen.findByRole('button', { name: 'Retry' })
-  await userEvent.press(getRoleSwitch('Agent'))
+  await userEvent.press(getRoleSwitch('Lawyer'))
 
   await pressButton('Retry')
 
