@@ -64,7 +64,7 @@ it('stores no readable address, title or token in AsyncStorage', async () => {
     .map(([key, value]) => key + value + Buffer.from(value, 'base64').toString())
     .join()
 
-  expect(storedText).toMatch(/cache\.v2.*queue\.v1/s)
+  expect(storedText).toMatch(/cache\.v2.*queue\.v2/s)
   expect(storedText).not.toMatch(/Harbour|surveyor|locksmith/)
   expect(storedText).not.toContain(app.getManager().getSession()!.refreshToken)
 })
