@@ -18,11 +18,14 @@ type JsonChunks = AsyncIterable<string>
 const serializeMembers = (value: object): string => JSON.stringify(value).slice(1, -1)
 
 async function* serializeList(source: ExportSource, name: ExportListName): JsonChunks {
+  // Parsing drops every property that the schema does not list.
+  const serializeItems = (items: unknown[]): string =>
+    serializeMembers(EXPORT_LIST_SCHEMAS[name].parse(items))
+
   let separator = ''
-  for await (const items of EXPORT_SECTIONS[name](source)) {
-    if (items.length === 0) continue
-    // Parsing drops every property that the schema does not list.
-    yield separator + serializeMembers(EXPORT_LIST_SCHEMAS[name].parse(items))
+  for await (const json of EXPORT_SECTIONS[name](source, serializeItems)) {
+    if (json === '') continue
+    yield separator + json
     separator = ','
   }
 }

@@ -37,10 +37,13 @@ export interface ExportSource {
   settlementIds: Record<SettlementSet, string[]>
 }
 
-/** Yields one list of the export, a page at a time. */
-type ExportSection<Item> = (source: ExportSource) => AsyncIterable<Item[]>
+/** Yields one list of the export, a serialized page at a time. */
+type ExportSection<Item> = (
+  source: ExportSource,
+  serializeItems: (items: Item[]) => string,
+) => AsyncIterable<string>
 
-const SETTLEMENTS_PER_BATCH = 20
+const SETTLEMENTS_PER_BATCH = 30
 
 /** However many exports a user runs, they read one page at a time. */
 const limitByUser = createKeyedLimiter(1)
@@ -51,30 +54,35 @@ const createSection = <Row extends ExportRow, Item>(
   selectRows: ExportSelect<Row>,
   presentRow: (row: Row, userId: string) => Item,
 ): ExportSection<Item> =>
-  async function* ({ database, userId, settlementIds }) {
-    const readPage = (query: ExportPageQuery): Promise<Row[]> =>
-      limitByUser(userId, () =>
+  async function* ({ database, userId, settlementIds }, serializeItems) {
+    // It returns text, so that an export retains no rows while it waits for its next page.
+    const readPage = async (query: ExportPageQuery): Promise<{ json: string; lastRow?: Row }> => {
+      const rows = await limitByUser(userId, () =>
         settlementSet === 'current'
           ? database.runUserTransaction(userId, (transaction) => selectRows(transaction, query))
           : selectRows(database.system, query),
       )
+      const json = serializeItems(rows.map((row) => presentRow(row, userId)))
+      return { json, lastRow: rows[EXPORT_PAGE_SIZE - 1] }
+    }
 
     const ids = settlementIds[settlementSet]
     for (let start = 0; start < ids.length; start += SETTLEMENTS_PER_BATCH) {
       const batchIds = ids.slice(start, start + SETTLEMENTS_PER_BATCH)
-      let rows: Row[] = []
+      let lastRow: Row | undefined
       do {
-        rows = await readPage({ userId, settlementIds: batchIds, lastRow: rows.at(-1) })
-        yield rows.map((row) => presentRow(row, userId))
-      } while (rows.length === EXPORT_PAGE_SIZE)
+        const page = await readPage({ userId, settlementIds: batchIds, lastRow })
+        lastRow = page.lastRow
+        yield page.json
+      } while (lastRow)
     }
   }
 
 const keepRow = <Row>(row: Row): Row => row
 
 export const EXPORT_SECTIONS: { [Name in ExportListName]: ExportSection<ExportItem<Name>> } = {
-  async *consents({ database, userId }) {
-    yield await selectConsents(database.system, userId)
+  async *consents({ database, userId }, serializeItems) {
+    yield serializeItems(await selectConsents(database.system, userId))
   },
   memberships: createSection('all', selectExportMemberships, keepRow),
   settlements: createSection('all', selectCreatedSettlements, keepRow),
