@@ -36,7 +36,9 @@ describe('the schedule', () => {
     const task = buildTask()
     const { push, setOnline } = await renderWithAlerts({
       tasks: [task],
-      scheduledAlerts: [toScheduledAlert([buildDeadlineAlert({ refId: task.id })])],
+      scheduledAlerts: [
+        toScheduledAlert([buildDeadlineAlert({ refId: task.id, dueAt: task.dueAt })]),
+      ],
       route: ['Settlement', { settlementId: SETTLEMENT_ID, screen: 'Tasks' }],
     })
     await setOnline(false)
