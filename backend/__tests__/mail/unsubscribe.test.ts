@@ -1,10 +1,12 @@
+import { jest } from '@jest/globals'
+
 import type { ReceivedMail } from '../../dev/smtpServer.js'
 import { deleteAccount, requestResetToken } from '../support/auth.js'
 import { sendDigestsAtMinutes } from '../support/digests.js'
 import { listMail } from '../support/mailbox.js'
 import { createTask } from '../support/tasks.js'
 import { createTeam, type Team } from '../support/team.js'
-import { anonymous, database, settings } from '../support/testServer.js'
+import { anonymous, database, logLines, settings } from '../support/testServer.js'
 
 let team: Team
 let mail: ReceivedMail
@@ -72,4 +74,13 @@ it('refuses a token that was sent to the account’s previous address', async ()
   ])
 
   await anonymous.post(path).expect(404)
+})
+
+it('shows a database failure as a page, and logs it without the token', async () => {
+  jest.spyOn(database.system, 'queryOptionalRow').mockRejectedValueOnce(new Error('Outage'))
+
+  await anonymous.post(path).expect(503, /That didn’t go through/)
+
+  expect(logLines.at(-1)).toContain('Link page failed')
+  expect(logLines.join()).not.toContain(path.slice(-64))
 })

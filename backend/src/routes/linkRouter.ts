@@ -1,6 +1,7 @@
-import { Router, type ErrorRequestHandler, type Request, type Response } from 'express'
+import { Router, type ErrorRequestHandler, type Response } from 'express'
 
 import type { Dependencies } from '../context.js'
+import { findSubscriber, unsubscribeUser } from '../controllers/unsubscribe.js'
 import { pages } from '../lang/en/pages.js'
 import { getAndroidAssociation, getIosAssociation } from '../links/appAssociations.js'
 import { APP_LINK_PREFIX, UNSUBSCRIBE_PATH } from '../links/links.js'
@@ -10,10 +11,7 @@ import {
   renderMessagePage,
   renderUnsubscribePage,
 } from '../links/renderPage.js'
-import { findUser, saveUserSettings } from '../models/users.js'
-import type { User } from '../schemas/account.js'
 import type { AppLink } from '../schemas/appLinks.js'
-import { idInputSchema } from '../schemas/common.js'
 import { describeError } from '../utils/logger.js'
 
 const sendPage = (response: Response, status: number, markup: string): void => {
@@ -23,15 +21,9 @@ const sendPage = (response: Response, status: number, markup: string): void => {
 const isAppLinkPath = (path: string): path is AppLink['path'] => Object.hasOwn(pages.appLinks, path)
 
 /** Serves what browsers, mail providers and phone systems request. None of it is in the JSON API. */
-export const createLinkRouter = ({ database, links, logger }: Dependencies): Router => {
+export const createLinkRouter = (dependencies: Dependencies): Router => {
+  const { links, logger } = dependencies
   const router = Router()
-
-  const findSubscriber = async ({ query: { token } }: Request): Promise<User | undefined> => {
-    if (typeof token !== 'string') return undefined
-    const userId = idInputSchema.safeParse(token.split('.')[0]).data
-    const user = userId ? await findUser(database.system, userId) : undefined
-    return user && links.isUnsubscribeTokenValid(user, token) ? user : undefined
-  }
 
   router.get(`${APP_LINK_PREFIX}{:path}`, ({ params: { path = '' } }, response) => {
     if (!isAppLinkPath(path)) return sendPage(response, 404, renderAppLinkPage(links.settings))
@@ -40,16 +32,16 @@ export const createLinkRouter = ({ database, links, logger }: Dependencies): Rou
 
   // Mail scanners follow links, so a GET only asks.
   router.get(UNSUBSCRIBE_PATH, async (request, response) => {
-    const user = await findSubscriber(request)
+    const user = await findSubscriber(dependencies, request.query.token)
     if (!user) return sendPage(response, 404, renderMessagePage('invalidUnsubscribe'))
     sendPage(response, 200, renderUnsubscribePage())
   })
 
   // Both the page's form and a mail provider's one-click request (RFC 8058).
   router.post(UNSUBSCRIBE_PATH, async (request, response) => {
-    const user = await findSubscriber(request)
+    const user = await findSubscriber(dependencies, request.query.token)
     if (!user) return sendPage(response, 404, renderMessagePage('invalidUnsubscribe'))
-    await saveUserSettings(database.system, user.id, { emailOptIn: false })
+    await unsubscribeUser(dependencies, user.id)
     sendPage(response, 200, renderMessagePage('unsubscribed'))
   })
 
