@@ -36,7 +36,7 @@ We don’t use your data for advertising, analytics or profiling, and we make no
 If a provider handles your data outside the European Economic Area, we rely on an adequacy decision or the European Commission’s standard contractual clauses. Ask us for details or a copy.
 
 # Emails and alerts
-We email you a reset code when you ask for one, and a summary of unread updates at most once an hour. A summary gives only counts and due times, never an address, amount, name or title. You can turn summaries off in Notification settings.
+We email you a reset code when you ask for one, and a summary of unread updates at most once an hour, or sooner when a deadline is urgent. While a deadline of yours is overdue, we also remind you on each working day, for up to 14 days. A summary gives only the kind of item, its due time and a link, never an address, amount, name or title. We don’t track whether you open it. You can turn summaries off from the link in each one, or in Notification settings.
 Phone alerts are created by the app on your phone, so they don’t pass through a push service. They can show a name, title and address, on your lock screen too if your phone’s settings allow it.
 
 # Your phone
