@@ -13,7 +13,7 @@ Your adviser, lawyer and agent are separately responsible for what they do with 
 - **Your consents.** Which version of the terms and this notice you accepted and when, and when you turned phone alerts on or off.
 - **Your settlements.** The address, price, dates and time zone, the members and their roles, invites, and the stages, notes, tasks, queries and messages.
 - **Documents.** Each version of a file, with its name, size, type, title, who may see it, and its reviews. These can include proof of identity and financial records.
-- **Activity.** Who did what in a settlement and when, including downloads, and your reminders and notifications with when you read them.
+- **Activity.** Who did what in a settlement and when, including viewing and downloading documents, and your reminders and notifications with when you read them.
 - **Security records.** When each of your sign-ins began and expires, password reset codes, and which kind of email we sent you when. To limit guessing and abuse, we briefly count attempts against a hash of the email address, account or IP address they came from.
 Most of this comes from you. Other members may also add data about you, such as a task or a loan offer.
 We need your name, email and password to give you an account. The rest is your choice. Please don’t add sensitive details, such as health information, that the purchase doesn’t need.
@@ -41,7 +41,7 @@ Phone alerts are created by the app on your phone, so they don’t pass through 
 
 # Your phone
 The app saves an encrypted copy of your settlements so that you can read them offline. The cookie notice lists everything it stores.
-It uses the camera only when you photograph a document, and removes location data from that photo. A file you pick is uploaded as it is. The app doesn’t use your location, contacts or microphone.
+It uses the camera only when you photograph a document, and sees only the photos that you choose from your photo library. It removes location data from both. A file you pick with Choose file is uploaded as it is. The app doesn’t use your location, contacts or microphone.
 
 # How we protect it
 Data is encrypted on its way between the app and our server. Each uploaded file is stored encrypted with its own key. We hold those keys, so this is not end-to-end encryption.
@@ -56,6 +56,7 @@ The database itself enforces who may see each record. Keyday’s logs record fau
 - **A password reset code:** until it is used, or 30 minutes.
 - **An invite:** it works for 7 days, and is kept for up to 30 days after that.
 - **The record that an email was sent:** 7 days.
+- **The size of each upload and whether you cancelled it, for your daily limit:** 24 hours.
 - **Markers that stop a change being saved twice:** 180 days.
 - **Attempt counts, with the hashed email or IP address:** up to about half an hour.
 Expired records are cleared every 15 minutes. Deleted data can remain in a backup until that backup is replaced.
