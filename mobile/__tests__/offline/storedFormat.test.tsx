@@ -72,3 +72,26 @@ it('deletes a cache entry of an unknown version without reading it', async () =>
   await waitFor(() => expect(app.getResult().status).toBe('offline'))
   expect(await app.gateways.storage.getAllKeys()).toEqual([])
 })
+
+it('replays a version 1 creation and deletion', async () => {
+  const { patch, body, ...update } = version1Entries['keyday:user:user-1:queue.v1:edit-a'].edit
+  const { task, ...deletion } = { ...update, id: 'edit-c', kind: 'deleteTask', deadline: null }
+  const { settlementId, title, assigneeId, dueAt } = task
+  const creation = {
+    ...update,
+    id: 'task-2',
+    recordId: 'task-2',
+    kind: 'createTask',
+    body: { id: 'task-2', settlementId, title, assigneeId, dueAt },
+    task: { ...task, id: 'task-2' },
+  }
+  const app = await renderStoredEntries({
+    'keyday:user:user-1:queue.v1:task-2': { sequenceNumber: 0, edit: creation },
+    'keyday:user:user-1:queue.v1:edit-c': { sequenceNumber: 1, edit: deletion },
+  })
+
+  await app.setOnline(true)
+  await app.waitForSync()
+
+  expect(app.server.records.tasks).toMatchObject([{ id: 'task-2' }])
+})
