@@ -1,4 +1,6 @@
 import { getDeadlineCounts, listDeadlines, listScheduledAlerts } from '../controllers/deadlines.js'
+import { previewReminders } from '../controllers/reminderPreview.js'
+import { idParamsSchema } from '../schemas/common.js'
 import {
   deadlineCountsQuerySchema,
   deadlineCountsSchema,
@@ -6,6 +8,7 @@ import {
   deadlinePageSchema,
   scheduledAlertPageSchema,
 } from '../schemas/deadlines.js'
+import { reminderPreviewQuerySchema, reminderPreviewSchema } from '../schemas/reminderPreview.js'
 import { defineRoute, type Route } from './defineRoute.js'
 
 export const deadlineRoutes: Route[] = [
@@ -34,5 +37,15 @@ export const deadlineRoutes: Route[] = [
     summary: 'List the next 60 alert send times; none while Deadline notifications are off',
     response: scheduledAlertPageSchema,
     handle: listScheduledAlerts,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/settlements/{id}/reminder-preview',
+    operationId: 'previewReminders',
+    summary: 'Preview the alerts that saving a task would send',
+    params: idParamsSchema,
+    query: reminderPreviewQuerySchema,
+    response: reminderPreviewSchema,
+    handle: (context, { params, query }) => previewReminders(context, params.id, query),
   }),
 ]

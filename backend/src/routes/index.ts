@@ -5,6 +5,7 @@ import { deadlineRoutes } from './deadlineRoutes.js'
 import { documentRoutes } from './documentRoutes.js'
 import { feedRoutes } from './feedRoutes.js'
 import { healthRoutes } from './healthRoutes.js'
+import { holidayRoutes } from './holidayRoutes.js'
 import { inviteRoutes } from './inviteRoutes.js'
 import { memberRoutes } from './memberRoutes.js'
 import { privacyRoutes } from './privacyRoutes.js'
@@ -24,6 +25,7 @@ export const routes: Route[] = [
   ...stageRoutes,
   ...taskRoutes,
   ...deadlineRoutes,
+  ...holidayRoutes,
   ...feedRoutes,
   ...syncRoutes,
   ...documentRoutes,

@@ -5,6 +5,11 @@ import { getUrgency } from '@/utils/urgency'
 
 const now = new Date('2027-01-08T10:00:00Z')
 
+const buildDueTime = (dueInHours: number, alertInHours?: number) => ({
+  dueAt: addHours(now, dueInHours).toISOString(),
+  lastWorkingDayAlertAt: alertInHours === undefined ? null : addHours(now, alertInHours).toISOString(),
+})
+
 it.each([
   [-1, 'overdue'],
   [0, 'overdue'],
@@ -12,7 +17,7 @@ it.each([
   [48, 'dueSoon'],
   [48.001, 'later'],
 ])('classifies a deadline %d hours ahead as %s', (hours, expected) => {
-  expect(getUrgency(addHours(now, hours), now)).toBe(expected)
+  expect(getUrgency(buildDueTime(hours), now)).toBe(expected)
 })
 
 it.each([
@@ -25,7 +30,7 @@ it.each([
   [48, 'Due in 48 hours'],
   [49, 'Due in 2 days'],
 ])('describes a deadline %d hours ahead as "%s"', (hours, expected) => {
-  expect(formatDueStatus(addHours(now, hours), now)).toBe(expected)
+  expect(formatDueStatus(buildDueTime(hours), now)).toBe(expected)
 })
 
 it('omits "Due" from the time left', () => {
@@ -39,4 +44,13 @@ it.each([
   [-72, '3 days ago'],
 ])('describes an event at an offset of %d hours as "%s"', (hours, expected) => {
   expect(formatTimeAgo(addHours(now, hours), now)).toBe(expected)
+})
+
+it.each([
+  [1, 'later', 'Due in 3 days'],
+  [0, 'dueSoon', 'Due Monday'],
+])('treats a Monday deadline whose first alert is in %i h as %s', (hours, urgency, status) => {
+  const dueTime = buildDueTime(80, hours)
+
+  expect([getUrgency(dueTime, now), formatDueStatus(dueTime, now)]).toEqual([urgency, status])
 })

@@ -32,4 +32,8 @@ export class FakeDeviceGateway implements DeviceGateway {
   getCurrencyCode(): string {
     return this.currencyCode
   }
+
+  getCountryCode(): string {
+    return 'IE'
+  }
 }

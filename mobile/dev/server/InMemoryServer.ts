@@ -16,6 +16,7 @@ import { propertyQueryHandlers } from './handlers/propertyQueryHandlers'
 import { settlementHandlers } from './handlers/settlementHandlers'
 import { syncHandlers } from './handlers/syncHandlers'
 import { taskHandlers } from './handlers/taskHandlers'
+import { workingDayHandlers } from './handlers/workingDayHandlers'
 import { InMemorySocket } from './InMemorySocket'
 import { isPublicOperation, parseRequest } from './parseRequest'
 import { buildRecords, type Records } from './records'
@@ -71,6 +72,7 @@ export class InMemoryServer {
     ...settlementHandlers,
     ...taskHandlers,
     ...deadlineHandlers,
+    ...workingDayHandlers,
     ...feedHandlers,
     ...syncHandlers,
     ...documentHandlers,

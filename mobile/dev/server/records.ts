@@ -5,6 +5,7 @@ import type {
   DeletionPreview,
   DocumentDetail,
   DocumentTypeRule,
+  Holiday,
   Invite,
   Notification,
   PropertyQuery,
@@ -40,6 +41,8 @@ export interface Records {
   /** Stage and settlement-date deadlines. Those of tasks are derived from `tasks`. */
   deadlines: Deadline[]
   scheduledAlerts: ScheduledAlert[]
+  /** The holidays of every region and year. */
+  holidays: Holiday[]
   activity: ActivityEvent[]
   notifications: Notification[]
   documentTypes: DocumentTypeRule[]
@@ -63,6 +66,7 @@ export const buildRecords = (overrides: Partial<Records>): Records => {
     tasks: [],
     deadlines: [],
     scheduledAlerts: [],
+    holidays: [],
     activity: [],
     notifications: [],
     documentTypes: documentTypeRules,

@@ -23,4 +23,5 @@ export const deviceGateway: DeviceGateway = {
   openSettings: () => openSettings(),
   getTimeZone: () => getCalendars()[0].timeZone ?? DEFAULT_TIME_ZONE,
   getCurrencyCode: () => getLocales()[0].currencyCode ?? DEFAULT_CURRENCY_CODE,
+  getCountryCode: () => getLocales()[0].regionCode ?? undefined,
 }

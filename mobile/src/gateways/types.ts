@@ -197,6 +197,8 @@ export interface DeviceGateway {
   getTimeZone(): string
   /** Returns the ISO 4217 code of the device's region. */
   getCurrencyCode(): string
+  /** ISO 3166-1, such as `IE`. */
+  getCountryCode(): string | undefined
 }
 
 export interface LiveConnectionOptions {

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios'
 
 import { readBody, readItems, type QueryParams } from '@/services/http/requests'
-import type { DeadlineCounts, DeadlinePage, Involvement, ScheduledAlert } from '@/types/api'
+import type { DeadlineCounts, DeadlinePage, Involvement, ReminderPreview, ScheduledAlert } from '@/types/api'
 
 export const listDeadlines = (
   http: AxiosInstance,
@@ -15,3 +15,10 @@ export const getDeadlineCounts = (
 
 export const listScheduledAlerts = (http: AxiosInstance): Promise<ScheduledAlert[]> =>
   readItems(http.get('/me/scheduled-alerts'))
+
+export const previewReminders = (
+  http: AxiosInstance,
+  settlementId: string,
+  params: QueryParams<'previewReminders'>,
+): Promise<ReminderPreview> =>
+  readBody(http.get(`/settlements/${settlementId}/reminder-preview`, { params }))

@@ -28,7 +28,7 @@ export const describeNotification = (
   notification: Notification,
   now: Date,
 ): NotificationDescription => {
-  const { summary, threshold, dueAt, resolution } = notification
+  const { summary, threshold, dueAt, resolution, createdAt } = notification
   const details = listDetails(notification, now)
   const symbol = getEventSymbol(notification)
   const mutedSymbol: EventSymbol = { ...symbol, tone: 'neutral' }
@@ -37,8 +37,9 @@ export const describeNotification = (
   if (!threshold || !dueAt) return { headline: summary, details, symbol }
 
   // `now` advances once a minute, so it can precede an alert that has just arrived.
-  const alertTime = isFixedThreshold(threshold) ? getAlertTime(dueAt, threshold) : now
-  const dueStatus = formatDueStatus(dueAt, max([now, alertTime]))
+  const alertTime = isFixedThreshold(threshold) ? getAlertTime(dueAt, threshold) : createdAt
+  const lastWorkingDayAlertAt = isFixedThreshold(threshold) ? null : createdAt
+  const dueStatus = formatDueStatus({ dueAt, lastWorkingDayAlertAt }, max([now, alertTime]))
   if (isSuperseded(threshold, dueAt, now)) {
     return { headline: summary, details: [...details, dueStatus], symbol: mutedSymbol }
   }

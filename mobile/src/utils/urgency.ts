@@ -1,12 +1,9 @@
-import { millisecondsInHour } from 'date-fns/constants'
-
 import type { Tone } from '@/config/theme'
 import type { IconName } from '@/types/ui'
 import { parseDate, type DateInput } from '@/utils/dates'
+import { getAlertTime, type DueTime } from '@/utils/thresholds'
 
 export type Urgency = 'overdue' | 'dueSoon' | 'later'
-
-export const DUE_SOON_HOURS = 48
 
 export const urgencyTones: Record<Urgency, Tone> = {
   overdue: 'danger',
@@ -20,10 +17,13 @@ export const urgencyIcons: Record<Urgency, IconName> = {
   later: 'event',
 }
 
-/** A deadline is overdue from `dueAt` itself, and due soon from exactly 48 hours before. */
-export const getUrgency = (dueAt: DateInput, now: Date): Urgency => {
-  const remainingHours = (parseDate(dueAt).getTime() - now.getTime()) / millisecondsInHour
-  if (remainingHours <= 0) return 'overdue'
+/** A deadline is overdue from `dueAt` itself. */
+export const isOverdue = (dueAt: DateInput, now: Date): boolean => parseDate(dueAt) <= now
 
-  return remainingHours <= DUE_SOON_HOURS ? 'dueSoon' : 'later'
+/** A deadline is due soon from its first alert. */
+export const getUrgency = ({ dueAt, lastWorkingDayAlertAt }: DueTime, now: Date): Urgency => {
+  if (isOverdue(dueAt, now)) return 'overdue'
+
+  const firstAlertAt = parseDate(lastWorkingDayAlertAt ?? getAlertTime(dueAt, 'Due48h'))
+  return firstAlertAt <= now ? 'dueSoon' : 'later'
 }

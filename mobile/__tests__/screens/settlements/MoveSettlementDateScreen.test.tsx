@@ -55,7 +55,8 @@ it('lists each deadline with its old and new date', async () => {
 })
 
 it.each([
-  ['Lands on a weekend', { isWeekend: true }],
+  ['Falls on a weekend', { newDueDate: '2090-01-14' }],
+  [/^After the settlement date/, { newDueDate: '2091-01-19' }],
   ['Would already be overdue', { newDueAt: getTimeInHours(-1) }],
 ])('flags a deadline with "%s"', async (warning, fields) => {
   await renderWithNewDate(NEXT_FRIDAY, [{ ...stageItem, ...fields }])
@@ -66,7 +67,7 @@ it.each([
 it('warns of a settlement date on a weekend', async () => {
   await renderWithNewDate(NEXT_SATURDAY)
 
-  expect(await screen.findByText(/^This is a weekend/)).toBeOnTheScreen()
+  expect(await screen.findByText(/^Banks usually release funds/)).toBeOnTheScreen()
 })
 
 it('moves the date with its stages, but not its tasks, by default', async () => {

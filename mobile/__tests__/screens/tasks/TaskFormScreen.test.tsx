@@ -110,7 +110,7 @@ describe('a new task', () => {
 
     await selectRadio('Priya')
 
-    expect(screen.getByText(/^Priya will be reminded 48 and 24 hours before/)).toBeVisible()
+    expect(await screen.findByText(/^Priya will be reminded 48 and 24 hours before/)).toBeVisible()
   })
 
   it('says who can see it', async () => {
@@ -163,7 +163,7 @@ describe('an inspection', () => {
     await selectRadio('Inspection')
     await selectRadio('Erin')
 
-    expect(screen.getByText(/^You and Erin will be reminded/)).toBeVisible()
+    expect(await screen.findByText(/^You and Erin will be reminded/)).toBeVisible()
   })
 })
 

@@ -16,6 +16,7 @@ import { stages } from './stages'
 import { sync } from './sync'
 import { tasks } from './tasks'
 import { time } from './time'
+import { workingDays } from './workingDays'
 
 export const en = {
   account,
@@ -36,4 +37,5 @@ export const en = {
   sync,
   tasks,
   time,
+  workingDays,
 }

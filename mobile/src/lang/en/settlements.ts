@@ -123,6 +123,7 @@ export const settlements = {
   home: {
     prompts: {
       title: 'Keep things moving',
+      checkDueDate: 'Check the date of %{stage}',
       setDueDate: 'Set a due date',
       setDueDateReason: '%{stage} has no date, so nobody gets reminders.',
       invite: 'Invite the %{role}',
@@ -151,14 +152,12 @@ export const settlements = {
     daysLater: { one: '1 day later than %{date}', other: '%{count} days later than %{date}' },
     daysEarlier: { one: '1 day earlier than %{date}', other: '%{count} days earlier than %{date}' },
     sameDate: 'This is already the settlement date',
-    weekendWarning: 'This is a weekend. Banks usually release funds on weekdays only.',
     instructions: 'Ticked deadlines move by the same number of days. The rest stay as they are.',
     sections: { Stage: 'Stages', Task: 'Tasks' },
     selectAll: { Stage: 'Tick all stages', Task: 'Tick all tasks' },
     deselectAll: { Stage: 'Untick all stages', Task: 'Untick all tasks' },
     dateChange: '%{oldDate} → %{newDate}',
     dateChangeLabel: 'from %{oldDate} to %{newDate}',
-    weekend: 'Lands on a weekend',
     inPast: 'Would already be overdue',
     noDate: {
       title: 'Choose the new date',

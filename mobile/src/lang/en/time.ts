@@ -7,6 +7,7 @@ export const time = {
   hours: { one: '1 hour', other: '%{count} hours' },
   days: { one: '1 day', other: '%{count} days' },
   dueIn: 'Due in %{duration}',
+  dueOn: 'Due %{day}',
   remaining: 'In %{duration}',
   overdueBy: 'Overdue by %{duration}',
   ago: '%{duration} ago',

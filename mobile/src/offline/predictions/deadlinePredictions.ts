@@ -60,7 +60,7 @@ export const applyEditsToDeadlines = (
 
 export const countDeadlines = (deadlines: Deadline[], now: Date): DeadlineCounts => {
   const counts = { overdue: 0, dueSoon: 0, later: 0 }
-  for (const { dueAt } of deadlines) counts[getUrgency(dueAt, now)] += 1
+  for (const deadline of deadlines) counts[getUrgency(deadline, now)] += 1
   return counts
 }
 

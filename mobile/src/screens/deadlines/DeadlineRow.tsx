@@ -29,7 +29,7 @@ export const DeadlineRow = memo(function DeadlineRow({ deadline }: DeadlineRowPr
   const syncText = useSyncText(deadline)
   const { id, kind, settlementId, title, dueAt, stageOrder, taskKind, assignee } = deadline
 
-  const urgency = getUrgency(dueAt, now)
+  const urgency = getUrgency(deadline, now)
   const address = splitAddress(deadline.settlementAddress).firstLine
   const time = urgency === 'overdue' ? undefined : formatDeadlineTime(deadline)
   const overdueText = urgency === 'overdue' && formatTimeLeft(dueAt, now)

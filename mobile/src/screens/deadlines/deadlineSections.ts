@@ -11,7 +11,7 @@ export const buildDeadlineSections = <Row extends Deadline>(
   deadlines: readonly Row[],
   now: Date,
 ): CardSection<Row>[] => {
-  const isOverdue = ({ dueAt }: Row): boolean => getUrgency(dueAt, now) === 'overdue'
+  const isOverdue = (deadline: Row): boolean => getUrgency(deadline, now) === 'overdue'
   const upcomingDeadlines = deadlines.filter((deadline) => !isOverdue(deadline))
   const todayTitle = translate('deadlines.today', { date: formatDate(now, now) })
 

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
+import { DateFlags } from '@/components/DateFlags'
 import { FootNote } from '@/components/FootNote'
 import { TimelineRow, type TimelineLine } from '@/components/list/TimelineRow'
 import { StageMarker } from '@/components/progress/StageMarker'
 import { Text } from '@/components/Text'
 import { useNow } from '@/context/ClockContext'
+import { useDateFlags } from '@/hooks/useDateFlags'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import { getStageUrgency } from '@/screens/stages/getStageUrgency'
@@ -40,15 +42,17 @@ export const StageRow = ({ settlement, stage }: StageProps): ReactElement => {
   const previousStage = settlement.stages.find((candidate) => candidate.order === order - 1)
   const isCurrent = findCurrentStage(settlement)?.id === id
   const subtitle = describeRoleAndDate(stage, now)
-  const urgency = getStageUrgency(settlement, stage, now) ?? 'later'
-  const urgencyText = dueAt !== null && urgency !== 'later' && formatDueStatus(dueAt, now)
+  const openUrgency = getStageUrgency(settlement, stage, now)
+  const flags = useDateFlags(openUrgency ? stage.dueDate : null, settlement)
+  const urgency = openUrgency ?? 'later'
+  const urgencyText = dueAt !== null && urgency !== 'later' && formatDueStatus({ ...stage, dueAt }, now)
   const statusText = translate(`stages.statuses.${status}`)
 
   return (
     <TimelineRow
       title={label}
       subtitle={subtitle}
-      aria-label={joinLabels(label, statusText, subtitle, urgencyText, blockedReason, syncText)}
+      aria-label={joinLabels(label, statusText, subtitle, urgencyText, ...flags, blockedReason, syncText)}
       marker={<StageMarker status={status} order={order} isCurrent={isCurrent} />}
       lineAbove={previousStage && getLineAfter(previousStage)}
       lineBelow={order < STAGE_COUNT ? getLineAfter(stage) : undefined}
@@ -60,6 +64,7 @@ export const StageRow = ({ settlement, stage }: StageProps): ReactElement => {
           {urgencyText}
         </Text>
       )}
+      <DateFlags flags={flags} />
       {blockedReason && (
         <Text variant="captionStrong" tone="danger" numberOfLines={2}>
           {blockedReason}

@@ -4,9 +4,9 @@ import { getUrgency, type Urgency } from '@/utils/urgency'
 /** A stage that is Complete, has no date or is in a closed settlement has no open deadline. */
 export const getStageUrgency = (
   settlement: Settlement,
-  { status, dueAt }: Stage,
+  { status, dueAt, lastWorkingDayAlertAt }: Stage,
   now: Date,
 ): Urgency | undefined =>
   dueAt && status !== 'Complete' && settlement.status === 'Active'
-    ? getUrgency(dueAt, now)
+    ? getUrgency({ dueAt, lastWorkingDayAlertAt }, now)
     : undefined

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 
 import { DateField } from '@/components/form/DateField'
+import { DueDateFlags } from '@/components/form/DueDateFlags'
 import { FilterChips } from '@/components/form/FilterChips'
 import { TimeField } from '@/components/form/TimeField'
 import { Columns } from '@/components/layout/Columns'
@@ -12,6 +13,7 @@ import { findDueErrors, type DueValues } from '@/screens/tasks/dueValues'
 import { toDateOnly } from '@/utils/dates'
 
 interface DueFieldsProps {
+  settlementId: string
   savedDueAt?: string
 }
 
@@ -22,7 +24,7 @@ const presets = [
 ] as const
 
 /** Edits the `DueValues` of the enclosing `FormProvider`. */
-export const DueFields = ({ savedDueAt }: DueFieldsProps): ReactElement => {
+export const DueFields = ({ settlementId, savedDueAt }: DueFieldsProps): ReactElement => {
   const now = useNow()
   const { control, setValue, trigger } = useFormContext<DueValues>()
   const selectedDate = useWatch({ control, name: 'date' })
@@ -63,6 +65,7 @@ export const DueFields = ({ savedDueAt }: DueFieldsProps): ReactElement => {
           }}
         />
       </Columns>
+      <DueDateFlags settlementId={settlementId} date={selectedDate} />
     </>
   )
 }

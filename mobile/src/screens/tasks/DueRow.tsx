@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from 'react'
 
 import { TextButton } from '@/components/buttons/TextButton'
+import { DateFlags } from '@/components/DateFlags'
 import { IconTile } from '@/components/IconTile'
 import { DetailRow } from '@/components/list/DetailRow'
 import { useNow } from '@/context/ClockContext'
+import { useDateFlags, useIsNextWorkingDay } from '@/hooks/useDateFlags'
+import { useSettlement } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
 import { MoveTaskSheet } from '@/screens/tasks/MoveTaskSheet'
 import type { Task } from '@/types/api'
@@ -16,13 +19,17 @@ interface DueRowProps {
 export const DueRow = ({ task }: DueRowProps): ReactElement => {
   const now = useNow()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const settlement = useSettlement(task.settlementId).data
+  const isOpen = !task.done && task.permissions.canComplete
+  const flags = useDateFlags(isOpen ? task.dueAt : null, settlement)
+  const isNextWorkingDay = useIsNextWorkingDay(task.dueAt, settlement)
 
   return (
     <>
       <DetailRow
         leading={<IconTile icon="event" tone="neutral" />}
         title={formatDateAndTime(task.dueAt, now)}
-        subtitle={translate('tasks.detail.due')}
+        subtitle={translate(isOpen && isNextWorkingDay ? 'workingDays.next' : 'tasks.detail.due')}
         control={
           task.permissions.canEdit &&
           !task.done && (
@@ -33,7 +40,9 @@ export const DueRow = ({ task }: DueRowProps): ReactElement => {
             />
           )
         }
-      />
+      >
+<DateFlags flags={flags} />
+</DetailRow>
       {isSheetOpen && <MoveTaskSheet task={task} onClose={() => setIsSheetOpen(false)} />}
     </>
   )

@@ -43,9 +43,9 @@ export const MoveTaskSheet = ({ task, onClose }: MoveTaskSheetProps): ReactEleme
     >
       <FormProvider {...form}>
         {refusal && <RefusalNotice refusal={refusal} />}
-        <DueFields savedDueAt={baseTask.dueAt} />
+        <DueFields settlementId={task.settlementId} savedDueAt={baseTask.dueAt} />
         {form.formState.isDirty && (
-          <ReminderPlanNotice kind={task.kind} assignee={task.assignee} creator={task.creator} />
+          <ReminderPlanNotice settlementId={task.settlementId} kind={task.kind} assigneeId={task.assigneeId} task={task} />
         )}
       </FormProvider>
     </BottomSheet>

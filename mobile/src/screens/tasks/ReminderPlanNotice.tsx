@@ -4,41 +4,48 @@ import { useWatch } from 'react-hook-form'
 import { Notice } from '@/components/Notice'
 import { useNow } from '@/context/ClockContext'
 import { useUser } from '@/context/SessionContext'
+import { useIsOnline } from '@/hooks/useIsOnline'
+import { useReminderPreview } from '@/hooks/useReminderPreview'
 import { translate } from '@/lang/i18n'
-import type { DueValues } from '@/screens/tasks/dueValues'
-import { describeReminderPlan } from '@/screens/tasks/reminders'
-import type { Person, TaskKind } from '@/types/api'
-import { combineDateAndTime } from '@/utils/dates'
-
-type Recipient = Pick<Person, 'id' | 'shortName'>
+import { describeReminderPlan } from '@/screens/tasks/describeReminderPlan'
+import { resolveDueAt, type DueValues } from '@/screens/tasks/dueValues'
+import type { Task, TaskKind } from '@/types/api'
 
 interface ReminderPlanNoticeProps {
+  settlementId: string
   kind: TaskKind
-  assignee: Recipient
-  /** Defaults to the user. */
-  creator?: Recipient
+  assigneeId: string
+  /** Omit it for a new task. */
+  task?: Task
 }
 
-/** Reads the `DueValues` of the enclosing `FormProvider`. */
+/** Says what the server will send. Reads the `DueValues` of the enclosing `FormProvider`. */
 export const ReminderPlanNotice = ({
+  settlementId,
   kind,
-  assignee,
-  creator,
-}: ReminderPlanNoticeProps): ReactElement => {
+  assigneeId,
+  task,
+}: ReminderPlanNoticeProps): ReactElement | null => {
   const now = useNow()
-  const user: Recipient = { id: useUser().id, shortName: translate('common.you') }
+  const userId = useUser().id
+  const isOnline = useIsOnline()
   const [date, time] = useWatch<DueValues, ['date', 'time']>({ name: ['date', 'time'] })
+  const dueAt = date ? resolveDueAt({ date, time }, task?.dueAt) : undefined
+  const preview = useReminderPreview(settlementId, { taskId: task?.id, kind, assigneeId, dueAt })
 
-  const recipients = kind === 'Inspection' ? [creator ?? user, assignee] : [assignee]
-  const namesById = new Map(recipients.map(({ id, shortName }) => [id, shortName]))
-  const includesUser = namesById.delete(user.id)
-  const names = [...(includesUser ? [user.shortName] : []), ...namesById.values()]
+  if (!isOnline) {
+    return <Notice tone="neutral" icon="cloud-off" body={translate('tasks.reminderPlan.offline')} />
+  }
+  if (!preview) return null
+
+  const { recipients } = preview
+  const remindsEveryone = recipients.length > 0 && recipients.every(({ hasAlertsOn }) => hasAlertsOn)
 
   return (
     <Notice
-      tone="primary"
-      icon="notifications-active"
-      body={describeReminderPlan(names, date ? combineDateAndTime(date, time) : null, now)}
+      tone={remindsEveryone ? 'primary' : 'warning'}
+      icon={remindsEveryone ? 'notifications-active' : 'notifications-off'}
+      body={describeReminderPlan(preview, userId, now)}
     />
   )
 }

@@ -93,7 +93,7 @@ export const TaskForm = ({ settlement, task, refusalId }: TaskFormProps): ReactE
           />
         )}
         <Section title={translate('tasks.form.due')}>
-          <DueFields savedDueAt={task?.dueAt} />
+          <DueFields settlementId={settlement.id} savedDueAt={task?.dueAt} />
         </Section>
         {kind === 'Inspection' && (
           <TextField
@@ -105,11 +105,7 @@ export const TaskForm = ({ settlement, task, refusalId }: TaskFormProps): ReactE
           />
         )}
         {assignee && startsNewReminders && (
-          <ReminderPlanNotice
-            kind={kind}
-            assignee={{ id: assigneeId, shortName: assignee.shortName }}
-            creator={task?.creator}
-          />
+          <ReminderPlanNotice settlementId={settlement.id} kind={kind} assigneeId={assigneeId} task={task} />
         )}
         <TaskVisibilityNote task={task} />
       </FormScreen>

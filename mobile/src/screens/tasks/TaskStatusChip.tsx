@@ -12,20 +12,19 @@ interface TaskStatusChipProps {
   task: Task
 }
 
-export const TaskStatusChip = ({
-  task: { doneAt, dueAt, permissions },
-}: TaskStatusChipProps): ReactElement => {
+export const TaskStatusChip = ({ task }: TaskStatusChipProps): ReactElement => {
   const now = useNow()
+  const { doneAt, permissions } = task
   if (doneAt)
     return <StatusChip label={formatDoneStatus(doneAt, now)} tone="success" icon="check" />
   if (!permissions.canComplete) {
     return <StatusChip label={translate('tasks.notDone')} tone="neutral" />
   }
 
-  const urgency = getUrgency(dueAt, now)
+  const urgency = getUrgency(task, now)
   return (
     <StatusChip
-      label={formatDueStatus(dueAt, now)}
+      label={formatDueStatus(task, now)}
       tone={urgencyTones[urgency]}
       icon={urgencyIcons[urgency]}
     />

@@ -18,10 +18,11 @@ export const formatDoneStatus = (doneAt: string, now: Date): string =>
   translate('tasks.row.doneAt', { time: formatTimeAgo(doneAt, now) })
 
 /** A task that nobody can complete, as in a cancelled settlement, has no countdown. */
-export const describeTaskTiming = ({ dueAt, doneAt, permissions }: Task, now: Date): TaskTiming => {
+export const describeTaskTiming = (task: Task, now: Date): TaskTiming => {
+  const { dueAt, doneAt, permissions } = task
   if (doneAt) return { time: formatDoneStatus(doneAt, now) }
 
-  const urgency = getUrgency(dueAt, now)
+  const urgency = getUrgency(task, now)
   const time = formatDayAndTime(dueAt, now)
   if (urgency === 'later' || !permissions.canComplete) return { time }
 

@@ -1,10 +1,9 @@
 import { translate } from '@/lang/i18n'
 import type { TaskView } from '@/offline/cache/types'
 import type { Threshold } from '@/types/api'
-import { formatDate, formatDayAndTime, formatShortDate, formatTime } from '@/utils/dateFormat'
+import { formatDayAndTime, formatShortDate, formatTime } from '@/utils/dateFormat'
 import { countDaysUntil } from '@/utils/dates'
-import { joinList } from '@/utils/text'
-import { getAlertTime, isSuperseded, listAlertTimes } from '@/utils/thresholds'
+import { isSuperseded, listAlertTimes } from '@/utils/thresholds'
 
 export interface ReminderStep {
   threshold: Threshold
@@ -44,34 +43,3 @@ export const listReminderSteps = (task: TaskView, now: Date): ReminderStep[] =>
     threshold,
     ...describeStep(task, threshold, sendAt, now),
   }))
-
-const listReminderTimes = (dueAt: Date, now: Date): string[] => {
-  const firstTime = getAlertTime(dueAt, 'Due48h')
-  const secondTime = getAlertTime(dueAt, 'Due24h')
-  const immediately = translate('tasks.reminderPlan.immediately')
-  const formatAlertTime = (key: 'onDate' | 'onDateAtTime', time: Date): string =>
-    translate(`tasks.reminderPlan.${key}`, { date: formatDate(time, now), time: formatTime(time) })
-
-  if (secondTime <= now) return [immediately]
-
-  const secondText = formatAlertTime('onDateAtTime', secondTime)
-  if (firstTime <= now) return [immediately, secondText]
-
-  // The two times differ when the clocks change between them.
-  const isSameTime = formatTime(firstTime) === formatTime(secondTime)
-  return [formatAlertTime(isSameTime ? 'onDate' : 'onDateAtTime', firstTime), secondText]
-}
-
-/** Says when the reminders for a new due time come. `dueAt` is `null` until a date is chosen. */
-export const describeReminderPlan = (
-  recipientNames: readonly string[],
-  dueAt: Date | null,
-  now: Date,
-): string =>
-  translate('tasks.reminderPlan.sentence', {
-    recipients: joinList(recipientNames),
-    times:
-      dueAt && dueAt > now
-        ? joinList(listReminderTimes(dueAt, now))
-        : translate('tasks.reminderPlan.withoutDate'),
-  })

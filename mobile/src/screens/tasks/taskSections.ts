@@ -30,7 +30,7 @@ const isRecentlyCompleted = (task: ListedTask, now: Date): boolean =>
 
 const groupByUrgency = (tasks: ListedTask[], now: Date): CardSection<ListedTask>[] =>
   URGENCIES.map((urgency) => {
-    const data = tasks.filter(({ dueAt }) => getUrgency(dueAt, now) === urgency)
+    const data = tasks.filter((task) => getUrgency(task, now) === urgency)
     const title = translate('tasks.list.sectionTitle', {
       title: translate(`time.urgency.${urgency}`),
       taskCount: data.length,

@@ -104,6 +104,7 @@ export const ReviewActions = ({
         </Columns>
       )}
       <UpdateRequestSheet
+        settlementId={document.settlementId}
         isVisible={isSheetVisible}
         control={form.control}
         isSubmitting={review.isPending}

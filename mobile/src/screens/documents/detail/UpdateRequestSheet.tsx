@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useWatch, type Control } from 'react-hook-form'
 
 import { DateField } from '@/components/form/DateField'
+import { DueDateFlags } from '@/components/form/DueDateFlags'
 import { TextField } from '@/components/form/TextField'
 import { BottomSheet, type SheetProps } from '@/components/overlays/BottomSheet'
 import { OnlineButton } from '@/components/sync/OnlineButton'
@@ -16,12 +17,14 @@ import { formatTime } from '@/utils/dateFormat'
 import { buildTextRules, characterLimits } from '@/utils/validation'
 
 interface UpdateRequestSheetProps extends Omit<SheetProps, 'title'> {
+  settlementId: string
   control: Control<UpdateRequestValues>
   isSubmitting: boolean
   onSubmit: () => Promise<unknown>
 }
 
 export const UpdateRequestSheet = ({
+  settlementId,
   control,
   isSubmitting,
   onSubmit,
@@ -64,6 +67,7 @@ export const UpdateRequestSheet = ({
         rules={{ validate: validateDueDate }}
         minimumDate={now}
       />
+      <DueDateFlags settlementId={settlementId} date={dueDate} />
     </BottomSheet>
   )
 }

@@ -78,12 +78,9 @@ export const RequestForm = ({
           onChange={(value) => setValue('assigneeId', value, { shouldDirty: true })}
         />
         <Section title={translate('tasks.form.due')}>
-          <DueFields />
+          <DueFields settlementId={settlement.id} />
         </Section>
-        <ReminderPlanNotice
-          kind="DocumentRequest"
-          assignee={{ id: assignee.userId, shortName: assignee.shortName }}
-        />
+        <ReminderPlanNotice settlementId={settlement.id} kind="DocumentRequest" assigneeId={assignee.userId} />
         <TaskVisibilityNote task={{ kind: 'DocumentRequest', visibleRoles }} />
       </FormScreen>
     </FormProvider>

@@ -13,7 +13,7 @@ interface RequestBannerProps {
 
 /** Says what the request that opened the upload form asks for. */
 export const RequestBanner = ({
-  request: { title, creator, linkedDocType, dueAt },
+  request: { title, creator, linkedDocType, ...dueTime },
 }: RequestBannerProps): ReactElement => {
   const now = useNow()
   const separator = useCaptionSeparator()
@@ -26,7 +26,7 @@ export const RequestBanner = ({
       icon="upload-file"
       title={translate('documents.upload.requested', { name: creator.shortName, title })}
       titleLineCount={3}
-      body={(isTypeInformative ? typeLabel + separator : '') + formatDueStatus(dueAt, now)}
+      body={(isTypeInformative ? typeLabel + separator : '') + formatDueStatus(dueTime, now)}
     />
   )
 }

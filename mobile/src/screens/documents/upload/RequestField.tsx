@@ -47,7 +47,7 @@ export const RequestField = ({
             title={request.title}
             subtitle={[
               translate('documents.vault.requestedBy', { name: request.creator.shortName }),
-              formatDueStatus(request.dueAt, now),
+              formatDueStatus(request, now),
             ].join(separator)}
             value={request.id === selectedRequest?.id}
             disabled={disabled}

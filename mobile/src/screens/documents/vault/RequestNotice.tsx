@@ -23,9 +23,9 @@ export const RequestNotice = ({ request }: RequestNoticeProps): ReactElement => 
   const user = useUser()
   const now = useNow()
   const isOnline = useIsOnline()
-  const { id, settlementId, title, assignee, creator, dueAt, isWaitingToSync } = request
-  const dueSuffix = useCaptionSeparator() + formatDueStatus(dueAt, now)
-  const urgency = getUrgency(dueAt, now)
+  const { id, settlementId, title, assignee, creator, isWaitingToSync } = request
+  const dueSuffix = useCaptionSeparator() + formatDueStatus(request, now)
+  const urgency = getUrgency(request, now)
   const tone = urgency === 'later' ? 'primary' : urgencyTones[urgency]
 
   if (assignee.id === user.id) {

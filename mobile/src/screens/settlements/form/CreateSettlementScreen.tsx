@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Controller, FormProvider, useForm } from 'react-hook-form'
+import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form'
 
 import { FootNote } from '@/components/FootNote'
 import { DateField } from '@/components/form/DateField'
@@ -9,14 +9,17 @@ import { useNow } from '@/context/ClockContext'
 import { useGateways } from '@/context/GatewaysContext'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useFormSubmit } from '@/hooks/useFormSubmit'
+import { useHolidayRegions } from '@/hooks/useHolidays'
 import { useCreateSettlement } from '@/hooks/useSettlementMutations'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import { RolePicker } from '@/screens/members/RolePicker'
 import { ROLES } from '@/screens/members/roles'
 import { AddressField } from '@/screens/settlements/form/AddressField'
+import { HolidayRegionField } from '@/screens/settlements/form/HolidayRegionField'
 import { PriceFields } from '@/screens/settlements/form/PriceFields'
 import { toPropertyBody, type PropertyValues } from '@/screens/settlements/form/propertyValues'
+import { TargetDateNotice } from '@/screens/settlements/TargetDateNotice'
 import { validateTargetDate } from '@/screens/settlements/validateTargetDate'
 import type { Role } from '@/types/api'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
@@ -40,6 +43,9 @@ export const CreateSettlementScreen = ({
       role: 'Buyer',
     },
   })
+  const [chosenDate, chosenRegion] = useWatch({ control: form.control, name: ['targetDate', 'holidayRegion'] })
+  const suggestedRegion = useHolidayRegions().data?.suggestedCode ?? null
+  const holidayRegion = chosenRegion === undefined ? suggestedRegion : chosenRegion
   const releaseGuard = useDiscardGuard(form.formState.isDirty)
   const creation = useCreateSettlement({
     onSuccess: ({ id }) => {
@@ -52,7 +58,7 @@ export const CreateSettlementScreen = ({
   const submitForm = useFormSubmit(form, ({ targetDate, role, ...values }, reportFailure) =>
     creation.submit(
       {
-        ...toPropertyBody(values),
+        ...toPropertyBody({ ...values, holidayRegion }),
         targetDate,
         role,
         timeZone: device.getTimeZone(),
@@ -81,7 +87,9 @@ export const CreateSettlementScreen = ({
           minimumDate={now}
           rules={{ validate: validateTargetDate }}
         />
+        <TargetDateNotice date={chosenDate} holidayRegion={holidayRegion} />
         <PriceFields />
+        <HolidayRegionField value={holidayRegion} onChange={(code) => form.setValue('holidayRegion', code, { shouldDirty: true })} />
       </FormProvider>
       <Controller
         control={form.control}

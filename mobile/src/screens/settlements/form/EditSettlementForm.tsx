@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { FormProvider, useForm } from 'react-hook-form'
+import { Controller, FormProvider, useForm } from 'react-hook-form'
 
 import { FormScreen } from '@/components/layout/FormScreen'
 import { OnlineButton } from '@/components/sync/OnlineButton'
@@ -12,6 +12,7 @@ import type { RootNavigation } from '@/navigation/types'
 import { pickChangedFields } from '@/offline/edits/changedFields'
 import { AddressField } from '@/screens/settlements/form/AddressField'
 import { CancellationSection } from '@/screens/settlements/form/CancellationSection'
+import { HolidayRegionField } from '@/screens/settlements/form/HolidayRegionField'
 import { formatPriceInput } from '@/screens/settlements/form/parsePrice'
 import { PriceFields } from '@/screens/settlements/form/PriceFields'
 import { toPropertyBody, type PropertyValues } from '@/screens/settlements/form/propertyValues'
@@ -25,9 +26,9 @@ interface EditSettlementFormProps {
 
 export const EditSettlementForm = ({ settlement }: EditSettlementFormProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
-  const { id, address, price, currency, permissions } = settlement
+  const { id, address, price, currency, holidayRegion, permissions } = settlement
   const form = useForm<PropertyValues>({
-    values: { address, price: formatPriceInput(price), currency },
+    values: { address, price: formatPriceInput(price), currency, holidayRegion },
     resetOptions: { keepDirtyValues: true },
   })
   const releaseGuard = useDiscardGuard(form.formState.isDirty)
@@ -61,6 +62,7 @@ export const EditSettlementForm = ({ settlement }: EditSettlementFormProps): Rea
       <FormProvider {...form}>
         <AddressField />
         <PriceFields />
+        <Controller control={form.control} name="holidayRegion" render={({ field: { value, onChange } }) => <HolidayRegionField value={value} onChange={onChange} />} />
       </FormProvider>
       {permissions.canCancel && <CancellationSection settlementId={id} onCancelled={closeForm} />}
     </FormScreen>

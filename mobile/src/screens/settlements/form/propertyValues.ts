@@ -7,14 +7,18 @@ export interface PropertyValues {
   /** As typed. */
   price: string
   currency: string
+  /** Undefined on the create form until the user chooses one. */
+  holidayRegion?: string | null
 }
 
 export const toPropertyBody = ({
   address,
   price,
   currency,
-}: PropertyValues): Required<Omit<UpdateSettlementBody, 'holidayRegion'>> => ({
+  holidayRegion = null,
+}: PropertyValues): Required<UpdateSettlementBody> => ({
   address: address.trim(),
   price: parsePrice(price, currency).cents,
   currency,
+  holidayRegion,
 })

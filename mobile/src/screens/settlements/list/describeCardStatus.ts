@@ -31,7 +31,7 @@ export const describeCardStatus = (
     }
   }
 
-  const urgency = getUrgency(nextDeadline.dueAt, now)
+  const urgency = getUrgency(nextDeadline, now)
   const label = formatDue(nextDeadline, urgency, now)
 
   return {

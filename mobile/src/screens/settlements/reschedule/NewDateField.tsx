@@ -1,11 +1,10 @@
-import { isWeekend } from 'date-fns/isWeekend'
 import type { ReactElement } from 'react'
 import { useWatch, type Control } from 'react-hook-form'
 
 import { DateField } from '@/components/form/DateField'
-import { Notice } from '@/components/Notice'
 import { useNow } from '@/context/ClockContext'
 import { translate } from '@/lang/i18n'
+import { TargetDateNotice } from '@/screens/settlements/TargetDateNotice'
 import { validateTargetDate } from '@/screens/settlements/validateTargetDate'
 import { formatDate } from '@/utils/dateFormat'
 import { countDaysUntil, parseDate } from '@/utils/dates'
@@ -13,6 +12,7 @@ import { countDaysUntil, parseDate } from '@/utils/dates'
 interface NewDateFieldProps {
   control: Control<{ targetDate: string }>
   currentDate: string
+  holidayRegion: string | null
 }
 
 const describeOffset = (newDate: string, currentDate: string, now: Date): string => {
@@ -24,7 +24,7 @@ const describeOffset = (newDate: string, currentDate: string, now: Date): string
   return translate(`settlements.reschedule.${direction}`, { count: Math.abs(dayOffset), date })
 }
 
-export const NewDateField = ({ control, currentDate }: NewDateFieldProps): ReactElement => {
+export const NewDateField = ({ control, currentDate, holidayRegion }: NewDateFieldProps): ReactElement => {
   const now = useNow()
   const newDate = useWatch({ control, name: 'targetDate' })
 
@@ -42,13 +42,7 @@ export const NewDateField = ({ control, currentDate }: NewDateFieldProps): React
         minimumDate={now}
         rules={{ validate: validateNewDate }}
       />
-      {newDate !== '' && isWeekend(parseDate(newDate)) && (
-        <Notice
-          tone="warning"
-          icon="warning"
-          body={translate('settlements.reschedule.weekendWarning')}
-        />
-      )}
+      <TargetDateNotice date={newDate} holidayRegion={holidayRegion} />
     </>
   )
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { CardSectionList, type CardSection } from '@/components/list/CardSectionList'
 import { Notice } from '@/components/Notice'
 import type { QueryState } from '@/hooks/queryState'
+import type { DateCalendar } from '@/hooks/useDateFlags'
 import { translate } from '@/lang/i18n'
 import { EmptyPreview } from '@/screens/settlements/reschedule/EmptyPreview'
 import { RescheduleRow } from '@/screens/settlements/reschedule/RescheduleRow'
@@ -11,6 +12,8 @@ import type { RescheduleItem, ReschedulePreview } from '@/types/api'
 
 interface ReschedulePreviewListProps {
   header: ReactNode
+  /** With the new settlement date. */
+  calendar: DateCalendar
   /** Undefined until a new date is chosen. */
   query: QueryState<ReschedulePreview> | undefined
   selection: DeadlineSelection
@@ -18,6 +21,7 @@ interface ReschedulePreviewListProps {
 
 export const ReschedulePreviewList = ({
   header,
+  calendar,
   query,
   selection: { isSelected, setSelected },
 }: ReschedulePreviewListProps): ReactElement => {
@@ -45,6 +49,7 @@ export const ReschedulePreviewList = ({
       keyExtractor={(deadline) => deadline.id}
       renderItem={(deadline) => (
         <RescheduleRow
+          {...calendar}
           deadline={deadline}
           isSelected={isSelected(deadline)}
           onChange={setSelected}

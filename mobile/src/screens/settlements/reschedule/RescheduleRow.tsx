@@ -1,16 +1,18 @@
 import { memo, type ReactElement } from 'react'
 
+import { DateFlags } from '@/components/DateFlags'
 import { FootNote } from '@/components/FootNote'
 import { CheckboxRow } from '@/components/list/CheckboxRow'
 import { useNow } from '@/context/ClockContext'
+import { useDateFlags, type DateCalendar } from '@/hooks/useDateFlags'
 import { translate } from '@/lang/i18n'
 import type { DeadlineSelection } from '@/screens/settlements/reschedule/useDeadlineSelection'
 import type { RescheduleItem } from '@/types/api'
 import { formatDate, formatDateAndTime } from '@/utils/dateFormat'
 import { joinLabels } from '@/utils/text'
-import { getUrgency } from '@/utils/urgency'
+import { isOverdue } from '@/utils/urgency'
 
-interface RescheduleRowProps {
+interface RescheduleRowProps extends DateCalendar {
   deadline: RescheduleItem
   isSelected: boolean
   onChange: DeadlineSelection['setSelected']
@@ -26,12 +28,12 @@ const formatDates = (deadline: RescheduleItem, now: Date): { oldDate: string; ne
       }
 
 export const RescheduleRow = memo(
-  ({ deadline, isSelected, onChange }: RescheduleRowProps): ReactElement => {
+  ({ deadline, isSelected, onChange, ...calendar }: RescheduleRowProps): ReactElement => {
     const now = useNow()
     const dates = formatDates(deadline, now)
-    const weekendWarning = deadline.isWeekend && translate('settlements.reschedule.weekend')
+    const flags = useDateFlags(deadline.newDueDate, calendar)
     const pastWarning =
-      getUrgency(deadline.newDueAt, now) === 'overdue' && translate('settlements.reschedule.inPast')
+      isOverdue(deadline.newDueAt, now) && translate('settlements.reschedule.inPast')
 
     return (
       <CheckboxRow
@@ -40,13 +42,13 @@ export const RescheduleRow = memo(
         aria-label={joinLabels(
           deadline.title,
           translate('settlements.reschedule.dateChangeLabel', dates),
-          weekendWarning,
+          ...flags,
           pastWarning,
         )}
         value={isSelected}
         onChange={(value) => onChange([deadline], value)}
       >
-        {weekendWarning && <FootNote icon="warning" tone="warning" text={weekendWarning} />}
+        <DateFlags flags={flags} />
         {pastWarning && <FootNote icon="error" tone="danger" text={pastWarning} />}
       </CheckboxRow>
     )

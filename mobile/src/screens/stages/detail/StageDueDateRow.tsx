@@ -2,11 +2,13 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { TextButton } from '@/components/buttons/TextButton'
+import { DateFlags } from '@/components/DateFlags'
 import { IconTile } from '@/components/IconTile'
 import { DetailRow } from '@/components/list/DetailRow'
 import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet'
 import { useNow } from '@/context/ClockContext'
 import { useUser } from '@/context/SessionContext'
+import { useDateFlags } from '@/hooks/useDateFlags'
 import { useEditActions } from '@/hooks/useEdits'
 import { translate } from '@/lang/i18n'
 import { formatAlternativeNames } from '@/screens/members/memberNames'
@@ -18,10 +20,11 @@ import { formatDate } from '@/utils/dateFormat'
 import { formatDueStatus } from '@/utils/relativeTime'
 import { urgencyIcons, urgencyTones, type Urgency } from '@/utils/urgency'
 
-const describeDueDate = ({ dueAt }: Stage, urgency: Urgency | undefined, now: Date): string => {
+const describeDueDate = (stage: Stage, urgency: Urgency | undefined, now: Date): string => {
+  const { dueAt } = stage
   if (!dueAt) return translate('stages.dueDate.noReminders')
 
-  return urgency ? formatDueStatus(dueAt, now) : translate('stages.dueDate.label')
+  return urgency ? formatDueStatus({ ...stage, dueAt }, now) : translate('stages.dueDate.label')
 }
 
 export const StageDueDateRow = ({ settlement, stage }: StageProps): ReactElement => {
@@ -30,6 +33,7 @@ export const StageDueDateRow = ({ settlement, stage }: StageProps): ReactElement
   const [overlay, setOverlay] = useState<'menu' | 'picker' | null>(null)
   const { dueDate, permissions, schedulerIds } = stage
   const urgency = getStageUrgency(settlement, stage, now)
+  const flags = useDateFlags(urgency ? dueDate : null, settlement)
   const names = formatAlternativeNames(settlement.members, schedulerIds, useUser().id)
   const showsSchedulers =
     !permissions.canSetDueDate && stage.status !== 'Complete' && settlement.status === 'Active'
@@ -71,7 +75,9 @@ export const StageDueDateRow = ({ settlement, stage }: StageProps): ReactElement
             />
           )
         }
-      />
+      >
+<DateFlags flags={flags} />
+</DetailRow>
       <ActionSheet
         isVisible={overlay === 'menu'}
         title={translate('stages.dueDate.label')}

@@ -1,0 +1,37 @@
+import { addDays } from 'date-fns/addDays'
+import { isWeekend } from 'date-fns/isWeekend'
+
+import { translate } from '@/lang/i18n'
+import type { Holiday } from '@/types/api'
+import { formatDate } from '@/utils/dateFormat'
+import { parseDate, toDateOnly, type DateInput } from '@/utils/dates'
+
+/** Names the holiday or the weekend that `date` falls on. Returns `undefined` for a working day. */
+const describeNonWorkingDay = (date: DateInput, holidays: Holiday[]): string | undefined => {
+  const dateOnly = toDateOnly(date)
+  const holiday = holidays.find((candidate) => candidate.date === dateOnly)
+  if (holiday) return translate('workingDays.flags.holiday', { name: holiday.name })
+
+  return isWeekend(parseDate(date)) ? translate('workingDays.flags.weekend') : undefined
+}
+
+/** Lists the reasons to check `date`. None of them makes it invalid. */
+export const listDateFlags = (
+  date: DateInput,
+  { holidays = [], targetDate }: { holidays?: Holiday[]; targetDate?: string },
+  now: Date,
+): string[] =>
+  [
+    describeNonWorkingDay(date, holidays),
+    targetDate && toDateOnly(date) > targetDate
+      ? translate('workingDays.flags.afterSettlement', { date: formatDate(targetDate, now) })
+      : undefined,
+  ].filter((flag) => flag !== undefined)
+
+/** Whether `date` is the first day after today that is neither a weekend nor one of `holidays`. */
+export const isNextWorkingDay = (date: DateInput, holidays: Holiday[], now: Date): boolean => {
+  let day = addDays(now, 1)
+  while (describeNonWorkingDay(day, holidays)) day = addDays(day, 1)
+
+  return toDateOnly(day) === toDateOnly(date)
+}
