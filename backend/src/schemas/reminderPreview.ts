@@ -27,7 +27,10 @@ export const reminderPreviewSchema = z
     recipients: z
       .array(reminderRecipientSchema)
       .describe('The members who get every alert. Empty for a done task.'),
-    upcomingAlerts: z.array(z.object({ threshold: thresholdSchema, scheduledAt: timestampSchema })).nullable().describe('Null without dueAt.'),
+    upcomingAlerts: z
+      .array(z.object({ threshold: thresholdSchema, scheduledAt: timestampSchema }))
+      .nullable()
+      .describe('Null without dueAt.'),
   })
   .meta({ id: 'ReminderPreview' })
 export type ReminderPreview = z.output<typeof reminderPreviewSchema>

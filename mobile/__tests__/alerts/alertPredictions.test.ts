@@ -13,6 +13,7 @@ import {
   getTimeInHours,
   lawyer,
   SETTLEMENT_ID,
+  toPerson,
 } from '../../dev/server/builders'
 import { buildDeadlineAlert, toScheduledAlert } from './builders'
 
@@ -50,6 +51,23 @@ it.each([
   expect(listThresholds(applyEditsToAlerts([], [buildCreation(fields)]))).toEqual(
     expectedThresholds,
   )
+})
+
+it('schedules only the overdue alert for an owner who moves the inspection of others', () => {
+  const inspection = buildTask({ kind: 'Inspection', assignee: toPerson(adviser) })
+  const move = buildUpdateTaskEdit({ ...context, ownerId: buyer.id }, inspection, { dueAt })!
+
+  expect(listThresholds(applyEditsToAlerts([], [move]))).toEqual(['Overdue'])
+})
+
+it('keeps counting the deadlines that an alert does not list', () => {
+  const task = buildTask({ dueAt })
+  const completion = buildUpdateTaskEdit(context, task, { done: true })!
+  const alert = { ...buildOverdueAlert(task.id), deadlineCount: 40 }
+
+  expect(applyEditsToAlerts([alert], [completion])).toEqual([
+    { sendAt: dueAt, deadlineCount: 39, deadlines: [] },
+  ])
 })
 
 it('replaces the alerts of a moved task', () => {

@@ -7,7 +7,8 @@ const now = new Date('2027-01-08T10:00:00Z')
 
 const buildDueTime = (dueInHours: number, alertInHours?: number) => ({
   dueAt: addHours(now, dueInHours).toISOString(),
-  lastWorkingDayAlertAt: alertInHours === undefined ? null : addHours(now, alertInHours).toISOString(),
+  lastWorkingDayAlertAt:
+    alertInHours === undefined ? null : addHours(now, alertInHours).toISOString(),
 })
 
 it.each([

@@ -1,7 +1,13 @@
 import type { AxiosInstance } from 'axios'
 
 import { readBody, readItems, type QueryParams } from '@/services/http/requests'
-import type { DeadlineCounts, DeadlinePage, Involvement, ReminderPreview, ScheduledAlert } from '@/types/api'
+import type {
+  DeadlineCounts,
+  DeadlinePage,
+  Involvement,
+  ReminderPreview,
+  ScheduledAlert,
+} from '@/types/api'
 
 export const listDeadlines = (
   http: AxiosInstance,

@@ -18,11 +18,23 @@ const erin = { ...toPerson(buyer), hasAlertsOn: true, isRemindedNow: false }
 const you = { ...erin, ...toPerson(agent) }
 
 const describePlan = (recipients: ReminderPreview['recipients'], passedCount: number) =>
-  describeReminderPlan({ recipients, upcomingAlerts: MONDAY_ALERTS.slice(passedCount) }, agent.id, now)
+  describeReminderPlan(
+    { recipients, upcomingAlerts: MONDAY_ALERTS.slice(passedCount) },
+    agent.id,
+    now,
+  )
 
 it.each([
-  [0, false, 'Erin will be reminded on Fri 8 Jan at 09:00, on Sat 9 Jan and on Sun 10 Jan at 17:00, and once more if it becomes overdue.'],
-  [2, true, 'Erin will be reminded right away and on Sun 10 Jan at 17:00, and once more if it becomes overdue.'],
+  [
+    0,
+    false,
+    'Erin will be reminded on Fri 8 Jan at 09:00, on Sat 9 Jan and on Sun 10 Jan at 17:00, and once more if it becomes overdue.',
+  ],
+  [
+    2,
+    true,
+    'Erin will be reminded right away and on Sun 10 Jan at 17:00, and once more if it becomes overdue.',
+  ],
   [3, false, 'Erin already had the last reminder, and will be told if it becomes overdue.'],
   [4, true, 'Erin will be told right away that it’s overdue.'],
   [4, false, 'Erin already had the overdue alert, and won’t get another.'],

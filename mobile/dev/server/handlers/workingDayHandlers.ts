@@ -24,7 +24,9 @@ export const workingDayHandlers = {
       (id === assigneeId || (id === creatorId && kind === 'Inspection'))
 
     const alertTimes = dueAt ? listAlertTimes({ dueAt, lastWorkingDayAlertAt: null }) : []
-    const upcomingAlerts = alertTimes.filter(({ sendAt }) => sendAt > new Date()).map(({ threshold, sendAt }) => ({ threshold, scheduledAt: sendAt.toISOString() }))
+    const upcomingAlerts = alertTimes
+      .filter(({ sendAt }) => sendAt > new Date())
+      .map(({ threshold, sendAt }) => ({ threshold, scheduledAt: sendAt.toISOString() }))
     return {
       recipients: records.users
         .filter(({ id }) => !task?.done && isRecipient(id))

@@ -78,7 +78,8 @@ export const tasks = {
   reminderPlan: {
     sentence: '%{recipients} %{alerts}',
     reminders: 'will be reminded %{times}, and once more if it becomes overdue.',
-    withoutDate: 'will be reminded 48 and 24 hours before it’s due, and once more if it becomes overdue.',
+    withoutDate:
+      'will be reminded 48 and 24 hours before it’s due, and once more if it becomes overdue.',
     remindersSent: 'already had the last reminder, and will be told if it becomes overdue.',
     overdueNow: 'will be told right away that it’s overdue.',
     overdueSent: 'already had the overdue alert, and won’t get another.',

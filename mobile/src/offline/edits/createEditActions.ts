@@ -61,6 +61,7 @@ export const createEditActions = ({
     user,
     settlementAddress: findCachedAddress(queryClient, settlementId) ?? '',
     members: findCachedSettlement(queryClient, settlementId)?.members ?? [],
+    ownerId: findCachedSettlement(queryClient, settlementId)?.ownerId,
   })
 
   /** `edit` is `null` when it would change nothing. */

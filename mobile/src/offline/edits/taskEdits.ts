@@ -19,6 +19,8 @@ export interface TaskEditContext {
   settlementAddress: string
   /** Empty when the settlement is not cached. */
   members: Member[]
+  /** Absent when the settlement is not cached. */
+  ownerId?: string
 }
 
 const getPerson = ({ members, user }: TaskEditContext, id: string): Person => {
@@ -37,9 +39,9 @@ const normalizeFields = <Fields extends TaskFields>(fields: Fields): Fields => (
   ...(fields.location !== undefined && { location: fields.location?.trim() || null }),
 })
 
-export const getInvolvement = (task: Task, userId: string): Involvement | null => {
-  if (task.assigneeId === userId) return 'Responsible'
-  return task.creator.id === userId ? 'Waiting' : null
+const getInvolvement = ({ user, ownerId }: TaskEditContext, task: Task): Involvement | null => {
+  if (task.assigneeId === user.id) return 'Responsible'
+  return [task.creator.id, ownerId].includes(user.id) ? 'Waiting' : null
 }
 
 const buildBaseEdit = (
@@ -53,7 +55,8 @@ const buildBaseEdit = (
   createdAt: context.now.toISOString(),
   title: task.title,
   deadline: toTaskDeadline(task, context.settlementAddress),
-  involvement: getInvolvement(task, context.user.id),
+  involvement: getInvolvement(context, task),
+  isCreator: task.creator.id === context.user.id,
 })
 
 /** Builds the task that screens show until the server's record replaces it. */

@@ -28,6 +28,8 @@ interface DeadlineEdit extends BaseEdit {
   deadline: Deadline | null
   /** The user's deadline list that gains `deadline`, if any. */
   involvement: Involvement | null
+  /** Whether the user created the task. The creator of an inspection gets its reminders. */
+  isCreator?: boolean
 }
 
 export interface CreateTaskEdit extends DeadlineEdit {

@@ -2,7 +2,7 @@ import { compareAsc } from 'date-fns/compareAsc'
 import { isAfter } from 'date-fns/isAfter'
 
 import { applyEditToDeadline, type DeadlineChange } from '@/offline/predictions/deadlinePredictions'
-import type { Deadline, Involvement, ScheduledAlert, ScheduledDeadline } from '@/types/api'
+import type { Deadline, ScheduledAlert, ScheduledDeadline } from '@/types/api'
 import { listAlertTimes } from '@/utils/thresholds'
 
 /** The server's limit, below the 64 pending notifications that iOS holds. */
@@ -38,13 +38,15 @@ const predictDeadline = (alerts: ScheduledAlert[], edit: DeadlineChange): Deadli
   )
 }
 
+/** An unknown `isCreator` counts as true, so that no reminder is dropped before the next refetch. */
 const buildAlerts = (
   deadline: Deadline | null,
-  involvement: Involvement | null,
+  { involvement, isCreator = true }: DeadlineChange,
 ): ScheduledAlert[] => {
   if (!deadline || !involvement) return []
   const { id, kind, settlementId, title, dueAt, taskKind } = deadline
-  const receivesReminders = involvement === 'Responsible' || taskKind === 'Inspection'
+  const receivesReminders =
+    involvement === 'Responsible' || (taskKind === 'Inspection' && isCreator)
 
   return listAlertTimes(deadline)
     .filter(({ threshold }) => receivesReminders || threshold === 'Overdue')
@@ -67,9 +69,7 @@ const replaceUpcomingAlerts = (
       alerts,
       ({ id }, sendAt) => id !== edit.recordId || !isAfterEdit(sendAt),
     ),
-    ...buildAlerts(predictDeadline(alerts, edit), edit.involvement).filter(({ sendAt }) =>
-      isAfterEdit(sendAt),
-    ),
+    ...buildAlerts(predictDeadline(alerts, edit), edit).filter(({ sendAt }) => isAfterEdit(sendAt)),
   ]
 }
 

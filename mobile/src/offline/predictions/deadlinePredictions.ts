@@ -18,7 +18,7 @@ export const compareByDueTime = (first: DueRow, second: DueRow): number =>
 /** A queued edit, or a change that the server reported, as the lists of deadlines see it. */
 export interface DeadlineChange extends Pick<
   Edit,
-  'recordId' | 'settlementId' | 'createdAt' | 'deadline' | 'involvement'
+  'recordId' | 'settlementId' | 'createdAt' | 'deadline' | 'involvement' | 'isCreator'
 > {
   /** The fields that an update changes. `deadline` has the others as they were when it was made. */
   patch?: { title?: string; dueAt?: string | null }

@@ -13,18 +13,17 @@ interface ListedDeadlineDetailsProps {
   deadline: Deadline
 }
 
-export const ListedDeadlineDetails = ({
-  deadline: { dueAt, dueDate, assignee },
-}: ListedDeadlineDetailsProps): ReactElement => {
+export const ListedDeadlineDetails = ({ deadline }: ListedDeadlineDetailsProps): ReactElement => {
   const now = useNow()
   const user = useUser()
+  const { dueAt, dueDate, assignee } = deadline
 
   return (
     <>
       <DetailRow
         leading={<IconTile icon="event" tone="neutral" />}
         title={dueDate ? formatDate(dueDate, now) : formatDateAndTime(dueAt, now)}
-        subtitle={formatDueStatus(dueAt, now)}
+        subtitle={formatDueStatus(deadline, now)}
       />
       {assignee && (
         <DetailRow

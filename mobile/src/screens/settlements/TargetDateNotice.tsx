@@ -21,6 +21,11 @@ export const TargetDateNotice = ({
   if (!flag) return null
 
   return (
-    <Notice tone="warning" icon="warning" title={flag} body={translate('workingDays.banksClosed')} />
+    <Notice
+      tone="warning"
+      icon="warning"
+      title={flag}
+      body={translate('workingDays.banksClosed')}
+    />
   )
 }

@@ -45,14 +45,23 @@ export const StageRow = ({ settlement, stage }: StageProps): ReactElement => {
   const openUrgency = getStageUrgency(settlement, stage, now)
   const flags = useDateFlags(openUrgency ? stage.dueDate : null, settlement)
   const urgency = openUrgency ?? 'later'
-  const urgencyText = dueAt !== null && urgency !== 'later' && formatDueStatus({ ...stage, dueAt }, now)
+  const urgencyText =
+    dueAt !== null && urgency !== 'later' && formatDueStatus({ ...stage, dueAt }, now)
   const statusText = translate(`stages.statuses.${status}`)
 
   return (
     <TimelineRow
       title={label}
       subtitle={subtitle}
-      aria-label={joinLabels(label, statusText, subtitle, urgencyText, ...flags, blockedReason, syncText)}
+      aria-label={joinLabels(
+        label,
+        statusText,
+        subtitle,
+        urgencyText,
+        ...flags,
+        blockedReason,
+        syncText,
+      )}
       marker={<StageMarker status={status} order={order} isCurrent={isCurrent} />}
       lineAbove={previousStage && getLineAfter(previousStage)}
       lineBelow={order < STAGE_COUNT ? getLineAfter(stage) : undefined}

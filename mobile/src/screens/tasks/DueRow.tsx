@@ -41,8 +41,8 @@ export const DueRow = ({ task }: DueRowProps): ReactElement => {
           )
         }
       >
-<DateFlags flags={flags} />
-</DetailRow>
+        <DateFlags flags={flags} />
+      </DetailRow>
       {isSheetOpen && <MoveTaskSheet task={task} onClose={() => setIsSheetOpen(false)} />}
     </>
   )

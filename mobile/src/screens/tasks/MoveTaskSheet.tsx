@@ -45,7 +45,12 @@ export const MoveTaskSheet = ({ task, onClose }: MoveTaskSheetProps): ReactEleme
         {refusal && <RefusalNotice refusal={refusal} />}
         <DueFields settlementId={task.settlementId} savedDueAt={baseTask.dueAt} />
         {form.formState.isDirty && (
-          <ReminderPlanNotice settlementId={task.settlementId} kind={task.kind} assigneeId={task.assigneeId} task={task} />
+          <ReminderPlanNotice
+            settlementId={task.settlementId}
+            kind={task.kind}
+            assigneeId={task.assigneeId}
+            task={task}
+          />
         )}
       </FormProvider>
     </BottomSheet>

@@ -39,7 +39,8 @@ export const ReminderPlanNotice = ({
   if (!preview) return null
 
   const { recipients } = preview
-  const remindsEveryone = recipients.length > 0 && recipients.every(({ hasAlertsOn }) => hasAlertsOn)
+  const remindsEveryone =
+    recipients.length > 0 && recipients.every(({ hasAlertsOn }) => hasAlertsOn)
 
   return (
     <Notice

@@ -105,7 +105,12 @@ export const TaskForm = ({ settlement, task, refusalId }: TaskFormProps): ReactE
           />
         )}
         {assignee && startsNewReminders && (
-          <ReminderPlanNotice settlementId={settlement.id} kind={kind} assigneeId={assigneeId} task={task} />
+          <ReminderPlanNotice
+            settlementId={settlement.id}
+            kind={kind}
+            assigneeId={assigneeId}
+            task={task}
+          />
         )}
         <TaskVisibilityNote task={task} />
       </FormScreen>

@@ -9,7 +9,10 @@ type UpcomingAlerts = NonNullable<ReminderPreview['upcomingAlerts']>
 const listReminderTimes = (alerts: UpcomingAlerts, now: Date): string[] => {
   const reminders = alerts
     .filter(({ threshold }) => threshold !== 'Overdue')
-    .map(({ scheduledAt }) => ({ date: formatDate(scheduledAt, now), time: formatTime(scheduledAt) }))
+    .map(({ scheduledAt }) => ({
+      date: formatDate(scheduledAt, now),
+      time: formatTime(scheduledAt),
+    }))
 
   return reminders.map((reminder, index) => {
     const sharesTime = reminder.time === reminders[index + 1]?.time

@@ -80,7 +80,11 @@ export const RequestForm = ({
         <Section title={translate('tasks.form.due')}>
           <DueFields settlementId={settlement.id} />
         </Section>
-        <ReminderPlanNotice settlementId={settlement.id} kind="DocumentRequest" assigneeId={assignee.userId} />
+        <ReminderPlanNotice
+          settlementId={settlement.id}
+          kind="DocumentRequest"
+          assigneeId={assignee.userId}
+        />
         <TaskVisibilityNote task={{ kind: 'DocumentRequest', visibleRoles }} />
       </FormScreen>
     </FormProvider>

@@ -43,7 +43,10 @@ export const CreateSettlementScreen = ({
       role: 'Buyer',
     },
   })
-  const [chosenDate, chosenRegion] = useWatch({ control: form.control, name: ['targetDate', 'holidayRegion'] })
+  const [chosenDate, chosenRegion] = useWatch({
+    control: form.control,
+    name: ['targetDate', 'holidayRegion'],
+  })
   const suggestedRegion = useHolidayRegions().data?.suggestedCode ?? null
   const holidayRegion = chosenRegion === undefined ? suggestedRegion : chosenRegion
   const releaseGuard = useDiscardGuard(form.formState.isDirty)
@@ -89,7 +92,10 @@ export const CreateSettlementScreen = ({
         />
         <TargetDateNotice date={chosenDate} holidayRegion={holidayRegion} />
         <PriceFields />
-        <HolidayRegionField value={holidayRegion} onChange={(code) => form.setValue('holidayRegion', code, { shouldDirty: true })} />
+        <HolidayRegionField
+          value={holidayRegion}
+          onChange={(code) => form.setValue('holidayRegion', code, { shouldDirty: true })}
+        />
       </FormProvider>
       <Controller
         control={form.control}

@@ -62,7 +62,13 @@ export const EditSettlementForm = ({ settlement }: EditSettlementFormProps): Rea
       <FormProvider {...form}>
         <AddressField />
         <PriceFields />
-        <Controller control={form.control} name="holidayRegion" render={({ field: { value, onChange } }) => <HolidayRegionField value={value} onChange={onChange} />} />
+        <Controller
+          control={form.control}
+          name="holidayRegion"
+          render={({ field: { value, onChange } }) => (
+            <HolidayRegionField value={value} onChange={onChange} />
+          )}
+        />
       </FormProvider>
       {permissions.canCancel && <CancellationSection settlementId={id} onCancelled={closeForm} />}
     </FormScreen>

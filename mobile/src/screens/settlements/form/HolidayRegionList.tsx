@@ -31,7 +31,9 @@ const filterRegions = (
 
   return regions
     .filter(({ code, name }) =>
-      search.trim() ? matchesSearch(`${name} ${code}`, search) : countries.includes(getCountry(code)),
+      search.trim()
+        ? matchesSearch(`${name} ${code}`, search)
+        : countries.includes(getCountry(code)),
     )
     .slice(0, MAX_ROW_COUNT)
 }

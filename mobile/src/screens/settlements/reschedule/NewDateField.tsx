@@ -24,7 +24,11 @@ const describeOffset = (newDate: string, currentDate: string, now: Date): string
   return translate(`settlements.reschedule.${direction}`, { count: Math.abs(dayOffset), date })
 }
 
-export const NewDateField = ({ control, currentDate, holidayRegion }: NewDateFieldProps): ReactElement => {
+export const NewDateField = ({
+  control,
+  currentDate,
+  holidayRegion,
+}: NewDateFieldProps): ReactElement => {
   const now = useNow()
   const newDate = useWatch({ control, name: 'targetDate' })
 

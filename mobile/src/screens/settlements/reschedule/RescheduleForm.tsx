@@ -71,7 +71,13 @@ export const RescheduleForm = ({ settlement }: RescheduleFormProps): ReactElemen
   return (
     <Screen>
       <ReschedulePreviewList
-        header={<NewDateField control={control} currentDate={settlement.targetDate} holidayRegion={settlement.holidayRegion} />}
+        header={
+          <NewDateField
+            control={control}
+            currentDate={settlement.targetDate}
+            holidayRegion={settlement.holidayRegion}
+          />
+        }
         calendar={{ holidayRegion: settlement.holidayRegion, targetDate }}
         query={hasNewDate ? previewQuery : undefined}
         selection={selection}

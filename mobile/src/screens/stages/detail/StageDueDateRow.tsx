@@ -76,8 +76,8 @@ export const StageDueDateRow = ({ settlement, stage }: StageProps): ReactElement
           )
         }
       >
-<DateFlags flags={flags} />
-</DetailRow>
+        <DateFlags flags={flags} />
+      </DetailRow>
       <ActionSheet
         isVisible={overlay === 'menu'}
         title={translate('stages.dueDate.label')}
