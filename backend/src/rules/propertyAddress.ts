@@ -20,17 +20,19 @@ const normalizeAddress = (text: string): string =>
     .map((word) => ABBREVIATIONS.get(word) ?? word)
     .join('')
 
-/** Accepts the first part that is more than a unit, with or without the parts before and after it. */
+/** Accepts `address` up to its first part that is more than a unit, or up to any later part. */
 export const matchesFirstLine = (address: string, answer: string): boolean => {
   const parts = address.split(/[,\n]/).map(normalizeAddress).filter(Boolean)
   const streetIndex = parts.findIndex((part) => !UNIT_PATTERN.test(part))
   const normalizedAnswer = normalizeAddress(answer)
   if (streetIndex < 0) return normalizedAnswer === parts.join('')
 
+  // A unit is optional before a street with its own number.
+  const firstIndexes = /\d/.test(parts[streetIndex] ?? '') ? [0, streetIndex] : [0]
   return parts.some(
     (_, lastIndex) =>
       lastIndex >= streetIndex &&
-      [0, streetIndex].some(
+      firstIndexes.some(
         (firstIndex) => parts.slice(firstIndex, lastIndex + 1).join('') === normalizedAnswer,
       ),
   )

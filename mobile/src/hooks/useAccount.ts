@@ -8,6 +8,7 @@ import {
   type MutationCallbacks,
   type ServerMutation,
 } from '@/hooks/useServerMutation'
+import { usePasswordSubmission } from '@/hooks/useSubmission'
 import { translate } from '@/lang/i18n'
 import { transientQueryOptions } from '@/offline/cache/createQueryClient'
 import { queryKeys } from '@/offline/cache/queryKeys'
@@ -71,10 +72,8 @@ export const useOptimisticUser = (): User => {
 
 export const useChangePassword = (
   callbacks?: MutationCallbacks<ChangePasswordBody>,
-): ServerMutation<ChangePasswordBody> => {
-  const http = useHttp()
-  return useServerMutation((body) => changePassword(http, body), callbacks)
-}
+): ServerMutation<ChangePasswordBody> =>
+  useServerMutation(usePasswordSubmission(changePassword), callbacks)
 
 export const useConsents = (): QueryState<Consent[]> => {
   const http = useHttp()

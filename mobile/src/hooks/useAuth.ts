@@ -5,6 +5,7 @@ import {
   type MutationCallbacks,
   type ServerMutation,
 } from '@/hooks/useServerMutation'
+import { usePasswordSubmission } from '@/hooks/useSubmission'
 import { translate } from '@/lang/i18n'
 import {
   confirmPasswordReset,
@@ -28,10 +29,8 @@ export const useRegister = (
   callbacks?: MutationCallbacks<RegisterBody>,
 ): ServerMutation<RegisterBody> => {
   const manager = useSessionManager()
-  return useServerMutation(
-    async (body) => manager.signIn(await registerUser(manager.http, body)),
-    callbacks,
-  )
+  const sendRegistration = usePasswordSubmission(registerUser)
+  return useServerMutation(async (body) => manager.signIn(await sendRegistration(body)), callbacks)
 }
 
 export const useRequestPasswordReset = (
@@ -43,10 +42,8 @@ export const useRequestPasswordReset = (
 
 export const useConfirmPasswordReset = (
   callbacks?: MutationCallbacks<ResetConfirmBody>,
-): ServerMutation<ResetConfirmBody> => {
-  const http = useHttp()
-  return useServerMutation((body) => confirmPasswordReset(http, body), callbacks)
-}
+): ServerMutation<ResetConfirmBody> =>
+  useServerMutation(usePasswordSubmission(confirmPasswordReset), callbacks)
 
 /** Returns a function that signs out, after a confirmation if unsaved edits would be lost. */
 export const useSignOut = (): (() => Promise<void>) => {

@@ -1,7 +1,9 @@
 import { hashKey } from '@tanstack/react-query'
+import type { AxiosInstance } from 'axios'
 import { useRef } from 'react'
 
 import { useGateways } from '@/context/GatewaysContext'
+import { useHttp } from '@/context/SessionContext'
 
 export interface Submission {
   id: string
@@ -35,4 +37,17 @@ export const useSubmission = (): SendSubmission => {
     attemptRef.current = undefined
     return result
   }
+}
+
+/** Like `useSubmission`, for a request that sets a password. It adds the fields to `body`. */
+export const usePasswordSubmission = <Body extends { submissionId?: string }, Result>(
+  sendRequest: (http: AxiosInstance, body: Body) => Promise<Result>,
+): ((body: Body) => Promise<Result>) => {
+  const http = useHttp()
+  const sendSubmission = useSubmission()
+
+  return (body) =>
+    sendSubmission(body, ({ id, revision }) =>
+      sendRequest(http, { ...body, submissionId: id, revision }),
+    )
 }

@@ -44,6 +44,9 @@ export type RootStackParamList = {
   Notifications: undefined
   NotSaved: undefined
   Account: undefined
+  ChangeEmail: undefined
+  /** `code` comes from a confirmation link. */
+  ConfirmEmail: { code?: string } | undefined
   ChangePassword: undefined
   NotificationSettings: undefined
   PrivacyCentre: undefined

@@ -23,6 +23,8 @@ const openAppLink = (link: AppLink): void => {
     case 'join':
       // A new screen, because one that is already open keeps its own code.
       return navigationRef.dispatch(StackActions.push('JoinSettlement', { code: link.code }))
+    case 'confirm-email':
+      return navigationRef.navigate('ConfirmEmail', { code: link.code }, { pop: true })
     case 'reset-password':
       return navigationRef.navigate('ResetPassword', { token: link.token }, { pop: true })
   }

@@ -2,7 +2,9 @@ import type { AxiosInstance } from 'axios'
 
 import { readBody, readItems } from '@/services/http/requests'
 import type {
+  ChangeEmailBody,
   ChangePasswordBody,
+  ConfirmEmailBody,
   Consent,
   DataExport,
   DeleteAccountBody,
@@ -22,6 +24,19 @@ export const updateUser = (http: AxiosInstance, body: UpdateUserBody): Promise<U
 /** Ends the user's other sessions. */
 export const changePassword = (http: AxiosInstance, body: ChangePasswordBody): Promise<void> =>
   readBody(http.post('/me/password', body))
+
+/** Replaces an unconfirmed address at once, and otherwise sets `pendingEmail`. */
+export const changeEmail = (http: AxiosInstance, body: ChangeEmailBody): Promise<User> =>
+  readBody(http.post('/me/email', body))
+
+export const cancelEmailChange = (http: AxiosInstance): Promise<User> =>
+  readBody(http.delete('/me/email/pending'))
+
+export const resendEmailConfirmation = (http: AxiosInstance): Promise<void> =>
+  readBody(http.post('/me/email/resend'))
+
+export const confirmEmail = (http: AxiosInstance, body: ConfirmEmailBody): Promise<User> =>
+  readBody(http.post('/me/email/confirm', body))
 
 export const listConsents = (http: AxiosInstance): Promise<Consent[]> =>
   readItems(http.get('/me/consents'))

@@ -5,7 +5,7 @@ import { Store } from '@/utils/Store'
 export type AppLink =
   | { path: 'record'; refKind: RecordKind; settlementId: string; refId: string }
   | { path: 'deadlines' | 'notifications' | 'notification-settings' }
-  | { path: 'join'; code: string }
+  | { path: 'join' | 'confirm-email'; code: string }
   | { path: 'reset-password'; token?: string }
 
 /** A link that waits for sign-in or registration. */
@@ -43,6 +43,7 @@ export const parseAppLink = (url: string): AppLink | null => {
     case 'notification-settings':
       return { path }
     case 'join':
+    case 'confirm-email':
       return { path, code: params.get('code') ?? '' }
     case 'reset-password':
       return { path, token: params.get('token') ?? undefined }

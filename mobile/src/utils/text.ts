@@ -22,3 +22,7 @@ export const joinLabels = (...parts: (OptionalText | OptionalText[])[]): string 
 
 /** Replaces spaces with no-break spaces, so that a short phrase such as a date wraps as a whole. */
 export const preventLineBreaks = (text: string): string => text.replaceAll(' ', '\u00a0')
+
+/** Removes what the server does: zero-width and direction marks, soft hyphens and blank fillers. */
+export const removeInvisibleCharacters = (text: string): string =>
+  text.replace(/[\p{Default_Ignorable_Code_Point}\u2800]/gu, '')

@@ -1,6 +1,6 @@
 import { translate } from '@/lang/i18n'
 import { formatNumber } from '@/utils/locale'
-import { countCharacters } from '@/utils/text'
+import { countCharacters, removeInvisibleCharacters } from '@/utils/text'
 
 /** The server's limits in code points. `note` also covers reasons, comments and messages. */
 export const characterLimits = { title: 200, displayName: 80, address: 300, note: 2000 } as const
@@ -23,8 +23,10 @@ export const buildTextRules = ({
   maxCharacters = Infinity,
 }: TextConstraints): TextRules => ({
   validate: (value) => {
-    const characterCount = countCharacters(String(value ?? '').trim())
-    if (characterCount === 0) return requiredMessage ?? true
+    const text = String(value ?? '').trim()
+    if (removeInvisibleCharacters(text).trim() === '') return requiredMessage ?? true
+
+    const characterCount = countCharacters(text)
     if (characterCount < minCharacters) {
       return translate('common.form.tooShort', { limit: minCharacters })
     }

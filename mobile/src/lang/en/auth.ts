@@ -52,6 +52,12 @@ export const auth = {
     codeHint: 'Code or link, valid for 30 minutes',
     codeRequired: 'Paste the code from the email',
     codeIncomplete: 'This isn’t a whole code. Copy all 40 characters from the email.',
+    propertyAddress: 'First line of the address',
+    propertyAddressHint: 'As in Keyday, such as 12 Main Street',
+    propertyAddressRequired: 'Enter the first line of the property’s address',
+    propertyCheckTitle: 'One more check',
+    propertyCheckBody:
+      'This email was never confirmed, so tell us the address of a property in your Keyday account.',
     requestAgain: 'Get a new code',
     submit: 'Save new password',
     doneTitle: 'Password changed',

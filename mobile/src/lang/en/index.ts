@@ -5,6 +5,7 @@ import { common } from './common'
 import { deadlines } from './deadlines'
 import { device } from './device'
 import { documents } from './documents'
+import { email } from './email'
 import { files } from './files'
 import { legal } from './legal'
 import { members } from './members'
@@ -27,6 +28,7 @@ export const en = {
   device,
   documents,
   files,
+  email,
   legal,
   members,
   notifications,

@@ -8,6 +8,8 @@ import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen'
 import { RegisterScreen } from '@/screens/auth/RegisterScreen'
 import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen'
 import { SignInScreen } from '@/screens/auth/SignInScreen'
+import { ChangeEmailScreen } from '@/screens/email/ChangeEmailScreen'
+import { ConfirmEmailScreen } from '@/screens/email/ConfirmEmailScreen'
 import { LegalHubScreen } from '@/screens/legal/LegalHubScreen'
 import { LegalTextScreen } from '@/screens/legal/LegalTextScreen'
 import { LegalUpdateScreen } from '@/screens/legal/LegalUpdateScreen'
@@ -62,6 +64,16 @@ export const accountScreens = (
       name="Account"
       component={AccountScreen}
       options={{ title: translate('account.title') }}
+    />
+    <RootStack.Screen
+      name="ChangeEmail"
+      component={ChangeEmailScreen}
+      options={{ title: translate('email.change.title') }}
+    />
+    <RootStack.Screen
+      name="ConfirmEmail"
+      component={ConfirmEmailScreen}
+      options={{ title: translate('email.confirm.title') }}
     />
     <RootStack.Screen
       name="ChangePassword"

@@ -15,6 +15,7 @@ import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import { PrivacyCentreRow } from '@/screens/account/PrivacyCentreRow'
 import { ProfileCard } from '@/screens/account/ProfileCard'
+import { UnconfirmedEmailNotice } from '@/screens/email/UnconfirmedEmailNotice'
 
 export const AccountScreen = ({ navigation }: RootScreenProps<'Account'>): ReactElement => {
   const { device } = useGateways()
@@ -23,6 +24,7 @@ export const AccountScreen = ({ navigation }: RootScreenProps<'Account'>): React
   return (
     <ScrollScreen>
       <ProfileCard />
+      <UnconfirmedEmailNotice />
       <Section title={translate('account.settingsSection')}>
         <RowGroup>
           <ListRow
@@ -31,6 +33,13 @@ export const AccountScreen = ({ navigation }: RootScreenProps<'Account'>): React
             subtitle={translate('account.notificationSettings.hint')}
             hasChevron
             onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <ListRow
+            leading={<IconTile icon="mail" tone="success" />}
+            title={translate('email.change.title')}
+            subtitle={translate('email.change.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('ChangeEmail')}
           />
           <ListRow
             leading={<IconTile icon="lock" />}

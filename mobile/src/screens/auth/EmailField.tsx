@@ -7,11 +7,11 @@ import { validateEmail } from '@/screens/auth/credentialRules'
 
 /** Its content type is `username`, which iOS needs to pair it with a saved password. */
 export const EmailField = <Values extends FieldValues, Name extends FieldPath<Values>>(
-  fieldProps: Omit<TextFieldProps<Values, Name>, 'label' | 'rules'>,
+  fieldProps: Omit<TextFieldProps<Values, Name>, 'label' | 'rules'> & { label?: string },
 ): ReactElement => (
   <TextField
-    {...fieldProps}
     label={translate('auth.fields.email')}
+    {...fieldProps}
     rules={{ validate: validateEmail }}
     inputMode="email"
     autoComplete="email"

@@ -1,20 +1,22 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 
 import { TextButton } from '@/components/buttons/TextButton'
+import { FormIntro } from '@/components/form/FormIntro'
 import { TextField } from '@/components/form/TextField'
 import { FormScreen } from '@/components/layout/FormScreen'
+import { Notice } from '@/components/Notice'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useConfirmPasswordReset } from '@/hooks/useAuth'
 import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
-import { FormIntro } from '@/components/form/FormIntro'
 import { NewPasswordField } from '@/screens/auth/NewPasswordField'
 import { extractResetToken, validateResetCode } from '@/screens/auth/resetToken'
 import { hasErrorCode } from '@/services/http/ApiError'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 import { showSuccessToast } from '@/utils/toast'
+import { buildTextRules, characterLimits } from '@/utils/validation'
 
 /** A reset link supplies the token, so the code field is hidden unless the server refuses it. */
 export const ResetPasswordScreen = ({
@@ -22,8 +24,13 @@ export const ResetPasswordScreen = ({
   route,
 }: RootScreenProps<'ResetPassword'>): ReactElement => {
   const { token: linkToken, email } = route.params ?? {}
-  const form = useForm({ defaultValues: { code: '', password: '' } })
-  const showFieldError = createFieldErrorHandler(form, { RESET_TOKEN_INVALID: 'code' })
+  const form = useForm({ defaultValues: { code: '', password: '', propertyAddress: '' } })
+  const [isAddressRequired, setIsAddressRequired] = useState(false)
+  const showFieldError = createFieldErrorHandler(form, {
+    RESET_TOKEN_INVALID: 'code',
+    WRONG_PROPERTY_ADDRESS: 'propertyAddress',
+    RESET_LOCKED: isAddressRequired ? 'propertyAddress' : undefined,
+  })
 
   const confirmReset = useConfirmPasswordReset({
     onSuccess: () => {
@@ -34,12 +41,23 @@ export const ResetPasswordScreen = ({
       )
     },
     onError: (error) => {
+      if (hasErrorCode(error, 'PROPERTY_ADDRESS_REQUIRED')) {
+        setIsAddressRequired(true)
+        return true
+      }
       if (hasErrorCode(error, 'RESET_TOKEN_INVALID')) navigation.setParams({ token: undefined })
       return showFieldError(error)
     },
   })
-  const submitForm = useFormSubmit(form, ({ code, password }, reportFailure) =>
-    confirmReset.submit({ token: linkToken ?? extractResetToken(code), password }, reportFailure),
+  const submitForm = useFormSubmit(form, ({ code, password, propertyAddress }, reportFailure) =>
+    confirmReset.submit(
+      {
+        token: linkToken ?? extractResetToken(code),
+        password,
+        propertyAddress: propertyAddress || undefined,
+      },
+      reportFailure,
+    ),
   )
 
   return (
@@ -87,6 +105,31 @@ export const ResetPasswordScreen = ({
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
+      {isAddressRequired && (
+        <>
+          <Notice
+            tone="primary"
+            icon="verified-user"
+            title={translate('auth.resetPassword.propertyCheckTitle')}
+            body={translate('auth.resetPassword.propertyCheckBody')}
+          />
+          <TextField
+            control={form.control}
+            name="propertyAddress"
+            label={translate('auth.resetPassword.propertyAddress')}
+            helperText={translate('auth.resetPassword.propertyAddressHint')}
+            rules={buildTextRules({
+              requiredMessage: translate('auth.resetPassword.propertyAddressRequired'),
+              maxCharacters: characterLimits.address,
+            })}
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onSubmitEditing={submitForm}
+            autoFocus
+          />
+        </>
+      )}
       {!linkToken && (
         <TextButton
           label={translate('auth.resetPassword.requestAgain')}

@@ -1,7 +1,7 @@
 import isEmail from 'validator/lib/isEmail'
 
 import { translate } from '@/lang/i18n'
-import { countCharacters } from '@/utils/text'
+import { countCharacters, removeInvisibleCharacters } from '@/utils/text'
 
 export const MIN_PASSWORD_CHARACTERS = 8
 const MAX_PASSWORD_CHARACTERS = 128
@@ -9,8 +9,12 @@ const MAX_PASSWORD_CHARACTERS = 128
 /** `isEmail` throws on one, which deleting half of an emoji can leave behind. */
 const UNPAIRED_SURROGATE_PATTERN = /[\uD800-\uDFFF]/u
 
+/** Returns the address as the server stores it. */
+export const normalizeEmail = (text: string): string =>
+  removeInvisibleCharacters(text).trim().toLowerCase()
+
 export const validateEmail = (text: string): string | true => {
-  const email = text.trim()
+  const email = normalizeEmail(text)
   if (!email) return translate('auth.fields.emailRequired')
 
   const isValid = !UNPAIRED_SURROGATE_PATTERN.test(email) && isEmail(email)

@@ -9,6 +9,7 @@ import { CardListSkeleton } from '@/components/states/CardListSkeleton'
 import { QueryFallback } from '@/components/sync/QueryFallback'
 import { useSettlements } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
+import { UnconfirmedEmailNotice } from '@/screens/email/UnconfirmedEmailNotice'
 import { NoMatchingSettlements } from '@/screens/settlements/list/NoMatchingSettlements'
 import { SettlementCard } from '@/screens/settlements/list/SettlementCard'
 import type { SettlementListStatus } from '@/services/settlementService'
@@ -40,6 +41,7 @@ export const SettlementList = ({ createAction, joinAction }: SettlementListProps
         renderItem={(settlement) => <SettlementCard settlement={settlement} />}
         header={
           <>
+            <UnconfirmedEmailNotice />
             <SearchField
               label={translate('settlements.list.search')}
               value={searchText}

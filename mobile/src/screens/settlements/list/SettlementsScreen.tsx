@@ -9,6 +9,7 @@ import { QueryScreen } from '@/components/sync/QueryScreen'
 import { useHasSettlements } from '@/hooks/useHasSettlements'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
+import { UnconfirmedEmailNotice } from '@/screens/email/UnconfirmedEmailNotice'
 import { SettlementList } from '@/screens/settlements/list/SettlementList'
 import type { Action } from '@/types/ui'
 
@@ -32,6 +33,7 @@ export const SettlementsScreen = (): ReactElement => {
           <SettlementList createAction={createAction} joinAction={joinAction} />
         ) : (
           <ScrollScreen onRefresh={query.refetch}>
+            <UnconfirmedEmailNotice />
             <EmptyState
               illustration={<HouseIllustration />}
               title={translate('settlements.list.empty.title')}

@@ -1,0 +1,38 @@
+export const email = {
+  resent: 'The email is on its way',
+  notice: {
+    title: 'Confirm your email',
+    pendingTitle: 'Confirm your new email',
+    enterCode: 'Enter code',
+    resend: 'Resend',
+    resendLabel: 'Resend confirmation email',
+    change: 'Change',
+    changeLabel: 'Change this address',
+  },
+  confirm: {
+    title: 'Confirm email',
+    heading: 'Check your email',
+    intro: 'Open the link in our email to %{email} on this phone, or enter its code below.',
+    code: 'Confirmation code',
+    codeHint: '%{length} digits. Look in your spam folder too.',
+    codeInvalid: 'Enter the %{length} digits from the email',
+    resend: 'Resend the email',
+    pendingNote: 'Until then, you sign in and get alerts at %{email}.',
+    cancelChange: 'Cancel this change',
+    cancelled: 'Your email is unchanged',
+    submit: 'Confirm email',
+    doneTitle: 'Your email is confirmed',
+    doneBody: 'You sign in and get Keyday’s emails at %{email}.',
+    done: 'Done',
+  },
+  change: {
+    title: 'Change email',
+    hint: 'For sign-in and alerts',
+    note: 'We’ll email a code to the new address. %{email} stays in use until you confirm it.',
+    unconfirmedNote:
+      'The new address replaces %{email} right away, for signing in too. We’ll email a code to confirm it.',
+    newEmail: 'New email',
+    sameEmail: 'This is already your email address',
+    submit: 'Send confirmation',
+  },
+}
