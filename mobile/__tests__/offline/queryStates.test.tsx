@@ -47,7 +47,7 @@ it('shows the retry toast when a read takes 15 s, and reloads on Retry', async (
   const app = await renderTasks()
   app.server.timeOutNext('listTasks')
   app.server.records.tasks.push(buildTask())
-  app.server.emitChange('Task', app.server.records.tasks[0])
+  app.server.emitChange('Settlement', { id: SETTLEMENT_ID })
   await screen.findByText('This is taking too long')
 
   await pressButton('Retry')

@@ -1,4 +1,4 @@
-import { partialMatchKey, type QueryKey } from '@tanstack/react-query'
+import type { QueryKey } from '@tanstack/react-query'
 
 import type { RecordKind } from '@/types/api'
 
@@ -66,8 +66,13 @@ export const getKeyRecordId = (queryKey: QueryKey): string | undefined => {
   return typeof recordId === 'string' ? recordId : undefined
 }
 
+/** Every response scans the cache with this, and `partialMatchKey` is several times slower. */
+export const startsWithKey = (queryKey: QueryKey, keyPrefix: QueryKey): boolean =>
+  keyPrefix.every((part, index) => part === queryKey[index])
+
+/** A prefix cannot hold an object, such as a feed's filter. */
 export const hasKeyPrefix = (queryKey: QueryKey, keyPrefixes: QueryKey[]): boolean =>
-  keyPrefixes.some((prefix) => partialMatchKey(queryKey, prefix))
+  keyPrefixes.some((prefix) => startsWithKey(queryKey, prefix))
 
 type QueryName = keyof typeof queryKeys
 export type QueryTable<Entry> = Partial<Record<QueryName, Entry>>
@@ -83,7 +88,7 @@ export const matchQueryKey = <Entry>(
   for (const [name, entry] of Object.entries(table)) {
     const createKey: (...parts: string[]) => QueryKey = queryKeys[name as QueryName]
     const prefix = createKey(...scopeParts)
-    if (partialMatchKey(queryKey, prefix)) {
+    if (startsWithKey(queryKey, prefix)) {
       return { entry, keyParts: [...scopeParts, ...queryKey.slice(prefix.length)] }
     }
   }

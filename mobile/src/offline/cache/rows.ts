@@ -1,10 +1,12 @@
 import {
   replaceEqualDeep,
   type InfiniteData,
+  type Query,
   type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query'
 
+import { startsWithKey } from '@/offline/cache/queryKeys'
 import type { Page } from '@/services/http/requests'
 
 export type PagedRows<Row> = InfiniteData<Page<Row>, string | undefined>
@@ -49,9 +51,12 @@ export const mapPages = <Row, Result>(
         pages: list.pages.map((page, index) => ({ ...page, items: transform(page.items, index) })),
       }
 
+const listLoadedQueries = (queryClient: QueryClient, keyPrefix: QueryKey): Query[] =>
+  queryClient.getQueryCache().getAll().filter(({ queryKey, state }) => startsWithKey(queryKey, keyPrefix) && state.data !== undefined)
+
 /** Lists the rows of every cached list under the `queryKey` prefix. */
 export const listCachedRows = <Row>(queryClient: QueryClient, queryKey: QueryKey): Row[] =>
-  queryClient.getQueriesData<RowList<Row>>({ queryKey }).flatMap(([, list]) => listRows(list))
+  listLoadedQueries(queryClient, queryKey).flatMap(({ state }) => listRows(state.data as RowList<Row>))
 
 export const findCachedRow = <Row extends { id: string }>(
   queryClient: QueryClient,
@@ -68,10 +73,8 @@ export const updateCachedData = <Data>(
   keyPrefix: QueryKey,
   transform: (data: Data, queryKey: QueryKey) => Data,
 ): void => {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey: keyPrefix })) {
-    const previous = query.state.data as Data | undefined
-    if (previous === undefined) continue
-
+  for (const query of listLoadedQueries(queryClient, keyPrefix)) {
+    const previous = query.state.data as Data
     const data = shareRowsById(previous, transform(previous, query.queryKey))
     if (data !== previous) query.setState({ data })
   }
@@ -113,12 +116,11 @@ export const removeCachedRecords = <Row>(
   queryClient: QueryClient,
   keyPrefix: QueryKey,
   isGone: (record: Row) => boolean,
-): void =>
-  queryClient.removeQueries({
-    queryKey: keyPrefix,
-    type: 'inactive',
-    predicate: ({ state }) => state.data !== undefined && isGone(state.data as Row),
-  })
+): void => {
+  for (const query of listLoadedQueries(queryClient, keyPrefix)) {
+    if (!query.isActive() && isGone(query.state.data as Row)) queryClient.getQueryCache().remove(query)
+  }
+}
 
 const isListOfRecords = (data: unknown): data is RowList<{ id: string }> =>
   (Array.isArray(data) || isPaged(data)) &&
