@@ -101,6 +101,8 @@ export const presentNotification = (row: NotificationRow, viewerId: string): Not
     kind: row.kind,
     refKind: row.refKind,
     settlementAddress: row.settlementAddress,
+    isTitleInSummary: row.refKind === 'Stage' && hasHeadline(row.type),
+    taskKind: row.details.taskKind ?? null,
     resolution: row.resolution,
     involvement: row.involvement,
     readAt: row.readAt,

@@ -5,6 +5,7 @@ import { activityEventSchema } from './activity.js'
 import { booleanQuerySchema, idInputSchema, recordKindSchema, timestampSchema } from './common.js'
 import { involvementSchema } from './deadlines.js'
 import { createPageSchema, sequenceIdSchema, sequencePageQuerySchema } from './pagination.js'
+import { taskKindSchema } from './tasks.js'
 
 const notificationKindSchema = z
   .enum([
@@ -30,6 +31,8 @@ export const notificationSchema = z
     kind: notificationKindSchema,
     refKind: recordKindSchema,
     settlementAddress: z.string(),
+    isTitleInSummary: z.boolean(),
+    taskKind: z.union([taskKindSchema, z.null()]).describe("Set in a task's deadline alert."),
     resolution: z.union([alertResolutionSchema, z.null()]),
     involvement: z
       .union([involvementSchema, z.null()])

@@ -42,7 +42,11 @@ it('calls an overdue alert overdue while the clock is still behind it', () => {
 })
 
 it('keeps the question of an overdue inspection', () => {
-  const alert = buildDeadlineAlert({ ...overdueFields, summary: 'Did the inspection take place?' })
+  const alert = buildDeadlineAlert({
+    ...overdueFields,
+    taskKind: 'Inspection',
+    summary: 'Did the inspection take place?',
+  })
 
   expect(describeNotification(alert, now).headline).toBe('Did the inspection take place?')
 })
@@ -52,6 +56,7 @@ it('does not repeat a stage’s label below its headline', () => {
     refKind: 'Stage',
     summary: 'Title search is blocked',
     title: 'Title search',
+    isTitleInSummary: true,
     note: 'Waiting for the map',
   })
 

@@ -12,13 +12,11 @@ interface NotificationDescription {
   symbol: EventSymbol
 }
 
-/** A stage's summary starts with its label: "Title search is blocked". */
-const listDetails = (notification: Notification, now: Date): string[] => {
-  const { refKind, summary, title } = notification
-  const isTitleInSummary = refKind === 'Stage' && summary.startsWith(title ?? '')
-
-  return listEventExcerpts(isTitleInSummary ? { ...notification, title: null } : notification, now)
-}
+const listDetails = (notification: Notification, now: Date): string[] =>
+  listEventExcerpts(
+    notification.isTitleInSummary ? { ...notification, title: null } : notification,
+    now,
+  )
 
 /**
  * An open deadline's alert carries the real time left: as the headline of its latest reminder, and
@@ -45,7 +43,7 @@ export const describeNotification = (
   }
 
   // An inspection's overdue alert asks a question, which the due status must not replace.
-  return threshold === 'Overdue' && !dueStatus.startsWith(summary)
+  return threshold === 'Overdue' && notification.taskKind === 'Inspection'
     ? { headline: summary, details: [...details, dueStatus], symbol }
     : { headline: dueStatus, details, symbol }
 }

@@ -28,6 +28,8 @@ export const buildNotification = (overrides: Partial<Notification> = {}): Notifi
   kind: 'TaskUpdate',
   refKind: 'Task',
   settlementAddress: buildSettlement().address,
+  isTitleInSummary: false,
+  taskKind: null,
   resolution: null,
   involvement: null,
   readAt: null,

@@ -52,11 +52,16 @@ export const mapPages = <Row, Result>(
       }
 
 const listLoadedQueries = (queryClient: QueryClient, keyPrefix: QueryKey): Query[] =>
-  queryClient.getQueryCache().getAll().filter(({ queryKey, state }) => startsWithKey(queryKey, keyPrefix) && state.data !== undefined)
+  queryClient
+    .getQueryCache()
+    .getAll()
+    .filter(({ queryKey, state }) => startsWithKey(queryKey, keyPrefix) && state.data !== undefined)
 
 /** Lists the rows of every cached list under the `queryKey` prefix. */
 export const listCachedRows = <Row>(queryClient: QueryClient, queryKey: QueryKey): Row[] =>
-  listLoadedQueries(queryClient, queryKey).flatMap(({ state }) => listRows(state.data as RowList<Row>))
+  listLoadedQueries(queryClient, queryKey).flatMap(({ state }) =>
+    listRows(state.data as RowList<Row>),
+  )
 
 export const findCachedRow = <Row extends { id: string }>(
   queryClient: QueryClient,
@@ -118,7 +123,8 @@ export const removeCachedRecords = <Row>(
   isGone: (record: Row) => boolean,
 ): void => {
   for (const query of listLoadedQueries(queryClient, keyPrefix)) {
-    if (!query.isActive() && isGone(query.state.data as Row)) queryClient.getQueryCache().remove(query)
+    if (!query.isActive() && isGone(query.state.data as Row))
+      queryClient.getQueryCache().remove(query)
   }
 }
 

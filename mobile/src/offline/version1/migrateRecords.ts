@@ -85,6 +85,10 @@ export const migrateEvent = (event: version1.ActivityEvent): api.ActivityEvent =
 
 export const migrateNotification = (notification: version1.Notification): api.Notification => ({
   ...notification,
+  isTitleInSummary: ['StageStarted', 'StageCompleted', 'StageBlocked', 'StageReopened'].includes(
+    notification.type,
+  ),
+  taskKind: null,
   involvement: null,
 })
 
