@@ -12,6 +12,8 @@ it('returns the user, with every notification on and device alerts off', async (
   expect(response.body.user).toEqual({
     id: expect.any(String),
     email,
+    isEmailConfirmed: false,
+    pendingEmail: null,
     displayName: 'Erin Byrne',
     acceptedLegalVersion: CURRENT_LEGAL_VERSION,
     createdAt: expect.stringContaining('2027-01-08T09:00'),
