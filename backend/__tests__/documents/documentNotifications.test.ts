@@ -1,6 +1,8 @@
+import { parseDigestLines, sendDigestsAtMinutes } from '../support/digests.js'
 import { postReview, uploadDocument } from '../support/documents.js'
 import { collectNotificationKinds, listUnreadNotifications } from '../support/feeds.js'
 import { createFulfilledRequest } from '../support/fulfilledRequest.js'
+import { listMail } from '../support/mailbox.js'
 import { createTeam } from '../support/team.js'
 
 it('tells the Buyer who uploaded a document, without asking for a review', async () => {
@@ -18,6 +20,16 @@ it('tells a requester who was left out that the document was not shared', async 
 
   expect(await listUnreadNotifications(lawyer)).toMatchObject([
     { summary: 'Erin uploaded a document, but did not share it with you' },
+  ])
+})
+
+it('emails a requester who was left out that the document was not shared', async () => {
+  const { lawyer } = await createFulfilledRequest('Lawyer')
+
+  await sendDigestsAtMinutes([0, 2])
+
+  expect(listMail(lawyer).flatMap(parseDigestLines)).toMatchObject([
+    { headline: 'A document you asked for was uploaded, but not shared with you' },
   ])
 })
 

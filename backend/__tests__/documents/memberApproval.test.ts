@@ -172,6 +172,16 @@ describe('approval is needed', () => {
   })
 })
 
+it('admits no second account as Buyer in place of the one whom the owner revoked', async () => {
+  const { owner, buyer, settlement } = await createPassport()
+  await revokeMember(owner, settlement, buyer)
+  const secondAccount = await createAccount()
+
+  await redeemInvite(secondAccount, await createInvite(owner, settlement, 'Buyer')).expect(409)
+
+  expect((await selectVisibleRows(secondAccount)).documents).toEqual([])
+})
+
 describe('no approval is needed', () => {
   it('on the Buyer’s invite', async () => {
     const { buyer, settlement } = await createTeam()

@@ -68,6 +68,8 @@ const describeNotification = (row: DigestNotificationRow, now: Date): LineText |
     }
   }
 
+  if (row.isUnshared) return { category: 'Update', headline: translate('mail.digest.unshared') }
+
   const isNewAssignee = type === 'TaskReassigned' && row.involvement === 'Responsible'
   return {
     category: row.isUrgent ? 'Urgent' : 'Update',

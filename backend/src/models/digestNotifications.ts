@@ -31,6 +31,8 @@ export interface DigestNotificationRow extends DigestRecordRow {
   /** The deadline is still due earlier than it was before this move. */
   isMovedEarlier: boolean
   isUrgent: boolean
+  /** A request was completed with a document that the recipient cannot see. */
+  isUnshared: boolean
 }
 
 /** The values of `$1` and `$2` in `DIGEST_NOTIFICATIONS`. */
@@ -46,7 +48,7 @@ export const URGENCY_VALUES = [
 export const DIGEST_NOTIFICATIONS = `(
   SELECT user_id, event_id, pending.kind, type, threshold, pending.settlement_id,
     ref_kind, ref_id, task_kind, open_alert.due_at, open_alert.last_working_day_alert_at,
-    (state = 'Deleted') IS TRUE AS is_deleted, is_emailed, is_moved_earlier,
+    (state = 'Deleted') IS TRUE AS is_deleted, is_emailed, is_unshared, is_moved_earlier,
     is_emailed AND (is_moved_earlier OR has_urgent_type AND coalesce(state, 'Open') = 'Open')
       AS is_urgent
   FROM (
@@ -54,6 +56,7 @@ export const DIGEST_NOTIFICATIONS = `(
       events.settlement_id, events.kind AS ref_kind, events.ref_id,
       coalesce(threshold::text, type) = ANY ($1) AS has_urgent_type,
       CASE WHEN type = ANY ($2) THEN details -> 'dueChange' END AS due_change,
+      details @> '{"isUnshared": true}' AND subject_id = user_id AS is_unshared,
       ${ALERT_RESOLUTION} IS NULL AND (
         SELECT email_opt_in AND (notif_prefs -> notifications.kind)::boolean IS NOT FALSE
         FROM users WHERE id = notifications.user_id

@@ -19,9 +19,10 @@ const URGENCY_ORDER: (Threshold | NotificationKind)[] = [
   'Critical',
   'Due24h',
   'Due48h',
-  'LastWorkingDay',
   'DocumentRequest',
   'Approval',
+  // A request or review can raise this alert at once, and its own headline says more.
+  'LastWorkingDay',
   'StageChange',
   'TaskUpdate',
   'Query',

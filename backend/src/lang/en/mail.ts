@@ -131,6 +131,7 @@ export const mail = {
     overdue: '%{item} is overdue',
     dueSoon: '%{item} is due %{time}',
     movedEarlier: '%{item} moved earlier',
+    unshared: 'A document you asked for was uploaded, but not shared with you',
     assigned: '%{item} was assigned to you',
     due: 'Due %{time}',
     nowDue: 'Now due %{time}',

@@ -29,6 +29,7 @@ We don’t use your data for advertising, analytics or profiling, and we make no
 # Who can see it
 - **Members of your settlement** see your name and role, and its details, stages, tasks, queries and activity. Keyday doesn’t show them your email address or your other settlements.
 - **The buyer and the roles chosen for a document** see that document and its activity. The uploader’s role is always included. Other members can’t see that it exists.
+- **The buyer controls personal documents:** proof of identity or deposit, a loan offer, and anything they upload as Other. Only the buyer can add the agent to one. A member who joins after the buyer, on someone else’s invite, sees earlier ones only once the buyer approves them.
 - **The buyer and the two roles involved** see a document request.
 - **Someone with an invite code** sees the address, the role offered and who invited them before they join.
 - **Our hosting and email providers,** and our staff who run the service, handle data only as needed for that work and on our instructions.

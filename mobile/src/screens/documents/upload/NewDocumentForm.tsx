@@ -102,15 +102,6 @@ export const NewDocumentForm = ({
           onSelect={fillEmptyTitle}
         />
       )}
-      {requester && !visibleRoles.includes(requester.role) && (
-        <ExcludedRequesterNotice
-          requester={requester}
-          disabled={disabled}
-          onShare={
-            canSwitchRole(requester.role) ? () => void switchRole(requester.role, true) : undefined
-          }
-        />
-      )}
       {typeRule && (
         <VisibilityField
           settlement={settlement}
@@ -118,6 +109,15 @@ export const NewDocumentForm = ({
           verifierRoles={typeRule.verifierRoles}
           requester={requester}
           disabled={disabled}
+        />
+      )}
+      {requester && !visibleRoles.includes(requester.role) && (
+        <ExcludedRequesterNotice
+          requester={requester}
+          disabled={disabled}
+          onShare={
+            canSwitchRole(requester.role) ? () => void switchRole(requester.role, true) : undefined
+          }
         />
       )}
     </UploadLayout>
