@@ -29,7 +29,7 @@ export class SeedSettlement {
 
   static async create(client: SeedClient, team: Team, property: Property): Promise<SeedSettlement> {
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions()
-    const body = { ...property, timeZone }
+    const body = { ...property, timeZone, holidayRegion: 'IE' }
     const settlement = await client.post<Settlement>(team.Buyer, '/settlements', body)
 
     for (const role of ['Adviser', 'Lawyer', 'Agent'] as const) {

@@ -130,3 +130,13 @@ it('leaves no alert when the user signs out during a sync', async () => {
 
   expect(push.scheduledAlerts).toEqual([])
 })
+
+it('does not repeat a deadline that a delivered alert counted without listing it', async () => {
+  const { push, dispatcher } = createDispatcher()
+  await dispatcher.syncSchedule([{ ...alert, deadlineCount: 40 }])
+  push.fireAlert(getScheduledAlertId(alert))
+
+  await dispatcher.presentNotifications([buildDeadlineAlert({ createdAt: alert.sendAt })])
+
+  expect(push.deliveredAlerts).toMatchObject([{ title: '40 deadlines to check' }])
+})
