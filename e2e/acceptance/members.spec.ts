@@ -55,7 +55,7 @@ test('a revoked member’s open app closes the settlement', async ({ openApp }) 
   await openFirstSettlement(buyerPage)
 
   await pressButtons(buyerPage, 'Manage', 'Options for Priya Nair', 'Revoke access')
-  await confirmDialog(buyerPage, 'Revoke access')
+  await buyerPage.getByRole('button', { name: 'Revoke access', exact: true }).click()
 
   await expect(lawyerPage.getByRole('heading', { name: 'No settlements yet' })).toBeVisible()
   await expect(
@@ -72,7 +72,7 @@ test('an owner leaves after transferring ownership', async ({ openApp }) => {
   await pressButtons(page, 'Manage', 'Options for Priya Nair', 'Make owner')
   await confirmDialog(page, 'Make owner')
   await pressButtons(page, 'Leave settlement')
-  await confirmDialog(page, 'Leave')
+  await page.getByRole('button', { name: 'Leave', exact: true }).click()
 
   await expect(page.getByRole('heading', { name: 'No settlements yet' })).toBeVisible()
 })

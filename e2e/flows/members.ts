@@ -45,6 +45,6 @@ export const inviteMember = async (
 /** Starts and ends on the owner's Settlement home. */
 export const revokeMember = async (ownerPage: Page, displayName: string): Promise<void> => {
   await pressButtons(ownerPage, 'Manage', `Options for ${displayName}`, 'Revoke access')
-  await ownerPage.getByRole('alertdialog').getByRole('button', { name: 'Revoke access' }).click()
+  await ownerPage.getByRole('button', { name: 'Revoke access', exact: true }).click()
   await pressButtons(ownerPage, 'Back')
 }

@@ -28,9 +28,9 @@ test('members as the owner', async ({ openApp }) => {
   await captureWithText(page, 'Make owner', 'members-options-sheet')
 
   await pressButtons(page, 'Revoke access')
-  await captureWithText(page, 'They lose access at once', 'members-revoke-dialog')
+  await captureWithText(page, 'They lose access at once', 'members-revoke-sheet')
 
-  await pressButtons(page, 'Cancel', 'Options for Tom Keane', 'Make owner')
+  await pressButtons(page, 'Close', 'Options for Tom Keane', 'Make owner')
   await captureWithText(page, 'You stay a member', 'members-transfer-dialog')
 
   await pressButtons(page, 'Cancel', 'Cancel the lawyer’s invite')
@@ -42,9 +42,9 @@ test('members as a professional', async ({ openApp }) => {
   const page = await openApp(await addMember(buyer, settlement, 'Lawyer', LONG_NAME))
   await openFirstSettlement(page)
   await pressButtons(page, 'See members', 'Leave settlement')
-  await captureWithText(page, 'Leave this settlement?', 'members-leave-dialog')
+  await captureWithText(page, 'Leave this settlement?', 'members-leave-sheet')
 
-  await pressButtons(page, 'Cancel')
+  await pressButtons(page, 'Close')
   await page.context().setOffline(true)
   await captureWithText(page, 'back online', 'members-long-offline')
 })
@@ -108,4 +108,16 @@ test('join', async ({ openApp }) => {
   await page.context().setOffline(true)
   await expect(page.getByRole('button', { name: 'Join settlement' })).toBeDisabled()
   await captureWithText(page, 'back online', 'join-offline')
+})
+
+test('cover by a colleague', async ({ openApp }) => {
+  const { buyer, settlement } = await createPurchase()
+  await addMember(buyer, settlement, 'Lawyer', 'Nora Walsh')
+  const page = await openApp(await addMember(buyer, settlement, 'Lawyer', 'Priya Nair'))
+  await openFirstSettlement(page)
+  await pressButtons(page, 'See members', 'Options for Nora Walsh', 'Take over tasks')
+  await captureWithText(page, 'Take over from Nora Walsh?', 'members-take-over-dialog')
+
+  await pressButtons(page, 'Cancel', 'Leave settlement')
+  await captureWithText(page, 'Who takes over?', 'members-leave-successor')
 })

@@ -49,6 +49,8 @@ const ACCOUNT_INPUTS: InputFactories<Account> = {
   acceptLegalTexts: () => ({ json: { legalVersion: '2027-01-08' } }),
   exportUserData: createEmptyInput,
   previewAccountDeletion: createEmptyInput,
+  listFormerUploads: createEmptyInput,
+  deleteFormerUpload: () => createRecordInput({ id: crypto.randomUUID() }),
   listSettlements: createEmptyInput,
   listSettlementVersions: ({ id }) => ({ query: { ids: id } }),
   listDeadlines: createEmptyInput,

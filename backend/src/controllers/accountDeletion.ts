@@ -1,25 +1,28 @@
 import type { UserContext } from '../context.js'
 import type { Queryable } from '../database/queryable.js'
 import { selectUserMemberships } from '../models/memberships.js'
-import { deleteSettlement, type RecordRef } from '../models/settlements.js'
+import { selectPersonalUploadIds } from '../models/ownUploads.js'
+import { deleteSettlement } from '../models/settlements.js'
 import { eraseUser } from '../models/users.js'
 import { presentPerson } from '../presenters/people.js'
-import { isOwner, type Access } from '../rules/access.js'
+import { getMemberIds, isOwner, type Access } from '../rules/access.js'
 import { findSuccessor } from '../rules/settlements.js'
-import type { DeletionPreview } from '../schemas/privacy.js'
+import type { DeleteAccountBody, DeletionPreview } from '../schemas/privacy.js'
 import { runPasswordTransaction } from '../services/accountChecks.js'
+import { removeOwnVersions } from '../services/documentRemoval.js'
 import { removeDueFiles } from '../services/fileRemoval.js'
 import { changeOwner, endMembership } from '../services/membershipChanges.js'
 import {
   findScope,
-  writeSettlementIfMember,
+  writeSettlementIfEverMember,
   type SettlementScope,
 } from '../services/settlementScope.js'
 
-const listSettlementRefs = async (client: Queryable, userId: string): Promise<RecordRef[]> =>
-  (await selectUserMemberships(client, userId))
-    .filter(({ active }) => active)
-    .map(({ settlementId }) => ({ kind: 'Settlement', id: settlementId }))
+/** The user's current and former settlements, each once, in the order in which to lock them. */
+const listSettlementIds = async (client: Queryable, userId: string): Promise<string[]> => {
+  const memberships = await selectUserMemberships(client, userId)
+  return [...new Set(memberships.map(({ settlementId }) => settlementId))]
+}
 
 const describeOutcome = (access: Access): DeletionPreview['settlements'][number] => {
   const { id, address } = access.settlement
@@ -45,20 +48,41 @@ const departFromSettlement = async (scope: SettlementScope): Promise<void> => {
   }
 }
 
+const removePersonalUploads = async (scope: SettlementScope): Promise<void> => {
+  const { transaction, userId, settlement } = scope
+  for (const id of await selectPersonalUploadIds(transaction, userId, [settlement.id])) {
+    await removeOwnVersions(scope, id)
+  }
+}
+
 export const previewAccountDeletion = (context: UserContext): Promise<DeletionPreview> =>
   context.database.runUserTransaction(context.userId, async (transaction) => {
     const settlements: DeletionPreview['settlements'] = []
-    for (const ref of await listSettlementRefs(transaction, context.userId)) {
-      const scope = await findScope(context, transaction, ref)
-      if (scope) settlements.push(describeOutcome(scope))
+    const retainedIds: string[] = []
+    for (const id of await listSettlementIds(transaction, context.userId)) {
+      const scope = await findScope(context, transaction, { kind: 'Settlement', id })
+      const settlement = scope && describeOutcome(scope)
+      if (settlement) settlements.push(settlement)
+      if (settlement?.outcome !== 'Deleted') retainedIds.push(id)
     }
-    return { settlements }
+
+    const documentIds = await transaction.bypassRowSecurity(() =>
+      selectPersonalUploadIds(transaction, context.userId, retainedIds),
+    )
+    return { settlements, personalDocumentCount: documentIds.length }
   })
 
-export const deleteAccount = async (context: UserContext, password: string): Promise<void> => {
+export const deleteAccount = async (
+  context: UserContext,
+  { password, removePersonalDocuments }: DeleteAccountBody,
+): Promise<void> => {
   await runPasswordTransaction(context, password, async (transaction) => {
-    for (const ref of await listSettlementRefs(transaction, context.userId)) {
-      await writeSettlementIfMember(context, transaction, ref, departFromSettlement)
+    for (const id of await listSettlementIds(transaction, context.userId)) {
+      const ref = { kind: 'Settlement', id } as const
+      await writeSettlementIfEverMember(context, transaction, ref, async (scope) => {
+        if (getMemberIds(scope).includes(scope.userId)) await departFromSettlement(scope)
+        if (removePersonalDocuments) await removePersonalUploads(scope)
+      })
     }
     await eraseUser(transaction, context.userId, context.getNow())
   })

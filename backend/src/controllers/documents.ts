@@ -1,13 +1,8 @@
 import type { UserContext } from '../context.js'
-import { findDocument, markDocumentDeleted, selectDocuments } from '../models/documents.js'
+import { findDocument, selectDocuments } from '../models/documents.js'
 import { presentDocument } from '../presenters/documents.js'
-import { assertWritePermitted } from '../rules/access.js'
-import {
-  DOCUMENT_TYPE_RULES,
-  getDocumentPermissions,
-  getVerifierIds,
-  isAwaitingReview,
-} from '../rules/documents.js'
+import { assertPermitted } from '../rules/access.js'
+import { DOCUMENT_TYPE_RULES, getDocumentPermissions, getVerifierIds } from '../rules/documents.js'
 import {
   documentTypeSchema,
   type Document,
@@ -18,8 +13,8 @@ import {
 } from '../schemas/documents.js'
 import { createPage, createSinglePage, encodeTimeCursor, type Page } from '../schemas/pagination.js'
 import { changeDocument } from '../services/documentChanges.js'
-import { loadDocumentDetail, recordDocumentEvent } from '../services/documentRecords.js'
-import { reopenLinkedRequests } from '../services/documentRequests.js'
+import { loadDocumentDetail } from '../services/documentRecords.js'
+import { removeDocument } from '../services/documentRemoval.js'
 import { removeUnreferencedFile } from '../services/fileRemoval.js'
 import { readSettlement, writeSettlement } from '../services/settlementScope.js'
 import { requireRecord } from '../utils/ApiError.js'
@@ -62,14 +57,9 @@ export const deleteDocument = async (context: UserContext, id: string): Promise<
     // The scope exists, so a missing document is one that is already deleted.
     if (!document) return []
 
-    assertWritePermitted(scope, getDocumentPermissions(scope, document).canDelete)
+    assertPermitted(getDocumentPermissions(scope, document).canDelete)
     const recipientIds = document.isReviewed ? getVerifierIds(scope, document) : []
-    await recordDocumentEvent(scope, document, {
-      type: 'DocumentDeleted',
-      notify: { kind: 'Approval', recipientIds },
-    })
-    if (isAwaitingReview(scope, document)) await reopenLinkedRequests(scope, id)
-    return markDocumentDeleted(scope.transaction, id, scope.now)
+    return removeDocument(scope, document, recipientIds)
   })
 
   for (const { storagePath } of files) {

@@ -1,11 +1,5 @@
 import type { UserContext } from '../context.js'
-import { selectReviews } from '../models/documentReviews.js'
-import {
-  findDocument,
-  markDocumentDeleted,
-  saveDocument,
-  type DocumentRow,
-} from '../models/documents.js'
+import { findDocument, markDocumentDeleted, type DocumentRow } from '../models/documents.js'
 import {
   deleteVersion,
   findUploadedVersion,
@@ -17,23 +11,11 @@ import { deleteVersionNotifications, selectVersionAccesses } from '../models/ver
 import { toVisibleRoles } from '../rules/access.js'
 import { saveDocumentAccess } from '../services/documentChanges.js'
 import { recordDocumentEvent } from '../services/documentRecords.js'
+import { restoreVersion } from '../services/documentRemoval.js'
 import { reopenLinkedRequests } from '../services/documentRequests.js'
 import { removeUnreferencedFile } from '../services/fileRemoval.js'
 import { writeSettlement, type SettlementScope } from '../services/settlementScope.js'
 import { requireRecord } from '../utils/ApiError.js'
-
-/** Makes `version` the newest again, with the status of its last review. */
-const restoreVersion = async (
-  { transaction, now }: SettlementScope,
-  document: DocumentRow,
-  version: number,
-): Promise<void> => {
-  const reviews = await selectReviews(transaction, document.id)
-  const review = reviews.find((row) => row.version === version)
-  const status = review?.status ?? 'UnderReview'
-  const reviewComment = review?.comment ?? null
-  await saveDocument(transaction, { ...document, version, status, reviewComment }, now)
-}
 
 /** Its events stay visible only to the Buyer and the roles of the uploader and `readerIds`. */
 const withdrawDocument = async (

@@ -105,3 +105,17 @@ export const findLastBuyer = (
      ORDER BY joined_at DESC, id DESC LIMIT 1`,
     [settlementId],
   )
+
+/** The role of the user's current or most recent membership of the settlement that holds `ref`. */
+export const findLastRole = async (
+  client: Queryable,
+  ref: RecordRef,
+  userId: string,
+): Promise<Role | undefined> => {
+  const membership = await client.queryOptionalRow<{ role: Role }>(
+    `SELECT role FROM memberships WHERE settlement_id = ${SETTLEMENT_ID_SQL[ref.kind]} AND user_id = $2
+     ORDER BY joined_at DESC, id DESC LIMIT 1`,
+    [ref.id, userId],
+  )
+  return membership?.role
+}

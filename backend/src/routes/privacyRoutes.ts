@@ -2,12 +2,16 @@ import { acceptLegalTexts, listConsents } from '../controllers/account.js'
 import { deleteAccount, previewAccountDeletion } from '../controllers/accountDeletion.js'
 import { exportUserData, sendExport } from '../controllers/dataExport.js'
 import { dataExportSchema } from '../schemas/dataExport.js'
+import { deleteFormerUpload, listFormerUploads } from '../controllers/formerUploads.js'
 import { userSchema } from '../schemas/account.js'
+import { idParamsSchema } from '../schemas/common.js'
+import { timePageQuerySchema } from '../schemas/pagination.js'
 import {
   acceptLegalTextsSchema,
   consentPageSchema,
   deleteAccountSchema,
   deletionPreviewSchema,
+  formerUploadPageSchema,
 } from '../schemas/privacy.js'
 import { defineRoute, type Route } from './defineRoute.js'
 
@@ -52,6 +56,23 @@ export const privacyRoutes: Route[] = [
     operationId: 'deleteAccount',
     summary: 'Delete the account',
     body: deleteAccountSchema,
-    handle: (context, { body }) => deleteAccount(context, body.password),
+    handle: (context, { body }) => deleteAccount(context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/former-uploads',
+    operationId: 'listFormerUploads',
+    summary: "List the caller's uploads in settlements that they left or were removed from",
+    query: timePageQuerySchema,
+    response: formerUploadPageSchema,
+    handle: (context, { query }) => listFormerUploads(context, query),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/me/former-uploads/{id}',
+    operationId: 'deleteFormerUpload',
+    summary: 'Delete the versions of a document that the caller uploaded',
+    params: idParamsSchema,
+    handle: (context, { params }) => deleteFormerUpload(context, params.id),
   }),
 ]

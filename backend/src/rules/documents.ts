@@ -96,7 +96,8 @@ export const getDocumentPermissions = (
     canEdit: canWrite && isUploader,
     canChangeType: canWrite && isUploader && !document.isReviewed && !hasRejoinedUnapproved,
     canChangeVisibility: canWrite && (isUploader || (role === 'Buyer' && document.isPersonal)),
-    canDelete: canWrite && isUploader,
+    // Also while Cancelled, so that nobody's papers stay in a purchase that fell through.
+    canDelete: isUploader,
   }
 }
 
@@ -142,4 +143,4 @@ export const applyDocumentEdit = (
 
 /** False once the purchase is Settled, when no review is expected. */
 export const isAwaitingReview = ({ settlement }: Access, document: DocumentRow): boolean =>
-  settlement.status === 'Active' && document.status === 'UnderReview'
+  settlement.status !== 'Settled' && document.status === 'UnderReview'

@@ -29,10 +29,32 @@ export const deletionPreviewSchema = z
         newOwner: z.union([personSchema, z.null()]),
       }),
     ),
+    personalDocumentCount: z
+      .int()
+      .describe('The personal documents that the caller uploaded to settlements that will remain.'),
   })
   .meta({ id: 'DeletionPreview' })
 export type DeletionPreview = z.output<typeof deletionPreviewSchema>
 
 export const deleteAccountSchema = z
-  .object({ password: currentPasswordSchema })
+  .object({
+    password: currentPasswordSchema,
+    removePersonalDocuments: z
+      .boolean()
+      .default(false)
+      .describe('Also deletes the versions of personal documents that the caller uploaded.'),
+  })
   .meta({ id: 'DeleteAccountBody' })
+export type DeleteAccountBody = z.output<typeof deleteAccountSchema>
+
+const formerUploadSchema = z
+  .object({
+    id: idSchema.describe("The document's id."),
+    title: z.string().nullable().describe('Null if someone else created the document.'),
+    fileName: z.string().describe("The name of the caller's newest version."),
+    versionCount: z.int().describe('The versions that the caller uploaded.'),
+    uploadedAt: timestampSchema,
+  })
+  .meta({ id: 'FormerUpload' })
+export type FormerUpload = z.output<typeof formerUploadSchema>
+export const formerUploadPageSchema = createPageSchema(formerUploadSchema, 'FormerUploadPage')

@@ -1,6 +1,6 @@
 import type { UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
-import { selectMembers } from '../models/memberships.js'
+import { findLastRole, selectMembers } from '../models/memberships.js'
 import {
   findSettlement,
   findSettlementId,
@@ -8,7 +8,7 @@ import {
   type RecordRef,
 } from '../models/settlements.js'
 import type { Access } from '../rules/access.js'
-import type { RecordKind } from '../schemas/common.js'
+import type { RecordKind, Role } from '../schemas/common.js'
 import { requireRecord } from '../utils/ApiError.js'
 import { syncAlertsAndListEntries } from './alertLifecycle.js'
 
@@ -30,13 +30,14 @@ const loadScope = async (
   transaction: Transaction,
   ref: RecordRef,
   selectSettlement: typeof findSettlement,
+  formerRole?: Role,
 ): Promise<SettlementScope | undefined> => {
   // The statements run in order, so the members are read after a lock is granted.
   const [settlement, members] = await Promise.all([
     selectSettlement(transaction, ref),
     selectMembers(transaction, ref),
   ])
-  const role = members.find((member) => member.userId === userId)?.role
+  const role = members.find((member) => member.userId === userId)?.role ?? formerRole
   if (!settlement || !role) return undefined
 
   return { transaction, now: getNow(), changedKinds: new Set(), userId, role, settlement, members }
@@ -80,14 +81,18 @@ export const writeSettlementInTransaction = async <Result>(
 ): Promise<Result> =>
   runWrite(requireRecord(await loadScope(context, transaction, ref, lockSettlement)), callback)
 
-/** Like `writeSettlementInTransaction`, but does nothing if the user is no longer a member. */
-export const writeSettlementIfMember = async (
+/**
+ * Like `writeSettlementInTransaction`, also for a former member, who has their last role. It does
+ * nothing for anyone else. `transaction` must bypass row-level security.
+ */
+export const writeSettlementIfEverMember = async (
   context: UserContext,
   transaction: Transaction,
   ref: RecordRef,
   callback: ScopeCallback<void>,
 ): Promise<void> => {
-  const scope = await loadScope(context, transaction, ref, lockSettlement)
+  const lastRole = await findLastRole(transaction, ref, context.userId)
+  const scope = lastRole && (await loadScope(context, transaction, ref, lockSettlement, lastRole))
   if (scope) await runWrite(scope, callback)
 }
 

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { useLeaveSettlement } from '@/hooks/useMembers'
 import { useSettlements } from '@/hooks/useSettlements'
 
-import { buildTask, SETTLEMENT_ID } from '../../dev/server/builders'
+import { buildTask, buyer, SETTLEMENT_ID } from '../../dev/server/builders'
 import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp'
 import { renderDataHook } from '../support/renderDataHook'
 
@@ -75,7 +75,7 @@ it('confirms leaving, even when AccessEnded arrives before the response', async 
   }))
   await app.waitForSync()
   app.server.deferNextResponse('removeMember')
-  await act(async () => void app.getResult().leave.submit())
+  await act(async () => void app.getResult().leave.submit({ userId: buyer.id }))
 
   act(() => app.server.emitMessage({ type: 'AccessEnded', ...params }))
 

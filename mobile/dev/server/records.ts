@@ -6,6 +6,7 @@ import type {
   DocumentDetail,
   DocumentTypeRule,
   Holiday,
+  FormerUpload,
   Invite,
   Notification,
   PropertyQuery,
@@ -34,6 +35,7 @@ export interface Records {
   sessions: SessionRecord[]
   consents: Consent[]
   deletionPreview: DeletionPreview
+  formerUploads: FormerUpload[]
   settlements: Settlement[]
   reschedulePreview: ReschedulePreview
   invites: Invite[]
@@ -59,7 +61,8 @@ export const buildRecords = (overrides: Partial<Records>): Records => {
     users: [buyer, adviser, lawyer, agent],
     sessions: [],
     consents: [],
-    deletionPreview: { settlements: [] },
+    deletionPreview: { settlements: [], personalDocumentCount: 0 },
+    formerUploads: [],
     settlements: [buildSettlement()],
     reschedulePreview: { dayOffset: 0, items: [] },
     invites: [],

@@ -50,6 +50,7 @@ export type RootStackParamList = {
   ChangePassword: undefined
   NotificationSettings: undefined
   PrivacyCentre: undefined
+  FormerUploads: undefined
   DeleteAccount: undefined
   LegalUpdate: undefined
 

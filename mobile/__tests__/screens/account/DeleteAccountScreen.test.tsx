@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, userEvent } from '@testing-library/react-native'
 
 import { lawyer, SETTLEMENT_ID, toPerson } from '../../../dev/server/builders'
 import { fillField } from '../../components/fillField'
@@ -42,7 +42,21 @@ it('deletes the account and returns to Sign in', async () => {
 
   expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen()
   expect(getCurrentRoute()?.name).toBe('SignIn')
-  expect(server.listRequests('deleteAccount')[0].body).toEqual({ password: 'blue door garden' })
+  expect(server.listRequests('deleteAccount')[0].body).toEqual({
+    password: 'blue door garden',
+    removePersonalDocuments: false,
+  })
+})
+
+it('asks for the removal of personal documents once that is switched on', async () => {
+  const deletionPreview = { settlements: [], personalDocumentCount: 2 }
+  const { server } = await renderApp({ deletionPreview, route: ['DeleteAccount'] })
+  await userEvent.press(await screen.findByRole('switch', { name: /^Also delete my 2 personal/ }))
+
+  await confirmDeletion('blue door garden')
+
+  await screen.findByText('Your account has been deleted')
+  expect(server.listRequests('deleteAccount')[0].body.removePersonalDocuments).toBe(true)
 })
 
 it('sends nothing without a password', async () => {

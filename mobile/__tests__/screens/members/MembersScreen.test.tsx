@@ -31,7 +31,7 @@ it('keeps a member when the confirmation is dismissed', async () => {
   const { server } = await renderSettlementRoute('Members')
   await openRevokeConfirmation()
 
-  await pressButton('Cancel')
+  await pressButton('Close')
 
   expect(server.listRequests('removeMember')).toEqual([])
 })

@@ -60,6 +60,10 @@ export const accountHandlers = {
     queries: [],
     formerSettlementTexts: [],
   }),
+  listFormerUploads: (_request, { records }) => toSinglePage(records.formerUploads),
+  deleteFormerUpload: ({ params }, { records }) => {
+    records.formerUploads = records.formerUploads.filter(({ id }) => id !== params.id)
+  },
   previewAccountDeletion: (_request, { records }) => records.deletionPreview,
   deleteAccount: (_request, { records, getUser }) => {
     const { id } = getUser()

@@ -40,7 +40,30 @@ export const account = {
     body: 'It has your account, consents, settlements, tasks, messages, notifications and the details of your uploads, but not the files. From settlements you’ve left, it has only what you wrote.',
     submit: 'Export my data',
   },
+  formerUploads: {
+    title: 'Earlier uploads',
+    hint: 'In settlements you’re no longer in',
+    introduction:
+      'You uploaded these to settlements that you left or were removed from. They stay there until you delete them.',
+    uploaded: { one: 'Uploaded %{date}', other: '%{count} versions, the last on %{date}' },
+    deleteLabel: 'Delete %{name}',
+    deleteTitle: 'Delete this upload?',
+    deleteBody:
+      'Every version of “%{name}” that you uploaded is deleted for good, and the settlement’s activity says so. Versions that others uploaded stay.',
+    deleted: 'Upload deleted',
+    emptyTitle: 'No earlier uploads',
+    emptyBody:
+      'If you leave a settlement, what you uploaded there is listed here for you to delete.',
+    offline: 'You can see these uploads when you’re back online.',
+  },
   deletion: {
+    removeDocuments: {
+      one: 'Also delete my personal document',
+      other: 'Also delete my %{count} personal documents',
+    },
+    removeDocumentsHint: 'ID, proof of deposit, loan offers and the like that you uploaded',
+    documentsTitle: { one: '1 personal document', other: '%{count} personal documents' },
+    documentsBody: 'Every version that you uploaded, also in settlements that you’ve left.',
     title: 'Delete account',
     hint: 'What goes, what stays',
     warningTitle: 'This can’t be undone',
@@ -52,10 +75,13 @@ export const account = {
     sharedTitle: 'What you shared with others',
     sharedBody:
       'Your documents, messages and activity stay, under the name “Former member”. To remove a document, delete it first.',
+    sharedOtherBody:
+      'Your other documents, messages and activity stay, under the name “Former member”.',
     outcomes: {
       Deleted: 'You’re its only member, so it’s deleted with all its documents.',
-      Transferred: '%{name} becomes the owner and gets your open tasks.',
-      Left: 'You leave, and its owner gets your open tasks.',
+      Transferred:
+        '%{name} becomes the owner and gets the open tasks of yours that they can see. Requests made of you are deleted, and open invites are cancelled.',
+      Left: 'You leave, and its owner gets the open tasks of yours that they can see. Requests made of you are deleted, and invites from your time as owner are cancelled.',
     },
     offline: 'You can delete your account when you’re back online.',
     continue: 'Continue to delete',

@@ -28,7 +28,7 @@ export const documents = {
   downloadNamed: 'Download %{title}',
   readOnly: {
     title: 'This settlement is cancelled',
-    body: 'You can still download its documents, but not add or change them.',
+    body: 'You can still download its documents and delete your own, but not add or change any.',
   },
   fields: {
     type: 'Type',

@@ -3,6 +3,7 @@ import { RootStack } from '@/navigation/RootStack'
 import { AccountScreen } from '@/screens/account/AccountScreen'
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen'
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen'
+import { FormerUploadsScreen } from '@/screens/account/FormerUploadsScreen'
 import { PrivacyCentreScreen } from '@/screens/account/PrivacyCentreScreen'
 import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen'
 import { RegisterScreen } from '@/screens/auth/RegisterScreen'
@@ -84,6 +85,11 @@ export const accountScreens = (
       name="PrivacyCentre"
       component={PrivacyCentreScreen}
       options={{ title: translate('account.privacy.title') }}
+    />
+    <RootStack.Screen
+      name="FormerUploads"
+      component={FormerUploadsScreen}
+      options={{ title: translate('account.formerUploads.title') }}
     />
     <RootStack.Screen
       name="DeleteAccount"

@@ -31,6 +31,7 @@ export const queryKeys = {
   holidayRegions: createUserKey('holidayRegions'),
   holidays: createUserKey('holidays'),
   consents: createUserKey('consents'),
+  formerUploads: createUserKey('formerUploads'),
   deletionPreview: createUserKey('deletionPreview'),
   pushPermission: createUserKey('pushPermission'),
   storedValue: createUserKey('storedValue'),

@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react'
 import { Screen } from '@/components/layout/Screen'
 import { ScreenFooter } from '@/components/layout/ScreenFooter'
 import { CardSectionList } from '@/components/list/CardSectionList'
+import { RowGroup } from '@/components/list/RowGroup'
+import { SwitchRow } from '@/components/list/SwitchRow'
 import { Notice } from '@/components/Notice'
-import { MessageState } from '@/components/states/MessageState'
 import { RowListSkeleton } from '@/components/states/RowListSkeleton'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { QueryScreen } from '@/components/sync/QueryScreen'
@@ -13,22 +14,15 @@ import { translate } from '@/lang/i18n'
 import { DeleteAccountSheet } from '@/screens/account/DeleteAccountSheet'
 import { DeletionEffectRow } from '@/screens/account/DeletionEffectRow'
 import { buildDeletionSections } from '@/screens/account/deletionSections'
+import { OnlineOnlyScreen } from '@/screens/account/OnlineOnlyScreen'
 
 export const DeleteAccountScreen = (): ReactElement => {
   const preview = useDeletionPreview()
   const [isConfirming, setIsConfirming] = useState(false)
+  const [removePersonalDocuments, setRemovePersonalDocuments] = useState(false)
 
-  // The default offline text is about saved data, and the preview is never saved.
   if (preview.status === 'offline') {
-    return (
-      <Screen>
-        <MessageState
-          kind="offline"
-          title={translate('sync.offline.title')}
-          body={translate('account.deletion.offline')}
-        />
-      </Screen>
-    )
+    return <OnlineOnlyScreen body={translate('account.deletion.offline')} />
   }
 
   return (
@@ -36,16 +30,30 @@ export const DeleteAccountScreen = (): ReactElement => {
       {(data) => (
         <Screen>
           <CardSectionList
-            sections={buildDeletionSections(data)}
+            sections={buildDeletionSections(data, removePersonalDocuments)}
             keyExtractor={(effect) => effect.id}
             renderItem={(effect) => <DeletionEffectRow {...effect} />}
             header={
-              <Notice
-                tone="danger"
-                icon="warning"
-                title={translate('account.deletion.warningTitle')}
-                body={translate('account.deletion.warningBody')}
-              />
+              <>
+                <Notice
+                  tone="danger"
+                  icon="warning"
+                  title={translate('account.deletion.warningTitle')}
+                  body={translate('account.deletion.warningBody')}
+                />
+                {data.personalDocumentCount > 0 && (
+                  <RowGroup>
+                    <SwitchRow
+                      title={translate('account.deletion.removeDocuments', {
+                        count: data.personalDocumentCount,
+                      })}
+                      subtitle={translate('account.deletion.removeDocumentsHint')}
+                      value={removePersonalDocuments}
+                      onChange={setRemovePersonalDocuments}
+                    />
+                  </RowGroup>
+                )}
+              </>
             }
             onRefresh={preview.refetch}
           />
@@ -56,7 +64,12 @@ export const DeleteAccountScreen = (): ReactElement => {
               onPress={() => setIsConfirming(true)}
             />
           </ScreenFooter>
-          {isConfirming && <DeleteAccountSheet onClose={() => setIsConfirming(false)} />}
+          {isConfirming && (
+            <DeleteAccountSheet
+              removePersonalDocuments={removePersonalDocuments}
+              onClose={() => setIsConfirming(false)}
+            />
+          )}
         </Screen>
       )}
     </QueryScreen>

@@ -15,10 +15,14 @@ import { ForgotPasswordButton } from '@/screens/auth/ForgotPasswordButton'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 
 interface DeleteAccountSheetProps {
+  removePersonalDocuments: boolean
   onClose: () => void
 }
 
-export const DeleteAccountSheet = ({ onClose }: DeleteAccountSheetProps): ReactElement => {
+export const DeleteAccountSheet = ({
+  removePersonalDocuments,
+  onClose,
+}: DeleteAccountSheetProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
   const { email } = useUser()
   const form = useForm({ defaultValues: { password: '' } })
@@ -28,7 +32,9 @@ export const DeleteAccountSheet = ({ onClose }: DeleteAccountSheetProps): ReactE
       RATE_LIMITED: 'password',
     }),
   })
-  const submitForm = useFormSubmit(form, deleteAccount.submit)
+  const submitForm = useFormSubmit(form, ({ password }, reportFailure) =>
+    deleteAccount.submit({ password, removePersonalDocuments }, reportFailure),
+  )
 
   return (
     <BottomSheet

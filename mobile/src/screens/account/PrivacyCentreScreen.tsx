@@ -29,6 +29,13 @@ export const PrivacyCentreScreen = ({
       </Section>
       <RowGroup>
         <ListRow
+          leading={<IconTile icon="folder" />}
+          title={translate('account.formerUploads.title')}
+          subtitle={translate('account.formerUploads.hint')}
+          hasChevron
+          onPress={() => navigation.navigate('FormerUploads')}
+        />
+        <ListRow
           leading={<IconTile icon="delete-forever" tone="danger" />}
           title={translate('account.deletion.title')}
           titleTone="danger"

@@ -27,8 +27,19 @@ const listSettlementEffects = (preview: DeletionPreview, outcome: Outcome): Dele
       }),
     }))
 
+const describeDocumentRemoval = ({ personalDocumentCount }: DeletionPreview): DeletionEffect => ({
+  id: 'personalDocuments',
+  icon: 'badge',
+  tone: 'danger',
+  title: translate('account.deletion.documentsTitle', { count: personalDocumentCount }),
+  description: translate('account.deletion.documentsBody'),
+})
+
 /** Shared records are always listed, since settlements that the user has left still hold them. */
-export const buildDeletionSections = (preview: DeletionPreview): CardSection<DeletionEffect>[] => [
+export const buildDeletionSections = (
+  preview: DeletionPreview,
+  removePersonalDocuments: boolean,
+): CardSection<DeletionEffect>[] => [
   {
     key: 'removed',
     title: translate('account.deletion.removedSection'),
@@ -40,6 +51,7 @@ export const buildDeletionSections = (preview: DeletionPreview): CardSection<Del
         title: translate('account.deletion.accountTitle'),
         description: translate('account.deletion.accountBody'),
       },
+      ...(removePersonalDocuments ? [describeDocumentRemoval(preview)] : []),
       ...listSettlementEffects(preview, 'Deleted'),
     ],
   },
@@ -52,7 +64,11 @@ export const buildDeletionSections = (preview: DeletionPreview): CardSection<Del
         icon: 'group',
         tone: 'primary',
         title: translate('account.deletion.sharedTitle'),
-        description: translate('account.deletion.sharedBody'),
+        description: translate(
+          removePersonalDocuments
+            ? 'account.deletion.sharedOtherBody'
+            : 'account.deletion.sharedBody',
+        ),
       },
       ...listSettlementEffects(preview, 'Transferred'),
       ...listSettlementEffects(preview, 'Left'),
