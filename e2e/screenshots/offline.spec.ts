@@ -16,7 +16,7 @@ const createPurchaseWithTasks = async () => {
   const { buyer, settlement } = await createPurchase()
   const task = await createTask(buyer, settlement, {
     title: 'Book the surveyor',
-    dueAt: getTimestampInHours(72),
+    dueAt: getTimestampInHours(96),
   })
   await createTask(buyer, settlement)
   return { buyer, settlement, task }

@@ -35,7 +35,7 @@ export const createPurchaseInProgress = async () => {
     FundsReleased: { dueDate: getDateInDays(35) },
   })
   const professionals = await addProfessionals(purchase)
-  await createTask(buyer, settlement, { dueAt: getTimestampInHours(72) })
+  await createTask(buyer, settlement, { dueAt: getTimestampInHours(96) })
   await createTask(professionals.adviser, settlement, { title: 'Confirm the valuation' })
   await uploadDocument(buyer, settlement, { type: 'LoanOffer', title: 'Letter of offer' })
 

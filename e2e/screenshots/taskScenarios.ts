@@ -61,7 +61,7 @@ export const createBusyPurchase = async () => {
   })
   const insuranceTask = await createTask(adviser, settlement, {
     assigneeId: buyer.id,
-    dueAt: getTimestampInHours(71),
+    dueAt: getTimestampInHours(95),
   })
   await updateTask(adviser, insuranceTask, { dueAt: getTimestampInHours(23) })
 

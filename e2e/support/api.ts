@@ -14,7 +14,7 @@ import type {
   User,
 } from '@/types/api'
 
-import { getDateInDays, getTimestampInHours } from './dates'
+import { getDateInDays, getDefaultDueAt } from './dates'
 import { TIME_ZONE } from './deviceProfile'
 import { createPdf, MEGABYTE, type TestFile } from './files'
 import { getApiUrl } from './serverUrls'
@@ -107,7 +107,7 @@ export const createTask = (
     settlementId: settlement.id,
     title: 'Arrange home insurance',
     assigneeId: creator.id,
-    dueAt: getTimestampInHours(7 * 24),
+    dueAt: getDefaultDueAt(),
     ...overrides,
   } satisfies CreateTaskBody)
 

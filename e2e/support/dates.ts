@@ -17,4 +17,13 @@ export const splitTimestamp = (timestamp: string): { date: string; time: string 
 export const getDateInDays = (dayCount: number): string =>
   splitTimestamp(getTimestampInHours(dayCount * 24)).date
 
+/**
+ * About a week ahead, and never a Monday, which has a fourth alert. In a settlement without a
+ * holiday region, a deadline with this due time has three future alerts on every day of the year.
+ */
+export const getDefaultDueAt = (): string => {
+  const isMonday = new Date(getDateInDays(7)).getUTCDay() === 1
+  return getTimestampInHours((isMonday ? 8 : 7) * 24)
+}
+
 export const NEXT_YEAR = new Date().getFullYear() + 1
