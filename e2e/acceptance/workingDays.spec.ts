@@ -27,7 +27,7 @@ test("a new settlement takes the device's region, and accepts a flagged date", a
   await pressButtons(page, 'Create settlement')
   await page.getByRole('textbox', { name: 'Property address' }).fill('8 Mill Lane')
   await pickDateOrTime(page.getByRole('button', { name: 'Target settlement date' }), HOLIDAY_MONDAY)
-  await expect(getVisibleText(page, 'Falls on a holiday: First Monday in June')).toBeVisible()
+  await expect(getVisibleText(page, 'Holiday: First Monday in June')).toBeVisible()
 
   await pressButtons(page, 'Create settlement')
 

@@ -2,6 +2,7 @@ import {
   addMember,
   createPurchase,
   createTask,
+  getVisibleText,
   NEXT_YEAR,
   openFirstSettlement,
   pickDateOrTime,
@@ -25,7 +26,7 @@ test('holiday region', async ({ openApp }) => {
     page.getByRole('button', { name: 'Target settlement date' }),
     SAINT_PATRICKS_DAY,
   )
-  await captureWithText(page, 'Falls on a holiday', 'working-days-create')
+  await captureWithText(page, 'Holiday: St. Patrick’s Day', 'working-days-create')
 
   await pressButtons(page, 'Public holidays')
   await captureWithText(page, 'weekends only', 'working-days-regions')
@@ -47,13 +48,14 @@ test('flagged task dates', async ({ openApp }) => {
   await openFirstSettlement(page, 'Tasks')
   await pressButtons(page, 'Arrange home insurance', 'Change due date')
   await pickDateOrTime(page.getByRole('button', { name: /^Date/ }), SAINT_PATRICKS_DAY)
-  await captureWithText(page, 'Falls on a holiday', 'working-days-move-sheet')
+  await captureWithText(page, 'Holiday: St. Patrick’s Day', 'working-days-move-sheet')
 
   await pressButtons(page, 'Save due date')
   await captureWithText(page, 'You moved the due date', 'working-days-task')
 
   await pressButtons(page, 'Edit task')
-  await page.getByRole('radio', { name: 'Tom' }).click()
+  await page.getByRole('radio', { name: 'Tom', exact: true }).click()
+  await getVisibleText(page, 'turned deadline alerts off').scrollIntoViewIfNeeded()
   await captureWithText(page, 'turned deadline alerts off', 'working-days-alerts-off')
 })
 
@@ -62,7 +64,7 @@ test('flagged stage date', async ({ openApp }) => {
   await updateStages(purchase, { PreApproval: { dueDate: SAINT_PATRICKS_DAY } })
   const page = await openApp(purchase.buyer)
   await openFirstSettlement(page)
-  await captureWithText(page, 'Falls on a holiday', 'working-days-home')
+  await captureWithText(page, 'Holiday: St. Patrick’s Day', 'working-days-home')
 
   await page.getByRole('tab', { name: 'Stages' }).click()
   await captureWithText(page, 'Release of funds', 'working-days-stages')

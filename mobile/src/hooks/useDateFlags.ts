@@ -16,7 +16,7 @@ export const useDateFlags = (date: string | null, calendar?: DateCalendar): stri
   const now = useNow()
   const holidays = useHolidays(calendar?.holidayRegion ?? null, date || now)
 
-  return date ? listDateFlags(date, { holidays, targetDate: calendar?.targetDate }, now) : []
+  return date ? listDateFlags(date, { holidays, targetDate: calendar?.targetDate }) : []
 }
 
 /** Returns `false` until `calendar` and its holidays have loaded. */

@@ -3,7 +3,6 @@ import { isWeekend } from 'date-fns/isWeekend'
 
 import { translate } from '@/lang/i18n'
 import type { Holiday } from '@/types/api'
-import { formatDate } from '@/utils/dateFormat'
 import { parseDate, toDateOnly, type DateInput } from '@/utils/dates'
 
 /** Names the holiday or the weekend that `date` falls on. Returns `undefined` for a working day. */
@@ -19,12 +18,11 @@ const describeNonWorkingDay = (date: DateInput, holidays: Holiday[]): string | u
 export const listDateFlags = (
   date: DateInput,
   { holidays = [], targetDate }: { holidays?: Holiday[]; targetDate?: string },
-  now: Date,
 ): string[] =>
   [
     describeNonWorkingDay(date, holidays),
     targetDate && toDateOnly(date) > targetDate
-      ? translate('workingDays.flags.afterSettlement', { date: formatDate(targetDate, now) })
+      ? translate('workingDays.flags.afterSettlement')
       : undefined,
   ].filter((flag) => flag !== undefined)
 

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
+import { selectRadio } from '../../components/selectionControls'
 import { getCurrentRoute } from '../../support/renderApp'
 import { SERVER_ERROR } from '../../support/failOperation'
 import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from './renderSettlementRoute'
@@ -111,4 +112,16 @@ it('disables saving and cancelling offline', async () => {
 
   expect(saveButton).toBeDisabled()
   expect(screen.getByRole('button', { name: /^Cancel settlement/ })).toBeDisabled()
+})
+
+it('saves a holiday region that a search finds', async () => {
+  const { server } = await renderSettlementRoute('EditSettlement')
+  await pressButton(/^Public holidays/)
+  await fillField('Search by country or region', 'scotland')
+  await selectRadio('Scotland, United Kingdom')
+
+  await pressButton('Save changes')
+
+  await screen.findByText('Settlement updated')
+  expect(server.records.settlements).toMatchObject([{ holidayRegion: 'GB-SCT' }])
 })

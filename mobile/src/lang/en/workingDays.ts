@@ -2,8 +2,8 @@ export const workingDays = {
   next: 'Next working day',
   flags: {
     weekend: 'Falls on a weekend',
-    holiday: 'Falls on a holiday: %{name}',
-    afterSettlement: 'After the settlement date, %{date}',
+    holiday: 'Holiday: %{name}',
+    afterSettlement: 'After the settlement date',
   },
   banksClosed: 'Banks usually release funds on working days only.',
   region: {

@@ -40,9 +40,8 @@ export const DueRow = ({ task }: DueRowProps): ReactElement => {
             />
           )
         }
-      >
-        <DateFlags flags={flags} />
-      </DetailRow>
+      />
+      <DateFlags flags={flags} />
       {isSheetOpen && <MoveTaskSheet task={task} onClose={() => setIsSheetOpen(false)} />}
     </>
   )

@@ -92,10 +92,6 @@ export const CreateSettlementScreen = ({
         />
         <TargetDateNotice date={chosenDate} holidayRegion={holidayRegion} />
         <PriceFields />
-        <HolidayRegionField
-          value={holidayRegion}
-          onChange={(code) => form.setValue('holidayRegion', code, { shouldDirty: true })}
-        />
       </FormProvider>
       <Controller
         control={form.control}
@@ -108,6 +104,10 @@ export const CreateSettlementScreen = ({
             onChange={onChange}
           />
         )}
+      />
+      <HolidayRegionField
+        value={holidayRegion}
+        onChange={(code) => form.setValue('holidayRegion', code, { shouldDirty: true })}
       />
       <FootNote icon="group" text={translate('settlements.create.ownerNote')} isCentered />
     </FormScreen>

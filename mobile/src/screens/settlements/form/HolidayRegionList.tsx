@@ -10,7 +10,7 @@ import type { QueryState } from '@/hooks/queryState'
 import { translate } from '@/lang/i18n'
 import type { HolidayRegion, HolidayRegionList as Regions } from '@/types/api'
 import type { SelectionProps } from '@/types/ui'
-import { matchesSearch } from '@/utils/search'
+import { matchesSearch, toSearchText } from '@/utils/search'
 
 interface HolidayRegionListProps extends SelectionProps<string | null> {
   query: QueryState<Regions>
@@ -32,7 +32,7 @@ const filterRegions = (
   return regions
     .filter(({ code, name }) =>
       search.trim()
-        ? matchesSearch(`${name} ${code}`, search)
+        ? matchesSearch(toSearchText(`${name} ${code}`), search)
         : countries.includes(getCountry(code)),
     )
     .slice(0, MAX_ROW_COUNT)
