@@ -2,13 +2,13 @@
 -- already gone to others counts as sent, so that the upgrade sends nothing.
 INSERT INTO deadline_alerts (
   deadline_id, deadline_kind, recipient_id, settlement_id, due_at, involvement, receives_reminders,
-  last_sent_threshold
+  last_sent_threshold, preceding_event_id
 )
 SELECT expected.*, (
   SELECT max(last_sent_threshold) FROM deadline_alerts
   WHERE (deadline_id, deadline_kind) = (expected.deadline_id, 'Task')
     AND last_sent_threshold = 'Overdue'
-)
+), (SELECT coalesce(max(id), 0) FROM activity_events WHERE settlement_id = expected.settlement_id)
 FROM open_deadlines AS expected WHERE deadline_kind = 'Task'
 ON CONFLICT (deadline_id, deadline_kind, recipient_id) DO UPDATE
 SET state = 'Open',

@@ -61,7 +61,7 @@ export const notifications = {
       Query: { title: 'Queries', hint: 'New questions and replies' },
     },
     kindsNote:
-      'Anything you turn off still appears in Notifications, without a count on the bell. Members who give you a task can see if Deadlines is off. You are always told about major changes, such as a new settlement date.',
+      'Anything you turn off still appears in Notifications, without a count on the bell. Other members can see if Deadlines is off. You are always told about major changes, such as a new settlement date.',
     emailSection: 'Also by email',
     email: 'Deadlines and updates',
     emailHint: 'The kinds you leave on, never with addresses or amounts',
