@@ -33,7 +33,8 @@ export const createPopulatedSettlement = async (owner: Account) => {
     .set('Idempotency-Key', 'first-edit')
     .expect(200)
   const task = await createTask(owner, settlement, { title, dueAt: getTimeInHours(47) })
-  await createTask(owner, settlement, { title, assigneeId: buyer.id })
+  const buyerTask = await createTask(owner, settlement, { title, assigneeId: buyer.id })
+  await owner.post(`/tasks/${task.id}/comments`, { body: title }).expect(201)
   await dispatchAlertsAtHour(0)
 
   const request = await requestDocument(owner, settlement, owner, {
@@ -48,7 +49,18 @@ export const createPopulatedSettlement = async (owner: Account) => {
   await postReview(owner, document, { comment: title }).expect(201)
   const propertyQuery = await openQuery(owner, settlement, { title, body: title })
 
-  return { owner, buyer, settlement, invite, usedInvite, stage, task, document, propertyQuery }
+  return {
+    owner,
+    buyer,
+    settlement,
+    invite,
+    usedInvite,
+    stage,
+    task,
+    buyerTask,
+    document,
+    propertyQuery,
+  }
 }
 
 export type PopulatedSettlement = Awaited<ReturnType<typeof createPopulatedSettlement>>

@@ -109,6 +109,21 @@ const SETTLEMENT_INPUTS: InputFactories<PopulatedSettlement> = {
   getTask: ({ task }) => createRecordInput(task),
   updateTask: ({ task }) => createRecordInput(task, { title: text }),
   deleteTask: ({ task }) => createRecordInput(task),
+  listTaskComments: ({ task }) => createRecordInput(task),
+  createTaskComment: ({ task }) => createRecordInput(task, { id: task.id, body: text }),
+  markTaskSeen: ({ task }) => createRecordInput(task, { dueAt: task.dueAt }),
+  remindTask: ({ buyerTask }) => createRecordInput(buyerTask),
+  // Neither the owner nor a task's creator has anyone to ask.
+  requestExtension: async ({ settlement, buyer, task }) => {
+    await database.system.execute(
+      `WITH task AS (UPDATE tasks SET creator_id = $1 WHERE id = $2)
+       UPDATE settlements SET owner_id = $1 WHERE id = $3`,
+      [buyer.id, task.id, settlement.id],
+    )
+    return createRecordInput(task, { dueAt: getTimeInHours(96), reason: text })
+  },
+  acceptExtension: ({ task }) => createRecordInput(task, { dueAt: task.dueAt }),
+  declineExtension: ({ task }) => createRecordInput(task),
   previewReminders: ({ task: { id, settlementId, assigneeId, dueAt } }) => ({
     path: { id: settlementId },
     query: { taskId: id, assigneeId, dueAt },

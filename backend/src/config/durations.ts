@@ -3,6 +3,8 @@ export const RESUBMISSION_HOURS = 24
 /** How long after the last wrong property address the count of them is kept. */
 export const PROPERTY_ADDRESS_LOCKOUT_HOURS = 24
 export const REOPENED_REQUEST_DUE_DAYS = 3
+/** The least time between two reminders that members send for one task. */
+export const REMINDER_INTERVAL_HOURS = 12
 
 // The privacy notice states the lifetimes and retention periods below.
 export const ACCESS_TOKEN_LIFETIME_MINUTES = 15

@@ -26,6 +26,8 @@ export const MAX_OPEN_INVITE_COUNT = 50
 export const MAX_QUERIES_PER_AUTHOR = 500
 /** In one query. */
 export const MAX_MESSAGES_PER_AUTHOR = 500
+/** On one task. */
+export const MAX_COMMENTS_PER_AUTHOR = 200
 export const MAX_SETTLEMENTS_PER_USER = 10_000
 export const MAX_SESSIONS_PER_USER = 20
 /** In one process. The app opens one, and a lost one stays open for up to 45 seconds. */

@@ -14,7 +14,7 @@ import { presentTask } from '../presenters/tasks.js'
 import { assertWritePermitted, requireMember } from '../rules/access.js'
 import { listDifferingFields, resolveEdit } from '../rules/edits.js'
 import {
-  canChangeTask,
+  assertChangesPermitted,
   canCreateTask,
   ensureActiveAssignee,
   getTaskPermissions,
@@ -38,6 +38,7 @@ import {
   type SettlementScope,
 } from '../services/settlementScope.js'
 import { changeTask, recordTaskCreation, removeTask } from '../services/taskChanges.js'
+import { readTask, writeTask } from '../services/taskScope.js'
 import { ApiError, requireRecord } from '../utils/ApiError.js'
 
 /** Counts the tasks that the user can see, so that the refusal reveals no hidden request. */
@@ -62,8 +63,7 @@ export const listTasks = (context: UserContext, query: TaskListQuery): Promise<P
   })
 
 export const getTask = (context: UserContext, id: string): Promise<TaskDetail> =>
-  readSettlement(context, { kind: 'Task', id }, async (scope) => {
-    const task = requireRecord(await findTask(scope.transaction, id))
+  readTask(context, id, async (scope, task) => {
     const reminders = await loadReminders(scope, task)
     return { ...presentTask(scope, task), reminders }
   })
@@ -82,9 +82,11 @@ export const createTask = (context: UserContext, body: CreateTaskBody): Promise<
         ...body,
         id: body.id ?? randomUUID(),
         creatorId: scope.userId,
+        description: body.description ?? null,
+        isPrivate: body.isPrivate ?? false,
         location: body.location ?? null,
         linkedDocType: body.linkedDocType ?? null,
-        visibleRoles: getTaskVisibleRoles(body.kind, scope.role, assignee.role),
+        visibleRoles: getTaskVisibleRoles(body, scope.role, assignee.role),
         createdAt: scope.now,
       }),
     )
@@ -98,19 +100,23 @@ export const updateTask = (
   { expected, undoneKey, ...fields }: UpdateTaskBody,
   idempotencyKey?: string,
 ): Promise<Task> =>
-  writeSettlement(context, { kind: 'Task', id }, async (scope) => {
-    const task = requireRecord(await findTask(scope.transaction, id))
+  writeTask(context, id, async (scope, task) => {
     const currentRecord = presentTask(scope, task)
 
     const { changes, hasChanges, conflictingFields } = resolveEdit(task, fields, expected)
     const shouldApply = await claimRequestKeys(scope, id, { idempotencyKey, undoneKey })
     if (!shouldApply || !hasChanges) return currentRecord
 
-    assertWritePermitted(scope, canChangeTask(scope, task, changes))
+    assertChangesPermitted(scope, task, changes)
     await assertNoConflict(scope, currentRecord, conflictingFields)
     if (changes.done === false) await assertBelowTaskLimit(scope)
 
-    const changedTask = await changeTask(scope, task, ensureActiveAssignee(scope, task, changes))
+    const finalChanges = ensureActiveAssignee(scope, task, changes)
+    const saveChanges = (): Promise<TaskRow> => changeTask(scope, task, finalChanges)
+    // Reassigning a private task changes who can see it, and may hide it from the caller.
+    const changedTask = await (task.isPrivate && finalChanges.assigneeId
+      ? scope.transaction.bypassRowSecurity(saveChanges)
+      : saveChanges())
     return presentTask(scope, changedTask)
   })
 

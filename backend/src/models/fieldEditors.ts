@@ -4,9 +4,10 @@ import type { EditableField } from '../schemas/edits.js'
 
 const EVENT_TYPES_BY_FIELD: Record<EditableField, EventType[]> = {
   title: ['TaskEdited'],
+  description: ['TaskEdited'],
   location: ['TaskEdited'],
   assigneeId: ['TaskReassigned'],
-  dueAt: ['TaskMoved'],
+  dueAt: ['TaskMoved', 'ExtensionAccepted'],
   done: ['TaskCompleted', 'TaskReopened', 'DocumentRequestFulfilled'],
   status: ['StageStarted', 'StageCompleted', 'StageBlocked', 'StageReopened'],
   blockedReason: ['StageStarted', 'StageCompleted', 'StageBlocked'],

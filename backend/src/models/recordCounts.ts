@@ -22,3 +22,10 @@ export const countAuthorMessages = (
   authorId: string,
 ): Promise<number> =>
   countRows(client, 'query_messages WHERE query_id = $1 AND author_id = $2', [queryId, authorId])
+
+export const countAuthorComments = (
+  client: Queryable,
+  taskId: string,
+  authorId: string,
+): Promise<number> =>
+  countRows(client, 'task_comments WHERE task_id = $1 AND author_id = $2', [taskId, authorId])

@@ -2,35 +2,59 @@ import type { Queryable } from '../database/queryable.js'
 import type { Role } from '../schemas/common.js'
 import type { DocumentType } from '../schemas/documents.js'
 import type { TaskKind, TaskListQuery } from '../schemas/tasks.js'
+import type { ExtensionRequest } from '../schemas/taskUpdates.js'
 import { getLowerBound, getUpperBound } from './cursors.js'
 import { createExportSelect } from './exportPaging.js'
+import { LAST_COMMENT, type CommentJson } from './taskComments.js'
 
-export interface TaskRow {
+export interface NewTask {
   id: string
   settlementId: string
   title: string
+  description: string | null
   kind: TaskKind
+  isPrivate: boolean
   assigneeId: string
-  assigneeName: string | null
   creatorId: string
-  creatorName: string | null
   dueAt: Date
   location: string | null
   linkedDocType: DocumentType | null
-  /** The request's document. Only row-level security makes it null for a hidden or deleted one. */
-  documentId: string | null
   visibleRoles: Role[]
   createdAt: Date
-  done: boolean
-  doneAt: Date | null
 }
 
-const TASK_COLUMNS = `id, settlement_id, title, kind,
+export interface TaskRow extends NewTask {
+  assigneeName: string | null
+  creatorName: string | null
+  /** The request's document. Only row-level security makes it null for a hidden or deleted one. */
+  documentId: string | null
+  /** The members who can see a private task. Null for a task that every member can see. */
+  privateViewerIds: string[] | null
+  done: boolean
+  doneAt: Date | null
+  seenAt: Date | null
+  remindedAt: Date | null
+  remindedBy: string | null
+  remindedByName: string | null
+  extensionDueAt: Date | null
+  extensionReason: string | null
+  lastComment: CommentJson | null
+}
+
+const IS_PRIVATE = `(is_private OR kind = 'DocumentRequest')`
+const TASK_COLUMNS = `id, settlement_id, title, description, kind, ${IS_PRIVATE} AS is_private,
   assignee_id, get_display_name(assignee_id) AS assignee_name,
   creator_id, get_display_name(creator_id) AS creator_name,
   CASE WHEN kind = 'DocumentRequest'
     THEN (SELECT document_id FROM request_fulfillments WHERE task_id = tasks.id)
   END AS document_id,
+  CASE WHEN ${IS_PRIVATE} THEN ARRAY(
+    SELECT user_id FROM memberships
+    WHERE settlement_id = tasks.settlement_id AND active
+      AND can_see_record(role, is_approved, id, visible_roles, approval_cutoff)
+  ) END AS private_viewer_ids,
+  seen_at, reminded_at, reminded_by, get_display_name(reminded_by) AS reminded_by_name,
+  extension_due_at, extension_reason, ${LAST_COMMENT} AS last_comment,
   due_at, location, linked_doc_type, visible_roles, created_at, done_at IS NOT NULL AS done, done_at`
 const SELECT_TASKS = `SELECT ${TASK_COLUMNS} FROM tasks WHERE deleted_at IS NULL`
 
@@ -84,17 +108,14 @@ export const countOpenTasks = async (client: Queryable, settlementId: string): P
   return count
 }
 
-/** Returns undefined if the id exists. */
-export const insertTask = (
-  client: Queryable,
-  task: Omit<TaskRow, 'assigneeName' | 'creatorName' | 'documentId' | 'done' | 'doneAt'>,
-): Promise<TaskRow | undefined> =>
+/** Returns undefined if the id exists. A task that its creator holds starts as seen. */
+export const insertTask = (client: Queryable, task: NewTask): Promise<TaskRow | undefined> =>
   client.queryOptionalRow(
     `INSERT INTO tasks (
        id, settlement_id, title, kind, assignee_id, creator_id, due_at, location,
-       linked_doc_type, visible_roles, created_at
+       linked_doc_type, visible_roles, created_at, description, is_private, seen_at
      )
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
      ON CONFLICT DO NOTHING RETURNING ${TASK_COLUMNS}`,
     [
       task.id,
@@ -108,18 +129,74 @@ export const insertTask = (
       task.linkedDocType,
       task.visibleRoles,
       task.createdAt,
+      task.description,
+      task.isPrivate,
+      task.assigneeId === task.creatorId ? task.createdAt : null,
     ],
   )
 
+/** In `assignments`, `values` start at `$2`. */
+const updateTask = (
+  client: Queryable,
+  taskId: string,
+  assignments: string,
+  values: unknown[],
+): Promise<TaskRow> =>
+  client.queryRow(`UPDATE tasks SET ${assignments} WHERE id = $1 RETURNING ${TASK_COLUMNS}`, [
+    taskId,
+    ...values,
+  ])
+
+/** A trigger clears `seenAt` and the extension request if the change outdates them. */
 export const saveTask = (
   client: Queryable,
-  { id, title, assigneeId, dueAt, location, doneAt }: TaskRow,
+  { id, title, description, assigneeId, dueAt, location, doneAt }: TaskRow,
 ): Promise<TaskRow> =>
-  client.queryRow(
-    `UPDATE tasks SET title = $2, assignee_id = $3, due_at = $4, location = $5, done_at = $6
-     WHERE id = $1 RETURNING ${TASK_COLUMNS}`,
-    [id, title, assigneeId, dueAt, location, doneAt],
+  updateTask(
+    client,
+    id,
+    'title = $2, description = $3, assignee_id = $4, due_at = $5, location = $6, done_at = $7',
+    [title, description, assigneeId, dueAt, location, doneAt],
   )
+
+export const saveTaskSeen = (client: Queryable, taskId: string, now: Date): Promise<TaskRow> =>
+  updateTask(client, taskId, 'seen_at = coalesce(seen_at, $2)', [now])
+
+export const saveTaskReminder = (
+  client: Queryable,
+  taskId: string,
+  senderId: string,
+  now: Date,
+): Promise<TaskRow> =>
+  updateTask(client, taskId, 'reminded_by = $2, reminded_at = $3', [senderId, now])
+
+/** A null `request` closes the open one. */
+export const saveExtensionRequest = (
+  client: Queryable,
+  taskId: string,
+  request: ExtensionRequest | null,
+): Promise<TaskRow> =>
+  updateTask(client, taskId, 'extension_due_at = $2, extension_reason = $3', [
+    request?.dueAt,
+    request?.reason,
+  ])
+
+/** Those of the task's visible roles that its creator holds or has held. */
+export const selectCreatorRoles = async (client: Queryable, task: TaskRow): Promise<Role[]> => {
+  const rows = await client.queryRows<{ role: Role }>(
+    'SELECT role FROM memberships WHERE settlement_id = $1 AND user_id = $2 AND role = ANY ($3)',
+    [task.settlementId, task.creatorId, task.visibleRoles],
+  )
+  return rows.map(({ role }) => role)
+}
+
+export const saveTaskVisibleRoles = async (
+  client: Queryable,
+  taskId: string,
+  visibleRoles: Role[],
+): Promise<void> => {
+  await client.execute('UPDATE tasks SET visible_roles = $2 WHERE id = $1', [taskId, visibleRoles])
+}
 
 export const saveTaskCreator = async (
   client: Queryable,

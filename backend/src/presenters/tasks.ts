@@ -1,9 +1,40 @@
+import type { CommentJson, CommentRow } from '../models/taskComments.js'
 import type { TaskRow } from '../models/tasks.js'
 import type { Access } from '../rules/access.js'
 import { getLastWorkingDayAlertTime } from '../rules/alertTimes.js'
-import { getTaskPermissions } from '../rules/tasks.js'
+import { getNextReminderTime, getTaskPermissions } from '../rules/tasks.js'
 import type { Task } from '../schemas/tasks.js'
+import type { TaskComment } from '../schemas/taskUpdates.js'
 import { presentPerson } from './people.js'
+
+export const presentComment = (
+  { id, taskId, authorId, authorName, body, createdAt }: CommentRow | CommentJson,
+  namesakeIds: string[],
+): TaskComment => ({
+  id,
+  taskId,
+  authorId,
+  author: presentPerson(authorId, authorName, namesakeIds),
+  body,
+  createdAt: new Date(createdAt),
+})
+
+const presentLastReminder = (
+  { remindedAt, remindedBy, remindedByName }: TaskRow,
+  namesakeIds: string[],
+): Task['lastReminder'] =>
+  remindedAt && remindedBy
+    ? {
+        sender: presentPerson(remindedBy, remindedByName, namesakeIds),
+        sentAt: remindedAt,
+        nextAllowedAt: getNextReminderTime(remindedAt),
+      }
+    : null
+
+const presentExtensionRequest = ({
+  extensionDueAt: dueAt,
+  extensionReason: reason,
+}: TaskRow): Task['extensionRequest'] => (dueAt && reason ? { dueAt, reason } : null)
 
 export const presentTaskData = (
   task: TaskRow,
@@ -12,7 +43,9 @@ export const presentTaskData = (
   id: task.id,
   settlementId: task.settlementId,
   title: task.title,
+  description: task.description,
   kind: task.kind,
+  isPrivate: task.isPrivate,
   assigneeId: task.assigneeId,
   dueAt: task.dueAt,
   location: task.location,
@@ -21,6 +54,10 @@ export const presentTaskData = (
   linkedDocType: task.linkedDocType,
   visibleRoles: task.visibleRoles,
   createdAt: task.createdAt,
+  seenAt: task.seenAt,
+  lastReminder: presentLastReminder(task, namesakeIds),
+  extensionRequest: presentExtensionRequest(task),
+  lastComment: task.lastComment && presentComment(task.lastComment, namesakeIds),
   assignee: presentPerson(task.assigneeId, task.assigneeName, namesakeIds),
   creator: presentPerson(task.creatorId, task.creatorName, namesakeIds),
 })

@@ -14,6 +14,7 @@ import { settlementRoutes } from './settlementRoutes.js'
 import { stageRoutes } from './stageRoutes.js'
 import { syncRoutes } from './syncRoutes.js'
 import { taskRoutes } from './taskRoutes.js'
+import { taskUpdateRoutes } from './taskUpdateRoutes.js'
 
 export const routes: Route[] = [
   ...authRoutes,
@@ -24,6 +25,7 @@ export const routes: Route[] = [
   ...inviteRoutes,
   ...stageRoutes,
   ...taskRoutes,
+  ...taskUpdateRoutes,
   ...deadlineRoutes,
   ...holidayRoutes,
   ...feedRoutes,

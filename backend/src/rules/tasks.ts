@@ -1,35 +1,94 @@
+import { addHours } from 'date-fns'
+
+import { REMINDER_INTERVAL_HOURS } from '../config/durations.js'
+import { translate } from '../lang/i18n.js'
 import type { TaskRow } from '../models/tasks.js'
 import { ROLES, type Role } from '../schemas/common.js'
 import type { Task, TaskFields, TaskKind } from '../schemas/tasks.js'
 import { ApiError } from '../utils/ApiError.js'
-import { getMemberIds, isOwner, isWritable, toVisibleRoles, type Access } from './access.js'
+import {
+  assertWritePermitted,
+  getMemberIds,
+  isOwner,
+  isWritable,
+  requireMember,
+  toVisibleRoles,
+  type Access,
+} from './access.js'
 import { getSettlementPermissions } from './settlements.js'
 
 const FIELD_PERMISSIONS: Record<keyof TaskFields, keyof Task['permissions']> = {
   title: 'canEdit',
-  dueAt: 'canEdit',
+  description: 'canEdit',
+  dueAt: 'canMove',
   location: 'canEdit',
   assigneeId: 'canReassign',
   done: 'canComplete',
 }
 
+export const getTaskViewerIds = (access: Access, task: TaskRow): string[] =>
+  task.privateViewerIds ?? getMemberIds(access)
+
+/** The member and their colleagues in the same role. Empty unless the member can see the task. */
+const getRoleMemberIds = (access: Access, task: TaskRow, memberId: string): string[] => {
+  const role = access.members.find(({ userId }) => userId === memberId)?.role
+  const isViewer = getTaskViewerIds(access, task).includes(memberId)
+  return role && isViewer ? getMemberIds(access, [role]) : []
+}
+
+/** The viewers who decide the due time: the creator, the creator's colleagues and the owner. */
+export const getManagerIds = (access: Access, task: TaskRow): string[] => {
+  const ids = [access.settlement.ownerId, ...getRoleMemberIds(access, task, task.creatorId)]
+  return getTaskViewerIds(access, task).filter((id) => ids.includes(id))
+}
+
 export const getTaskPermissions = (access: Access, task: TaskRow): Task['permissions'] => {
-  const canComplete = isWritable(access)
-  const canDelete = canComplete && (isOwner(access) || task.creatorId === access.userId)
-  const canEdit = canDelete || (canComplete && task.assigneeId === access.userId)
+  const { userId } = access
+  const canWrite = isWritable(access)
+  const managerIds = getManagerIds(access, task)
+  const isManager = managerIds.includes(userId)
+  const isAssignee = task.assigneeId === userId
+  const hasAssigneeRole = getRoleMemberIds(access, task, task.assigneeId).includes(userId)
+
+  const canEdit = canWrite && (isManager || hasAssigneeRole)
+  // Without a manager, nobody could answer an extension request.
+  const canMove = canEdit && (isManager || managerIds.length === 0)
   return {
-    canComplete,
+    canComplete: canWrite,
     canEdit,
-    canReassign: canEdit && task.kind !== 'DocumentRequest',
-    canDelete,
+    canMove,
+    // Reassigning a private task shows it to another role.
+    canReassign: task.kind !== 'DocumentRequest' && (task.isPrivate ? canMove : canEdit),
+    canDelete: canWrite && (isOwner(access) || task.creatorId === userId),
+    canComment: canWrite,
+    canRemind: canWrite && !task.done && !isAssignee,
+    canRequestExtension: canWrite && !task.done && isAssignee && !canMove,
   }
 }
 
-export const canChangeTask = (access: Access, task: TaskRow, changes: TaskFields): boolean => {
+/** If only `dueAt` is forbidden, the error names it, so that a client can resend the other fields. */
+export const assertChangesPermitted = (
+  access: Access,
+  task: TaskRow,
+  changes: TaskFields,
+): void => {
   const permissions = getTaskPermissions(access, task)
   const fields = Object.keys(changes) as (keyof TaskFields)[]
-  return fields.every((field) => permissions[FIELD_PERMISSIONS[field]])
+  const forbiddenFields = fields.filter((field) => !permissions[FIELD_PERMISSIONS[field]])
+
+  if (permissions.canEdit && forbiddenFields.length === 1 && forbiddenFields[0] === 'dueAt') {
+    const detail = translate('errorDetails.taskMove')
+    const fieldErrors = [{ field: 'dueAt', message: detail }]
+    throw new ApiError('ACTION_FORBIDDEN', { detail, fieldErrors })
+  }
+  assertWritePermitted(access, forbiddenFields.length === 0)
 }
+
+export const getNextReminderTime = (remindedAt: Date): Date =>
+  addHours(remindedAt, REMINDER_INTERVAL_HOURS)
+
+export const isRecentlyReminded = ({ remindedAt }: TaskRow, now: Date): boolean =>
+  remindedAt !== null && now < getNextReminderTime(remindedAt)
 
 export const canCreateTask = (access: Access, kind: TaskKind): boolean => {
   const permissions = getSettlementPermissions(access)
@@ -41,27 +100,31 @@ export const canCreateTask = (access: Access, kind: TaskKind): boolean => {
 }
 
 export const getTaskVisibleRoles = (
-  kind: TaskKind,
+  { kind, isPrivate }: { kind: TaskKind; isPrivate?: boolean },
   creatorRole: Role,
   assigneeRole: Role,
-): Role[] => toVisibleRoles(kind === 'DocumentRequest' ? [creatorRole, assigneeRole] : ROLES)
-
-/** False once the assignee has left, or has returned in a role that cannot see the task. */
-export const hasActiveAssignee = (access: Access, task: TaskRow): boolean =>
-  getMemberIds(access, task.visibleRoles).includes(task.assigneeId)
+): Role[] =>
+  toVisibleRoles(isPrivate || kind === 'DocumentRequest' ? [creatorRole, assigneeRole] : ROLES)
 
 /**
  * Returns `changes` such that an open task always has a member to alert: reopening a departed
- * member's task assigns it to the owner. A document request cannot be reassigned, so it is refused.
+ * member's task assigns it to the owner, or to the caller if it is hidden from the owner. A
+ * document request cannot be reassigned, so it is refused.
  */
 export const ensureActiveAssignee = (
   access: Access,
   task: TaskRow,
   changes: TaskFields,
 ): TaskFields => {
-  const isAssigning = changes.assigneeId !== undefined || changes.done === false
-  if (!isAssigning || hasActiveAssignee(access, { ...task, ...changes })) return changes
+  if (changes.assigneeId) {
+    requireMember(access, changes.assigneeId)
+    return changes
+  }
 
-  if (changes.assigneeId || task.kind === 'DocumentRequest') throw new ApiError('MEMBER_INACTIVE')
-  return { ...changes, assigneeId: access.settlement.ownerId }
+  const viewerIds = getTaskViewerIds(access, task)
+  if (changes.done !== false || viewerIds.includes(task.assigneeId)) return changes
+  if (task.kind === 'DocumentRequest') throw new ApiError('MEMBER_INACTIVE')
+
+  const { ownerId } = access.settlement
+  return { ...changes, assigneeId: viewerIds.includes(ownerId) ? ownerId : access.userId }
 }

@@ -5,6 +5,7 @@ import { idInputSchema, personSchema } from './common.js'
 const editableFieldSchema = z
   .enum([
     'title',
+    'description',
     'assigneeId',
     'dueAt',
     'location',

@@ -40,6 +40,10 @@ export const ERROR_STATUSES = {
   QUERY_LIMIT_REACHED: 409,
   MESSAGE_LIMIT_REACHED: 409,
   TASK_LIMIT_REACHED: 409,
+  COMMENT_LIMIT_REACHED: 409,
+  ALREADY_REMINDED: 409,
+  EXTENSION_REQUEST_CHANGED: 409,
+  EXTENSION_REQUEST_CLOSED: 409,
   DOCUMENT_LIMIT_REACHED: 409,
   DOCUMENT_VERSION_OUTDATED: 409,
   VERSION_LIMIT_REACHED: 409,
@@ -74,7 +78,7 @@ export const errorBodySchema = z
     currentRecord: z
       .union([taskSchema, stageSchema])
       .optional()
-      .describe("The server's record, with EDIT_CONFLICT on a task or stage."),
+      .describe("The server's task or stage, when the request was based on an outdated one."),
     conflicts: z
       .array(fieldConflictSchema)
       .optional()

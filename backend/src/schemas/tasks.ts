@@ -16,6 +16,7 @@ import {
 import { documentTypeSchema } from './documents.js'
 import { undoneKeySchema } from './edits.js'
 import { createPageSchema, timePageQuerySchema } from './pagination.js'
+import { extensionRequestSchema, lastReminderSchema, taskCommentSchema } from './taskUpdates.js'
 
 export const taskKindSchema = z
   .enum(['General', 'DocumentRequest', 'Inspection'])
@@ -27,7 +28,11 @@ export const taskSchema = z
     id: idSchema,
     settlementId: idSchema,
     title: z.string(),
+    description: z.string().nullable().describe('Instructions for the assignee.'),
     kind: taskKindSchema,
+    isPrivate: z
+      .boolean()
+      .describe('Only visibleRoles can see it. True for every document request.'),
     assigneeId: idSchema,
     assignee: personSchema,
     creator: personSchema,
@@ -42,11 +47,21 @@ export const taskSchema = z
       .describe('The document that was uploaded for the request, if the caller can see it.'),
     visibleRoles: z.array(roleSchema),
     createdAt: timestampSchema,
+    seenAt: timestampSchema
+      .nullable()
+      .describe('When the assignee first opened it since it was assigned or moved.'),
+    lastReminder: z.union([lastReminderSchema, z.null()]),
+    extensionRequest: z.union([extensionRequestSchema, z.null()]).describe('Set while it is open.'),
+    lastComment: z.union([taskCommentSchema, z.null()]),
     permissions: z.object({
       canComplete: z.boolean(),
-      canEdit: z.boolean(),
+      canEdit: z.boolean().describe('Covers title, description and location.'),
+      canMove: z.boolean().describe('Covers dueAt, and answering an extension request.'),
       canReassign: z.boolean(),
       canDelete: z.boolean(),
+      canComment: z.boolean(),
+      canRemind: z.boolean().describe('From lastReminder.nextAllowedAt, if that is set.'),
+      canRequestExtension: z.boolean(),
     }),
   })
   .meta({ id: 'Task' })
@@ -70,6 +85,16 @@ export const taskDetailSchema = z
   .meta({ id: 'TaskDetail' })
 export type TaskDetail = z.output<typeof taskDetailSchema>
 
+export const remindResultSchema = z
+  .object({
+    task: taskSchema,
+    hasAlertsOn: z
+      .boolean()
+      .describe('False if the assignee has deadline alerts off, so that only their inbox gets it.'),
+  })
+  .meta({ id: 'RemindResult' })
+export type RemindResult = z.output<typeof remindResultSchema>
+
 export const taskListQuerySchema = timePageQuerySchema.extend({
   settlementId: idInputSchema,
   done: booleanQuerySchema
@@ -79,9 +104,9 @@ export const taskListQuerySchema = timePageQuerySchema.extend({
 export type TaskListQuery = z.output<typeof taskListQuerySchema>
 
 const titleSchema = createLineSchema(MAX_TITLE_LENGTH)
-const locationSchema = createTextSchema(MAX_NOTE_LENGTH, 0)
+export const optionalTextSchema = createTextSchema(MAX_NOTE_LENGTH, 0)
   .nullable()
-  .transform((location) => location || null)
+  .transform((text) => text || null)
 
 export const createTaskSchema = z
   .object({
@@ -91,7 +116,12 @@ export const createTaskSchema = z
     assigneeId: idInputSchema,
     dueAt: timestampInputSchema,
     kind: z.enum(taskKindSchema.options).default('General'),
-    location: locationSchema.optional(),
+    description: optionalTextSchema.optional(),
+    isPrivate: z
+      .boolean()
+      .optional()
+      .describe('Shows it only to the Buyer and to the roles of its creator and assignee.'),
+    location: optionalTextSchema.optional(),
     linkedDocType: z.union([documentTypeSchema, z.null()]).optional(),
   })
   .refine(({ kind, linkedDocType }) => (kind === 'DocumentRequest') === Boolean(linkedDocType), {
@@ -106,7 +136,8 @@ const taskFieldsSchema = z
     title: titleSchema,
     assigneeId: idInputSchema,
     dueAt: timestampInputSchema,
-    location: locationSchema,
+    description: optionalTextSchema,
+    location: optionalTextSchema,
     done: z.boolean(),
   })
   .partial()

@@ -1,4 +1,5 @@
 import {
+  MAX_COMMENTS_PER_AUTHOR,
   MAX_MESSAGES_PER_AUTHOR,
   MAX_OPEN_INVITE_COUNT,
   MAX_QUERIES_PER_AUTHOR,
@@ -7,6 +8,7 @@ import {
 import { selectOpenInvites } from '../models/invites.js'
 import {
   countActiveMemberships,
+  countAuthorComments,
   countAuthorMessages,
   countAuthorQueries,
 } from '../models/recordCounts.js'
@@ -45,4 +47,9 @@ export const assertMessageLimit = async (
 ): Promise<void> => {
   const messageCount = await countAuthorMessages(scope.transaction, queryId, scope.userId)
   assertWithinLimit(messageCount, MAX_MESSAGES_PER_AUTHOR, 'MESSAGE_LIMIT_REACHED')
+}
+
+export const assertCommentLimit = async (scope: SettlementScope, taskId: string): Promise<void> => {
+  const commentCount = await countAuthorComments(scope.transaction, taskId, scope.userId)
+  assertWithinLimit(commentCount, MAX_COMMENTS_PER_AUTHOR, 'COMMENT_LIMIT_REACHED')
 }

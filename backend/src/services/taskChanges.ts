@@ -1,15 +1,25 @@
-import { markTaskDeleted, saveTask, type TaskRow } from '../models/tasks.js'
+import { markTaskDeleted, saveTask, saveTaskSeen, type TaskRow } from '../models/tasks.js'
+import type { DueChange } from '../schemas/activity.js'
 import type { TaskFields } from '../schemas/tasks.js'
 import { markRecordRead, recordEvent, type RecordEventInput } from './recordEvent.js'
 import type { SettlementScope } from './settlementScope.js'
+import { transferVisibility } from './taskVisibility.js'
 
 interface ChangeOptions {
   isCausedByDeparture?: boolean
   /** The request is completed with a document that its creator cannot see. */
   isUnshared?: boolean
+  /** The new due time is the one that the assignee asked for. */
+  isExtension?: boolean
 }
 
-const TEXT_FIELDS = ['title', 'location'] as const
+const TEXT_FIELDS = ['title', 'description', 'location'] as const
+
+export const createDueChange = (from: Date, to: Date): DueChange => ({
+  unit: 'time',
+  from: from.toISOString(),
+  to: to.toISOString(),
+})
 
 export const recordTaskEvent = (
   scope: SettlementScope,
@@ -43,12 +53,18 @@ const listChangeEvents = (
 
   const editedFields = TEXT_FIELDS.filter((field) => before[field] !== after[field])
   if (editedFields.length > 0) {
-    const note = editedFields.includes('location') ? after.location : null
+    const newTexts = editedFields.flatMap((field) =>
+      field === 'title' ? [] : (after[field] ?? []),
+    )
+    const note = newTexts.join('\n')
     events.push({ type: 'TaskEdited', details: { editedFields, note }, notify })
   }
   if (before.dueAt.getTime() !== after.dueAt.getTime()) {
-    const [from, to] = [before.dueAt.toISOString(), after.dueAt.toISOString()]
-    events.push({ type: 'TaskMoved', details: { dueChange: { unit: 'time', from, to } }, notify })
+    events.push({
+      type: options.isExtension ? 'ExtensionAccepted' : 'TaskMoved',
+      details: { dueChange: createDueChange(before.dueAt, after.dueAt) },
+      notify,
+    })
   }
   if (before.assigneeId !== after.assigneeId) {
     events.push({ type: 'TaskReassigned', details: options, notify })
@@ -78,6 +94,10 @@ export const changeTask = async (
   changes: TaskFields,
   options: ChangeOptions = {},
 ): Promise<TaskRow> => {
+  if (changes.assigneeId && task.isPrivate && task.kind !== 'DocumentRequest') {
+    await transferVisibility(scope, task, changes.assigneeId)
+  }
+
   const isDone = changes.done ?? task.done
   const changedTask = await saveTask(scope.transaction, {
     ...task,
@@ -89,7 +109,9 @@ export const changeTask = async (
     await recordTaskEvent(scope, changedTask, event)
   }
   if (changes.done) await markRecordRead(scope, task.id)
-  return changedTask
+
+  const isSeen = changedTask.assigneeId === scope.userId && changes.dueAt !== undefined
+  return isSeen ? saveTaskSeen(scope.transaction, task.id, scope.now) : changedTask
 }
 
 /** Deletes the task and records the event. */

@@ -16,6 +16,7 @@ import { propertyQueryHandlers } from './handlers/propertyQueryHandlers'
 import { settlementHandlers } from './handlers/settlementHandlers'
 import { syncHandlers } from './handlers/syncHandlers'
 import { taskHandlers } from './handlers/taskHandlers'
+import { taskUpdateHandlers } from './handlers/taskUpdateHandlers'
 import { workingDayHandlers } from './handlers/workingDayHandlers'
 import { InMemorySocket } from './InMemorySocket'
 import { isPublicOperation, parseRequest } from './parseRequest'
@@ -71,6 +72,7 @@ export class InMemoryServer {
     ...accountHandlers,
     ...settlementHandlers,
     ...taskHandlers,
+    ...taskUpdateHandlers,
     ...deadlineHandlers,
     ...workingDayHandlers,
     ...feedHandlers,

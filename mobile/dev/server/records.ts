@@ -14,6 +14,7 @@ import type {
   ReschedulePreview,
   ScheduledAlert,
   Settlement,
+  TaskComment,
   TaskDetail,
   User,
 } from '@/types/api'
@@ -51,6 +52,8 @@ export interface Records {
   documents: DocumentDetail[]
   propertyQueries: PropertyQuery[]
   queryMessages: QueryMessage[]
+  /** Oldest first. */
+  taskComments: TaskComment[]
   /** The task and stage writes that took effect, oldest first. A repeated request is absent. */
   appliedEdits: ServerRequest[]
 }
@@ -76,6 +79,7 @@ export const buildRecords = (overrides: Partial<Records>): Records => {
     documents: [],
     propertyQueries: [],
     queryMessages: [],
+    taskComments: [],
     appliedEdits: [],
     ...overrides,
   }

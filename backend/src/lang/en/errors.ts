@@ -39,6 +39,10 @@ export const errors = {
   MESSAGE_LIMIT_REACHED:
     'You can send up to %{limit} messages in a query. Open a new query to continue.',
   TASK_LIMIT_REACHED: 'A settlement can have up to %{limit} open tasks.',
+  COMMENT_LIMIT_REACHED: 'You can add up to %{limit} comments to a task. Open a query to continue.',
+  ALREADY_REMINDED: 'A reminder was already sent in the last %{hours} hours.',
+  EXTENSION_REQUEST_CHANGED: 'The request is now for a different date. Check it and answer again.',
+  EXTENSION_REQUEST_CLOSED: 'This request for more time is no longer open.',
   DOCUMENT_LIMIT_REACHED: 'A settlement can have up to %{limit} documents.',
   DOCUMENT_VERSION_OUTDATED: 'The newest version is version %{version}. Review that one instead.',
   VERSION_LIMIT_REACHED:
@@ -70,6 +74,7 @@ export const errorDetails = {
     storage: 'storage is not writable',
   },
   rateLimit: 'The limit is %{limit} in %{minutes} minutes.',
+  taskMove: 'Whoever set this date has to agree to a new one.',
   pendingStage: '%{stage} has not started. %{names} can complete it.',
   formerBuyerRecords: 'This settlement holds the previous buyer’s documents.',
   detectedFileType: 'Its content is %{extension}, whatever its name says.',

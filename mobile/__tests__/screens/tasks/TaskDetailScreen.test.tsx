@@ -7,6 +7,7 @@ import {
   buildActivityEvent,
   buildNotification,
   buildTask,
+  buildTaskPermissions,
   getDateInDays,
   getTimeInHours,
   lawyer,
@@ -151,7 +152,12 @@ it('names the roles that can see a document request', async () => {
 })
 
 it('says who can change the task, in place of the controls that the user lacks', async () => {
-  const permissions = { canComplete: true, canEdit: false, canReassign: false, canDelete: false }
+  const permissions = buildTaskPermissions({
+    canEdit: false,
+    canMove: false,
+    canReassign: false,
+    canDelete: false,
+  })
 
   await renderDetail(buildTask({ permissions }))
 

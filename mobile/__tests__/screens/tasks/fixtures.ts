@@ -1,4 +1,9 @@
-import { buildSettlement, buildTask, SETTLEMENT_ID } from '../../../dev/server/builders'
+import {
+  buildSettlement,
+  buildTask,
+  buildTaskPermissions,
+  SETTLEMENT_ID,
+} from '../../../dev/server/builders'
 import { renderApp } from '../../support/renderApp'
 import type { DeviceOptions } from '../../support/testDevice'
 
@@ -6,7 +11,14 @@ export const buildCancelledRecords = () => ({
   settlements: [buildSettlement({ status: 'Cancelled', permissions: { canCreateTask: false } })],
   tasks: [
     buildTask({
-      permissions: { canComplete: false, canEdit: false, canReassign: false, canDelete: false },
+      permissions: buildTaskPermissions({
+        canComplete: false,
+        canEdit: false,
+        canMove: false,
+        canReassign: false,
+        canDelete: false,
+        canComment: false,
+      }),
     }),
   ],
 })

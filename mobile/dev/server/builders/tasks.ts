@@ -1,9 +1,24 @@
-import type { Deadline, TaskDetail } from '@/types/api'
+import type { Deadline, Task, TaskDetail } from '@/types/api'
 
 import { createId } from './ids'
 import { buildSettlement, getStageId, SETTLEMENT_ID } from './settlements'
 import { getDateInDays, getTimeInHours } from './times'
 import { adviser, buyer, toPerson } from './users'
+
+/** Defaults to those of a task's creator. */
+export const buildTaskPermissions = (
+  overrides: Partial<Task['permissions']> = {},
+): Task['permissions'] => ({
+  canComplete: true,
+  canEdit: true,
+  canMove: true,
+  canReassign: true,
+  canDelete: true,
+  canComment: true,
+  canRemind: false,
+  canRequestExtension: false,
+  ...overrides,
+})
 
 /** Defaults to a task that the Adviser gave the Buyer. `assigneeId` follows `assignee`. */
 export const buildTask = ({
@@ -13,7 +28,9 @@ export const buildTask = ({
   id: createId(),
   settlementId: SETTLEMENT_ID,
   title: 'Arrange home insurance',
+  description: null,
   kind: 'General',
+  isPrivate: overrides.kind === 'DocumentRequest',
   assigneeId: assignee.id,
   assignee,
   creator: toPerson(adviser),
@@ -25,7 +42,11 @@ export const buildTask = ({
   linkedDocType: null,
   visibleRoles: ['Buyer', 'Adviser', 'Lawyer', 'Agent'],
   createdAt: getTimeInHours(-24),
-  permissions: { canComplete: true, canEdit: true, canReassign: true, canDelete: true },
+  seenAt: getTimeInHours(-23),
+  lastReminder: null,
+  extensionRequest: null,
+  lastComment: null,
+  permissions: buildTaskPermissions(),
   reminders: [],
   ...overrides,
 })

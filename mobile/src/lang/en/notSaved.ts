@@ -20,6 +20,7 @@ export const notSaved = {
   },
   fields: {
     title: 'Title',
+    description: 'Instructions',
     assigneeId: 'Assignee',
     dueAt: 'Due date',
     location: 'Location',

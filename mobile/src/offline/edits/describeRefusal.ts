@@ -10,7 +10,7 @@ export type ShownField = Exclude<EditableField, 'blockedReason'>
 
 /** A task, a stage, or the patch of an edit. */
 type FieldValues = Partial<
-  Pick<Task, 'title' | 'assignee' | 'location' | 'done'> &
+  Pick<Task, 'title' | 'description' | 'assignee' | 'location' | 'done'> &
     Pick<Stage, 'status' | 'blockedReason' | 'dueDate' | 'dueAt' | 'note'>
 >
 
@@ -18,6 +18,7 @@ type ValueFormatter = (values: FieldValues, now: Date) => string | null | undefi
 
 const valueFormatters: Record<ShownField, ValueFormatter> = {
   title: ({ title }) => title,
+  description: ({ description }) => description,
   assigneeId: ({ assignee }) => assignee?.displayName,
   dueAt: ({ dueAt }, now) => dueAt && formatDateAndTime(dueAt, now),
   location: ({ location }) => location,

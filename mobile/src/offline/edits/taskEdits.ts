@@ -23,6 +23,17 @@ export interface TaskEditContext {
   ownerId?: string
 }
 
+const VIEWER_PERMISSIONS: Task['permissions'] = {
+  canComplete: true,
+  canEdit: false,
+  canMove: false,
+  canReassign: false,
+  canDelete: false,
+  canComment: true,
+  canRemind: false,
+  canRequestExtension: false,
+}
+
 const getPerson = ({ members, user }: TaskEditContext, id: string): Person => {
   const member = members.find(({ userId }) => userId === id)
   if (member) return { id, displayName: member.displayName, shortName: member.shortName }
@@ -36,6 +47,7 @@ const normalizeFields = <Fields extends TaskFields>(fields: Fields): Fields => (
   ...fields,
   ...(fields.title && { title: fields.title.trim().replace(/\s+/g, ' ') }),
   ...(fields.dueAt && { dueAt: new Date(fields.dueAt).toISOString() }),
+  ...(fields.description !== undefined && { description: fields.description?.trim() || null }),
   ...(fields.location !== undefined && { location: fields.location?.trim() || null }),
 })
 
@@ -66,6 +78,8 @@ const buildProvisionalTask = (
 ): Task => ({
   ...body,
   kind: body.kind ?? 'General',
+  description: body.description ?? null,
+  isPrivate: body.isPrivate || body.kind === 'DocumentRequest',
   location: body.location ?? null,
   linkedDocType: body.linkedDocType ?? null,
   assignee: getPerson(context, body.assigneeId),
@@ -75,9 +89,14 @@ const buildProvisionalTask = (
   doneAt: null,
   visibleRoles: [],
   createdAt: context.now.toISOString(),
+  seenAt: null,
+  lastReminder: null,
+  extensionRequest: null,
+  lastComment: null,
   permissions: {
-    canComplete: true,
+    ...VIEWER_PERMISSIONS,
     canEdit: true,
+    canMove: true,
     canReassign: body.kind !== 'DocumentRequest',
     canDelete: true,
   },
@@ -100,7 +119,7 @@ export const buildTaskFromDeadline = (context: TaskEditContext, deadline: Deadli
     ...buildProvisionalTask(context, body),
     lastWorkingDayAlertAt: deadline.lastWorkingDayAlertAt,
     assignee,
-    permissions: { canComplete: true, canEdit: false, canReassign: false, canDelete: false },
+    permissions: VIEWER_PERMISSIONS,
   }
 }
 
@@ -143,8 +162,8 @@ export const buildUpdateTaskEdit = (
 
 /** The server refuses the deletion if any field of `baseTask` has changed. */
 export const buildDeleteTaskEdit = (context: TaskEditContext, baseTask: Task): DeleteTaskEdit => {
-  const { title, assigneeId, dueAt, location, done } = baseTask
-  const expected: Required<TaskFields> = { title, assigneeId, dueAt, location, done }
+  const { title, description, assigneeId, dueAt, location, done } = baseTask
+  const expected: Required<TaskFields> = { title, description, assigneeId, dueAt, location, done }
 
   return {
     ...buildBaseEdit(context, baseTask),

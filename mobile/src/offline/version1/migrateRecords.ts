@@ -51,8 +51,22 @@ export const migrateScheduledAlert = (alert: version1.ScheduledAlert): api.Sched
   deadlines: alert.deadlines.map((deadline) => ({ ...deadline, involvement: 'Responsible' })),
 })
 
-export const migrateTask = (task: version1.Task): TaskView => ({
+/** Those who could delete a task, its creator and the owner, can still move it. */
+export const migrateTask = ({ permissions, ...task }: version1.Task): TaskView => ({
   ...task,
+  description: null,
+  isPrivate: task.kind === 'DocumentRequest',
+  seenAt: null,
+  lastReminder: null,
+  extensionRequest: null,
+  lastComment: null,
+  permissions: {
+    ...permissions,
+    canMove: permissions.canDelete,
+    canComment: permissions.canComplete,
+    canRemind: false,
+    canRequestExtension: false,
+  },
   lastWorkingDayAlertAt: null,
 })
 

@@ -10,7 +10,7 @@ import type { CreateTaskEdit } from '@/offline/edits/types'
 import { RefusalCard } from '@/screens/notSaved/RefusalCard'
 import type { RefusedEditProps } from '@/screens/notSaved/types'
 
-const TEXT_FIELDS = ['title', 'location'] as const
+const TEXT_FIELDS = ['title', 'description', 'location'] as const
 
 export const RefusedNewTaskCard = ({
   refusal,
