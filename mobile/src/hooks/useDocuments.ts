@@ -11,6 +11,7 @@ import {
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { findCachedRow, updateCachedRows } from '@/offline/cache/rows'
 import { savedQueries } from '@/offline/cache/savedQueries'
+import type { DocumentView } from '@/offline/cache/types'
 import {
   deleteDocument,
   getDocument,
@@ -27,7 +28,6 @@ import type {
   UpdateDocumentBody,
 } from '@/types/api'
 
-export type DocumentView = Document & Partial<Pick<DocumentDetail, 'versions' | 'reviews'>>
 export type DocumentCallbacks<Variables> = MutationCallbacks<Variables, DocumentDetail>
 
 interface DocumentState extends QueryState<DocumentView> {

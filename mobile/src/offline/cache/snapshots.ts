@@ -4,7 +4,7 @@ import type { AxiosInstance } from 'axios'
 import { INVOLVEMENTS, saveDeadlineChanges } from '@/offline/cache/copies/deadlineCopies'
 import { saveEvents, saveNotifications } from '@/offline/cache/copies/feedCopies'
 import { saveCards } from '@/offline/cache/copies/settlementCopies'
-import { removeTask, saveTasks } from '@/offline/cache/copies/taskCopies'
+import { findCachedTask, removeTask, saveTasks } from '@/offline/cache/copies/taskCopies'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listCachedRows, updateCachedData } from '@/offline/cache/rows'
 import type { ChangedRecord } from '@/offline/cache/types'
@@ -12,6 +12,7 @@ import type { DeadlinePages } from '@/offline/predictions/deadlinePredictions'
 import { getDeadlineCounts } from '@/services/deadlineService'
 import { getRecordSnapshot } from '@/services/syncService'
 import type { DeadlineCounts, Involvement, RecordSnapshot, ScheduledAlert } from '@/types/api'
+import { listAlertTimes } from '@/utils/thresholds'
 
 interface ListCounts {
   involvement: Involvement
@@ -40,12 +41,17 @@ const saveListCounts = (queryClient: QueryClient, { involvement, counts }: ListC
     pages: list.pages.map((page, index) => (index === 0 ? { ...page, counts } : page)),
   }))
 
-/** An alert that lists only some of its deadlines can hold any record. */
-const mayHaveAlerts = (queryClient: QueryClient, recordId: string): boolean =>
-  listCachedRows<ScheduledAlert>(queryClient, queryKeys.scheduledAlerts()).some(
-    ({ deadlines, deadlineCount }) =>
-      deadlines.length < deadlineCount || deadlines.some(({ id }) => id === recordId),
+/** An alert that lists only some of its deadlines can also hold an unknown task, or one due then. */
+const mayHaveAlerts = (queryClient: QueryClient, settlementId: string, taskId: string): boolean => {
+  const task = findCachedTask(queryClient, settlementId, taskId)
+  const alertTimes = task && listAlertTimes(task).map(({ sendAt }) => sendAt.toISOString())
+
+  return listCachedRows<ScheduledAlert>(queryClient, queryKeys.scheduledAlerts()).some(
+    ({ sendAt, deadlines, deadlineCount }) =>
+      deadlines.some(({ id }) => id === taskId) ||
+      (deadlines.length < deadlineCount && (!alertTimes || alertTimes.includes(sendAt))),
   )
+}
 
 export const fetchSnapshot = async (
   queryClient: QueryClient,
@@ -69,14 +75,14 @@ export const saveSnapshot = (
   const staleKeys: QueryKey[] = []
 
   if (refKind === 'Task') {
-    const hadAlerts = mayHaveAlerts(queryClient, refId)
+    const hadAlerts = mayHaveAlerts(queryClient, settlementId, refId)
     saveDeadlineChanges(queryClient, [
       { recordId: refId, settlementId, deadline, involvement, createdAt: new Date().toISOString() },
     ])
     if (task) saveTasks(queryClient, settlementId, [task])
     else removeTask(queryClient, settlementId, refId)
     snapshot.listCounts.forEach((listCounts) => saveListCounts(queryClient, listCounts))
-    if (hadAlerts || mayHaveAlerts(queryClient, refId)) staleKeys.push(queryKeys.scheduledAlerts())
+    if (hadAlerts || deadline) staleKeys.push(queryKeys.scheduledAlerts())
   }
 
   if (events) saveEvents(queryClient, settlementId, events, refId)

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import { useUser } from '@/context/SessionContext'
-import type { DocumentView } from '@/hooks/useDocuments'
+import type { DocumentView } from '@/offline/cache/types'
 
 interface OpenedVersion {
   version: number
