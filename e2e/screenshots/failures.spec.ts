@@ -1,3 +1,4 @@
+import { provokeMoveConflict } from '../flows/moveConflict'
 import { createPurchase, createTask, expect, pressButtons, sendRequest, test } from '../support'
 import { captureWithText } from './captureStates'
 
@@ -23,4 +24,10 @@ test('alert scheduling failure', async ({ openApp }) => {
   await createTask(buyer, settlement)
 
   await captureWithText(page, 'Deadline alerts aren’t set', 'alert-scheduling-failure')
+})
+
+test('move date conflict', async ({ openApp }) => {
+  const { page } = await provokeMoveConflict(openApp)
+
+  await captureWithText(page, '20 days earlier', 'move-date-conflict')
 })
