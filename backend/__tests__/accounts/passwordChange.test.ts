@@ -70,6 +70,7 @@ describe('a password that is reset just after it was verified', () => {
   beforeEach(async () => {
     account = await createAccount()
     const token = await requestResetToken(account)
+    jest.spyOn(database, 'limitToCaller').mockReturnValueOnce(database)
     jest.spyOn(database, 'runSystemTransaction').mockImplementationOnce(async (callback) => {
       await postResetConfirmation(token, 'chosen in the reset').expect(204)
       return database.runSystemTransaction(callback)

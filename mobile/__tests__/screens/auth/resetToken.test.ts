@@ -1,7 +1,5 @@
 import { extractResetToken, validateResetCode } from '@/screens/auth/resetToken'
 
-import { mail } from '../../../../backend/src/lang/en/mail'
-
 const TOKEN = '0123456789abcdef0123456789abcdef01234567'
 const LINK = `keyday://reset-password?token=${TOKEN}`
 
@@ -13,7 +11,7 @@ it.each([
   ['a code after a word that ends in hexadecimal digits', `code ${TOKEN}`],
   ['the link', LINK],
   ['a percent-encoded link', encodeURIComponent(LINK)],
-  ['the server’s whole email', mail.reset.body.replaceAll('%{token}', TOKEN)],
+  ['a whole email', `Reset your password\nhttps://keyday.test/open/reset-password#token=${TOKEN}\n\nOr paste this code:\n${TOKEN}\n\nIf you didn’t ask`],
 ])('extracts the token from %s', (_description, text) => {
   expect(extractResetToken(text)).toBe(TOKEN)
 })

@@ -80,6 +80,7 @@ it('moves the date with its stages, but not its tasks, by default', async () => 
     targetDate: NEXT_FRIDAY,
     expectedTargetDate: CURRENT_DATE,
     deadlineIds: [stageItem.id],
+    expectedDeadlines: [{ id: stageItem.id, dueAt: stageItem.dueAt }],
     reason: 'The seller needs a week',
   })
 })
@@ -112,8 +113,9 @@ it('shows a conflict and keeps the reason', async () => {
 
   await submitMove()
 
-  await screen.findByText(message)
-  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('The seller needs a week')
+  await screen.findByText('Not moved: a date just changed')
+  await pressButton('Continue')
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('The seller needs a week')
 })
 
 it('says who can move the date when the user cannot', async () => {

@@ -3,7 +3,8 @@ export const email = {
   notice: {
     title: 'Confirm your email',
     pendingTitle: 'Confirm your new email',
-    enterCode: 'Enter code',
+    confirm: 'Confirm',
+    confirmLabel: 'Confirm this address',
     resend: 'Resend',
     resendLabel: 'Resend confirmation email',
     change: 'Change',
