@@ -1,10 +1,21 @@
 import { randomUUID } from 'node:crypto'
 
 import { submitEmailChange, submitUnconfirmedReset } from '../flows/emailAddress'
-import { expect, getVisibleText, logInAccount, pressButtons, registerAccount, registerUnconfirmedAccount, signIn, test } from '../support'
+import {
+  expect,
+  getVisibleText,
+  logInAccount,
+  pressButtons,
+  registerAccount,
+  registerUnconfirmedAccount,
+  signIn,
+  test,
+} from '../support'
 import { followAppLink, openLastMail } from '../support/mail'
 
-test('a mistyped address is corrected from its notice, and confirmed by its link', async ({ openApp }) => {
+test('a mistyped address is corrected from its notice, and confirmed by its link', async ({
+  openApp,
+}) => {
   const account = await registerUnconfirmedAccount('Erin Byrne')
   const email = `${randomUUID()}@example.com`
   const page = await openApp(account)
@@ -22,7 +33,9 @@ test('a mistyped address is corrected from its notice, and confirmed by its link
   await expect(getVisibleText(page, 'Confirm your email')).toBeHidden()
 })
 
-test('Account changes the address with a code that was read on another device', async ({ openApp }) => {
+test('Account changes the address with a code that was read on another device', async ({
+  openApp,
+}) => {
   const account = await registerAccount('Erin Byrne')
   const login = { ...account, email: `${randomUUID()}@example.com` }
   const [page, mailPage] = [await openApp(account), await openApp()]

@@ -2,7 +2,20 @@ import type { Page } from '@playwright/test'
 
 import { fillRegistration } from '../flows/members'
 import { provokeMoveConflict } from '../flows/moveConflict'
-import { createInvite, createPurchase, expect, getVisibleText, logInAccount, NEXT_YEAR, openFirstSettlement, pickDateOrTime, pressButtons, registerAccount, sendRequest, test } from '../support'
+import {
+  createInvite,
+  createPurchase,
+  expect,
+  getVisibleText,
+  logInAccount,
+  NEXT_YEAR,
+  openFirstSettlement,
+  pickDateOrTime,
+  pressButtons,
+  registerAccount,
+  sendRequest,
+  test,
+} from '../support'
 
 /** The server applies the POST to `path`, and the app gets a network error. */
 const submitWithLostResponse = async (page: Page, path: string, buttonName: string) => {
@@ -18,14 +31,19 @@ test.describe('a form that is changed after a lost response keeps one record', (
     const addressField = page.getByRole('textbox', { name: 'Property address' })
     await pressButtons(page, 'Create settlement')
     await addressField.fill('41 Harbour View, Howth')
-    await pickDateOrTime(page.getByRole('button', { name: 'Target settlement date' }), `${NEXT_YEAR}-04-20`)
+    await pickDateOrTime(
+      page.getByRole('button', { name: 'Target settlement date' }),
+      `${NEXT_YEAR}-04-20`,
+    )
     await submitWithLostResponse(page, '/settlements', 'Create settlement')
 
     await addressField.fill('14 Harbour View, Howth')
     await pressButtons(page, 'Create settlement')
 
     await expect(page.getByRole('tab', { name: 'Stages' })).toBeVisible()
-    expect(await sendRequest(buyer, 'GET', '/settlements')).toMatchObject({ items: [{ address: '14 Harbour View, Howth' }] })
+    expect(await sendRequest(buyer, 'GET', '/settlements')).toMatchObject({
+      items: [{ address: '14 Harbour View, Howth' }],
+    })
   })
 
   test('Post query', async ({ openApp }) => {
@@ -42,9 +60,11 @@ test.describe('a form that is changed after a lost response keeps one record', (
 
     await expect(page.getByRole('textbox', { name: 'Write a reply' })).toBeVisible()
     await expect(getVisibleText(page, 'It was in the brochure.')).toBeVisible()
-    expect(await sendRequest(buyer, 'GET', `/queries?settlementId=${settlement.id}`)).toMatchObject({
-      items: [{ lastMessage: { body: 'It was in the brochure.' } }],
-    })
+    expect(await sendRequest(buyer, 'GET', `/queries?settlementId=${settlement.id}`)).toMatchObject(
+      {
+        items: [{ lastMessage: { body: 'It was in the brochure.' } }],
+      },
+    )
   })
 
   test('Create invite', async ({ openApp }) => {
@@ -57,7 +77,9 @@ test.describe('a form that is changed after a lost response keeps one record', (
     await page.getByRole('radio', { name: 'Agent' }).click()
     await pressButtons(page, 'Create invite code', 'Done')
 
-    expect(await sendRequest(buyer, 'GET', `/invites?settlementId=${settlement.id}`)).toMatchObject({ items: [{ role: 'Agent' }] })
+    expect(await sendRequest(buyer, 'GET', `/invites?settlementId=${settlement.id}`)).toMatchObject(
+      { items: [{ role: 'Agent' }] },
+    )
   })
 })
 
@@ -107,7 +129,9 @@ test.describe('Retry after a lost response succeeds', () => {
   })
 })
 
-test('Move date shows a new preview, and keeps the reason, when another member moves first', async ({ openApp }) => {
+test('Move date shows a new preview, and keeps the reason, when another member moves first', async ({
+  openApp,
+}) => {
   const { page, getSettlement } = await provokeMoveConflict(openApp)
 
   await expect(getVisibleText(page, /20 days earlier/)).toBeVisible()

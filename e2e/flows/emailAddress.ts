@@ -6,7 +6,10 @@ import { createSettlement, pressButtons, registerUnconfirmedAccount, sendRequest
 import { followAppLink, openLastMail } from '../support/mail'
 
 /** Starts on Change email, and ends on Confirm email. */
-export const submitEmailChange = async (page: Page, { email, password }: LoginBody): Promise<void> => {
+export const submitEmailChange = async (
+  page: Page,
+  { email, password }: LoginBody,
+): Promise<void> => {
   await page.getByRole('textbox', { name: 'New email' }).fill(email)
   await page.getByRole('textbox', { name: 'Password' }).fill(password)
   await pressButtons(page, 'Send confirmation')

@@ -2,7 +2,17 @@ import { expect, type Page } from '@playwright/test'
 
 import type { LoginBody, Settlement } from '@/types/api'
 
-import { addMember, createPurchase, getVisibleText, NEXT_YEAR, openFirstSettlement, pickDateOrTime, pressButtons, sendRequest, updateStages } from '../support'
+import {
+  addMember,
+  createPurchase,
+  getVisibleText,
+  NEXT_YEAR,
+  openFirstSettlement,
+  pickDateOrTime,
+  pressButtons,
+  sendRequest,
+  updateStages,
+} from '../support'
 
 /** The Buyer reviews a move from 1 to 11 June, and submits it after the Agent's move to 1 July. */
 export const provokeMoveConflict = async (
@@ -16,13 +26,19 @@ export const provokeMoveConflict = async (
   const page = await openApp(buyer)
   await openFirstSettlement(page, 'Stages')
   await pressButtons(page, 'Move date')
-  await pickDateOrTime(page.getByRole('button', { name: 'New settlement date' }), `${NEXT_YEAR}-06-11`)
+  await pickDateOrTime(
+    page.getByRole('button', { name: 'New settlement date' }),
+    `${NEXT_YEAR}-06-11`,
+  )
   await pressButtons(page, 'Continue')
   await page.getByRole('textbox', { name: 'Reason' }).fill('Lender delay')
 
   await Promise.all([
     page.waitForResponse(/reschedule-preview/),
-    sendRequest(agent, 'POST', `${path}/reschedule`, { targetDate: `${NEXT_YEAR}-07-01`, reason: 'The seller is away' }),
+    sendRequest(agent, 'POST', `${path}/reschedule`, {
+      targetDate: `${NEXT_YEAR}-07-01`,
+      reason: 'The seller is away',
+    }),
   ])
   await pressButtons(page, 'Move settlement date')
   await expect(getVisibleText(page, 'Not moved: a date just changed')).toBeVisible()

@@ -1,5 +1,12 @@
 import { submitEmailChange, submitUnconfirmedReset } from '../flows/emailAddress'
-import { captureScreen, createSettlement, pressButtons, registerAccount, registerUnconfirmedAccount, test } from '../support'
+import {
+  captureScreen,
+  createSettlement,
+  pressButtons,
+  registerAccount,
+  registerUnconfirmedAccount,
+  test,
+} from '../support'
 import { followAppLink, openLastMail } from '../support/mail'
 import { captureWithText } from './captureStates'
 

@@ -17,8 +17,8 @@ it('changes the password and closes', async () => {
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'))
   expect(server.listRequests('changePassword')[0].body).toEqual({
-submissionId: expect.any(String),
-revision: 1,
+    submissionId: expect.any(String),
+    revision: 1,
     currentPassword: 'blue door garden',
     newPassword: 'red gate orchard',
   })

@@ -27,8 +27,8 @@ it('registers with the version of the bundled legal texts, and signs in', async 
 
   expect(await screen.findByRole('button', { name: 'Account' })).toBeOnTheScreen()
   expect(server.listRequests('registerUser')[0].body).toEqual({
-submissionId: expect.any(String),
-revision: 1,
+    submissionId: expect.any(String),
+    revision: 1,
     displayName: 'Aoife Walsh',
     email: 'aoife@example.com',
     password: 'blue door garden',

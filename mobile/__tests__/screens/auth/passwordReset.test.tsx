@@ -47,8 +47,8 @@ it('resets with a pasted link and returns to Sign in', async () => {
   expect(await screen.findByText('Password changed')).toBeOnTheScreen()
   expect(getCurrentRoute()?.name).toBe('SignIn')
   expect(server.listRequests('confirmPasswordReset')[0].body).toEqual({
-submissionId: expect.any(String),
-revision: 1,
+    submissionId: expect.any(String),
+    revision: 1,
     token: TOKEN,
     password: PASSWORD,
   })
@@ -81,8 +81,8 @@ describe('after the token of a link is refused', () => {
 
     await screen.findByText('Password changed')
     expect(server.listRequests('confirmPasswordReset')[1].body).toEqual({
-submissionId: expect.any(String),
-revision: 2,
+      submissionId: expect.any(String),
+      revision: 2,
       token: TOKEN,
       password: PASSWORD,
     })

@@ -11,7 +11,10 @@ it.each([
   ['a code after a word that ends in hexadecimal digits', `code ${TOKEN}`],
   ['the link', LINK],
   ['a percent-encoded link', encodeURIComponent(LINK)],
-  ['a whole email', `Reset your password\nhttps://keyday.test/open/reset-password#token=${TOKEN}\n\nOr paste this code:\n${TOKEN}\n\nIf you didn’t ask`],
+  [
+    'a whole email',
+    `Reset your password\nhttps://keyday.test/open/reset-password#token=${TOKEN}\n\nOr paste this code:\n${TOKEN}\n\nIf you didn’t ask`,
+  ],
 ])('extracts the token from %s', (_description, text) => {
   expect(extractResetToken(text)).toBe(TOKEN)
 })

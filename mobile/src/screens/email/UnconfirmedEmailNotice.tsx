@@ -40,7 +40,8 @@ export const UnconfirmedEmailNotice = (): ReactElement | null => {
           onPress={requireOnline(() => resend.submit())}
         />
         <TextButton
-          label={translate('email.notice.confirm')} aria-label={translate('email.notice.confirmLabel')}
+          label={translate('email.notice.confirm')}
+          aria-label={translate('email.notice.confirmLabel')}
           onPress={() => navigation.navigate('ConfirmEmail')}
         />
       </View>

@@ -14,7 +14,7 @@ Your adviser, lawyer and agent are separately responsible for what they do with 
 - **Your settlements.** The address, price, dates and time zone, the members and their roles, invites, and the stages, notes, tasks, queries and messages.
 - **Documents.** Each version of a file, with its name, size, type, title, who may see it, and its reviews. These can include proof of identity and financial records.
 - **Activity.** Who did what in a settlement and when, including viewing and downloading documents, and your reminders and notifications with when you read them.
-- **Security records.** When each of your sign-ins began and expires, password reset codes, and which kind of email we sent you when. To limit guessing and abuse, we briefly count attempts against a hash of the email address, account or IP address they came from.
+- **Security records.** When each of your sign-ins began and expires, password reset and email confirmation codes, and which kind of email we sent you when. To limit guessing and abuse, we briefly count attempts against a hash of the email address, account or IP address they came from.
 Most of this comes from you. Other members may also add data about you, such as a task or a loan offer.
 We need your name, email and password to give you an account. The rest is your choice. Please don’t add sensitive details, such as health information, that the purchase doesn’t need.
 
@@ -37,6 +37,8 @@ We don’t use your data for advertising, analytics or profiling, and we make no
 If a provider handles your data outside the European Economic Area, we rely on an adequacy decision or the European Commission’s standard contractual clauses. Ask us for details or a copy.
 
 # Emails and alerts
+We email you a code to confirm your address, and tell your old address when you change it.
+
 We email you a reset code when you ask for one, and a summary of unread updates at most once an hour, or sooner when a deadline is urgent. While a deadline of yours is overdue, we also remind you on each working day, for up to 14 days. A summary gives only the kind of item, its due time and a link, never an address, amount, name or title. We don’t track whether you open it. You can turn summaries off from the link in each one, or in Notification settings.
 Phone alerts are created by the app on your phone, so they don’t pass through a push service. They can show a name, title and address, on your lock screen too if your phone’s settings allow it.
 
@@ -56,7 +58,8 @@ The database itself enforces who may see each record. Keyday’s logs record fau
 - **A sign-in:** until you sign out while online, 30 days without use, or 180 days in all.
 - **A password reset code:** until it is used, or 30 minutes.
 - **An invite:** it works for 7 days, and is kept for up to 30 days after that.
-- **The record that an email was sent:** 7 days.
+- **An email confirmation code, and the count of wrong answers at a password reset:** 24 hours.
+- **The record that an email was sent:** 7 days. For a change of email, it includes the old and new address.
 - **The size of each upload and whether you cancelled it, for your daily limit:** 24 hours.
 - **Markers that stop a change being saved twice:** 180 days.
 - **Attempt counts, with the hashed email or IP address:** up to about half an hour.
