@@ -14,7 +14,7 @@ import { logError } from '@/utils/logger'
 /** An alert can count more deadlines than it lists. Those are recognised by their send time. */
 const countsNotification = (alert: ScheduledAlert, notification: Notification): boolean =>
   alert.deadlineCount > alert.deadlines.length &&
-  notification.kind === 'Deadline' &&
+  notification.threshold !== null &&
   differenceInMinutes(notification.createdAt, alert.sendAt) === 0
 
 const coversNotification = (alert: ScheduledAlert, notification: Notification): boolean =>

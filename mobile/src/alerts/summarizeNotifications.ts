@@ -15,6 +15,8 @@ export interface AlertSummary extends EventSymbol {
 }
 
 const URGENCY_ORDER: (Threshold | NotificationKind)[] = [
+  // A member's reminder, which has no threshold.
+  'Deadline',
   'Overdue',
   'Critical',
   'Due24h',

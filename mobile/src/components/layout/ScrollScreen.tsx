@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useImperativeHandle, type ReactElement, type ReactNode, type Ref } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Screen } from '@/components/layout/Screen'
@@ -9,6 +9,7 @@ import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll'
 import { useRefreshControl } from '@/hooks/useRefreshControl'
 
 export interface ScrollScreenProps {
+  ref?: Ref<Pick<ScrollView, 'scrollTo'>>
   children: ReactNode
   /** Scrolls with the content, above it and without its padding. */
   hero?: ReactNode
@@ -18,6 +19,7 @@ export interface ScrollScreenProps {
 }
 
 export const ScrollScreen = ({
+  ref,
   children,
   hero,
   footer,
@@ -26,6 +28,10 @@ export const ScrollScreen = ({
   const bottomInset = useBottomInset()
   const refreshControl = useRefreshControl(onRefresh)
   const scrollProps = useFocusedInputScroll()
+
+  useImperativeHandle(ref, () => ({
+    scrollTo: (options) => scrollProps.ref.current?.scrollTo(options),
+  }))
 
   return (
     <Screen>

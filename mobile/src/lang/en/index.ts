@@ -16,6 +16,7 @@ import { settlements } from './settlements'
 import { stages } from './stages'
 import { sync } from './sync'
 import { tasks } from './tasks'
+import { taskUpdates } from './taskUpdates'
 import { time } from './time'
 import { workingDays } from './workingDays'
 
@@ -38,6 +39,7 @@ export const en = {
   stages,
   sync,
   tasks,
+  taskUpdates,
   time,
   workingDays,
 }

@@ -14,6 +14,7 @@ export const notSaved = {
     severalFields: 'Changes to %{title}',
     deletion: 'Deleting %{title}',
     reply: 'Reply to %{title}',
+    comment: 'Comment on %{title}',
     General: 'New task',
     Inspection: 'New inspection',
     DocumentRequest: 'New document request',

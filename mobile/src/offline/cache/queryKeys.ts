@@ -48,6 +48,7 @@ export const queryKeys = {
   doneTasks: createScopedKey('tasks', 'done'),
   reminderPreview: createScopedKey('tasks', 'reminderPreview'),
   task: createScopedKey('tasks', 'detail'),
+  taskComments: createScopedKey('tasks', 'comments'),
   documentScope: createScopedKey('documents'),
   documents: createScopedKey('documents', 'list'),
   document: createScopedKey('documents', 'detail'),

@@ -17,6 +17,7 @@ import {
   type SettlementListStatus,
 } from '@/services/settlementService'
 import { listTasks } from '@/services/taskService'
+import { listTaskComments } from '@/services/taskUpdateService'
 import type { Involvement } from '@/types/api'
 
 interface SingleQuery<Data> {
@@ -95,6 +96,10 @@ export const savedQueries = {
   doneTasks: (http, settlementId: string) =>
     definePagedQuery(queryKeys.doneTasks(settlementId), (cursor) =>
       listTasks(http, { settlementId, done: 'true', cursor }),
+    ),
+  taskComments: (http, settlementId: string, taskId: string) =>
+    definePagedQuery(queryKeys.taskComments(settlementId, taskId), (cursor) =>
+      listTaskComments(http, taskId, { cursor }),
     ),
   documents: (http, settlementId: string) =>
     defineQuery(queryKeys.documents(settlementId), () =>

@@ -65,6 +65,7 @@ export const describeReason = (refusal: Refusal): string => {
   if (error.code === 'EDIT_CONFLICT') {
     return translate('notSaved.reasons.conflict', { name: getEditorName(refusal) })
   }
+  if (error.code === 'ACTION_FORBIDDEN' && error.detail) return error.detail
 
   const isAssignee = 'task' in edit && edit.task.assigneeId === edit.body.assigneeId
   const name = error.code === 'MEMBER_INACTIVE' && isAssignee && edit.task.assignee.shortName
@@ -74,7 +75,8 @@ export const describeReason = (refusal: Refusal): string => {
 /** For a conflict, it names the refused fields and gives the server's values of those alone. */
 export const describeRefusal = (refusal: Refusal): { title: string; body?: string } => {
   const { currentRecord, detail } = refusal.error
-  if (!currentRecord) return { title: describeReason(refusal), body: detail }
+  const reason = describeReason(refusal)
+  if (!currentRecord) return { title: reason, body: detail === reason ? undefined : detail }
 
   const fields = listRefusedFields(refusal)
   return {

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query'
+import type { QueryClient, QueryKey } from '@tanstack/react-query'
 import type { AxiosInstance } from 'axios'
 
 import { queryKeys } from '@/offline/cache/queryKeys'
@@ -8,7 +8,8 @@ import { writeEditToCache } from '@/offline/edits/writeEditToCache'
 import { createQueryMessage } from '@/services/propertyQueryService'
 import { updateStage } from '@/services/stageService'
 import { createTask, deleteTask, updateTask } from '@/services/taskService'
-import type { QueryMessage, RecordKind } from '@/types/api'
+import { createTaskComment } from '@/services/taskUpdateService'
+import type { RecordKind } from '@/types/api'
 
 type EditsByKind = { [Edit in QueuedEdit as Edit['kind']]: Edit }
 
@@ -21,6 +22,11 @@ interface EditKind<Edit> {
   /** Must be harmless to repeat for the same edit. */
   send: (http: AxiosInstance, edit: Edit) => Promise<CacheWrite>
 }
+
+const createMessageWrite =
+  (queryKey: QueryKey, message: { id: string }): CacheWrite =>
+  (queryClient) =>
+    updateCachedRows<typeof message>(queryClient, queryKey, (rows) => upsertRows(rows, [message]))
 
 const editKinds: { [Kind in keyof EditsByKind]: EditKind<EditsByKind[Kind]> } = {
   createTask: {
@@ -55,9 +61,14 @@ const editKinds: { [Kind in keyof EditsByKind]: EditKind<EditsByKind[Kind]> } = 
     recordKind: 'Query',
     send: async (http, { id, settlementId, recordId, text }) => {
       const message = await createQueryMessage(http, recordId, { id, body: text })
-      const queryKey = queryKeys.queryMessages(settlementId, recordId)
-      return (queryClient) =>
-        updateCachedRows<QueryMessage>(queryClient, queryKey, (rows) => upsertRows(rows, [message]))
+      return createMessageWrite(queryKeys.queryMessages(settlementId, recordId), message)
+    },
+  },
+  createTaskComment: {
+    recordKind: 'Task',
+    send: async (http, { id, settlementId, recordId, text }) => {
+      const comment = await createTaskComment(http, recordId, { id, body: text })
+      return createMessageWrite(queryKeys.taskComments(settlementId, recordId), comment)
     },
   },
 }

@@ -107,7 +107,8 @@ const resolveRefusedUpdate = (
   error: ErrorBody,
   laterEdits: QueuedEdit[],
 ): ResolvedRefusal => {
-  const refusedNames = error.conflicts?.flatMap(({ field }) => getFieldGroup(field))
+  const namedFields = error.code === 'ACTION_FORBIDDEN' ? error.fieldErrors : error.conflicts
+  const refusedNames = namedFields?.flatMap(({ field }) => getFieldGroup(field))
   const isRefused = (name: string): boolean => refusedNames?.includes(name) ?? true
   const refusedEdit = narrowEdit(edit, isRefused)
   const serverValues: object = filterFields(error.currentRecord ?? {}, isRefused)

@@ -146,6 +146,9 @@ export const buildUpdateTaskEdit = (
   const patch: Partial<Task> = { ...changes }
   if (changes.dueAt) patch.lastWorkingDayAlertAt = null
   if (changes.assigneeId) patch.assignee = getPerson(context, changes.assigneeId)
+  if (baseTask.extensionRequest && (changes.dueAt || changes.assigneeId)) {
+    patch.extensionRequest = null
+  }
   if (changes.done !== undefined) patch.doneAt = changes.done ? context.now.toISOString() : null
 
   const task = { ...baseTask, ...patch }

@@ -69,7 +69,7 @@ export type UpdateEdit = UpdateTaskEdit | UpdateStageEdit
 
 /** A new message on the record `recordId`. It takes the edit's id, which makes a repeat harmless. */
 export interface MessageEdit extends BaseEdit {
-  kind: 'createQueryMessage'
+  kind: 'createQueryMessage' | 'createTaskComment'
   text: string
 }
 

@@ -12,18 +12,12 @@ import type { Settlement } from '@/types/api'
 interface HistorySectionProps {
   settlement: Pick<Settlement, 'id' | 'members'>
   refId: string
-  /** Pass `false` when the screen lists the record's reminders itself. */
-  includesAlerts?: boolean
 }
 
 /** Lists one record's events, newest first. Renders nothing for a record without events. */
-export const HistorySection = ({
-  settlement,
-  refId,
-  includesAlerts = true,
-}: HistorySectionProps): ReactElement | null => {
+export const HistorySection = ({ settlement, refId }: HistorySectionProps): ReactElement | null => {
   const history = useActivity(settlement.id, { refId })
-  const events = history.data?.filter(({ type }) => includesAlerts || type !== 'DeadlineAlert')
+  const events = history.data
   if (events?.length === 0 || history.status === 'unavailable') return null
 
   return (

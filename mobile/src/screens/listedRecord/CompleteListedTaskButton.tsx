@@ -15,14 +15,18 @@ export const CompleteListedTaskButton = ({
   deadline,
 }: CompleteListedTaskButtonProps): ReactElement => {
   const navigation = useNavigation()
-  const { completeTask } = useTaskCompletion(deadline)
+  const { confirmCompletion, completeTask } = useTaskCompletion(deadline)
 
-  const handlePress = (): void => {
+  const completeAndClose = (): void => {
     navigation.goBack()
     completeTask()
   }
 
   return (
-    <Button icon="check" label={translate('tasks.completion.markDone')} onPress={handlePress} />
+    <Button
+      icon="check"
+      label={translate('tasks.completion.markDone')}
+      onPress={() => confirmCompletion(completeAndClose)}
+    />
   )
 }

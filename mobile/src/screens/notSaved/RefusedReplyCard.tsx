@@ -10,6 +10,14 @@ import type { MessageEdit } from '@/offline/edits/types'
 import { RefusalCard } from '@/screens/notSaved/RefusalCard'
 import type { RefusedEditProps } from '@/screens/notSaved/types'
 
+const wordingByKind = {
+  createQueryMessage: { heading: 'notSaved.items.reply', label: 'propertyQueries.thread.reply' },
+  createTaskComment: {
+    heading: 'notSaved.items.comment',
+    label: 'taskUpdates.comments.placeholder',
+  },
+} as const
+
 export const RefusedReplyCard = ({
   refusal,
   edit: { kind, recordId, settlementId, title, text },
@@ -19,8 +27,9 @@ export const RefusedReplyCard = ({
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { refusal: newRefusal, submitEdit } = useEditSubmit(undefined, onReplaced)
   const isCancelled = useSettlement(settlementId).data?.status === 'Cancelled'
+  const canResend = !isCancelled && refusal.error.code !== 'RECORD_UNAVAILABLE'
   const thread = { id: recordId, settlementId, title }
-  const heading = translate('notSaved.items.reply', { title })
+  const heading = translate(wordingByKind[kind].heading, { title })
   const editAction = {
     label: translate('notSaved.actions.edit'),
     onPress: () => setIsSheetOpen(true),
@@ -33,13 +42,13 @@ export const RefusedReplyCard = ({
         icon="forum"
         title={heading}
         refusedValue={text}
-        saveAction={isCancelled ? undefined : editAction}
+        saveAction={canResend ? editAction : undefined}
       />
       <ReasonSheet
         isVisible={isSheetOpen}
         title={heading}
         notice={newRefusal && <RefusalNotice refusal={newRefusal} />}
-        label={translate('propertyQueries.thread.reply')}
+        label={translate(wordingByKind[kind].label)}
         submitLabel={translate('propertyQueries.thread.send')}
         defaultValue={text}
         onSubmit={(newText) =>

@@ -1,60 +1,56 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
-import { Avatar } from '@/components/Avatar'
-import { TextButton } from '@/components/buttons/TextButton'
 import { DetailRow } from '@/components/list/DetailRow'
-import { OptionSheet } from '@/components/overlays/OptionSheet'
+import { spacing } from '@/config/theme'
+import { useNow } from '@/context/ClockContext'
 import { useUser } from '@/context/SessionContext'
-import { useEditActions } from '@/hooks/useEdits'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { translate } from '@/lang/i18n'
+import type { Syncable } from '@/offline/edits/types'
 import { PersonAvatar } from '@/screens/tasks/PersonAvatar'
+import { ReassignButton } from '@/screens/tasks/ReassignButton'
+import { describeSeenState } from '@/screens/tasks/updates/describeUpdates'
+import { RemindButton } from '@/screens/tasks/updates/RemindButton'
 import type { Member, Task } from '@/types/api'
 
 interface AssigneeRowProps {
-  task: Task
+  task: Syncable<Task>
   members: readonly Member[]
 }
 
 export const AssigneeRow = ({ task, members }: AssigneeRowProps): ReactElement => {
+  const now = useNow()
   const user = useUser()
-  const { updateTask } = useEditActions()
-  const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const { assignee, creator, permissions, done } = task
+  const isCompact = useIsCompactLayout()
+  const { assignee, creator, permissions, done, isWaitingToSync } = task
+  // A queued edit can change whom a reminder reaches, and whether they have seen the task.
+  const showsRemind = permissions.canRemind && !done && !isWaitingToSync
+  // Where only one control fits, the edit form still reassigns.
+  const showsReassign =
+    permissions.canReassign && !done && members.length > 1 && !(showsRemind && isCompact)
+  const creatorText =
+    creator.id === user.id
+      ? !showsRemind && translate('tasks.detail.createdByYou')
+      : translate('tasks.detail.createdBy', { name: creator.shortName })
 
   return (
-    <>
-      <DetailRow
-        leading={<PersonAvatar person={assignee} members={members} size={40} />}
-        title={assignee.id === user.id ? translate('common.you') : assignee.displayName}
-        subtitle={
-          creator.id === user.id
-            ? translate('tasks.detail.createdByYou')
-            : translate('tasks.detail.createdBy', { name: creator.shortName })
-        }
-        control={
-          permissions.canReassign &&
-          !done &&
-          members.length > 1 && (
-            <TextButton
-              label={translate('tasks.detail.reassign')}
-              onPress={() => setIsSheetOpen(true)}
-            />
-          )
-        }
-      />
-      <OptionSheet
-        isVisible={isSheetOpen}
-        title={translate('tasks.detail.reassignTitle')}
-        options={members.map(({ userId, displayName: name, role }) => ({
-          value: userId,
-          label: userId === user.id ? translate('tasks.detail.ownName', { name }) : name,
-          subtitle: translate(`common.roles.${role}`),
-          leading: <Avatar name={name} role={role} />,
-        }))}
-        value={assignee.id}
-        onChange={(assigneeId) => updateTask(task, { assigneeId })}
-        onClose={() => setIsSheetOpen(false)}
-      />
-    </>
+    <DetailRow
+      leading={<PersonAvatar person={assignee} members={members} size={40} />}
+      title={assignee.id === user.id ? translate('common.you') : assignee.displayName}
+      subtitle={[showsRemind && describeSeenState(task, now), creatorText]}
+      control={
+        <View style={styles.controls}>
+          {showsReassign && (
+            <ReassignButton task={task} members={members} isIconOnly={showsRemind} />
+          )}
+          {showsRemind && <RemindButton task={task} />}
+        </View>
+      }
+    />
   )
 }
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+})

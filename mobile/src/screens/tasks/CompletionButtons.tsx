@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
@@ -13,37 +13,38 @@ import type { Task } from '@/types/api'
 
 interface CompletionButtonsProps {
   task: Task
+  /** A secondary button, shown first in the row. */
+  leading: ReactNode
 }
 
-export const CompletionButtons = ({ task }: CompletionButtonsProps): ReactElement => {
+export const CompletionButtons = ({ task, leading }: CompletionButtonsProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
   const isOnline = useIsOnline()
-  const { completeTask } = useTaskCompletion(task)
+  const { confirmCompletion, completeTask } = useTaskCompletion(task)
   const { id: requestId, settlementId } = task
-
-  if (task.kind !== 'DocumentRequest') {
-    return (
-      <Button icon="check" label={translate('tasks.completion.markDone')} onPress={completeTask} />
-    )
-  }
+  const isRequest = task.kind === 'DocumentRequest'
 
   return (
     <>
-      <OfflineNote text={translate('documents.upload.offline')} />
+      {isRequest && <OfflineNote text={translate('documents.upload.offline')} />}
       <View style={styles.row}>
-        <Button
-          variant="outlined"
-          style={styles.button}
-          label={translate('tasks.completion.sentAnotherWay')}
-          onPress={completeTask}
-        />
-        <Button
-          icon="upload"
-          style={styles.button}
-          label={translate('tasks.completion.upload')}
-          disabled={!isOnline}
-          onPress={() => navigation.navigate('UploadDocument', { settlementId, requestId })}
-        />
+        {leading}
+        {isRequest ? (
+          <Button
+            icon="upload"
+            style={styles.button}
+            label={translate('tasks.completion.upload')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('UploadDocument', { settlementId, requestId })}
+          />
+        ) : (
+          <Button
+            icon="check"
+            style={styles.button}
+            label={translate('tasks.completion.markDone')}
+            onPress={() => confirmCompletion(completeTask)}
+          />
+        )}
       </View>
     </>
   )

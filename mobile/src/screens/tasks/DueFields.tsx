@@ -9,12 +9,14 @@ import { TimeField } from '@/components/form/TimeField'
 import { Columns } from '@/components/layout/Columns'
 import { useNow } from '@/context/ClockContext'
 import { translate } from '@/lang/i18n'
-import { findDueErrors, type DueValues } from '@/screens/tasks/dueValues'
+import { findDueErrors, findExtensionError, type DueValues } from '@/screens/tasks/dueValues'
 import { toDateOnly } from '@/utils/dates'
 
 interface DueFieldsProps {
   settlementId: string
   savedDueAt?: string
+  /** The due time that an extension request must be later than. */
+  extendedDueAt?: string
 }
 
 const presets = [
@@ -24,10 +26,17 @@ const presets = [
 ] as const
 
 /** Edits the `DueValues` of the enclosing `FormProvider`. */
-export const DueFields = ({ settlementId, savedDueAt }: DueFieldsProps): ReactElement => {
+export const DueFields = ({
+  settlementId,
+  savedDueAt,
+  extendedDueAt,
+}: DueFieldsProps): ReactElement => {
   const now = useNow()
   const { control, setValue, trigger } = useFormContext<DueValues>()
   const selectedDate = useWatch({ control, name: 'date' })
+  const futureDueAt = extendedDueAt && new Date(extendedDueAt) > now ? extendedDueAt : undefined
+  const startDate = futureDueAt ? new Date(futureDueAt) : now
+  const presetKey = futureDueAt ? 'taskUpdates.extension.presets' : 'tasks.form.duePresets'
 
   const selectPreset = (date: string): void => {
     setValue('date', date, { shouldDirty: true })
@@ -38,8 +47,8 @@ export const DueFields = ({ settlementId, savedDueAt }: DueFieldsProps): ReactEl
     <>
       <FilterChips
         options={presets.map(({ name, dayCount }) => ({
-          value: toDateOnly(addDays(now, dayCount)),
-          label: translate(`tasks.form.duePresets.${name}`),
+          value: toDateOnly(addDays(startDate, dayCount)),
+          label: translate(`${presetKey}.${name}`),
         }))}
         value={selectedDate}
         onChange={selectPreset}
@@ -49,10 +58,12 @@ export const DueFields = ({ settlementId, savedDueAt }: DueFieldsProps): ReactEl
           control={control}
           name="date"
           label={translate('tasks.form.date')}
-          minimumDate={now}
+          minimumDate={startDate}
           rules={{
             deps: 'time',
-            validate: (_date, values) => findDueErrors(values, new Date(), savedDueAt).date,
+            validate: (_date, values) =>
+              findDueErrors(values, new Date(), savedDueAt).date ??
+              findExtensionError(values, futureDueAt),
           }}
         />
         <TimeField

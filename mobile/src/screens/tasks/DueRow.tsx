@@ -14,9 +14,10 @@ import { formatDateAndTime } from '@/utils/dateFormat'
 
 interface DueRowProps {
   task: Task
+  onRequestExtension: () => void
 }
 
-export const DueRow = ({ task }: DueRowProps): ReactElement => {
+export const DueRow = ({ task, onRequestExtension }: DueRowProps): ReactElement => {
   const now = useNow()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const settlement = useSettlement(task.settlementId).data
@@ -24,22 +25,23 @@ export const DueRow = ({ task }: DueRowProps): ReactElement => {
   const flags = useDateFlags(isOpen ? task.dueAt : null, settlement)
   const isNextWorkingDay = useIsNextWorkingDay(task.dueAt, settlement)
 
+  const { canMove, canRequestExtension } = task.permissions
+  const action = canMove
+    ? {
+        label: translate('tasks.detail.change'),
+        'aria-label': translate('tasks.detail.changeDue'),
+        onPress: () => setIsSheetOpen(true),
+      }
+    : { label: translate('taskUpdates.extension.action'), onPress: onRequestExtension }
+  const hasAction = isOpen && (canMove || (canRequestExtension && !task.extensionRequest))
+
   return (
     <>
       <DetailRow
         leading={<IconTile icon="event" tone="neutral" />}
         title={formatDateAndTime(task.dueAt, now)}
         subtitle={translate(isOpen && isNextWorkingDay ? 'workingDays.next' : 'tasks.detail.due')}
-        control={
-          task.permissions.canEdit &&
-          !task.done && (
-            <TextButton
-              label={translate('tasks.detail.change')}
-              aria-label={translate('tasks.detail.changeDue')}
-              onPress={() => setIsSheetOpen(true)}
-            />
-          )
-        }
+        control={hasAction && <TextButton {...action} />}
       />
       <DateFlags flags={flags} />
       {isSheetOpen && <MoveTaskSheet task={task} onClose={() => setIsSheetOpen(false)} />}

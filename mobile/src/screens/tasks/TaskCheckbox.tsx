@@ -27,7 +27,7 @@ export const TaskCheckbox = ({
   isDone = false,
   disabled,
 }: TaskCheckboxProps): ReactElement => {
-  const { completeTask, reopenTask } = useTaskCompletion(task)
+  const { confirmCompletion, completeTask, reopenTask } = useTaskCompletion(task)
   const [opacity] = useState(() => new Animated.Value(1))
   const [isAnimating, setIsAnimating] = useState(false)
   const [isSheetOpen, setIsSheetOpen] = useState(false)
@@ -45,7 +45,7 @@ export const TaskCheckbox = ({
     if (isAnimating) return
     if (isDone) reopenTask()
     else if (isDocumentRequest) setIsSheetOpen(true)
-    else animateCompletion()
+    else void confirmCompletion(animateCompletion)
   }
 
   return (
@@ -59,7 +59,7 @@ export const TaskCheckbox = ({
       {isSheetOpen && (
         <RequestCompletionSheet
           request={task}
-          onComplete={animateCompletion}
+          onComplete={() => confirmCompletion(animateCompletion)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -4,14 +4,16 @@ import type { TextInputProps } from 'react-native'
 
 import { FilterChips } from '@/components/form/FilterChips'
 import { TextField } from '@/components/form/TextField'
+import { FootNote } from '@/components/FootNote'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { Section } from '@/components/layout/Section'
 import { translate } from '@/lang/i18n'
 import { AssigneeTiles } from '@/screens/tasks/AssigneeTiles'
 import { DueFields } from '@/screens/tasks/DueFields'
+import { InstructionsField } from '@/screens/tasks/InstructionsField'
+import { PrivacyField } from '@/screens/tasks/PrivacyField'
 import { ReminderPlanNotice } from '@/screens/tasks/ReminderPlanNotice'
 import { TaskFormFooter } from '@/screens/tasks/TaskFormFooter'
-import { TaskVisibilityNote } from '@/screens/tasks/TaskVisibilityNote'
 import { listTitleSuggestions } from '@/screens/tasks/titleSuggestions'
 import { useTaskForm } from '@/screens/tasks/useTaskForm'
 import type { Settlement, Task } from '@/types/api'
@@ -85,6 +87,7 @@ export const TaskForm = ({ settlement, task, refusalId }: TaskFormProps): ReactE
             }
           />
         )}
+        <InstructionsField />
         {(!task || task.permissions.canReassign) && (
           <AssigneeTiles
             members={settlement.members}
@@ -92,9 +95,13 @@ export const TaskForm = ({ settlement, task, refusalId }: TaskFormProps): ReactE
             onChange={(value) => setValue('assigneeId', value, { shouldDirty: true })}
           />
         )}
-        <Section title={translate('tasks.form.due')}>
-          <DueFields settlementId={settlement.id} savedDueAt={task?.dueAt} />
-        </Section>
+        {!task || task.permissions.canMove ? (
+          <Section title={translate('tasks.form.due')}>
+            <DueFields settlementId={settlement.id} savedDueAt={task?.dueAt} />
+          </Section>
+        ) : (
+          <FootNote icon="info-outline" text={translate('tasks.form.cannotMove')} />
+        )}
         {kind === 'Inspection' && (
           <TextField
             control={control}
@@ -112,7 +119,7 @@ export const TaskForm = ({ settlement, task, refusalId }: TaskFormProps): ReactE
             task={task}
           />
         )}
-        <TaskVisibilityNote task={task} />
+        <PrivacyField settlement={settlement} task={task} />
       </FormScreen>
     </FormProvider>
   )

@@ -15,6 +15,7 @@ import type { RootNavigation } from '@/navigation/types'
 import type { Syncable } from '@/offline/edits/types'
 import { AssigneeRow } from '@/screens/tasks/AssigneeRow'
 import { DeleteTaskButton } from '@/screens/tasks/DeleteTaskButton'
+import { describeVisibility } from '@/screens/tasks/describeTask'
 import { DueRow } from '@/screens/tasks/DueRow'
 import { SettlementLink } from '@/screens/tasks/SettlementLink'
 import { TaskStatusChip } from '@/screens/tasks/TaskStatusChip'
@@ -25,15 +26,20 @@ import type { Settlement, Task } from '@/types/api'
 interface TaskSummaryCardProps {
   task: Syncable<Task>
   settlement: Settlement
+  onRequestExtension: () => void
 }
 
 const LONG_TITLE_LENGTH = 60
 const UNLIMITED_LINE_COUNT = 0
 
-export const TaskSummaryCard = ({ task, settlement }: TaskSummaryCardProps): ReactElement => {
+export const TaskSummaryCard = ({
+  task,
+  settlement,
+  onRequestExtension,
+}: TaskSummaryCardProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>()
   const syncText = useSyncText(task)
-  const { reopenTask } = useTaskCompletion(task)
+  const { confirmCompletion, completeTask, reopenTask } = useTaskCompletion(task)
   const { id: taskId, settlementId, title, location, linkedDocType, permissions } = task
 
   return (
@@ -56,9 +62,13 @@ export const TaskSummaryCard = ({ task, settlement }: TaskSummaryCardProps): Rea
         <Text role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}>
           {title}
         </Text>
-        <SettlementLink settlement={settlement} />
+        <View style={styles.context}>
+          <SettlementLink settlement={settlement} />
+          {task.isPrivate && <FootNote {...describeVisibility(task)} />}
+        </View>
       </View>
-      <DueRow task={task} />
+      {task.description ? <Text selectable>{task.description}</Text> : null}
+      <DueRow task={task} onRequestExtension={onRequestExtension} />
       <AssigneeRow task={task} members={settlement.members} />
       {location ? (
         <DetailRow
@@ -76,6 +86,14 @@ export const TaskSummaryCard = ({ task, settlement }: TaskSummaryCardProps): Rea
         />
       )}
       {syncText && <FootNote icon="sync" text={syncText} />}
+      {linkedDocType && !task.done && permissions.canComplete && (
+        <Button
+          variant="outlined"
+          icon="check"
+          label={translate('tasks.completion.sentAnotherWay')}
+          onPress={() => confirmCompletion(completeTask)}
+        />
+      )}
       {/* Not in the footer, where a double tap on "Mark as done" would reach it. */}
       {task.done && permissions.canComplete && (
         <Button
@@ -91,6 +109,7 @@ export const TaskSummaryCard = ({ task, settlement }: TaskSummaryCardProps): Rea
 
 const styles = StyleSheet.create({
   statusRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  context: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   // The touch targets extend into the card's padding, so the row is as high as the chip.
   actions: { flexDirection: 'row', marginVertical: -spacing.md, marginRight: -spacing.md },
 })

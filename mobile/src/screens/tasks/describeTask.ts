@@ -1,11 +1,18 @@
 import type { Tone } from '@/config/theme'
 import { translate } from '@/lang/i18n'
+import { listRoleLabels } from '@/screens/members/roles'
 import type { Task } from '@/types/api'
 import type { IconName } from '@/types/ui'
 import { formatDayAndTime } from '@/utils/dateFormat'
 import { createExcerpt } from '@/utils/excerpt'
 import { formatTimeAgo, formatTimeLeft } from '@/utils/relativeTime'
+import { joinList } from '@/utils/text'
 import { getUrgency, urgencyTones } from '@/utils/urgency'
+
+interface TaskNote {
+  icon: IconName
+  text: string
+}
 
 interface TaskTiming {
   tone?: Tone
@@ -33,14 +40,23 @@ export const describeTaskTiming = (task: Task, now: Date): TaskTiming => {
   }
 }
 
-/** Returns `undefined` for a general task. */
-export const describeTaskKind = (
-  { kind, location, creator }: Task,
-  userId: string,
-): { icon: IconName; text: string } | undefined => {
+/** "All members" or "Buyer and Lawyer only". A queued task has no roles yet. */
+export const describeVisibility = ({ isPrivate, visibleRoles }: Task): TaskNote => {
+  if (!isPrivate) return { icon: 'group', text: translate('tasks.visibility.all') }
+
+  const roles = joinList(listRoleLabels(visibleRoles))
+  return {
+    icon: 'lock',
+    text: translate(`tasks.visibility.${roles ? 'roles' : 'private'}`, { roles }),
+  }
+}
+
+/** Returns `undefined` for a general task that every member can see. */
+export const describeTaskKind = (task: Task, userId: string): TaskNote | undefined => {
+  const { kind, location, creator } = task
   switch (kind) {
     case 'General':
-      return undefined
+      return task.isPrivate ? describeVisibility(task) : undefined
     case 'Inspection':
       return {
         icon: 'place',

@@ -35,3 +35,11 @@ export const findDueErrors = (
     ? { date: translate('tasks.form.dateInPast') }
     : { time: translate('tasks.form.timeInPast') }
 }
+
+export const findExtensionError = (
+  values: DueValues,
+  extendedDueAt?: string,
+): string | undefined =>
+  extendedDueAt && new Date(resolveDueAt(values)) <= new Date(extendedDueAt)
+    ? translate('taskUpdates.extension.notLater')
+    : undefined

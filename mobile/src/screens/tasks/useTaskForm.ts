@@ -22,6 +22,8 @@ import { showSuccessToast } from '@/utils/toast'
 interface TaskValues extends DueValues {
   kind: TaskKind
   title: string
+  description: string
+  isPrivate: boolean
   assigneeId: string
   location: string
 }
@@ -29,6 +31,8 @@ interface TaskValues extends DueValues {
 const buildDefaultValues = (userId: string, task: Partial<Task>): TaskValues => ({
   kind: task.kind ?? 'General',
   title: task.title ?? '',
+  description: task.description ?? '',
+  isPrivate: task.isPrivate ?? false,
   assigneeId: task.assigneeId ?? userId,
   location: task.location ?? '',
   ...(task.dueAt ? toDueValues(task.dueAt) : defaultDueValues),
@@ -56,18 +60,21 @@ export const useTaskForm = (
     navigation.goBack()
   })
 
-  const submitForm = useFormSubmit(form, ({ kind, title, assigneeId, location, ...dueValues }) => {
+  const submitForm = useFormSubmit(form, (values) => {
+    const { kind, title, description, isPrivate, assigneeId, location, ...dueValues } = values
     if (!baseRecord && limitMessage) return form.setError('root', { message: limitMessage })
 
+    const dueAt = resolveDueAt(dueValues, baseRecord?.dueAt)
     const fields = {
       title,
+      description,
       assigneeId,
-      dueAt: resolveDueAt(dueValues, baseRecord?.dueAt),
       location: kind === 'Inspection' ? location : undefined,
     }
     return submitEdit((listener) => {
-      if (baseRecord) updateTask(baseRecord, fields, listener)
-      else createTask({ ...fields, settlementId, kind }, listener)
+      if (!baseRecord) createTask({ ...fields, settlementId, kind, isPrivate, dueAt }, listener)
+      else
+        updateTask(baseRecord, task?.permissions.canMove ? { ...fields, dueAt } : fields, listener)
     })
   })
 

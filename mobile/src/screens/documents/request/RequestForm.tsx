@@ -11,10 +11,12 @@ import { DocumentTypeField } from '@/screens/documents/DocumentTypeField'
 import { useRequestForm } from '@/screens/documents/request/useRequestForm'
 import { AssigneeTiles } from '@/screens/tasks/AssigneeTiles'
 import { DueFields } from '@/screens/tasks/DueFields'
+import { InstructionsField } from '@/screens/tasks/InstructionsField'
 import { ReminderPlanNotice } from '@/screens/tasks/ReminderPlanNotice'
+import { listPrivateRoles } from '@/screens/tasks/privateRoles'
 import { TaskFormFooter } from '@/screens/tasks/TaskFormFooter'
 import { TaskVisibilityNote } from '@/screens/tasks/TaskVisibilityNote'
-import type { DocumentType, Member, Role, Settlement } from '@/types/api'
+import type { DocumentType, Member, Settlement } from '@/types/api'
 
 interface RequestFormProps {
   settlement: Settlement
@@ -43,7 +45,7 @@ export const RequestForm = ({
   const [type, assigneeId] = useWatch({ control, name: ['type', 'assigneeId'] })
   const typeRule = useDocumentTypeRule(type)
   const assignee = otherMembers.find(({ userId }) => userId === assigneeId) ?? defaultAssignee
-  const visibleRoles = [...new Set<Role>(['Buyer', settlement.role, assignee.role])]
+  const visibleRoles = listPrivateRoles(settlement, assignee.userId)
 
   const replaceSuggestedTitle = (newType: DocumentType): void => {
     const isTitleTyped = !['', suggestRequestTitle(type)].includes(getValues('title'))
@@ -72,6 +74,7 @@ export const RequestForm = ({
             />
           )}
         <DocumentTitleField />
+        <InstructionsField />
         <AssigneeTiles
           members={otherMembers}
           value={assigneeId}
@@ -85,7 +88,7 @@ export const RequestForm = ({
           kind="DocumentRequest"
           assigneeId={assignee.userId}
         />
-        <TaskVisibilityNote task={{ kind: 'DocumentRequest', visibleRoles }} />
+        <TaskVisibilityNote task={{ kind: 'DocumentRequest', isPrivate: true, visibleRoles }} />
       </FormScreen>
     </FormProvider>
   )

@@ -21,6 +21,7 @@ import { showSuccessToast } from '@/utils/toast'
 interface RequestValues extends DueValues {
   type: DocumentType | null
   title: string
+  description: string
   assigneeId: string
 }
 
@@ -38,6 +39,7 @@ export const useRequestForm = (
     defaultValues: {
       type: refusedValues.linkedDocType ?? null,
       title: refusedValues.title ?? '',
+      description: refusedValues.description ?? '',
       assigneeId: refusedValues.assigneeId ?? defaultAssigneeId,
       ...(refusedValues.dueAt ? toDueValues(refusedValues.dueAt) : defaultDueValues),
     },
@@ -54,14 +56,23 @@ export const useRequestForm = (
     navigation.goBack()
   })
 
-  const submitForm = useFormSubmit(form, ({ type, title, assigneeId, ...dueValues }) => {
-    if (limitMessage) return form.setError('root', { message: limitMessage })
+  const submitForm = useFormSubmit(
+    form,
+    ({ type, title, description, assigneeId, ...dueValues }) => {
+      if (limitMessage) return form.setError('root', { message: limitMessage })
 
-    const fields = { settlementId, title, assigneeId, dueAt: resolveDueAt(dueValues) }
-    return submitEdit((listener) =>
-      createTask({ ...fields, kind: 'DocumentRequest', linkedDocType: type }, listener),
-    )
-  })
+      const fields = {
+        settlementId,
+        title,
+        description: description || undefined,
+        assigneeId,
+        dueAt: resolveDueAt(dueValues),
+      }
+      return submitEdit((listener) =>
+        createTask({ ...fields, kind: 'DocumentRequest', linkedDocType: type }, listener),
+      )
+    },
+  )
 
   return { form, refusal, submitForm }
 }

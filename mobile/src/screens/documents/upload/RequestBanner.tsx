@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { Notice } from '@/components/Notice'
 import { useNow } from '@/context/ClockContext'
 import { useCaptionSeparator } from '@/hooks/useCaptionSeparator'
+import { useMarkTaskSeen } from '@/hooks/useTaskUpdates'
 import { translate } from '@/lang/i18n'
 import type { Task } from '@/types/api'
 import { formatDueStatus } from '@/utils/relativeTime'
@@ -12,13 +13,14 @@ interface RequestBannerProps {
 }
 
 /** Says what the request that opened the upload form asks for. */
-export const RequestBanner = ({
-  request: { title, creator, linkedDocType, ...dueTime },
-}: RequestBannerProps): ReactElement => {
+export const RequestBanner = ({ request }: RequestBannerProps): ReactElement => {
+  const { title, description, creator, linkedDocType } = request
   const now = useNow()
   const separator = useCaptionSeparator()
   const typeLabel = translate(`documents.types.${linkedDocType ?? 'Other'}`)
   const isTypeInformative = linkedDocType !== 'Other' && typeLabel !== title
+  const dueText = (isTypeInformative ? typeLabel + separator : '') + formatDueStatus(request, now)
+  useMarkTaskSeen(request)
 
   return (
     <Notice
@@ -26,7 +28,7 @@ export const RequestBanner = ({
       icon="upload-file"
       title={translate('documents.upload.requested', { name: creator.shortName, title })}
       titleLineCount={3}
-      body={(isTypeInformative ? typeLabel + separator : '') + formatDueStatus(dueTime, now)}
+      body={description ? `${description}\n${dueText}` : dueText}
     />
   )
 }

@@ -46,9 +46,12 @@ export const RequestField = ({
             key={request.id}
             title={request.title}
             subtitle={[
-              translate('documents.vault.requestedBy', { name: request.creator.shortName }),
-              formatDueStatus(request, now),
-            ].join(separator)}
+              [
+                translate('documents.vault.requestedBy', { name: request.creator.shortName }),
+                formatDueStatus(request, now),
+              ].join(separator),
+              request.id === selectedRequest?.id && request.description,
+            ]}
             value={request.id === selectedRequest?.id}
             disabled={disabled}
             onChange={(isChecked) => toggleRequest(request, isChecked)}

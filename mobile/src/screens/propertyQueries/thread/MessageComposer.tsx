@@ -11,17 +11,22 @@ import { countCharacters } from '@/utils/text'
 import { characterLimits } from '@/utils/validation'
 
 interface MessageComposerProps {
+  /** Also the placeholder. */
+  label: string
   text: string
   /** False while the thread is read-only, or could not show an unsent message. */
   canSend: boolean
+  autoFocus?: boolean
   onChange: (text: string) => void
   /** Receives the trimmed text. */
   onSend: (body: string) => void
 }
 
 export const MessageComposer = ({
+  label,
   text,
   canSend,
+  autoFocus,
   onChange,
   onSend,
 }: MessageComposerProps): ReactElement => {
@@ -39,10 +44,11 @@ export const MessageComposer = ({
     <View>
       <View style={styles.row}>
         <TextInput
-          aria-label={translate('propertyQueries.thread.reply')}
-          placeholder={translate('propertyQueries.thread.reply')}
+          aria-label={label}
+          placeholder={label}
           placeholderTextColor={tones.neutral.color}
           cursorColor={tones.primary.color}
+          autoFocus={autoFocus}
           multiline
           value={text}
           onChangeText={onChange}

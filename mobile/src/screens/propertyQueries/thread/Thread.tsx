@@ -53,6 +53,7 @@ export const Thread = ({ propertyQuery }: ThreadProps): ReactElement => {
       <ScreenFooter>
         {(permissions.canReply || draft !== '') && (
           <MessageComposer
+            label={translate('propertyQueries.thread.reply')}
             text={draft}
             canSend={permissions.canReply && messagesQuery.status === 'ready'}
             onChange={saveDraft}
