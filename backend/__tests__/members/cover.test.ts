@@ -48,7 +48,7 @@ describe.each([
 
     expect(await getTask(team.buyer, task)).toMatchObject({
       assigneeId: team.colleague.id,
-      creatorId: team.buyer.id,
+      creator: { id: team.buyer.id },
     })
   })
 
@@ -133,6 +133,6 @@ it('leaves a request that is hidden from an unapproved colleague with its creato
   await postTakeOver(colleague, settlement, adviser).expect(204)
 
   expect(await listItems(buyer, '/tasks', { settlementId: settlement.id })).toMatchObject([
-    { creatorId: adviser.id },
+    { creator: { id: adviser.id } },
   ])
 })
