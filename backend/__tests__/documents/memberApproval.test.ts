@@ -219,7 +219,7 @@ describe('the prompt', () => {
 
     expect((await listUnreadNotifications(buyer))[0]).toMatchObject({
       kind: 'Critical',
-      summary: 'Tom needs your approval to see your earlier personal documents',
+      summary: 'Tom Keane needs your approval to see your earlier personal documents',
     })
   })
 

@@ -133,5 +133,5 @@ it('disables every action offline, and says why', async () => {
   expect(
     screen.getAllByRole('button', { name: /^(Download|Upload|Edit|Delete)/, disabled: true }),
   ).toHaveLength(4)
-  expect(screen.getByText('Go online to download or edit.')).toBeOnTheScreen()
+  expect(screen.getByText('Go online to open, download or edit.')).toBeOnTheScreen()
 })
