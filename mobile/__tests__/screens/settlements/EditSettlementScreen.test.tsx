@@ -125,3 +125,15 @@ it('saves a holiday region that a search finds', async () => {
   await screen.findByText('Settlement updated')
   expect(server.records.settlements).toMatchObject([{ holidayRegion: 'GB-SCT' }])
 })
+
+it('keeps the typed address when the permission to edit ends meanwhile', async () => {
+  const { server } = await renderSettlementRoute('EditSettlement')
+  await fillField('Property address', '16 Harbour View')
+
+  const changes = { price: 390_000_00, permissions: NON_OWNER_PERMISSIONS }
+  const settlement = Object.assign(server.records.settlements[0], changes)
+  await act(async () => server.emitChange('Settlement', settlement))
+  await screen.findByText('Will be saved as €390,000')
+
+  expect(screen.getByLabelText('Property address')).toHaveDisplayValue('16 Harbour View')
+})

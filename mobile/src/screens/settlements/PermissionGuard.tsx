@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { IconTile } from '@/components/IconTile'
 import { ScrollScreen } from '@/components/layout/ScrollScreen'
@@ -17,7 +17,10 @@ interface PermissionGuardProps {
   children: (settlement: Settlement) => ReactElement
 }
 
-/** Loads a form's settlement. Another member's change can remove `permission` while it is open. */
+/**
+ * Loads a form's settlement. A form that has opened stays open, with its text, if another member's
+ * change removes `permission`. The server then refuses its submission with the reason.
+ */
 export const PermissionGuard = ({
   settlementId,
   permission,
@@ -27,11 +30,13 @@ export const PermissionGuard = ({
 }: PermissionGuardProps): ReactElement => {
   const navigation = useNavigation()
   const query = useSettlement(settlementId)
+  const [hasOpened, setHasOpened] = useState(false)
+  if (query.data?.permissions[permission] && !hasOpened) setHasOpened(true)
 
   return (
     <QueryScreen query={query}>
       {(settlement) =>
-        settlement.permissions[permission] ? (
+        hasOpened ? (
           children(settlement)
         ) : (
           <ScrollScreen>
