@@ -11,6 +11,6 @@ export default {
   testTimeout: 60_000,
   // On a busy machine, a worker can take longer than the default 500 ms to exit.
   workerGracefulExitTimeout: 10_000,
-  // A worker holds up to 15 connections, and PostgreSQL allows 100 by default.
+  // A worker holds up to 23 connections, and PostgreSQL allows 100 by default.
   maxWorkers: Math.min(availableParallelism(), 4),
 }
