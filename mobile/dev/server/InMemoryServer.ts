@@ -52,8 +52,7 @@ const toAxiosError = (
   { status, body }: HttpError,
   config: InternalAxiosRequestConfig,
 ): AxiosError => {
-  const json = JSON.stringify(body)
-  const data = config.responseType === 'arraybuffer' ? new TextEncoder().encode(json) : json
+  const data = JSON.stringify(body)
   const headers = { 'content-type': 'application/json' }
   const response = { status, statusText: '', headers, config, data }
   return new AxiosError(body.message, AxiosError.ERR_BAD_RESPONSE, config, undefined, response)

@@ -65,8 +65,7 @@ export const cameraGateway: CameraGateway = {
       orderedSelection: true,
       selectionLimit: maxCount,
     })
-    // Android without the system photo picker ignores `selectionLimit`.
-    return (assets ?? []).slice(0, maxCount)
+    return assets ?? []
   },
 
   preparePhoto,

@@ -48,7 +48,7 @@ export const useConfirmPasswordReset = (
 /** Returns a function that signs out, after a confirmation if unsaved edits would be lost. */
 export const useSignOut = (): (() => Promise<void>) => {
   const manager = useSessionManager()
-  const { queue } = useSyncEngine()
+  const { queue, uploadCancellations } = useSyncEngine()
   const confirm = useConfirm()
 
   const confirmLoss = (editCount: number): Promise<boolean> =>
@@ -61,7 +61,7 @@ export const useSignOut = (): (() => Promise<void>) => {
     })
 
   return async () => {
-    const editCount = queue.countUnsavedEdits()
+    const editCount = queue.countUnsavedEdits() + uploadCancellations.countPending()
     if (editCount === 0 || (await confirmLoss(editCount))) await manager.signOut()
   }
 }

@@ -40,6 +40,10 @@ export class UploadCancellations {
     clearTimeout(this.retryTimer)
   }
 
+  countPending(): number {
+    return this.uploads.length
+  }
+
   /** Saves the cancellation without sending it. */
   add(upload: UploadRef): Promise<void> {
     return this.save([...this.uploads, upload])

@@ -83,6 +83,15 @@ describe('Cancel upload', () => {
     await waitFor(() => expect(server.records.documents).toEqual([]))
   })
 
+  it('makes signing out ask first while it is unfinished', async () => {
+    await cancelOffline()
+
+    await pressButton(/^Account/)
+    await pressButton('Sign out')
+
+    expect(await screen.findByText('Sign out and lose your changes?')).toBeOnTheScreen()
+  })
+
   it('is sent again after a timeout', async () => {
     const { server } = await startStoredUpload()
     server.timeOutNext('cancelUpload')

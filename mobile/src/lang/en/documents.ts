@@ -110,7 +110,7 @@ export const documents = {
     errors: {
       empty: '“%{name}” is empty. Choose another file.',
       tooLarge: '“%{name}” is %{size}, and the limit is %{limit} MB. Choose a smaller file.',
-      heic: '“%{name}” is a HEIC photo. Choose a PDF, JPEG or PNG, or take a photo here.',
+      heic: '“%{name}” is a HEIC photo. Add it from your photo library, or choose a PDF, JPEG or PNG.',
       unsupported: 'The content of “%{name}” is not a PDF, JPEG or PNG. Choose another file.',
       unreadable: 'We couldn’t open that file. Save it to this phone and choose it again.',
     },
