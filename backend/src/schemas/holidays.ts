@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { isHolidayRegion } from '../utils/holidayRegions.js'
-import { dateSchema } from './common.js'
+import { createTextSchema, dateSchema } from './common.js'
 import { createPageSchema } from './pagination.js'
 
 const MAX_CODE_LENGTH = 64
@@ -14,10 +14,10 @@ export const holidayRegionInputSchema = z
   .refine(isHolidayRegion, 'must be a code from GET /holiday-regions, such as IE or GB-SCT')
 
 export const holidayRegionListQuerySchema = z.object({
-  timeZone: z.string().max(MAX_CODE_LENGTH).optional().describe("The device's IANA time zone."),
-  country: z
-    .string()
-    .max(MAX_CODE_LENGTH)
+  timeZone: createTextSchema(MAX_CODE_LENGTH, 0)
+    .optional()
+    .describe("The device's IANA time zone."),
+  country: createTextSchema(MAX_CODE_LENGTH, 0)
     .toUpperCase()
     .optional()
     .describe("The device's ISO 3166-1 country code."),
