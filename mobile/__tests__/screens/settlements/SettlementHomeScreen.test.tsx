@@ -4,6 +4,7 @@ import { parseDate } from '@/utils/dates'
 
 import {
   buildDeadline,
+  buildSettlement,
   buildTask,
   buyer,
   getDateInDays,
@@ -94,9 +95,14 @@ it('lists the three earliest open tasks, with a link to all of them', async () =
   expect(screen.queryByText('Task 4')).not.toBeOnTheScreen()
 })
 
+const stageDeadline = buildDeadline()
+const datedSettlement = buildSettlement({
+  stages: { DepositPaid: { dueDate: stageDeadline.dueDate, dueAt: stageDeadline.dueAt } },
+})
+
 it.each([
   ['task', { tasks: [buildTask()] }],
-  ['dated stage', { deadlines: [buildDeadline({ kind: 'Stage' })] }],
+  ['dated stage', { deadlines: [stageDeadline], settlements: [datedSettlement] }],
 ])('offers device alerts to a user with an open %s', async (_description, records) => {
   await renderSettlementRoute('Settlement', {}, records)
 

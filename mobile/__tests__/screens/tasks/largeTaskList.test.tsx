@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 
 import * as describeTask from '@/screens/tasks/describeTask'
 
-import { buildTask, getTimeInHours } from '../../../dev/server/builders'
+import { buildTask, getTimeInHours, SETTLEMENT_ID } from '../../../dev/server/builders'
 import { pressCheckbox } from '../../components/selectionControls'
 import { advanceClock } from '../../support/deviceState'
 import { renderTasks } from './fixtures'
@@ -35,6 +35,7 @@ it('renders no unchanged row again when a task is completed and the list refetch
   const rowRenderSpy = jest.spyOn(describeTask, 'describeTaskTiming')
 
   await pressCheckbox('Task 3')
+  server.emitChange('Settlement', { id: SETTLEMENT_ID })
   await waitFor(() => expect(server.listRequests('listTasks').length).toBeGreaterThan(requestCount))
   await advanceClock(5000)
 

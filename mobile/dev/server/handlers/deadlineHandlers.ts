@@ -1,25 +1,25 @@
 import type { Deadline, Involvement, Task } from '@/types/api'
 
-import { buildDeadline, getTimeInHours } from '../builders'
+import { getTimeInHours } from '../builders'
 import type { HandlerContext, Handlers } from '../types'
 import { listOwnSettlements, paginateRows, sortByDueTime, toSinglePage } from './lookups'
 
 const toDeadline = (
-  { id, settlementId, title, dueAt, kind, assignee }: Task,
+  { id, settlementId, title, dueAt, lastWorkingDayAlertAt, kind, assignee }: Task,
   settlementAddress: string,
-): Deadline =>
-  buildDeadline({
-    id,
-    kind: 'Task',
-    settlementId,
-    settlementAddress,
-    title,
-    dueAt,
-    dueDate: null,
-    stageOrder: null,
-    taskKind: kind,
-    assignee,
-  })
+): Deadline => ({
+  id,
+  kind: 'Task',
+  settlementId,
+  settlementAddress,
+  title,
+  dueAt,
+  lastWorkingDayAlertAt,
+  dueDate: null,
+  stageOrder: null,
+  taskKind: kind,
+  assignee,
+})
 
 /** Responsible: the user's tasks and `records.deadlines`. Waiting: the tasks that they gave others. */
 export const listDeadlines = (
