@@ -22,7 +22,7 @@ it.each([
 
 it.each([
   ['an empty file', '', '“scan.jpg” is empty'],
-  ['a renamed HEIC photo', '\0\0\0\x18ftypheic', 'is a HEIC photo. Choose a PDF, JPEG or PNG'],
+  ['a renamed HEIC photo', '\0\0\0\x18ftypheic', 'is a HEIC photo. Add it from your photo library'],
   ['renamed text', 'Dear Erin,', 'is not a PDF, JPEG or PNG'],
 ])('refuses %s and names the cause', (_description, content, expectedCause) => {
   expect(checkFile(file, toBytes(content))).toEqual({
