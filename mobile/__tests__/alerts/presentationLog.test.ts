@@ -1,4 +1,4 @@
-import { emptyLog, listUnpresented, recordPresented } from '@/alerts/presentationLog'
+import { emptyLog, listUnpresentedNotifications, recordPresented } from '@/alerts/presentationLog'
 
 import { buildNotification, getTimeInHours } from '../../dev/server/builders'
 
@@ -8,13 +8,13 @@ const newer = buildNotification({ createdAt: getTimeInHours(-1) })
 it('treats an older notification that commits late as new', () => {
   const log = recordPresented(emptyLog, [newer], false)
 
-  expect(listUnpresented(log, [newer, older])).toEqual([older])
+  expect(listUnpresentedNotifications(log, [newer, older])).toEqual([older])
 })
 
 it('does not treat a notification from beyond a full page as new', () => {
   const log = recordPresented(emptyLog, [newer], true)
 
-  expect(listUnpresented(log, [newer, older])).toEqual([])
+  expect(listUnpresentedNotifications(log, [newer, older])).toEqual([])
 })
 
 it('keeps the 500 newest ids', () => {

@@ -4,7 +4,10 @@ import type { Notification } from '@/types/api'
 interface PresentationLog {
   /** A set and not a highest id, because notifications can commit out of id order. */
   ids: string[]
-  /** Notifications created up to this time lay beyond a full page, whose summary covered them. */
+  /**
+   * A notification created at or before this time counts as presented. It is the oldest `createdAt`
+   * of an unread list that had more pages, since one alert stands for that whole list.
+   */
   cutoff: string
 }
 
@@ -12,7 +15,10 @@ export const emptyLog: PresentationLog = { ids: [], cutoff: '' }
 
 const MAX_ID_COUNT = 500
 
-export const listUnpresented = (log: PresentationLog, unread: Notification[]): Notification[] => {
+export const listUnpresentedNotifications = (
+  log: PresentationLog,
+  unread: Notification[],
+): Notification[] => {
   const presentedIds = new Set(log.ids)
 
   return unread.filter(({ id, createdAt }) => !presentedIds.has(id) && createdAt > log.cutoff)

@@ -45,7 +45,7 @@ export const useDeviceAlerts = (): void => {
   }, [dispatcher, permission, isEnabled, notifPrefs.Deadline, scheduledAlerts, isForeground])
   useEffect(() => () => scheduleFailure.setState(undefined), [])
 
-  const { arrivalKey, takeNotifications } = useNewNotifications('deviceAlertLog')
+  const { serializedNewIds, takeNotifications } = useNewNotifications('deviceAlertLog')
   const isLive = useLiveFilter()
   const presentNotifications = useEffectEvent(() => {
     const notifications = takeNotifications().filter(isLive)
@@ -54,9 +54,9 @@ export const useDeviceAlerts = (): void => {
 
   // Unlike a toast, a delivered alert cannot be updated, so it waits for the end of a burst.
   useEffect(() => {
-    if (!arrivalKey) return undefined
+    if (!serializedNewIds) return undefined
     const timeout = setTimeout(() => presentNotifications(), BURST_MS)
 
     return () => clearTimeout(timeout)
-  }, [arrivalKey])
+  }, [serializedNewIds])
 }

@@ -1,4 +1,4 @@
-import { emptyLog, listUnpresented, recordPresented } from '@/alerts/presentationLog'
+import { emptyLog, listUnpresentedNotifications, recordPresented } from '@/alerts/presentationLog'
 import { useUser } from '@/context/SessionContext'
 import { useNotifications } from '@/hooks/useNotifications'
 import { useStoredValue } from '@/hooks/useStoredValue'
@@ -8,8 +8,8 @@ import type { Notification } from '@/types/api'
 export const BURST_MS = 1500
 
 interface NewNotifications {
-  /** Changes with each arrival, and is empty while nothing is new. */
-  arrivalKey: string
+  /** The ids of the new notifications as one string, for an effect's dependency list. */
+  serializedNewIds: string
   /** Whether new notifications fill the loaded pages, so that the server may have more. */
   isTruncated: boolean
   /** Logs all new notifications, and returns those that are neither turned off nor resolved. */
@@ -21,10 +21,10 @@ export const useNewNotifications = (logName: string): NewNotifications => {
   const { notifPrefs } = useUser()
   const { data: unread = [], hasMore } = useNotifications({ isUnread: true })
   const [log, saveLog] = useStoredValue(logName, emptyLog)
-  const newNotifications = log ? listUnpresented(log, unread) : []
+  const newNotifications = log ? listUnpresentedNotifications(log, unread) : []
 
   return {
-    arrivalKey: newNotifications.map(({ id }) => id).join(),
+    serializedNewIds: newNotifications.map(({ id }) => id).join(),
     isTruncated: hasMore && newNotifications.length === unread.length,
     takeNotifications: () => {
       if (log) saveLog(recordPresented(log, unread, hasMore))

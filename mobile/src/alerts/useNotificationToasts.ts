@@ -37,7 +37,7 @@ const getRouteKey = (): string | undefined => navigationRef.getCurrentRoute()?.k
  * responses, the toast is updated to cover all of it.
  */
 export const useNotificationToasts = (): void => {
-  const { arrivalKey, isTruncated, takeNotifications } = useNewNotifications('toastLog')
+  const { serializedNewIds, isTruncated, takeNotifications } = useNewNotifications('toastLog')
   const isForeground = useStore(useSyncEngine().connection.isForeground)
   const isLive = useLiveFilter()
   const lastToastRef = useRef<ShownToast>({ shownAt: 0, notifications: [] })
@@ -65,8 +65,8 @@ export const useNotificationToasts = (): void => {
   })
 
   useEffect(() => {
-    if (arrivalKey && isForeground) presentNotifications()
-  }, [arrivalKey, isForeground])
+    if (serializedNewIds && isForeground) presentNotifications()
+  }, [serializedNewIds, isForeground])
 
   // On the next screen the toast would cover the first control, and take the tap meant for it.
   useEffect(
