@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Avatar as PaperAvatar } from 'react-native-paper'
 
-import { Text } from '@/components/Text'
-import { fontFamilies, radii, roleTones, type Theme, type Tone } from '@/config/theme'
+import { fontFamilies, roleTones, type Theme, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 import type { Role } from '@/types/api'
 import { getInitials } from '@/utils/names'
@@ -22,20 +21,17 @@ const FONT_SIZE_RATIO = 0.38
 export const Avatar = ({ name, role, colors, size = 32 }: AvatarProps): ReactElement => {
   const { tones } = useTheme()
   const { color, tint } = colors ?? tones[role ? roleTones[role] : 'neutral']
+  const fontSize = size * FONT_SIZE_RATIO
 
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: tint }]}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.initials, { color, fontSize: size * FONT_SIZE_RATIO, lineHeight: size / 2 }]}
-      >
-        {getInitials(name)}
-      </Text>
-    </View>
+    <PaperAvatar.Text
+      aria-hidden
+      label={getInitials(name)}
+      size={size}
+      color={color}
+      maxFontSizeMultiplier={1}
+      style={{ backgroundColor: tint }}
+      labelStyle={{ fontFamily: fontFamilies.bold, fontSize, lineHeight: size / 2 }}
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  initials: { fontFamily: fontFamilies.bold },
-})

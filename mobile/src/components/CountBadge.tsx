@@ -1,49 +1,47 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+import { Badge } from 'react-native-paper'
 
-import { Text } from '@/components/Text'
-import { fontFamilies, MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/config/theme'
+import { fontFamilies, MAX_COMPACT_FONT_SCALE, spacing } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 
 interface CountBadgeProps {
   count: number
   /** `accent` is for the header. */
   variant?: 'primary' | 'accent'
+  /** `small` is for the corner of an icon. */
+  size?: 'regular' | 'small'
 }
 
 const MAX_DISPLAYED_COUNT = 99
 
+const dimensions = { regular: { height: 20, fontSize: 11 }, small: { height: 16, fontSize: 10 } }
+
 export const CountBadge = ({
   count,
   variant = 'primary',
+  size = 'regular',
 }: CountBadgeProps): ReactElement | null => {
   const { colors, tones } = useTheme()
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE)
+  const { height, fontSize } = dimensions[size]
   const backgroundColor = variant === 'accent' ? colors.accent : tones.primary.color
   const color = variant === 'accent' ? colors.onAccent : colors.onPrimary
 
   if (count === 0) return null
 
+  // The system multiplies `lineHeight` by the font scale, but the badge's height is fixed.
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
-      <Text
-        variant="micro"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={[styles.count, { color }]}
-      >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
-      </Text>
-    </View>
+    <Badge
+      size={height}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={[styles.badge, { backgroundColor, color, fontSize, lineHeight: height / fontScale }]}
+    >
+      {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+    </Badge>
   )
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 20,
-    minHeight: 20,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
-  },
-  count: { fontFamily: fontFamilies.bold },
+  badge: { alignSelf: 'auto', paddingHorizontal: spacing.xs, fontFamily: fontFamilies.bold },
 })

@@ -19,6 +19,7 @@ export interface Theme {
     outline: string
     text: string
     onPrimary: string
+    switchThumb: string
     scrim: string
     shadow: string
   }
@@ -40,6 +41,7 @@ export const lightTheme: Theme = {
     outline: '#7F8AA0',
     text: '#121B2E',
     onPrimary: '#FFFFFF',
+    switchThumb: '#FFFFFF',
     scrim: '#0B122080',
     shadow: '#121B2E3D',
   },
@@ -68,6 +70,7 @@ export const darkTheme: Theme = {
     outline: '#6F7C96',
     text: '#EDF1F8',
     onPrimary: '#0B1220',
+    switchThumb: '#EDF1F8',
     scrim: '#000000A6',
     shadow: '#00000099',
   },

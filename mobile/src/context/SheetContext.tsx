@@ -3,57 +3,57 @@ import {
   useContext,
   useId,
   useLayoutEffect,
+  useMemo,
   useState,
   type Dispatch,
   type PropsWithChildren,
   type ReactElement,
-  type ReactNode,
   type SetStateAction,
 } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Portal } from 'react-native-paper'
 
 import { Underlay } from '@/components/overlays/Underlay'
 
-/** The content of each open sheet by id, topmost last. */
-type Sheets = ReadonlyMap<string, ReactNode>
+interface SheetStack {
+  /** The open sheets, topmost last. */
+  sheetIds: string[]
+  setSheetIds: Dispatch<SetStateAction<string[]>>
+}
 
-const SheetContext = createContext<Dispatch<SetStateAction<Sheets>> | null>(null)
+const SheetContext = createContext<SheetStack | null>(null)
 
 /**
  * Hosts bottom sheets above `children`. They are portals because iOS cannot present a picker, a
  * dialog or a toast of the app's root view above a native modal.
  */
 export const SheetProvider = ({ children }: PropsWithChildren): ReactElement => {
-  const [sheets, setSheets] = useState<Sheets>(new Map())
+  const [sheetIds, setSheetIds] = useState<string[]>([])
+  const stack = useMemo(() => ({ sheetIds, setSheetIds }), [sheetIds])
 
   return (
-    <SheetContext value={setSheets}>
-      <Underlay isCovered={sheets.size > 0}>{children}</Underlay>
-      {[...sheets].map(([sheetId, content], index) => (
-        <View key={sheetId} style={StyleSheet.absoluteFill}>
-          <Underlay isCovered={index < sheets.size - 1}>{content}</Underlay>
-        </View>
-      ))}
+    <SheetContext value={stack}>
+      <Portal.Host>
+        <Underlay isCovered={sheetIds.length > 0}>{children}</Underlay>
+      </Portal.Host>
     </SheetContext>
   )
 }
 
-/** Renders `children` in the `SheetProvider`, above every sheet that mounted earlier. */
-export const SheetPortal = ({ children }: PropsWithChildren): null => {
+/** Renders `children` in the `SheetProvider`. Screen readers reach only the topmost sheet. */
+export const SheetPortal = ({ children }: PropsWithChildren): ReactElement => {
   const sheetId = useId()
-  const setSheets = useContext(SheetContext)
-  if (!setSheets) throw new Error('SheetPortal requires a SheetProvider ancestor')
+  const stack = useContext(SheetContext)
+  if (!stack) throw new Error('SheetPortal requires a SheetProvider ancestor')
+  const { sheetIds, setSheetIds } = stack
 
-  useLayoutEffect(
-    () => setSheets((sheets) => new Map(sheets).set(sheetId, children)),
-    [children, setSheets, sheetId],
+  useLayoutEffect(() => {
+    setSheetIds((ids) => [...ids, sheetId])
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId))
+  }, [setSheetIds, sheetId])
+
+  return (
+    <Portal>
+      <Underlay isCovered={sheetIds.slice(0, -1).includes(sheetId)}>{children}</Underlay>
+    </Portal>
   )
-
-  // A separate effect, so that new `children` keep the sheet's position in the stack.
-  useLayoutEffect(
-    () => () => setSheets((sheets) => new Map([...sheets].filter(([id]) => id !== sheetId))),
-    [setSheets, sheetId],
-  )
-
-  return null
 }

@@ -4,9 +4,11 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
 import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import { useFonts } from 'expo-font'
 import { StatusBar } from 'expo-status-bar'
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { AccessibilityInfo, StyleSheet, useColorScheme, View } from 'react-native'
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper'
 
+import { buildPaperTheme } from '@/config/paperTheme'
 import { darkTheme, fontFamilies, lightTheme } from '@/config/theme'
 import { ReducedMotionContext } from '@/hooks/useReducedMotion'
 import { ThemeContext } from '@/hooks/useTheme'
@@ -44,6 +46,11 @@ export const ThemeProvider = ({ children }: PropsWithChildren): ReactElement => 
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
   const isMotionReduced = useReduceMotionSetting()
   const [areFontsLoaded, fontError] = useFonts(fonts)
+  // `PaperProvider` would reset this theme's animation scale, and so ignore reduced motion.
+  const paperTheme = useMemo(
+    () => buildPaperTheme(theme, isMotionReduced),
+    [theme, isMotionReduced],
+  )
 
   // The background continues the splash screen's colour until the first screen covers it.
   return (
@@ -51,7 +58,9 @@ export const ThemeProvider = ({ children }: PropsWithChildren): ReactElement => 
       <ReducedMotionContext value={isMotionReduced}>
         <StatusBar style="light" />
         <View style={[styles.root, { backgroundColor: theme.colors.header }]}>
-          {areFontsLoaded || fontError ? children : null}
+          <PaperThemeProvider theme={paperTheme}>
+            {areFontsLoaded || fontError ? children : null}
+          </PaperThemeProvider>
         </View>
       </ReducedMotionContext>
     </ThemeContext>

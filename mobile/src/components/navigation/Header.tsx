@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Avatar } from '@/components/Avatar'
@@ -13,6 +13,7 @@ import {
 import { squareTouchTarget } from '@/components/styles'
 import { Text } from '@/components/Text'
 import { lightTheme, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/config/theme'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
 
@@ -28,9 +29,6 @@ interface HeaderProps {
   account?: { name: string; onPress: () => void }
 }
 
-/** Below this window width, the title is smaller and may wrap. */
-const NARROW_WINDOW_WIDTH = 360
-
 // The header is dark in both themes, so its avatar always has the light theme's colours.
 const avatarColors = lightTheme.tones.primary
 
@@ -44,8 +42,7 @@ export const Header = ({
 }: HeaderProps): ReactElement => {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH
-  const titleVariant = isNarrow ? 'label' : 'heading'
+  const titleVariant = useIsCompactLayout() ? 'label' : 'heading'
   const heading = hasBrand ? translate('common.appName') : title
 
   return (
@@ -66,7 +63,7 @@ export const Header = ({
             <Text
               role="heading"
               variant={hasBrand ? 'title' : titleVariant}
-              numberOfLines={isNarrow ? 2 : 1}
+              numberOfLines={2}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={[styles.title, { color: colors.onHeader }]}
             >
@@ -99,7 +96,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    height: sizes.header,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.sm,
   },
   heading: {

@@ -27,12 +27,13 @@ export const NotificationsButton = ({
     <Touchable aria-label={label} onPress={onPress} style={squareTouchTarget}>
       <Icon name="notifications" color={colors.onHeader} />
       <View style={styles.badge}>
-        <CountBadge count={unreadCount} variant="accent" />
+        <CountBadge count={unreadCount} variant="accent" size="small" />
       </View>
     </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: 2, right: 0 },
+  // The badge starts at the bell's corner, so a longer count extends away from the bell.
+  badge: { position: 'absolute', top: 2, left: 23, width: '100%', alignItems: 'flex-start' },
 })

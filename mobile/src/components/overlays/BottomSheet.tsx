@@ -47,7 +47,7 @@ export const BottomSheet = ({
 
   return (
     <SheetPortal>
-      <Overlay onDismiss={onClose} style={styles.overlay}>
+      <Overlay onDismiss={onClose}>
         <View
           role="dialog"
           aria-modal
@@ -81,7 +81,6 @@ export const BottomSheet = ({
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'flex-end', paddingTop: spacing.lg },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.overlay, borderTopRightRadius: radii.overlay },
   header: {
     flexDirection: 'row',

@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { useDeferredValue, useEffect, useLayoutEffect, type ReactElement } from 'react'
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Dialog } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '@/components/buttons/Button'
-import { Overlay } from '@/components/overlays/Overlay'
-import { getSurfaceStyle } from '@/components/styles'
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
+import { blockRecentTap } from '@/utils/tapGuard'
 
 export interface ConfirmOptions {
   title: string
@@ -21,6 +22,8 @@ interface ConfirmDialogProps extends ConfirmOptions {
   onAnswer: (isConfirmed: boolean) => void
 }
 
+const MAX_WIDTH = 400
+
 export const ConfirmDialog = ({
   title,
   body,
@@ -29,20 +32,26 @@ export const ConfirmDialog = ({
   isDestructive = false,
   onAnswer,
 }: ConfirmDialogProps): ReactElement => {
-  const theme = useTheme()
+  const { colors } = useTheme()
+  const windowSize = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  const width = Math.min(windowSize.width - 2 * spacing.xl, MAX_WIDTH)
+  const maxHeight = windowSize.height - insets.top - insets.bottom - 2 * spacing.xl
+  // False for the first render, because Paper fades a dialog in only when `visible` changes.
+  const isVisible = useDeferredValue(true, false)
+
+  useEffect(() => Keyboard.dismiss(), [])
+  useLayoutEffect(() => blockRecentTap(), [])
 
   return (
-    <Overlay onDismiss={() => onAnswer(false)} style={styles.overlay}>
-      <View
-        role="alertdialog"
-        aria-modal
-        aria-label={title}
-        style={[styles.dialog, getSurfaceStyle(theme)]}
-      >
+    <Dialog
+      visible={isVisible}
+      onDismiss={() => onAnswer(false)}
+      style={[styles.dialog, { width, maxHeight, borderColor: colors.border }]}
+    >
+      <View role="alertdialog" aria-modal aria-label={title} style={styles.content}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.message}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
+          <Dialog.Title style={styles.title}>{title}</Dialog.Title>
           {body ? <Text tone="neutral">{body}</Text> : null}
         </ScrollView>
         <Button
@@ -52,20 +61,19 @@ export const ConfirmDialog = ({
         />
         <Button label={cancelLabel} variant="outlined" onPress={() => onAnswer(false)} />
       </View>
-    </Overlay>
+    </Dialog>
   )
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
   dialog: {
-    flexShrink: 1,
-    gap: spacing.md,
-    width: '100%',
-    maxWidth: 400,
-    padding: spacing.xl,
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    marginVertical: 0,
     borderWidth: 1,
     borderRadius: radii.overlay,
   },
+  content: { flexShrink: 1, gap: spacing.md, margin: spacing.xl },
   message: { gap: spacing.sm, paddingBottom: spacing.sm },
+  title: { marginTop: 0, marginBottom: 0, marginHorizontal: 0 },
 })

@@ -1,12 +1,5 @@
 import { useEffect, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react'
-import {
-  Animated,
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native'
+import { Animated, Keyboard, Pressable, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { KeyboardSafeView } from '@/components/layout/KeyboardSafeView'
@@ -19,15 +12,13 @@ import { blockRecentTap } from '@/utils/tapGuard'
 interface OverlayProps {
   /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void
-  /** Positions `children` within the window. */
-  style: StyleProp<ViewStyle>
   children: ReactNode
 }
 
 const ENTRANCE_MS = 200
 
-/** Covers the window with a scrim and fades `children` in above the keyboard. */
-export const Overlay = ({ onDismiss, style, children }: OverlayProps): ReactElement => {
+/** Covers the window with a scrim and fades `children` in at the bottom, above the keyboard. */
+export const Overlay = ({ onDismiss, children }: OverlayProps): ReactElement => {
   const { colors } = useTheme()
   const marginTop = useSafeAreaInsets().top
   const opacity = useAnimatedNumber(1, ENTRANCE_MS, 0)
@@ -52,7 +43,7 @@ export const Overlay = ({ onDismiss, style, children }: OverlayProps): ReactElem
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <KeyboardSafeView>
-        <Animated.View style={[styles.content, style, { marginTop, transform: [{ translateY }] }]}>
+        <Animated.View style={[styles.content, { marginTop, transform: [{ translateY }] }]}>
           {children}
         </Animated.View>
       </KeyboardSafeView>
@@ -62,5 +53,10 @@ export const Overlay = ({ onDismiss, style, children }: OverlayProps): ReactElem
 
 const styles = StyleSheet.create({
   overlay: { overflow: 'hidden' },
-  content: { flex: 1, pointerEvents: 'box-none' },
+  content: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingTop: spacing.lg,
+    pointerEvents: 'box-none',
+  },
 })
