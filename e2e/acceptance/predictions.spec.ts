@@ -76,6 +76,7 @@ const UNPREDICTED_FIELDS = [
   'visibleRoles',
   'permissions',
   'unreadCount',
+  'followUp',
 ]
 
 const omitUnpredicted = (state: State): unknown => {

@@ -16,6 +16,8 @@ export const readListResponses = async (member: Account, { id }: { id: string })
     '/me/deadlines',
     '/me/deadlines?involvement=Waiting',
     '/me/deadline-counts',
+    '/me/pending-items?kind=Document',
+    '/me/pending-items?kind=Query',
     '/me/scheduled-alerts',
     '/me/deletion-preview',
     '/me/export',

@@ -3,7 +3,7 @@ import { dispatchAlertsAtHour } from './alerts.js'
 import { getTimeInHours } from './clock.js'
 import { postReview, uploadDocument } from './documents.js'
 import { createInvite, redeemInvite, revokeMember, transferOwnership } from './members.js'
-import { openQuery } from './propertyQueries.js'
+import { openQuery, postReply } from './propertyQueries.js'
 import { createSettlement } from './settlements.js'
 import { getStage } from './stages.js'
 import { createTask, requestDocument } from './tasks.js'
@@ -48,6 +48,7 @@ export const createPopulatedSettlement = async (owner: Account) => {
   })
   await postReview(owner, document, { comment: title }).expect(201)
   const propertyQuery = await openQuery(owner, settlement, { title, body: title })
+  await postReply(buyer, propertyQuery, { body: title }).expect(201)
 
   return {
     owner,

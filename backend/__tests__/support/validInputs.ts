@@ -55,6 +55,8 @@ const ACCOUNT_INPUTS: InputFactories<Account> = {
   listSettlementVersions: ({ id }) => ({ query: { ids: id } }),
   listDeadlines: createEmptyInput,
   getDeadlineCounts: createEmptyInput,
+  listPendingItems: () => ({ query: { kind: 'Query' } }),
+  remindOverdueTasks: createEmptyInput,
   listScheduledAlerts: createEmptyInput,
   listHolidayRegions: createEmptyInput,
   listHolidays: () => ({ query: { region: 'IE', year: '2027' } }),

@@ -1,5 +1,6 @@
 import { CURRENT_LEGAL_VERSION } from '../config/legal.js'
 import type { UserContext } from '../context.js'
+import { renameBuyer } from '../models/buyerNames.js'
 import {
   insertConsent,
   insertLegalConsents,
@@ -38,6 +39,7 @@ export const updateUser = (
 
     await publishLiveMessage(transaction, [userId], { type: 'AccountChanged' })
     if (after.displayName !== before.displayName) {
+      await renameBuyer(transaction, userId, before.displayName, after.displayName)
       await saveUserNamesakes(transaction, userId)
       await publishRename(transaction, userId)
     }

@@ -1,7 +1,7 @@
 import type { UserContext } from '../context.js'
 import { selectUpcomingAlerts } from '../models/deadlineAlerts.js'
 import { countDeadlines, selectDeadlines } from '../models/deadlines.js'
-import { presentDeadline } from '../presenters/deadlines.js'
+import { presentUserDeadline } from '../presenters/deadlines.js'
 import { presentScheduledAlerts } from '../presenters/scheduledAlerts.js'
 import type {
   Deadline,
@@ -24,7 +24,7 @@ export const listDeadlines = async (
     rows,
     query.limit,
     ({ dueAt, deadlineId }) => encodeTimeCursor(dueAt, deadlineId),
-    (row) => presentDeadline(row, row.lastWorkingDayAlertAt),
+    presentUserDeadline,
   )
 }
 

@@ -5,7 +5,7 @@ import { countUnreadNotifications, selectRecordNotifications } from '../models/n
 import { findSettlementCard } from '../models/settlementList.js'
 import { selectSettlementVersions } from '../models/settlementVersions.js'
 import { findTask } from '../models/tasks.js'
-import { presentDeadline } from '../presenters/deadlines.js'
+import { presentUserDeadline } from '../presenters/deadlines.js'
 import { presentEvent, presentNotification } from '../presenters/events.js'
 import { presentSettlementSummary } from '../presenters/settlements.js'
 import { presentTask } from '../presenters/tasks.js'
@@ -42,7 +42,7 @@ export const getRecordSnapshot = (
     return {
       card: presentSettlementSummary(requireRecord(card)),
       task: task?.settlementId === settlementId ? presentTask(scope, task) : null,
-      deadline: deadline ? presentDeadline(deadline, deadline.lastWorkingDayAlertAt) : null,
+      deadline: deadline ? presentUserDeadline(deadline) : null,
       involvement: deadline?.involvement ?? null,
       events: presentWholeFeed(events, (event) => presentEvent(event, userId)),
       notifications: presentWholeFeed(notifications, (row) => presentNotification(row, userId)),

@@ -1,13 +1,16 @@
 import type { Queryable } from '../database/queryable.js'
+import type { Role } from '../schemas/common.js'
 import type {
   DeadlineCounts,
   DeadlineKind,
   DeadlineListQuery,
   Involvement,
 } from '../schemas/deadlines.js'
+import type { TimePageQuery } from '../schemas/pagination.js'
 import type { StageKey } from '../schemas/stages.js'
 import type { TaskKind } from '../schemas/tasks.js'
 import { getLowerBound } from './cursors.js'
+import { FOLLOW_UP_COLUMNS, type FollowUpRow } from './tasks.js'
 
 export interface DeadlineRow {
   deadlineId: string
@@ -29,38 +32,70 @@ export const DEADLINE_COLUMNS = `deadlines.id AS deadline_id, deadlines.kind,
   task_title, task_kind, assignee_id, get_display_name(assignee_id) AS assignee_name, stage_key,
   (SELECT namesake_ids FROM settlements WHERE id = deadlines.settlement_id)`
 
+export type DeadlineKeyRow = Pick<DeadlineRow, 'deadlineId' | 'kind' | 'settlementId' | 'dueAt'>
+
+export interface UserDeadlineRow extends DeadlineRow, FollowUpRow {
+  involvement: Involvement
+  lastWorkingDayAlertAt: Date | null
+  /** True for a task that the user waits on. Otherwise the follow-up columns are null. */
+  hasFollowUp: true | null
+  assigneeRole: Role | null
+}
+
+/** `$1` is the user's id. */
+const SELECT_USER_DEADLINES = `SELECT ${DEADLINE_COLUMNS}, involvement,
+    alerts.last_working_day_alert_at, follow_ups.*
+  FROM deadline_alerts AS alerts
+  CROSS JOIN get_deadline(deadline_id, deadline_kind) AS deadlines
+  LEFT JOIN LATERAL (
+    SELECT true AS has_follow_up, ${FOLLOW_UP_COLUMNS}, (
+      SELECT role FROM memberships
+      WHERE (user_id, settlement_id) = (tasks.assignee_id, tasks.settlement_id) AND active
+    ) AS assignee_role
+    FROM tasks WHERE id = deadline_id AND deadline_kind = 'Task' AND involvement = 'Waiting'
+    LIMIT 1
+  ) AS follow_ups ON true
+  WHERE recipient_id = $1 AND alerts.state = 'Open'`
+
 export const selectDeadlines = (
   client: Queryable,
   userId: string,
   { involvement, cursor, limit }: DeadlineListQuery,
-): Promise<(DeadlineRow & { lastWorkingDayAlertAt: Date | null })[]> =>
+): Promise<UserDeadlineRow[]> =>
   client.queryRows(
-    `SELECT ${DEADLINE_COLUMNS}, last_working_day_alert_at
-     FROM deadline_alerts AS alerts, get_deadline(deadline_id, deadline_kind) AS deadlines
-     WHERE recipient_id = $1 AND alerts.state = 'Open' AND involvement = $2
+    `${SELECT_USER_DEADLINES} AND involvement = $2
        AND (alerts.due_at, alerts.deadline_id) > ($3, $4)
      ORDER BY alerts.due_at, alerts.deadline_id LIMIT $5`,
     [userId, involvement, ...getLowerBound(cursor), limit + 1],
   )
 
-/** A deadline is due soon from its first alert. */
 /** The deadline, while it is open and involves the user. */
 export const findUserDeadline = (
   client: Queryable,
   userId: string,
   settlementId: string,
   deadlineId: string,
-): Promise<
-  (DeadlineRow & { involvement: Involvement; lastWorkingDayAlertAt: Date | null }) | undefined
-> =>
+): Promise<UserDeadlineRow | undefined> =>
   client.queryOptionalRow(
-    `SELECT ${DEADLINE_COLUMNS}, involvement, alerts.last_working_day_alert_at
-     FROM deadline_alerts AS alerts, get_deadline(deadline_id, deadline_kind) AS deadlines
-     WHERE recipient_id = $1 AND alerts.state = 'Open'
-       AND alerts.settlement_id = $2 AND alerts.deadline_id = $3`,
+    `${SELECT_USER_DEADLINES} AND alerts.settlement_id = $2 AND alerts.deadline_id = $3`,
     [userId, settlementId, deadlineId],
   )
 
+export const selectOverdueWaitingDeadlines = (
+  client: Queryable,
+  userId: string,
+  { cursor, limit }: TimePageQuery,
+  now: Date,
+): Promise<DeadlineKeyRow[]> =>
+  client.queryRows(
+    `SELECT deadline_id, deadline_kind AS kind, settlement_id, due_at FROM deadline_alerts
+     WHERE recipient_id = $1 AND state = 'Open' AND involvement = 'Waiting'
+       AND (due_at, deadline_id) > ($2, $3) AND due_at <= $4
+     ORDER BY due_at, deadline_id LIMIT $5`,
+    [userId, ...getLowerBound(cursor), now, limit + 1],
+  )
+
+/** A deadline is due soon from its first alert. */
 export const countDeadlines = (
   client: Queryable,
   userId: string,

@@ -25,3 +25,14 @@ export const insertRevisionKeys = async (
   )
   return rowCount > 0
 }
+
+export const hasIdempotencyKey = async (
+  client: Queryable,
+  entry: { userId: string; recordId: string; key: string },
+): Promise<boolean> => {
+  const rowCount = await client.execute(
+    'SELECT FROM idempotency_keys WHERE (user_id, record_id, key) = ($1, $2, $3)',
+    [entry.userId, entry.recordId, entry.key],
+  )
+  return rowCount > 0
+}

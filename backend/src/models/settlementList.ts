@@ -11,6 +11,10 @@ import type { StageRow } from './stages.js'
 interface CardColumns {
   sortTime: Date
   searchText: string
+  buyerName: string | null
+  houseNumber: string | null
+  hasBlockedStage: boolean
+  settledAt: Date | null
   role: Role
   currentStage: Pick<StageRow, 'order' | 'key' | 'status'> | null
   unreadCount: number
@@ -18,8 +22,18 @@ interface CardColumns {
 
 export type SettlementListRow = SettlementRow & CardColumns & (DeadlineRow | { deadlineId: null })
 
-/** `$1` is the user's id. */
-const SELECT_CARDS = `SELECT ${SETTLEMENT_COLUMNS}, ${DEADLINE_COLUMNS}, sort_time, search_text,
+const SEARCH_TEXT = `search_text || ' ' || buyer_search_text`
+
+/** `$1` is the user's id. `entriesSql` selects rows of `settlement_list_entries`. */
+const getCardsSql = (entriesSql: string): string =>
+  `SELECT ${SETTLEMENT_COLUMNS}, ${DEADLINE_COLUMNS}, sort_time, buyer_name, house_number,
+    ${SEARCH_TEXT} AS search_text,
+    EXISTS (
+      SELECT FROM stages WHERE settlement_id = settlements.id AND status = 'Blocked' OFFSET 0
+    ) AS has_blocked_stage,
+    CASE WHEN settlements.status = 'Settled' THEN (
+      SELECT completed_at FROM stages WHERE settlement_id = settlements.id AND key = 'FundsReleased'
+    ) END AS settled_at,
     (SELECT role FROM current_memberships WHERE settlement_id = settlements.id),
     (
       SELECT json_build_object('order', stage_order, 'key', key, 'status', status) FROM stages
@@ -28,32 +42,62 @@ const SELECT_CARDS = `SELECT ${SETTLEMENT_COLUMNS}, ${DEADLINE_COLUMNS}, sort_ti
     (
       SELECT count(*)::int FROM ${COUNTED_NOTIFICATIONS} AND settlement_id = settlements.id
     ) AS unread_count
-  FROM settlement_list_entries AS entries
+  FROM ${entriesSql} AS entries
   JOIN settlements ON settlements.id = entries.settlement_id
   LEFT JOIN get_deadline(next_deadline_id, next_deadline_kind) AS deadlines ON true`
 
-const ACTIVE_PAGE = `NOT is_closed AND (sort_time, entries.settlement_id) > ($4, $5)
-  ORDER BY sort_time, entries.settlement_id`
-const CLOSED_PAGE = `is_closed AND (sort_time, entries.settlement_id) < ($4, $5)
-  ORDER BY sort_time DESC, entries.settlement_id DESC`
+const SELECT_CARDS = getCardsSql('settlement_list_entries')
+
+/** `$2` and `$3` are the cursor's time and id. */
+const LISTS = {
+  Active: {
+    filter: 'NOT is_closed',
+    afterCursor: '(sort_time, entries.settlement_id) > ($2, $3)',
+    order: 'sort_time, entries.settlement_id',
+    getBound: getLowerBound,
+  },
+  Closed: {
+    filter: 'is_closed',
+    afterCursor: '(sort_time, entries.settlement_id) < ($2, $3)',
+    order: 'sort_time DESC, entries.settlement_id DESC',
+    getBound: getUpperBound,
+  },
+}
+
+/** 0 for a settlement whose house number is one of the search terms `$5`, and otherwise 1. */
+const SEARCH_RANK = 'CASE WHEN house_number = ANY ($5) THEN 0 ELSE 1 END'
+
+/** Only the matches of one page get the columns of a card. `$6` holds the terms as patterns. */
+const getSearchSql = (status: SettlementListQuery['status']): string => {
+  const { filter, afterCursor, order } = LISTS[status]
+  return `${getCardsSql(`(
+      SELECT entries.*, ${SEARCH_RANK} AS rank
+      FROM settlement_list_entries AS entries JOIN settlements ON id = settlement_id
+      WHERE user_id = $1 AND ${filter} AND ${SEARCH_TEXT} LIKE ALL ($6)
+        AND (${SEARCH_RANK}, ${afterCursor})
+          > (coalesce((SELECT ${SEARCH_RANK} FROM settlements WHERE id = $3), 0), false)
+      ORDER BY rank, ${order} LIMIT $4
+    )`)}
+    ORDER BY rank, ${order}`
+}
 
 export const selectSettlementList = (
   client: Queryable,
   userId: string,
   { status, search, cursor, limit }: SettlementListQuery,
-): Promise<SettlementListRow[]> =>
-  client.queryRows(
-    `${SELECT_CARDS}
-     WHERE user_id = $1 AND search_text LIKE ALL ($2)
-       AND ${status === 'Active' ? ACTIVE_PAGE : CLOSED_PAGE}
-     LIMIT $3`,
-    [
-      userId,
-      toSearchTerms(search).map((term) => `%${term}%`),
-      limit + 1,
-      ...(status === 'Active' ? getLowerBound(cursor) : getUpperBound(cursor)),
-    ],
-  )
+): Promise<SettlementListRow[]> => {
+  const { filter, afterCursor, order, getBound } = LISTS[status]
+  const values = [userId, ...getBound(cursor), limit + 1]
+  const terms = toSearchTerms(search)
+
+  return terms.length > 0
+    ? client.queryRows(getSearchSql(status), [...values, terms, terms.map((term) => `%${term}%`)])
+    : client.queryRows(
+        `${SELECT_CARDS} WHERE user_id = $1 AND ${filter} AND ${afterCursor}
+         ORDER BY ${order} LIMIT $4`,
+        values,
+      )
+}
 
 /** Recomputes the settlement's sort key and next deadline in each member's list. */
 export const rebuildSettlementListEntries = async (

@@ -23,15 +23,7 @@ export interface NewTask {
   createdAt: Date
 }
 
-export interface TaskRow extends NewTask {
-  assigneeName: string | null
-  creatorName: string | null
-  /** The request's document. Only row-level security makes it null for a hidden or deleted one. */
-  documentId: string | null
-  /** The members who can see a private task. Null for a task that every member can see. */
-  privateViewerIds: string[] | null
-  done: boolean
-  doneAt: Date | null
+export interface FollowUpRow {
   seenAt: Date | null
   remindedAt: Date | null
   remindedBy: string | null
@@ -40,6 +32,21 @@ export interface TaskRow extends NewTask {
   extensionReason: string | null
   lastComment: CommentJson | null
 }
+
+export interface TaskRow extends NewTask, FollowUpRow {
+  assigneeName: string | null
+  creatorName: string | null
+  /** The request's document. Only row-level security makes it null for a hidden or deleted one. */
+  documentId: string | null
+  /** The members who can see a private task. Null for a task that every member can see. */
+  privateViewerIds: string[] | null
+  done: boolean
+  doneAt: Date | null
+}
+
+export const FOLLOW_UP_COLUMNS = `seen_at, reminded_at, reminded_by,
+  get_display_name(reminded_by) AS reminded_by_name, extension_due_at, extension_reason,
+  ${LAST_COMMENT} AS last_comment`
 
 const IS_PRIVATE = `(is_private OR kind = 'DocumentRequest')`
 const TASK_COLUMNS = `id, settlement_id, title, description, kind, ${IS_PRIVATE} AS is_private,
@@ -53,8 +60,7 @@ const TASK_COLUMNS = `id, settlement_id, title, description, kind, ${IS_PRIVATE}
     WHERE settlement_id = tasks.settlement_id AND active
       AND can_see_record(role, is_approved, id, visible_roles, approval_cutoff)
   ) END AS private_viewer_ids,
-  seen_at, reminded_at, reminded_by, get_display_name(reminded_by) AS reminded_by_name,
-  extension_due_at, extension_reason, ${LAST_COMMENT} AS last_comment,
+  ${FOLLOW_UP_COLUMNS},
   due_at, location, linked_doc_type, visible_roles, created_at, done_at IS NOT NULL AS done, done_at`
 const SELECT_TASKS = `SELECT ${TASK_COLUMNS} FROM tasks WHERE deleted_at IS NULL`
 

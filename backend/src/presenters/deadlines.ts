@@ -1,9 +1,10 @@
 import { translate } from '../lang/i18n.js'
-import type { DeadlineRow } from '../models/deadlines.js'
+import type { DeadlineRow, UserDeadlineRow } from '../models/deadlines.js'
 import type { Deadline } from '../schemas/deadlines.js'
 import { STAGE_KEYS } from '../schemas/stages.js'
 import { presentPerson } from './people.js'
 import { getStageLabel } from './stages.js'
+import { presentFollowUp } from './tasks.js'
 
 export const getDeadlineTitle = ({
   taskTitle,
@@ -29,3 +30,9 @@ export const presentDeadline = (
     ? presentPerson(deadline.assigneeId, deadline.assigneeName, deadline.namesakeIds)
     : null,
 })
+
+export const presentUserDeadline = (row: UserDeadlineRow): Deadline => {
+  const deadline = presentDeadline(row, row.lastWorkingDayAlertAt)
+  if (row.hasFollowUp) deadline.followUp = presentFollowUp(row, row.namesakeIds)
+  return deadline
+}

@@ -34,6 +34,10 @@ export const presentSettlementSummary = (row: SettlementListRow): SettlementSumm
   role: row.role,
   unreadCount: row.unreadCount,
   searchText: row.searchText,
+  buyerName: row.buyerName,
+  houseNumber: row.houseNumber,
+  hasBlockedStage: row.hasBlockedStage,
+  settledAt: row.settledAt,
   currentStage: row.currentStage && {
     label: getStageLabel(row.currentStage.key),
     ...row.currentStage,

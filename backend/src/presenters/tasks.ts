@@ -1,8 +1,9 @@
 import type { CommentJson, CommentRow } from '../models/taskComments.js'
-import type { TaskRow } from '../models/tasks.js'
+import type { FollowUpRow, TaskRow } from '../models/tasks.js'
 import type { Access } from '../rules/access.js'
 import { getLastWorkingDayAlertTime } from '../rules/alertTimes.js'
 import { getNextReminderTime, getTaskPermissions } from '../rules/tasks.js'
+import type { FollowUp } from '../schemas/deadlines.js'
 import type { Task } from '../schemas/tasks.js'
 import type { TaskComment } from '../schemas/taskUpdates.js'
 import { presentPerson } from './people.js'
@@ -20,7 +21,7 @@ export const presentComment = (
 })
 
 const presentLastReminder = (
-  { remindedAt, remindedBy, remindedByName }: TaskRow,
+  { remindedAt, remindedBy, remindedByName }: FollowUpRow,
   namesakeIds: string[],
 ): Task['lastReminder'] =>
   remindedAt && remindedBy
@@ -34,7 +35,18 @@ const presentLastReminder = (
 const presentExtensionRequest = ({
   extensionDueAt: dueAt,
   extensionReason: reason,
-}: TaskRow): Task['extensionRequest'] => (dueAt && reason ? { dueAt, reason } : null)
+}: FollowUpRow): Task['extensionRequest'] => (dueAt && reason ? { dueAt, reason } : null)
+
+export const presentFollowUp = (
+  row: FollowUpRow & Pick<FollowUp, 'assigneeRole'>,
+  namesakeIds: string[],
+): FollowUp => ({
+  assigneeRole: row.assigneeRole,
+  seenAt: row.seenAt,
+  lastReminder: presentLastReminder(row, namesakeIds),
+  extensionRequest: presentExtensionRequest(row),
+  lastComment: row.lastComment && presentComment(row.lastComment, namesakeIds),
+})
 
 export const presentTaskData = (
   task: TaskRow,

@@ -1,13 +1,18 @@
 import { getDeadlineCounts, listDeadlines, listScheduledAlerts } from '../controllers/deadlines.js'
+import { remindOverdueTasks } from '../controllers/overdueReminders.js'
+import { listPendingItems } from '../controllers/pendingItems.js'
 import { previewReminders } from '../controllers/reminderPreview.js'
-import { idParamsSchema } from '../schemas/common.js'
+import { idempotencyHeadersSchema, idParamsSchema } from '../schemas/common.js'
 import {
   deadlineCountsQuerySchema,
   deadlineCountsSchema,
   deadlineListQuerySchema,
   deadlinePageSchema,
+  reminderBatchSchema,
   scheduledAlertPageSchema,
 } from '../schemas/deadlines.js'
+import { timePageQuerySchema } from '../schemas/pagination.js'
+import { pendingItemListQuerySchema, pendingItemPageSchema } from '../schemas/pendingItems.js'
 import { reminderPreviewQuerySchema, reminderPreviewSchema } from '../schemas/reminderPreview.js'
 import { defineRoute, type Route } from './defineRoute.js'
 
@@ -29,6 +34,26 @@ export const deadlineRoutes: Route[] = [
     query: deadlineCountsQuerySchema,
     response: deadlineCountsSchema,
     handle: (context, { query }) => getDeadlineCounts(context, query.involvement),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/pending-items',
+    operationId: 'listPendingItems',
+    summary: 'List documents to review or queries to answer across settlements, oldest first',
+    query: pendingItemListQuerySchema,
+    response: pendingItemPageSchema,
+    handle: (context, { query }) => listPendingItems(context, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/me/overdue-reminders',
+    operationId: 'remindOverdueTasks',
+    summary: 'Remind the assignees of one page of the overdue deadlines that the caller waits on',
+    query: timePageQuerySchema,
+    headers: idempotencyHeadersSchema,
+    response: reminderBatchSchema,
+    handle: (context, { query, headers }) =>
+      remindOverdueTasks(context, query, headers['idempotency-key']),
   }),
   defineRoute({
     method: 'get',

@@ -38,6 +38,10 @@ export const DOCUMENT_TYPE_RULES: Record<DocumentType, TypeRule> = {
   },
 }
 
+export const VERIFIER_ROLES_BY_TYPE: Record<string, Role[]> = Object.fromEntries(
+  Object.entries(DOCUMENT_TYPE_RULES).map(([type, { verifierRoles }]) => [type, verifierRoles]),
+)
+
 export const isPersonalUpload = (type: DocumentType, uploaderRole: Role): boolean =>
   DOCUMENT_TYPE_RULES[type].personalUploaderRoles.includes(uploaderRole)
 

@@ -1,12 +1,18 @@
 import { z } from 'zod'
 
 import { lastWorkingDayAlertAtSchema, thresholdSchema } from './activity.js'
-import { dateSchema, idSchema, personSchema, timestampSchema } from './common.js'
+import { dateSchema, idSchema, personSchema, roleSchema, timestampSchema } from './common.js'
 import { createPageSchema, timePageQuerySchema } from './pagination.js'
-import { taskKindSchema } from './tasks.js'
+import { taskKindSchema, taskSchema } from './tasks.js'
 
 const deadlineKindSchema = z.enum(['Task', 'Stage', 'Settlement']).meta({ id: 'DeadlineKind' })
 export type DeadlineKind = z.output<typeof deadlineKindSchema>
+
+const followUpSchema = taskSchema
+  .pick({ seenAt: true, lastReminder: true, extensionRequest: true, lastComment: true })
+  .extend({ assigneeRole: z.union([roleSchema, z.null()]) })
+  .meta({ id: 'FollowUp', description: 'Set on a task that the caller is waiting on.' })
+export type FollowUp = z.output<typeof followUpSchema>
 
 export const deadlineSchema = z
   .object({
@@ -21,6 +27,7 @@ export const deadlineSchema = z
     stageOrder: z.int().nullable(),
     taskKind: z.union([taskKindSchema, z.null()]),
     assignee: z.union([personSchema, z.null()]),
+    followUp: followUpSchema.optional(),
   })
   .meta({ id: 'Deadline' })
 export type Deadline = z.output<typeof deadlineSchema>
@@ -47,6 +54,23 @@ export const deadlineCountsSchema = z
   .object({ overdue: z.int(), dueSoon: z.int(), later: z.int() })
   .meta({ id: 'DeadlineCounts' })
 export type DeadlineCounts = z.output<typeof deadlineCountsSchema>
+
+const reminderOutcomeSchema = z
+  .enum(['Reminded', 'AlertsOff', 'RecentlyReminded', 'NotATask'])
+  .meta({
+    id: 'ReminderOutcome',
+    description:
+      'AlertsOff: the reminder reached only the inbox. RecentlyReminded and NotATask: none was sent.',
+  })
+export type ReminderOutcome = z.output<typeof reminderOutcomeSchema>
+
+export const reminderBatchSchema = createPageSchema(
+  z
+    .object({ id: idSchema, settlementId: idSchema, outcome: reminderOutcomeSchema })
+    .meta({ id: 'ReminderAttempt' }),
+  'ReminderBatch',
+)
+export type ReminderBatch = z.output<typeof reminderBatchSchema>
 
 const scheduledDeadlineSchema = z
   .object({

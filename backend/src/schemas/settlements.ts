@@ -64,7 +64,13 @@ export const settlementSummarySchema = z
     unreadCount: z.int(),
     searchText: z
       .string()
-      .describe('What `search` is matched against: lowercase letters and digits.'),
+      .describe(
+        "What `search` is matched against: the address and the Buyer's name, each as lowercase letters and digits.",
+      ),
+    houseNumber: z.string().nullable().describe('In lowercase, such as 12b.'),
+    buyerName: z.string().nullable().describe('Null while no Buyer is a member.'),
+    hasBlockedStage: z.boolean(),
+    settledAt: timestampSchema.nullable().describe('When the funds were released, if Settled.'),
   })
   .meta({ id: 'SettlementSummary' })
 export type SettlementSummary = z.output<typeof settlementSummarySchema>
@@ -104,7 +110,9 @@ export const settlementListQuerySchema = timePageQuerySchema.extend({
     ),
   search: createLineSchema(MAX_ADDRESS_LENGTH, 0)
     .default('')
-    .describe('Words of the address. Letter case, accents and punctuation are ignored.'),
+    .describe(
+      "Words of the address or the Buyer's name. Letter case, accents and punctuation are ignored. Settlements whose houseNumber is one of the words come first.",
+    ),
 })
 export type SettlementListQuery = z.output<typeof settlementListQuerySchema>
 

@@ -1,4 +1,8 @@
-import { insertIdempotencyKey, insertRevisionKeys } from '../models/idempotencyKeys.js'
+import {
+  hasIdempotencyKey,
+  insertIdempotencyKey,
+  insertRevisionKeys,
+} from '../models/idempotencyKeys.js'
 import type { SettlementScope } from './settlementScope.js'
 
 type RequestScope = Pick<SettlementScope, 'transaction' | 'userId' | 'now'>
@@ -25,6 +29,15 @@ export const claimRequestKeys = async (
   const hasNothingToUndo = undoneKey !== undefined && (await insertKey(undoneKey))
   return !isRepeat && !hasNothingToUndo
 }
+
+/** Whether `claimRequestKeys` has stored `key` for the record. */
+export const isRequestKeyClaimed = async (
+  { transaction, userId }: RequestScope,
+  recordId: string,
+  key?: string,
+): Promise<boolean> =>
+  key !== undefined &&
+  transaction.bypassRowSecurity(() => hasIdempotencyKey(transaction, { userId, recordId, key }))
 
 /**
  * Stores a create's `revision` and every earlier one, so that a delayed attempt is a repeat.

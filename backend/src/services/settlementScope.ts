@@ -1,6 +1,7 @@
 import type { UserContext } from '../context.js'
 import type { Transaction } from '../database/database.js'
 import { findLastRole, selectMembers } from '../models/memberships.js'
+import { syncPendingItems } from '../models/pendingItems.js'
 import {
   findSettlement,
   findSettlementId,
@@ -8,9 +9,11 @@ import {
   type RecordRef,
 } from '../models/settlements.js'
 import type { Access } from '../rules/access.js'
+import { VERIFIER_ROLES_BY_TYPE } from '../rules/documents.js'
 import type { RecordKind, Role } from '../schemas/common.js'
 import { requireRecord } from '../utils/ApiError.js'
 import { syncAlertsAndListEntries } from './alertLifecycle.js'
+import { syncBuyerName } from './buyerName.js'
 
 /** One member's transaction on one settlement. */
 export interface SettlementScope extends Access {
@@ -24,6 +27,8 @@ type ScopeCallback<Result> = (scope: SettlementScope) => Promise<Result>
 
 /** The records that decide what is due, and who is alerted. */
 const ALERT_SOURCE_KINDS: RecordKind[] = ['Task', 'Stage', 'Settlement', 'Member']
+/** The records that decide what awaits a review or an answer, and whose. */
+const PENDING_SOURCE_KINDS: RecordKind[] = ['Document', 'Query', 'Stage', 'Settlement', 'Member']
 
 const loadScope = async (
   { userId, getNow }: UserContext,
@@ -43,15 +48,22 @@ const loadScope = async (
   return { transaction, now: getNow(), changedKinds: new Set(), userId, role, settlement, members }
 }
 
-/** Runs `callback`, then syncs the alerts once if it changed a deadline or a member. */
+/** Runs `callback`, then updates once whatever derives from the records that it changed. */
 const runWrite = async <Result>(
   scope: SettlementScope,
   callback: ScopeCallback<Result>,
 ): Promise<Result> => {
   const result = await callback(scope)
-  if (ALERT_SOURCE_KINDS.some((kind) => scope.changedKinds.has(kind))) {
-    await syncAlertsAndListEntries(scope.transaction, scope.settlement.id, scope.now)
+  const { transaction, settlement, changedKinds, now } = scope
+  const hasChanged = (kinds: RecordKind[]): boolean => kinds.some((kind) => changedKinds.has(kind))
+
+  if (hasChanged(ALERT_SOURCE_KINDS)) {
+    await syncAlertsAndListEntries(transaction, settlement.id, now)
   }
+  if (hasChanged(PENDING_SOURCE_KINDS)) {
+    await syncPendingItems(transaction, settlement.id, VERIFIER_ROLES_BY_TYPE)
+  }
+  if (hasChanged(['Settlement', 'Member'])) await syncBuyerName(transaction, settlement.id)
   return result
 }
 

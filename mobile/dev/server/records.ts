@@ -9,6 +9,7 @@ import type {
   FormerUpload,
   Invite,
   Notification,
+  PendingItem,
   PropertyQuery,
   QueryMessage,
   ReschedulePreview,
@@ -44,6 +45,8 @@ export interface Records {
   /** Stage and settlement-date deadlines. Those of tasks are derived from `tasks`. */
   deadlines: Deadline[]
   scheduledAlerts: ScheduledAlert[]
+  /** Oldest first. */
+  pendingItems: PendingItem[]
   /** The holidays of every region and year. */
   holidays: Holiday[]
   activity: ActivityEvent[]
@@ -72,6 +75,7 @@ export const buildRecords = (overrides: Partial<Records>): Records => {
     tasks: [],
     deadlines: [],
     scheduledAlerts: [],
+    pendingItems: [],
     holidays: [],
     activity: [],
     notifications: [],

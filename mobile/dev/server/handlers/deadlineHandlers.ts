@@ -1,8 +1,9 @@
-import type { Deadline, Involvement, Task } from '@/types/api'
+import type { Deadline, FollowUp, Involvement, ReminderAttempt, Task } from '@/types/api'
 
 import { getTimeInHours } from '../builders'
 import type { HandlerContext, Handlers } from '../types'
-import { listOwnSettlements, paginateRows, sortByDueTime, toSinglePage } from './lookups'
+import { getRow, listOwnSettlements, paginateRows, sortByDueTime, toSinglePage } from './lookups'
+import { remindAssignee } from './taskUpdateHandlers'
 
 const toDeadline = (
   { id, settlementId, title, dueAt, lastWorkingDayAlertAt, kind, assignee }: Task,
@@ -21,6 +22,14 @@ const toDeadline = (
   assignee,
 })
 
+const toFollowUp = ({ seenAt, lastReminder, extensionRequest, lastComment }: Task): FollowUp => ({
+  assigneeRole: null,
+  seenAt,
+  lastReminder,
+  extensionRequest,
+  lastComment,
+})
+
 /** Responsible: the user's tasks and `records.deadlines`. Waiting: the tasks that they gave others. */
 export const listDeadlines = (
   context: HandlerContext,
@@ -35,7 +44,10 @@ export const listDeadlines = (
       : assigneeId !== userId && creator.id === userId
   const taskDeadlines = records.tasks
     .filter((task) => !task.done && isListed(task))
-    .map((task) => toDeadline(task, addresses.get(task.settlementId) ?? ''))
+    .map((task) => ({
+      ...toDeadline(task, addresses.get(task.settlementId) ?? ''),
+      followUp: involvement === 'Waiting' ? toFollowUp(task) : undefined,
+    }))
   const deadlines = [...taskDeadlines, ...(involvement === 'Responsible' ? records.deadlines : [])]
 
   return sortByDueTime(deadlines.filter(({ settlementId }) => addresses.has(settlementId)))
@@ -54,6 +66,24 @@ export const deadlineHandlers = {
       dueSoon: countDueWithin(48) - countDueWithin(0),
       later: deadlines.length - countDueWithin(48),
     }
+  },
+  listPendingItems: ({ query }, { records }) => {
+    const items = records.pendingItems.filter(({ kind }) => kind === query.kind)
+    return { ...paginateRows(items, query), totalCount: items.length }
+  },
+  remindOverdueTasks: ({ query }, context) => {
+    const { items, nextCursor } = paginateRows(
+      listDeadlines(context, 'Waiting').filter(({ dueAt }) => dueAt <= getTimeInHours(0)),
+      query,
+    )
+    const attempts = items.map(({ id, settlementId }): ReminderAttempt => {
+      const task = getRow(context.records.tasks, id)
+      if (task.lastReminder) return { id, settlementId, outcome: 'RecentlyReminded' }
+
+      const { hasAlertsOn } = remindAssignee(context, task)
+      return { id, settlementId, outcome: hasAlertsOn ? 'Reminded' : 'AlertsOff' }
+    })
+    return { items: attempts, nextCursor }
   },
   listScheduledAlerts: (_request, { records }) => toSinglePage(records.scheduledAlerts),
 } satisfies Partial<Handlers>

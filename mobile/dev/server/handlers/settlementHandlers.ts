@@ -20,13 +20,18 @@ export const toSummary = (context: HandlerContext, settlement: Settlement): Sett
   const { stages, members, permissions, cancellationReason, ...fields } = settlement
   const isInSettlement = (row: { settlementId: string }): boolean => row.settlementId === fields.id
   const currentStage = stages.find(({ status }) => status !== 'Complete')
+  const buyerName = members.find(({ role }) => role === 'Buyer')?.displayName ?? null
 
   return {
     ...fields,
     currentStage: currentStage
       ? { order: currentStage.order, label: currentStage.label, status: currentStage.status }
       : null,
-    searchText: toSearchText(fields.address),
+    searchText: `${toSearchText(fields.address)} ${toSearchText(buyerName ?? '')}`,
+    houseNumber: /^\d+/.exec(fields.address)?.[0] ?? null,
+    buyerName,
+    hasBlockedStage: stages.some(({ status }) => status === 'Blocked'),
+    settledAt: stages.at(-1)?.completedAt ?? null,
     nextDeadline: listDeadlines(context).find(isInSettlement) ?? null,
     unreadCount: context.records.notifications.filter((row) => isInSettlement(row) && !row.readAt)
       .length,
@@ -49,8 +54,8 @@ export const settlementHandlers = {
   listSettlements: ({ query }, context) => {
     const cards = listOwnSettlements(context)
       .filter(({ status }) => (status !== 'Active') === (query.status === 'Closed'))
-      .filter(({ address }) => toSearchText(address).includes(toSearchText(query.search ?? '')))
       .map((settlement) => toSummary(context, settlement))
+      .filter(({ searchText }) => searchText.includes(toSearchText(query.search ?? '')))
     return paginateRows(cards, query)
   },
   createSettlement: (

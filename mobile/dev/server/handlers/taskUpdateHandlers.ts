@@ -1,8 +1,17 @@
-import type { TaskComment } from '@/types/api'
+import type { RemindResult, Task, TaskComment } from '@/types/api'
 
 import { createId, getTimeInHours, toPerson } from '../builders'
-import type { Handlers } from '../types'
+import type { HandlerContext, Handlers } from '../types'
 import { getRow, getSettlementRow, paginateRows } from './lookups'
+
+export const remindAssignee = ({ records, getUser }: HandlerContext, task: Task): RemindResult => {
+  task.lastReminder = {
+    sender: toPerson(getUser()),
+    sentAt: getTimeInHours(0),
+    nextAllowedAt: getTimeInHours(12),
+  }
+  return { task, hasAlertsOn: getRow(records.users, task.assigneeId).notifPrefs.Deadline }
+}
 
 /** Permissions and the reminder limit are not checked: a test scripts a refusal. */
 export const taskUpdateHandlers = {
@@ -34,15 +43,8 @@ export const taskUpdateHandlers = {
     task.seenAt ??= getTimeInHours(0)
     return task
   },
-  remindTask: ({ params }, context) => {
-    const task = getSettlementRow(context, context.records.tasks, params.id)
-    task.lastReminder = {
-      sender: toPerson(context.getUser()),
-      sentAt: getTimeInHours(0),
-      nextAllowedAt: getTimeInHours(12),
-    }
-    return { task, hasAlertsOn: getRow(context.records.users, task.assigneeId).notifPrefs.Deadline }
-  },
+  remindTask: ({ params }, context) =>
+    remindAssignee(context, getSettlementRow(context, context.records.tasks, params.id)),
   requestExtension: ({ params, body }, context) =>
     Object.assign(getSettlementRow(context, context.records.tasks, params.id), {
       extensionRequest: body,

@@ -52,7 +52,8 @@ export interface DeleteTaskEdit extends DeadlineEdit {
   body: DeleteTaskBody
 }
 
-export type StageSummary = Pick<SettlementSummary, 'progress' | 'status' | 'currentStage'>
+export type StageSummary = Pick<SettlementSummary, 'progress' | 'status' | 'currentStage'> &
+  Partial<Pick<SettlementSummary, 'hasBlockedStage'>>
 
 export interface UpdateStageEdit extends DeadlineEdit {
   kind: 'updateStage'

@@ -17,6 +17,7 @@ export const summarizeStages = (
   return {
     progress: Math.floor((completeCount * 100) / stages.length),
     status: previousStatus === 'Cancelled' ? previousStatus : derivedStatus,
+    hasBlockedStage: stages.some(({ status }) => status === 'Blocked'),
     currentStage: current
       ? { order: current.order, label: current.label, status: current.status }
       : null,

@@ -41,6 +41,10 @@ export const migrateDeadline = (deadline: version1.Deadline): api.Deadline => ({
 export const migrateCard = (card: version1.SettlementSummary): api.SettlementSummary => ({
   ...card,
   searchText: toSearchText(card.address),
+  houseNumber: null,
+  buyerName: null,
+  hasBlockedStage: card.currentStage?.status === 'Blocked',
+  settledAt: null,
   holidayRegion: null,
   nextDeadline: card.nextDeadline && migrateDeadline(card.nextDeadline),
 })
