@@ -57,7 +57,15 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    'expo-background-task',
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: false },
+        // An app built with Xcode 27 crashes at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-camera',
       {

@@ -2,22 +2,17 @@ import NetInfo from '@react-native-community/netinfo'
 
 import type { ConnectivityGateway } from '@/gateways/types'
 
-export const createConnectivityGateway = (apiUrl: string): ConnectivityGateway => {
-  // NetInfo's defaults poll a Google host and expect status 204.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.ok,
-    // Android otherwise ignores `reachabilityUrl` and reports the system's own internet check.
-    useNativeReachability: false,
-  })
+export const createConnectivityGateway = (): ConnectivityGateway => {
+  // By default NetInfo polls a Google host. ConnectionManager decides whether the server responds.
+  NetInfo.configure({ reachabilityShouldRun: () => false })
 
   return {
     subscribe: (listener) => {
       let wasOnline: boolean | undefined
 
-      return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+      return NetInfo.addEventListener(({ isConnected }) => {
         // `null` means not yet known, and must not flash the offline banner at launch.
-        const isOnline = isConnected !== false && isInternetReachable !== false
+        const isOnline = isConnected !== false
         if (isOnline === wasOnline) return
         wasOnline = isOnline
         listener(isOnline)

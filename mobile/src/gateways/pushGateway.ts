@@ -2,12 +2,17 @@ import { randomUUID } from 'expo-crypto'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 
-import { secureStorageGateway } from '@/gateways/secureStorageGateway'
-import type { AlertTarget, DeviceAlert, PermissionStatus, PushGateway } from '@/gateways/types'
+import { SECURE_KEYS } from '@/config/secureKeys'
+import type {
+  AlertTarget,
+  DeviceAlert,
+  KeyValueStorage,
+  PermissionStatus,
+  PushGateway,
+} from '@/gateways/types'
 import { translate } from '@/lang/i18n'
 
 const CHANNEL_ID = 'alerts'
-const INSTALLATION_TOKEN_KEY = 'keyday.installationToken'
 
 /** iOS truncates a trigger date to seconds and rejects one in the past. Android drops it. */
 const MIN_TRIGGER_DELAY_MS = 2000
@@ -25,12 +30,12 @@ const createAndroidChannel = async (): Promise<void> => {
   })
 }
 
-const getInstallationToken = async (): Promise<string> => {
-  const storedToken = await secureStorageGateway.getItem(INSTALLATION_TOKEN_KEY)
+const getInstallationToken = async (secureStorage: KeyValueStorage): Promise<string> => {
+  const storedToken = await secureStorage.getItem(SECURE_KEYS.installationToken)
   if (storedToken) return storedToken
 
   const token = randomUUID()
-  await secureStorageGateway.setItem(INSTALLATION_TOKEN_KEY, token)
+  await secureStorage.setItem(SECURE_KEYS.installationToken, token)
   return token
 }
 
@@ -71,7 +76,7 @@ const parseAlert = ({ request }: Notifications.Notification): DeviceAlert => {
 }
 
 /** Local notifications only: no push service is contacted, and the token identifies no device. */
-export const createPushGateway = (): PushGateway => {
+export const createPushGateway = (secureStorage: KeyValueStorage): PushGateway => {
   // Applies in the foreground, where the toast is the banner. Android omits its heads-up banner
   // only when `shouldPlaySound` is false.
   Notifications.setNotificationHandler({
@@ -88,7 +93,7 @@ export const createPushGateway = (): PushGateway => {
       // Android 13 shows its permission prompt only once a channel exists.
       await createAndroidChannel()
       const permission = parsePermission(await Notifications.requestPermissionsAsync())
-      return permission === 'granted' ? getInstallationToken() : null
+      return permission === 'granted' ? getInstallationToken(secureStorage) : null
     },
 
     getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),

@@ -1,3 +1,4 @@
+import { AxiosError, getAdapter, isAxiosError, type AxiosAdapter } from 'axios'
 import { io, type Socket } from 'socket.io-client'
 
 import type { LiveConnection, LiveConnectionOptions, ServerGateway } from '@/gateways/types'
@@ -54,9 +55,24 @@ const connectLive = (apiUrl: string, options: LiveConnectionOptions): LiveConnec
   return { reconnect, close }
 }
 
+/**
+ * Uses XMLHttpRequest, the only client for which React Native reports upload progress. Android
+ * reports its timeout as a network error, so the elapsed time tells the two apart.
+ */
+const sendRequest: AxiosAdapter = async (config) => {
+  const timeoutAt = Date.now() + (config.timeout || Infinity)
+  try {
+    return await getAdapter('xhr')(config)
+  } catch (error) {
+    if (isAxiosError(error) && error.code === AxiosError.ERR_NETWORK && Date.now() >= timeoutAt) {
+      error.code = AxiosError.ETIMEDOUT
+    }
+    throw error
+  }
+}
+
 export const createServerGateway = (apiUrl: string): ServerGateway => ({
   apiUrl,
-  // React Native reports upload progress through XMLHttpRequest only.
-  httpAdapter: 'xhr',
+  httpAdapter: sendRequest,
   connectLive: (options) => connectLive(apiUrl, options),
 })

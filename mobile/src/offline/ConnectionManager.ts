@@ -7,12 +7,15 @@ import { checkHealth } from '@/services/healthService'
 import { hasErrorKind } from '@/services/http/ApiError'
 import type { SessionSource } from '@/services/http/createHttpClient'
 import type { LiveMessage } from '@/types/api'
+import { isInBackground } from '@/utils/appState'
 import { logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
 
 const PROBE_INTERVAL_MS = 3000
 const REAUTHORIZE_DELAY_MS = 5000
 const FIRST_CONNECT_TIMEOUT_MS = 2000
+/** Applies while the app counts as online without a socket. Other probes have the usual timeout. */
+const SHORT_PROBE_TIMEOUT_MS = 4000
 
 interface ConnectionOptions {
   gateways: Pick<Gateways, 'connectivity' | 'server'>
@@ -30,9 +33,10 @@ interface ConnectionOptions {
  * TanStack's `onlineManager`: online means that the device has a network and the server responds.
  */
 export class ConnectionManager {
-  readonly isForeground = new Store(true)
+  readonly isForeground = new Store(!isInBackground())
 
   private isDeviceOnline = true
+  private isSocketConnected = false
   private isProbing = false
   private isStopped = false
   private reauthorizeDelayMs = 0
@@ -51,12 +55,19 @@ export class ConnectionManager {
     onlineManager.setOnline(true)
 
     this.subscriptions = [this.watchRequests(), this.watchForeground(), this.watchConnectivity()]
-    this.deferReads()
+    this.isForeground.setState(!isInBackground())
+    if (this.isForeground.getState()) this.deferReads()
     this.liveConnection = gateways.server.connectLive({
       getAccessToken: async () => sessionSource.getSession()?.accessToken ?? '',
       onConnect: () => this.handleConnect(),
-      onDisconnect: () => void this.probeServer(),
-      onUnauthorized: () => this.scheduleReauthorization(),
+      onDisconnect: () => {
+        this.isSocketConnected = false
+        void this.probeServer()
+      },
+      onUnauthorized: () => {
+        this.isSocketConnected = false
+        this.scheduleReauthorization()
+      },
       onMessage,
     })
   }
@@ -75,20 +86,26 @@ export class ConnectionManager {
     this.releaseReads?.()
     if (this.isProbing || !this.isDeviceOnline) return
     this.isProbing = true
+    const wasSocketConnected = this.isSocketConnected
+    const isUnconfirmed = onlineManager.isOnline() && !wasSocketConnected
     try {
-      await checkHealth(this.options.http)
+      await checkHealth(this.options.http, isUnconfirmed ? SHORT_PROBE_TIMEOUT_MS : undefined)
       if (!onlineManager.isOnline()) this.resume()
     } catch {
-      this.goOffline()
+      const hasConnectedSince = this.isSocketConnected && !wasSocketConnected
+      if (!hasConnectedSince) this.goOffline()
     } finally {
       this.isProbing = false
     }
   }
 
-  /** A read sent before the socket connects could miss a change, and would have to be repeated. */
+  /**
+   * A read sent before the socket connects could miss a change, and would have to be repeated.
+   * If the socket is late, the reads are sent without it and the server is probed.
+   */
   private deferReads(): void {
     const { request } = this.options.http.interceptors
-    const timer = setTimeout(() => this.releaseReads?.(), FIRST_CONNECT_TIMEOUT_MS)
+    const timer = setTimeout(() => void this.probeServer(), FIRST_CONNECT_TIMEOUT_MS)
     const released = new Promise<void>((resolve) => {
       this.releaseReads = () => {
         this.releaseReads = undefined
@@ -104,6 +121,7 @@ export class ConnectionManager {
   }
 
   private handleConnect(): void {
+    this.isSocketConnected = true
     this.reauthorizeDelayMs = 0
     if (!this.releaseReads) return this.resume()
 
@@ -125,7 +143,8 @@ export class ConnectionManager {
   private watchForeground(): Unsubscribe {
     const subscription = AppState.addEventListener('change', (state) => {
       this.isForeground.setState(state === 'active')
-      if (state !== 'active') return
+      // The timer that would release the deferred reads does not run in the background.
+      if (state !== 'active') return this.releaseReads?.()
       if (onlineManager.isOnline()) this.resume()
       else void this.probeServer()
     })
@@ -157,7 +176,10 @@ export class ConnectionManager {
     this.probeTimer = setTimeout(() => void this.probeServer(), PROBE_INTERVAL_MS)
   }
 
-  /** Only the first attempt since the last connection is immediate, so a refusal cannot spin. */
+  /**
+   * Refreshes the token and reconnects. The first attempt since the last connection is immediate.
+   * Later ones wait `REAUTHORIZE_DELAY_MS`, which limits the requests while the server refuses them.
+   */
   private scheduleReauthorization(): void {
     if (this.reauthorizeTimer !== undefined) return
     this.reauthorizeTimer = setTimeout(async () => {

@@ -1,11 +1,10 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
 
+import { SECURE_KEYS } from '@/config/secureKeys'
 import type { KeyValueStorage } from '@/gateways/types'
 import { migrateUser } from '@/offline/version1/migrateRecords'
 import type { Session, User } from '@/types/api'
 import { Store } from '@/utils/Store'
-
-const SESSION_KEY = 'keyday.session'
 
 /** The tokens and their user, mirrored in secure storage so that a cold start needs no network. */
 export class SessionStore extends Store<Session | null> {
@@ -17,7 +16,7 @@ export class SessionStore extends Store<Session | null> {
   async restore(): Promise<void> {
     try {
       const session: Session | null = JSON.parse(
-        (await this.secureStorage.getItem(SESSION_KEY)) ?? 'null',
+        (await this.secureStorage.getItem(SECURE_KEYS.session)) ?? 'null',
       )
       this.setState(session && { ...session, user: migrateUser(session.user) })
     } catch {
@@ -27,7 +26,7 @@ export class SessionStore extends Store<Session | null> {
 
   async save(session: Session): Promise<void> {
     this.setState(replaceEqualDeep(this.getState(), session))
-    await this.secureStorage.setItem(SESSION_KEY, JSON.stringify(session))
+    await this.secureStorage.setItem(SECURE_KEYS.session, JSON.stringify(session))
   }
 
   /** Does nothing unless `user` is the signed-in user. */
@@ -38,6 +37,6 @@ export class SessionStore extends Store<Session | null> {
 
   async clear(): Promise<void> {
     this.setState(null)
-    await this.secureStorage.removeItem(SESSION_KEY)
+    await this.secureStorage.removeItem(SECURE_KEYS.session)
   }
 }

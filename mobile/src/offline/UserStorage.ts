@@ -1,30 +1,30 @@
+import { SECURE_KEYS } from '@/config/secureKeys'
 import type { Gateways } from '@/gateways/types'
 import { logRejection } from '@/utils/logger'
 
 type StorageGateways = Pick<Gateways, 'storage' | 'secureStorage' | 'crypto'>
 
 const ENTRY_PREFIX = 'keyday:user:'
-const ENCRYPTION_KEY_NAME = 'keyday.encryptionKey'
 
 const listKeys = async ({ storage }: StorageGateways, prefix: string): Promise<string[]> =>
   (await storage.getAllKeys()).filter((key) => key.startsWith(prefix))
 
 /** Deleting the encryption key first makes the entries unreadable even if their removal fails. */
 const eraseUserData = async (gateways: StorageGateways): Promise<void> => {
-  await gateways.secureStorage.removeItem(ENCRYPTION_KEY_NAME)
+  await gateways.secureStorage.removeItem(SECURE_KEYS.encryptionKey)
   const keys = await listKeys(gateways, ENTRY_PREFIX)
   if (keys.length > 0) await gateways.storage.multiRemove(keys)
 }
 
 /** A key that is missing or belongs to another user is replaced, and every entry is erased. */
 const loadEncryptionKey = async (gateways: StorageGateways, userId: string): Promise<string> => {
-  const savedValue = await gateways.secureStorage.getItem(ENCRYPTION_KEY_NAME)
+  const savedValue = await gateways.secureStorage.getItem(SECURE_KEYS.encryptionKey)
   const [ownerId, savedKey] = savedValue?.split(':') ?? []
   if (ownerId === userId && savedKey) return savedKey
 
   await eraseUserData(gateways)
   const key = await gateways.crypto.generateKey()
-  await gateways.secureStorage.setItem(ENCRYPTION_KEY_NAME, `${userId}:${key}`)
+  await gateways.secureStorage.setItem(SECURE_KEYS.encryptionKey, `${userId}:${key}`)
   return key
 }
 

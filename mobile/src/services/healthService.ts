@@ -3,5 +3,5 @@ import type { AxiosInstance } from 'axios'
 import { readBody } from '@/services/http/requests'
 import type { Health } from '@/types/api'
 
-export const checkHealth = (http: AxiosInstance): Promise<Health> =>
-  readBody(http.get('/health', { skipsSession: true }))
+export const checkHealth = (http: AxiosInstance, timeoutMs?: number): Promise<Health> =>
+  readBody(http.get('/health', { skipsSession: true, timeout: timeoutMs }))

@@ -4,6 +4,7 @@ import axiosRetry from 'axios-retry'
 import type { ServerGateway } from '@/gateways/types'
 import { ApiError, toApiError } from '@/services/http/ApiError'
 import type { Session } from '@/types/api'
+import { isInBackground } from '@/utils/appState'
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -69,10 +70,11 @@ export const createHttpClient = (server: ServerGateway, source: SessionSource): 
   })
 
   // A change of network drops idle connections. Both attempts share one timeout.
+  // axios-retry waits on a timer, so a request in the background is not retried.
   axiosRetry(http, {
     retries: 1,
     retryCondition: ({ code, config }) =>
-      code === AxiosError.ERR_NETWORK && config?.method === 'get',
+      code === AxiosError.ERR_NETWORK && config?.method === 'get' && !isInBackground(),
   })
   addSessionInterceptors(http, source)
   http.interceptors.response.use(undefined, (error: unknown) => {
