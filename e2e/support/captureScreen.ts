@@ -2,7 +2,7 @@ import path from 'node:path'
 
 import type { Page } from '@playwright/test'
 
-import { VIEWPORTS } from './deviceProfile'
+import { INITIAL_VARIANT, selectedVariants, type ScreenshotVariant } from './screenshotVariants'
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../output/screenshots')
 
@@ -24,15 +24,20 @@ const saveStableScreenshot = async (page: Page, fileName: string): Promise<void>
   }
 }
 
-/** Saves `<name>-<light|dark>-<390|320>.png`, then restores the light theme and regular size. */
+const applyVariant = async (
+  page: Page,
+  { colorScheme, viewport, fontScale }: ScreenshotVariant,
+): Promise<void> => {
+  await page.setViewportSize(viewport)
+  await page.emulateMedia({ colorScheme })
+  await page.evaluate((scale) => globalThis.keydaySetFontScale?.(scale), fontScale)
+}
+
+/** Saves `<name>-<variant>.png` for each selected variant, then restores the initial one. */
 export const captureScreen = async (page: Page, name: string): Promise<void> => {
-  for (const viewport of Object.values(VIEWPORTS)) {
-    await page.setViewportSize(viewport)
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme })
-      await saveStableScreenshot(page, `${name}-${colorScheme}-${viewport.width}.png`)
-    }
+  for (const variant of selectedVariants) {
+    await applyVariant(page, variant)
+    await saveStableScreenshot(page, `${name}-${variant.name}.png`)
   }
-  await page.emulateMedia({ colorScheme: 'light' })
-  await page.setViewportSize(VIEWPORTS.regular)
+  await applyVariant(page, INITIAL_VARIANT)
 }

@@ -5,6 +5,7 @@ import type { LoginBody } from '@/types/api'
 import type { PreviewOptions } from '../../mobile/dev/globals'
 import { signIn } from './actions'
 import { TIME_ZONE } from './deviceProfile'
+import { hasFontScaling } from './screenshotVariants'
 import { getApiUrl, getAppUrl } from './serverUrls'
 
 type DeviceOptions = PreviewOptions['permissions'] & { timeZone?: string }
@@ -26,7 +27,7 @@ export const test = baseTest.extend<Fixtures>({
         (options) => {
           globalThis.keydayPreview = options
         },
-        { apiUrl: getApiUrl(), permissions },
+        { apiUrl: getApiUrl(), permissions, hasFontScaling },
       )
 
       const page = await context.newPage()

@@ -6,6 +6,8 @@ export interface PreviewOptions {
   apiUrl: string
   /** By default `push` is undetermined, and `camera` and `files` are granted. */
   permissions: { push?: PermissionStatus; camera?: 'denied'; files?: 'denied' }
+  /** Defines `keydaySetFontScale`, which adds work to the render of every text. */
+  hasFontScaling?: boolean
 }
 
 declare global {
@@ -13,4 +15,5 @@ declare global {
   var keydayPush: FakePushGateway
   /** Set by acceptance checks before the preview loads, so that one export serves every test. */
   var keydayPreview: PreviewOptions | undefined
+  var keydaySetFontScale: ((fontScale: number) => void) | undefined
 }

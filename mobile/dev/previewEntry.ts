@@ -7,6 +7,7 @@ import { registerApp } from '@/registerApp'
 import { devOperator } from './devOperator'
 import { FakePushGateway } from './FakePushGateway'
 import { getDevApiUrl } from './getDevApiUrl'
+import { installFontScaling } from './preview/installFontScaling'
 import { previewCameraGateway } from './preview/previewCameraGateway'
 import { previewConnectivityGateway } from './preview/previewConnectivityGateway'
 import { PreviewDatePicker } from './preview/PreviewDatePicker'
@@ -15,8 +16,15 @@ import { previewFilesGateway } from './preview/previewFilesGateway'
 import { PreviewPdfView } from './preview/PreviewPdfView'
 import { previewSecureStorageGateway } from './preview/previewSecureStorageGateway'
 
-// A browser draws its own focus ring inside a field's outline, which a phone does not.
-document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>')
+// Unlike a phone, the browser draws a focus ring inside a field, and a teal thumb on a switch.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  `<style>
+    input, textarea { outline: none }
+    div:has(+ input[role='switch']) { background-color: white !important }
+  </style>`,
+)
+if (globalThis.keydayPreview?.hasFontScaling) installFontScaling()
 
 globalThis.keydayPush = new FakePushGateway()
 globalThis.keydayPush.permission = globalThis.keydayPreview?.permissions.push ?? 'undetermined'
