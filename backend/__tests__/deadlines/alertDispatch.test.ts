@@ -2,6 +2,7 @@ import { jest } from '@jest/globals'
 
 import { createDependencies } from '../../src/dependencies.js'
 import { dispatchDueAlerts } from '../../src/jobs/dispatchDueAlerts.js'
+import { insertDueAlerts } from '../../src/models/deadlineAlerts.js'
 import { lockSettlement } from '../../src/models/settlements.js'
 import { createAccount } from '../support/accounts.js'
 import {
@@ -75,13 +76,29 @@ it('sends the alerts of a locked settlement on the next run', async () => {
   expect(await listAlertThresholds(buyer, task)).toEqual(['Overdue'])
 })
 
-it('opens no transaction while no alert is due', async () => {
-  const runSystemTransaction = jest.fn<typeof database.runSystemTransaction>()
-  const idleDependencies = { ...dependencies, database: { ...database, runSystemTransaction } }
+it('sends an alert without a transaction, whose locks a frozen process would keep', async () => {
+  const buyer = await createAccount()
+  const task = await createTask(buyer, await createSettlement(buyer))
+  const runSystemTransaction = jest.spyOn(database, 'runSystemTransaction')
 
-  await dispatchDueAlerts(idleDependencies, getTimeInHours(-1))
+  await dispatchAlertsAtHour(72)
 
   expect(runSystemTransaction).not.toHaveBeenCalled()
+  expect(await listAlertThresholds(buyer, task)).toEqual(['Overdue'])
+  runSystemTransaction.mockRestore()
+})
+
+it('skips a settlement that is locked after its batch was selected', async () => {
+  const buyer = await createAccount()
+  const { id } = await createSettlement(buyer)
+  await createTask(buyer, { id })
+
+  const sentCount = await database.runSystemTransaction(async (transaction) => {
+    await lockSettlement(transaction, { kind: 'Settlement', id })
+    return insertDueAlerts(database.system, [id], getTimeInHours(72))
+  })
+
+  expect(sentCount).toBe(0)
 })
 
 describe('a settlement whose time zone PostgreSQL does not know', () => {

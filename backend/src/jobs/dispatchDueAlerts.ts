@@ -1,12 +1,7 @@
 import { addSeconds } from 'date-fns'
 
 import type { Dependencies } from '../context.js'
-import {
-  hasDueAlerts,
-  insertDueAlerts,
-  lockSettlementsWithDueAlerts,
-  postponeAlerts,
-} from '../models/deadlineAlerts.js'
+import { insertDueAlerts, postponeAlerts, selectDueSettlementIds } from '../models/deadlineAlerts.js'
 import { ApiError } from '../utils/ApiError.js'
 import { describeError } from '../utils/logger.js'
 
@@ -22,21 +17,22 @@ interface BatchResult {
   error?: unknown
 }
 
-/** Throws if the database is unavailable, because the next run retries that. */
+/**
+ * It opens no transaction, so a process that freezes here holds no lock. Throws if the database is
+ * unavailable, because the next run retries that.
+ */
 const dispatchBatch = async (
   { database }: Dependencies,
   now: Date,
   alertCount: number,
 ): Promise<BatchResult> => {
-  let settlementIds: string[] = []
+  const settlementIds = await selectDueSettlementIds(database.system, now, alertCount)
+  if (settlementIds.length === 0) return { settlementIds, sentCount: 0 }
+
   try {
-    const sentCount = await database.runSystemTransaction(async (transaction) => {
-      settlementIds = await lockSettlementsWithDueAlerts(transaction, now, alertCount)
-      return settlementIds.length > 0 ? insertDueAlerts(transaction, settlementIds, now) : 0
-    })
-    return { settlementIds, sentCount }
+    return { settlementIds, sentCount: await insertDueAlerts(database.system, settlementIds, now) }
   } catch (error) {
-    if (error instanceof ApiError || settlementIds.length === 0) throw error
+    if (error instanceof ApiError) throw error
     return { settlementIds, sentCount: 0, error }
   }
 }
@@ -66,8 +62,6 @@ const dispatchBatches = async (dependencies: Dependencies, now: Date): Promise<n
 
 /** Sends every alert due at `now`, exactly once however many processes run it. Returns their count. */
 export const dispatchDueAlerts = async (dependencies: Dependencies, now: Date): Promise<number> => {
-  if (!(await hasDueAlerts(dependencies.database.system, now))) return 0
-
   // A connection uses one database core, so two of them share a large burst.
   const [firstCount, secondCount] = await Promise.all([
     dispatchBatches(dependencies, now),

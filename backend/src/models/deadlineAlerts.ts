@@ -29,20 +29,13 @@ const THRESHOLDS = 'unnest(enum_range(NULL::alert_threshold)) AS threshold'
 /** For a row of `deadline_alerts` and one of `THRESHOLDS`. Null if the deadline has no such alert. */
 const ALERT_TIME = 'get_alert_time(due_at, last_working_day_alert_at, threshold)'
 
-/** The alerts that are due at `$1`, except those of a settlement that waits for a retry. */
-const DUE_ALERTS = `deadline_alerts JOIN settlements ON settlements.id = settlement_id
-  WHERE next_alert_at <= $1 AND alerts_retry_at <= $1 ORDER BY next_alert_at, settlement_id`
-
 /** The threshold of the last alert event of a row of `alerts` since its deadline last moved. */
 const LAST_RECORDED_THRESHOLD = `(
   SELECT threshold FROM activity_events
   WHERE (ref_id, kind) = (alerts.deadline_id, alerts.deadline_kind)
-    AND (threshold IS NOT NULL OR details ? 'dueChange')
+    AND (threshold IS NOT NULL OR details ? 'dueChange' AND type <> 'ExtensionRequested')
   ORDER BY id DESC LIMIT 1
 )`
-
-export const hasDueAlerts = async (client: Queryable, now: Date): Promise<boolean> =>
-  (await client.execute(`SELECT FROM ${DUE_ALERTS} LIMIT 1`, [now])) > 0
 
 export const postponeAlerts = async (
   client: Queryable,
@@ -56,19 +49,21 @@ export const postponeAlerts = async (
 }
 
 /**
- * Takes the write lock of the settlements that hold the first `alertCount` due alerts. It skips
- * those locked by a request or by another process.
+ * The settlements that hold the first `alertCount` due alerts. It skips those that wait for a retry,
+ * and those that a request or another batch has locked.
  */
-export const lockSettlementsWithDueAlerts = async (
+export const selectDueSettlementIds = async (
   client: Queryable,
   now: Date,
   alertCount: number,
 ): Promise<string[]> => {
   const rows = await client.queryRows<{ id: string }>(
     `SELECT DISTINCT id FROM (
-       SELECT settlements.id FROM ${DUE_ALERTS} LIMIT $2
+       SELECT settlements.id FROM deadline_alerts JOIN settlements ON settlements.id = settlement_id
+       WHERE next_alert_at <= $1 AND alerts_retry_at <= $1
+       ORDER BY next_alert_at, settlement_id LIMIT $2
        FOR NO KEY UPDATE OF settlements SKIP LOCKED
-     ) AS locked`,
+     ) AS due`,
     [now, alertCount],
   )
   return rows.map(({ id }) => id)
@@ -80,6 +75,8 @@ export const lockSettlementsWithDueAlerts = async (
  *
  * An inbox is in event order, so a recipient who is added after an alert gets a new event for it.
  * That event has `isRedelivery`, and the feed leaves it out.
+ *
+ * The statement takes the settlements' write locks itself, and skips a settlement that is locked.
  */
 export const insertDueAlerts = (
   client: Queryable,
@@ -93,7 +90,9 @@ export const insertDueAlerts = (
          SELECT max(threshold), sent_times || jsonb_build_object(max(threshold), $2::timestamptz)
          FROM ${THRESHOLDS} WHERE ${ALERT_TIME} <= $2
        )
-       WHERE settlement_id = ANY ($1) AND next_alert_at <= $2
+       WHERE next_alert_at <= $2 AND settlement_id = ANY (ARRAY(
+         SELECT id FROM settlements WHERE id = ANY ($1) FOR NO KEY UPDATE SKIP LOCKED
+       ))
        RETURNING deadline_id, deadline_kind, recipient_id, last_sent_threshold AS threshold
      ), events AS (
        INSERT INTO activity_events
