@@ -5,8 +5,10 @@ ALTER TABLE mail_outbox
   ADD COLUMN recipient text,
   -- A digest that something urgent moved ahead of the hourly limit.
   ADD COLUMN is_expedited boolean NOT NULL DEFAULT false,
-  -- The first of the latest failures that did not concern the recipient's mailbox.
-  ADD COLUMN failing_since timestamptz(3);
+  -- Since this time, every attempt has failed for a cause other than the recipient's mailbox.
+  ADD COLUMN failing_since timestamptz(3),
+  -- Since this time, every attempt has been refused permanently for an unknown cause.
+  ADD COLUMN refused_since timestamptz(3);
 
 -- The newest overdue summary of each user. A digest delivers it, as it does a notification.
 CREATE TABLE overdue_summaries (

@@ -162,6 +162,66 @@ describe('a refusal that concerns the sender or the server', () => {
   })
 })
 
+describe('a permanent refusal of unknown cause', () => {
+  const refuseMail = async (reply = '550 5.4.1 Access denied') => {
+    const email = await enqueueResetMail(reply)
+    await sendAccountMailAtHour(1)
+    return email
+  }
+
+  const deliverOtherMailAtHour = async (hourCount: number) => {
+    await enqueueResetMail()
+    await sendAccountMailAtHour(hourCount)
+  }
+
+  const countUnsentMail = () =>
+    database.system.execute('SELECT FROM mail_outbox WHERE sent_at IS NULL')
+
+  it('counts as late mail only until the server accepts other mail', async () => {
+    await refuseMail()
+    await sendAccountMailAtHour(2)
+    expect(await hasLateMail(database.system, getTimeInHours(2))).toBe(true)
+
+    await deliverOtherMailAtHour(3)
+
+    expect(await hasLateMail(database.system, getTimeInHours(3))).toBe(false)
+  })
+
+  it.each([
+    [47, 1],
+    [49, 0],
+  ])(
+    'after other mail is accepted %i hours later, leaves %i unsent',
+    async (hourCount, expectedCount) => {
+      await refuseMail()
+      await deliverOtherMailAtHour(1 + hourCount)
+
+      await sendAccountMailAtHour(60)
+
+      expect(await countUnsentMail()).toBe(expectedCount)
+    },
+  )
+
+  it('is retried for as long as the server accepts no mail', async () => {
+    const email = await refuseMail()
+    await sendAccountMailAtHour(100)
+
+    refusals.clear()
+    await sendAccountMailAtHour(101)
+
+    expect(deliveredAddresses).toEqual([email])
+  })
+
+  it('is not confused with a quota that other mail uses up', async () => {
+    await refuseMail(SENDER_QUOTA)
+    await deliverOtherMailAtHour(50)
+
+    await sendAccountMailAtHour(60)
+
+    expect(await countUnsentMail()).toBe(1)
+  })
+})
+
 it.each([
   [true, SENDER_QUOTA],
   [false, MAILBOX_FULL],

@@ -29,3 +29,5 @@ export const MAIL_SEND_TIMEOUT_MINUTES = 13
 /** Longer than a send can last. Mail claimed by a process that died is then sent again. */
 export const MAIL_LEASE_MINUTES = 14
 export const LATE_MAIL_MINUTES = 15
+/** How long mail is retried while the server refuses it and accepts other mail. */
+export const REFUSED_MAIL_RETRY_HOURS = 48

@@ -1,7 +1,11 @@
 import { addSeconds } from 'date-fns'
 
 import type { Dependencies } from '../context.js'
-import { insertDueAlerts, postponeAlerts, selectDueSettlementIds } from '../models/deadlineAlerts.js'
+import {
+  insertDueAlerts,
+  postponeAlerts,
+  selectDueSettlementIds,
+} from '../models/deadlineAlerts.js'
 import { ApiError } from '../utils/ApiError.js'
 import { describeError } from '../utils/logger.js'
 

@@ -27,6 +27,7 @@ const MAX_RETRY_DELAY_SECONDS = 600
 /** Resolves also when the mailbox `to` is refused permanently, since no retry can deliver to it. */
 export const sendOrDiscardMail = async (
   { mailer, logger }: Dependencies,
+  { id: mailId, isLastAttempt }: OutboxRow,
   to: string,
   content: MailContent,
 ): Promise<void> => {
@@ -34,8 +35,10 @@ export const sendOrDiscardMail = async (
     await mailer.sendMail(to, content)
   } catch (error) {
     const refusal = parseMailRefusal(error)
-    if (!refusal?.isPermanent || !refusal.isAboutMailbox) throw error
-    logger.warn('Mail discarded', { refusal })
+    const isUndeliverable =
+      refusal?.cause === 'Mailbox' || (refusal?.cause === 'Unknown' && isLastAttempt)
+    if (!isUndeliverable || !refusal.isPermanent) throw error
+    logger.warn('Mail discarded', { mailId, refusal })
   }
 }
 
@@ -61,8 +64,14 @@ const tryDelivery = async <Kind extends MailKind>(
 
     const failedAt = getTime()
     const retryAt = addSeconds(failedAt, Math.min(2 ** row.attemptCount, MAX_RETRY_DELAY_SECONDS))
-    const isAboutMailbox = refusal?.isAboutMailbox ?? false
-    await scheduleMailRetry(database.system, row.id, { failedAt, retryAt, isAboutMailbox })
+    const isAboutMailbox = refusal?.cause === 'Mailbox'
+    const isUnknownRefusal = refusal?.cause === 'Unknown' && refusal.isPermanent
+    await scheduleMailRetry(database.system, row.id, {
+      failedAt,
+      retryAt,
+      isAboutMailbox,
+      isUnknownRefusal,
+    })
     return isAboutMailbox
   }
 }

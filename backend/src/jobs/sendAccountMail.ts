@@ -37,7 +37,7 @@ const deliverMail = async (
   const user = await findUser(database.system, row.userId)
   if (!content || !user) return deleteMail(database.system, row.id)
 
-  await sendOrDiscardMail(dependencies, row.recipient ?? user.email, content)
+  await sendOrDiscardMail(dependencies, row, row.recipient ?? user.email, content)
   await markMailSent(database.system, row.id, now)
 }
 

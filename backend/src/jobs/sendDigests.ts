@@ -13,10 +13,11 @@ import { processOutbox, sendOrDiscardMail } from './mailOutbox.js'
 
 const deliverMail = async (
   dependencies: Dependencies,
-  { id, userId, isExpedited }: OutboxRow,
+  row: OutboxRow,
   now: Date,
 ): Promise<void> => {
   const { database, links } = dependencies
+  const { id, userId, isExpedited } = row
   const notifications = await selectDigestNotifications(database.system, userId)
   const hasSummary = await hasPendingSummary(database.system, userId)
 
@@ -31,7 +32,7 @@ const deliverMail = async (
   const lines = listDigestLines(notifications, overdueDeadlines, now)
   const user = await findUser(database.system, userId)
   const content = user && composeDigest(links, user, lines)
-  if (content) await sendOrDiscardMail(dependencies, user.email, content)
+  if (content) await sendOrDiscardMail(dependencies, row, user.email, content)
 
   await database.runSystemTransaction(async (transaction) => {
     const eventIds = notifications.map(({ eventId }) => eventId)

@@ -1,13 +1,15 @@
 import type { NodemailerError } from 'nodemailer'
 
+/** `Sender` includes the server's own limits, such as a quota. */
+type RefusalCause = 'Mailbox' | 'Sender' | 'Unknown'
+
 /** An SMTP server's refusal. It holds no text of the reply, which can quote an address. */
 export interface MailRefusal {
   replyCode: number
   /** The enhanced status code of RFC 3463, if the reply has one: `5.1.1`. */
   statusCode?: string
   isPermanent: boolean
-  /** False if the refusal may concern the sender or the server, as a quota or a blocklist does. */
-  isAboutMailbox: boolean
+  cause: RefusalCause
 }
 
 const STATUS_CODE_PATTERN = /^\d{3}[ -]#?([45]\.\d{1,3}\.\d{1,3})\b/
@@ -22,20 +24,34 @@ const MAILBOX_TEXT_PATTERN =
 /** Postfix and Exim refuse an unknown sender in their reply to RCPT TO, with a mailbox's codes. */
 const SENDER_TEXT_PATTERN = /\ssender\s/i
 
-/** Returns undefined for a failure without an SMTP reply, such as a lost connection. */
-export const parseMailRefusal = (error: unknown): MailRefusal | undefined => {
-  const { command, response = '', responseCode, permanent = false } = error as NodemailerError
-  if (!responseCode) return undefined
+const SERVER_LIMIT_PATTERN = /quota|limit|relay/i
 
-  const statusCode = STATUS_CODE_PATTERN.exec(response)?.[1]
+const parseStatusCode = (response: string): string | undefined =>
+  STATUS_CODE_PATTERN.exec(response)?.[1]
+
+const classifyRefusal = ({ command, response = '' }: NodemailerError): RefusalCause => {
+  const followsRecipient = command === 'RCPT TO' || command === 'DATA'
+  if (!followsRecipient || SENDER_TEXT_PATTERN.test(response)) return 'Sender'
+
+  const statusCode = parseStatusCode(response)
   const namesMailbox = statusCode
     ? MAILBOX_STATUS_PATTERN.test(statusCode)
     : MAILBOX_TEXT_PATTERN.test(response)
+  if (command === 'RCPT TO' && namesMailbox) return 'Mailbox'
+
+  return SERVER_LIMIT_PATTERN.test(response) ? 'Sender' : 'Unknown'
+}
+
+/** Returns undefined for a failure without an SMTP reply, such as a lost connection. */
+export const parseMailRefusal = (error: unknown): MailRefusal | undefined => {
+  const smtpError = error as NodemailerError
+  const { response = '', responseCode, permanent = false } = smtpError
+  if (!responseCode) return undefined
 
   return {
     replyCode: responseCode,
-    statusCode,
+    statusCode: parseStatusCode(response),
     isPermanent: permanent,
-    isAboutMailbox: command === 'RCPT TO' && namesMailbox && !SENDER_TEXT_PATTERN.test(response),
+    cause: classifyRefusal(smtpError),
   }
 }

@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns'
 
-import { LATE_MAIL_MINUTES } from '../config/durations.js'
+import { LATE_MAIL_MINUTES, REFUSED_MAIL_RETRY_HOURS } from '../config/durations.js'
 import type { Queryable } from '../database/queryable.js'
 
 export const ACCOUNT_MAIL_KINDS = [
@@ -20,7 +20,18 @@ export interface OutboxRow<Kind extends MailKind = MailKind> {
   recipient: string | null
   attemptCount: number
   isExpedited: boolean
+  /** The server has refused it for `REFUSED_MAIL_RETRY_HOURS`, and has since accepted other mail. */
+  isLastAttempt: boolean
 }
+
+interface MailFailure {
+  failedAt: Date
+  retryAt: Date
+  isAboutMailbox: boolean
+  isUnknownRefusal: boolean
+}
+
+const LAST_SENT_AT = '(SELECT max(sent_at) FROM mail_outbox)'
 
 export const enqueueAccountMail = async (
   client: Queryable,
@@ -66,7 +77,9 @@ export const claimDueMail = <Kind extends MailKind>(
        WHERE kind = ANY ($1) AND sent_at IS NULL AND next_attempt_at <= $2
        ORDER BY kind, next_attempt_at LIMIT $4 FOR UPDATE SKIP LOCKED
      ))
-     RETURNING id, user_id, kind, recipient, attempt_count, is_expedited`,
+     RETURNING id, user_id, kind, recipient, attempt_count, is_expedited,
+       (refused_since + interval '${REFUSED_MAIL_RETRY_HOURS} hours' < ${LAST_SENT_AT}) IS TRUE
+         AS is_last_attempt`,
     [claim.kinds, claim.now, claim.leaseEnd, claim.limit],
   )
 
@@ -77,13 +90,15 @@ export const markMailSent = async (client: Queryable, id: string, now: Date): Pr
 export const scheduleMailRetry = async (
   client: Queryable,
   id: string,
-  failure: { failedAt: Date; retryAt: Date; isAboutMailbox: boolean },
+  { failedAt, retryAt, isAboutMailbox, isUnknownRefusal }: MailFailure,
 ): Promise<void> => {
   await client.execute(
     `UPDATE mail_outbox
-     SET next_attempt_at = $3, failing_since = CASE WHEN NOT $4 THEN coalesce(failing_since, $2) END
+     SET next_attempt_at = $3,
+       failing_since = CASE WHEN NOT $4 THEN coalesce(failing_since, $2) END,
+       refused_since = CASE WHEN $5 THEN coalesce(refused_since, $2) END
      WHERE id = $1`,
-    [id, failure.failedAt, failure.retryAt, failure.isAboutMailbox],
+    [id, failedAt, retryAt, isAboutMailbox, isUnknownRefusal],
   )
 }
 
@@ -91,11 +106,16 @@ export const deleteMail = async (client: Queryable, id: string): Promise<void> =
   await client.execute('DELETE FROM mail_outbox WHERE id = $1', [id])
 }
 
-/** Whether mail has been due, or failing, for `LATE_MAIL_MINUTES`. A full mailbox does not count. */
+/**
+ * Whether mail has been due, or failing, for `LATE_MAIL_MINUTES`. A full mailbox does not count, and
+ * neither does a refusal of unknown cause once the server has accepted other mail.
+ */
 export const hasLateMail = async (client: Queryable, now: Date): Promise<boolean> => {
   const rowCount = await client.execute(
     `SELECT FROM mail_outbox
-     WHERE sent_at IS NULL AND least(next_attempt_at, failing_since) <= $1 LIMIT 1`,
+     WHERE sent_at IS NULL AND least(next_attempt_at, failing_since) <= $1
+       AND (refused_since < ${LAST_SENT_AT}) IS NOT TRUE
+     LIMIT 1`,
     [subMinutes(now, LATE_MAIL_MINUTES)],
   )
   return rowCount > 0
