@@ -170,6 +170,15 @@ describe('account deletion', () => {
     expect(body.personalDocumentCount).toBe(1)
   })
 
+  it('counts those in a settlement that the user has left, without naming it', async () => {
+    const { buyer, settlement } = await createBuyerUploads()
+    await leaveSettlement(buyer, settlement).expect(204)
+
+    const { body } = await buyer.get('/me/deletion-preview').expect(200)
+
+    expect(body).toEqual({ settlements: [], personalDocumentCount: 1 })
+  })
+
   it('keeps every document by default', async () => {
     const { buyer, lawyer, settlement } = await createBuyerUploads()
 

@@ -55,8 +55,9 @@ const removePersonalUploads = async (scope: SettlementScope): Promise<void> => {
   }
 }
 
+/** Row-level security would hide the user's former memberships and their uploads there. */
 export const previewAccountDeletion = (context: UserContext): Promise<DeletionPreview> =>
-  context.database.runUserTransaction(context.userId, async (transaction) => {
+  context.database.runSystemTransaction(async (transaction) => {
     const settlements: DeletionPreview['settlements'] = []
     const retainedIds: string[] = []
     for (const id of await listSettlementIds(transaction, context.userId)) {
@@ -66,9 +67,7 @@ export const previewAccountDeletion = (context: UserContext): Promise<DeletionPr
       if (settlement?.outcome !== 'Deleted') retainedIds.push(id)
     }
 
-    const documentIds = await transaction.bypassRowSecurity(() =>
-      selectPersonalUploadIds(transaction, context.userId, retainedIds),
-    )
+    const documentIds = await selectPersonalUploadIds(transaction, context.userId, retainedIds)
     return { settlements, personalDocumentCount: documentIds.length }
   })
 

@@ -36,7 +36,7 @@ it('keeps a member when the confirmation is dismissed', async () => {
   expect(server.listRequests('removeMember')).toEqual([])
 })
 
-it('offers Retry and keeps the member when revoking fails', async () => {
+it('offers Retry and keeps the confirmation open when revoking fails', async () => {
   const { server } = await renderSettlementRoute('Members')
   server.refuseNext('removeMember', 500, SERVER_ERROR)
   await openRevokeConfirmation()
@@ -44,7 +44,7 @@ it('offers Retry and keeps the member when revoking fails', async () => {
   await pressButton('Revoke access')
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
-  expect(screen.getByText('Tom Keane')).toBeOnTheScreen()
+  expect(screen.getByText('Revoke access for Tom Keane?')).toBeOnTheScreen()
 })
 
 it('transfers ownership after confirmation', async () => {
