@@ -11,9 +11,10 @@ Your adviser, lawyer and agent are separately responsible for what they do with 
 # What we hold
 - **Your account.** Your name, email address, notification settings, when you registered, and a one-way scrambled form (a hash) of your password.
 - **Your consents.** Which version of the terms and this notice you accepted and when, and when you turned phone alerts on or off.
-- **Your settlements.** The address, price, dates and time zone, the members and their roles, invites, and the stages, notes, tasks, queries and messages.
+- **Your settlements.** The address, price, dates, time zone and holiday region, the members and their roles, invites, and the stages, notes, tasks, comments, requests for more time, queries and messages.
+- **Your checklists.** Those that you save, which only you can see.
 - **Documents.** Each version of a file, with its name, size, type, title, who may see it, and its reviews. These can include proof of identity and financial records.
-- **Activity.** Who did what in a settlement and when, including viewing and downloading documents, and your reminders and notifications with when you read them.
+- **Activity.** Who did what in a settlement and when, including viewing and downloading documents and opening a task that is assigned to you, and your reminders and notifications with when you read them.
 - **Security records.** When each of your sign-ins began and expires, password reset and email confirmation codes, and which kind of email we sent you when. To limit guessing and abuse, we briefly count attempts against a hash of the email address, account or IP address they came from.
 Most of this comes from you. Other members may also add data about you, such as a task or a loan offer.
 We need your name, email and password to give you an account. The rest is your choice. Please don’t add sensitive details, such as health information, that the purchase doesn’t need.
@@ -27,10 +28,10 @@ We need your name, email and password to give you an account. The rest is your c
 We don’t use your data for advertising, analytics or profiling, and we make no automated decisions about you.
 
 # Who can see it
-- **Members of your settlement** see your name and role, and its details, stages, tasks, queries and activity. Keyday doesn’t show them your email address or your other settlements.
+- **Members of your settlement** see your name and role, and its details, stages, tasks, queries and activity. They can also tell whether you have opened a task of yours, and whether you have turned its alerts off. Keyday doesn’t show them your email address or your other settlements.
 - **The buyer and the roles chosen for a document** see that document and its activity. The uploader’s role is always included. Other members can’t see that it exists.
 - **The buyer controls personal documents:** proof of identity or deposit, a loan offer, and anything they upload as Other. Only the buyer can add the agent to one. A member who joins after the buyer, on someone else’s invite, sees earlier ones only once the buyer approves them.
-- **The buyer and the two roles involved** see a document request.
+- **The buyer and the two roles involved** see a document request or a private task, with its comments.
 - **Someone with an invite code** sees the address, the role offered and who invited them before they join.
 - **Our hosting and email providers,** and our staff who run the service, handle data only as needed for that work and on our instructions.
 - **Courts and authorities** receive data only where the law requires it.
@@ -51,7 +52,7 @@ Data is encrypted on its way between the app and our server. Each uploaded file 
 The database itself enforces who may see each record. Keyday’s logs record faults, without names, email addresses, IP addresses or anything you wrote.
 
 # How long we keep it
-- **Your account and consents:** until you delete your account.
+- **Your account, consents and saved checklists:** until you delete them or your account.
 - **A settlement and its history:** until its last member deletes their account. Settling or cancelling it doesn’t delete it.
 - **A document’s files:** until its uploader deletes it or the settlement is deleted. A deleted document’s title, review comments and activity stay with the settlement.
 - **Your notifications:** until you leave that settlement.
@@ -66,14 +67,14 @@ The database itself enforces who may see each record. Keyday’s logs record fau
 Expired records are cleared every 15 minutes. Deleted data can remain in a backup until that backup is replaced.
 
 # When you delete your account
-We erase your name, email address, password, settings, consents, notifications and sign-ins at once. A settlement in which you are the only member is deleted with all its files.
-In any other settlement, including one you left earlier, your documents, tasks, messages and activity stay for the other members under the name “Former member”, with the role you held. We don’t rewrite what people typed or uploaded, so your name may still appear inside a message or a file.
-You can delete your own documents first, or ask us to erase more.
+We erase your name, email address, password, settings, consents, saved checklists, notifications and sign-ins at once. A settlement in which you are the only member is deleted with all its files.
+In any other settlement, including one you left earlier, your documents, tasks, comments, messages and activity stay for the other members under the name “Former member”, with the role you held. We don’t rewrite what people typed or uploaded, so your name may still appear inside a message or a file.
+You can choose to have the personal documents that you uploaded deleted with your account. You can also delete your other uploads first, or ask us to erase more.
 
 # Your rights
-- **Access and portability.** Export your data as a JSON file in the Privacy centre. It has your account, consents, memberships and notifications, the settlements you created, your tasks, messages and activity, and the details of every file you uploaded. From settlements you have left, it has only what you wrote. Files are downloaded from each document. For anything else we hold, write to us.
-- **Correction.** Change your name in Account. Write to us to correct anything else.
-- **Erasure.** Delete your account in the Privacy centre, or write to us.
+- **Access and portability.** Export your data as a JSON file in the Privacy centre. It has your account, consents, memberships and notifications, the settlements you created, your checklists, tasks, comments, messages and activity, and the details of every file you uploaded. From settlements you have left, it has only what you wrote. Files are downloaded from each document. For anything else we hold, write to us.
+- **Correction.** Change your name or email address in Account. Write to us to correct anything else.
+- **Erasure.** Delete a document that you uploaded, also in a cancelled settlement. In the Privacy centre, delete your uploads in settlements that you have left, or your account. Or write to us.
 - **Withdrawing consent.** Stop phone alerts in the Privacy centre at any time. This doesn’t affect what was done before.
 - **Objection and restriction.** You can object to any use that rests on legitimate interests, and ask us to pause using your data while we look into a concern.
 Using these rights is free. Write to %{operatorEmail}, and we will answer within one month.
@@ -83,6 +84,6 @@ You can complain to the data protection authority where you live or work, or whe
 
 # Children and changes
 Keyday is for adults, and we don’t knowingly give accounts to anyone under 18.
-A new version of this notice comes with an app update and shows its date at the top. We will tell you before we use your data for a new purpose.
+A new version of this notice comes with an app update and shows its date at the top. The app shows it to you and records your acceptance. We will tell you before we use your data for a new purpose.
 `,
 }

@@ -13,7 +13,7 @@ Keyday is a shared record of a property purchase, which we call a settlement. Th
 - **It gives no advice.** Explanations in the app are general. Your own adviser, lawyer and agent are responsible for their work.
 - **It handles no money.** A completed stage records what a member says has happened. It doesn’t make a payment or transfer a property.
 - **It doesn’t change your contract.** Moving a date in Keyday doesn’t move a date you have legally agreed.
-- **It doesn’t check who people are.** We don’t verify a member’s name, email, role or qualifications. “Verified” on a document is the judgement of the member who reviewed it.
+- **It doesn’t check who people are.** We don’t verify a member’s name, role or qualifications. “Verified” on a document is the judgement of the member who reviewed it.
 
 # Your account
 You must be 18 or over. Use your real name and an email address that is yours.
@@ -21,7 +21,7 @@ An account is for one person. Keep your password to yourself. If you think someo
 
 # Sharing a settlement
 The owner of a settlement invites and removes its members. Anyone who has an invite code can use it to join, so give it only to the person it is meant for.
-Every member can see the settlement’s details, stages, tasks and queries. A document can be seen by the buyer and by the roles chosen for it, including people who join in those roles later.
+Every member can see the settlement’s details, stages and queries, and every task that isn’t private or a document request. A document can be seen by the buyer and by the roles chosen for it, including people who join in those roles later. Someone who joins after the buyer, on another member’s invite, sees earlier personal documents only once the buyer approves them.
 Members can download the documents they can see. We can’t take back a copy that someone has downloaded.
 
 # Deadlines and reminders
@@ -56,7 +56,7 @@ If you use Keyday for your business, we are not responsible for lost profit or b
 Nothing here limits liability that the law doesn’t allow us to limit, such as for fraud or for death or injury caused by negligence, or takes away your rights as a consumer.
 
 # Changes and disputes
-A new version of these terms comes with an app update and shows its date at the top. The Privacy centre shows the version you accepted. A change never applies to the past.
+A new version of these terms comes with an app update and shows its date at the top. The app asks you to accept it, and the Privacy centre shows the version you accepted. A change never applies to the past.
 If something goes wrong, or you want to report content, write to %{operatorEmail}.
 The law of the country where we are established applies. If you are a consumer, you keep the protection of the law where you live, and can go to the courts there.
 `,
