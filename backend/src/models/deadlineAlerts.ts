@@ -121,7 +121,7 @@ export const selectUpcomingAlerts = (
 ): Promise<UpcomingAlertRow[]> =>
   client.queryRows(
     `WITH upcoming AS (
-       SELECT deadline_id, deadline_kind, involvement, threshold, ${ALERT_TIME} AS send_at
+       SELECT deadline_id, deadline_kind, due_at, involvement, threshold, ${ALERT_TIME} AS send_at
        FROM deadline_alerts, ${THRESHOLDS}
        WHERE recipient_id = $1 AND state = 'Open' AND due_at > $2
          AND ${ALERT_TIME} > $2 AND ${ALERT_TIME} >= next_alert_at
@@ -134,7 +134,7 @@ export const selectUpcomingAlerts = (
        FROM upcoming JOIN send_times USING (send_at)
        WINDOW send_order AS (ORDER BY send_at, threshold DESC, deadline_id)
      )
-     SELECT deadline_id, kind, settlement_id, due_at, task_title, stage_key, threshold, send_at,
+     SELECT deadline_id, kind, settlement_id, ranked.due_at, task_title, stage_key, threshold, send_at,
        involvement, deadline_count
      FROM ranked, get_deadline(deadline_id, deadline_kind)
      WHERE row_number <= ${MAX_UPCOMING_ROW_COUNT} OR is_first_of_send_time

@@ -18,6 +18,7 @@ export interface DeadlineRow {
   settlementId: string
   settlementAddress: string
   dueAt: Date
+  lastWorkingDayAlertAt: Date | null
   dueDate: string | null
   taskTitle: string | null
   taskKind: TaskKind | null
@@ -27,8 +28,13 @@ export interface DeadlineRow {
   stageKey: StageKey | null
 }
 
+/**
+ * For a row of `deadlines` and its row of `deadline_alerts`, named `alerts`. The times are the stored
+ * ones, because computing them throws for a settlement whose time zone is unknown.
+ */
 export const DEADLINE_COLUMNS = `deadlines.id AS deadline_id, deadlines.kind,
-  deadlines.settlement_id, deadlines.address AS settlement_address, deadlines.due_at, due_date,
+  deadlines.settlement_id, deadlines.address AS settlement_address,
+  alerts.due_at, alerts.last_working_day_alert_at, due_date,
   task_title, task_kind, assignee_id, get_display_name(assignee_id) AS assignee_name, stage_key,
   (SELECT namesake_ids FROM settlements WHERE id = deadlines.settlement_id)`
 
@@ -36,15 +42,13 @@ export type DeadlineKeyRow = Pick<DeadlineRow, 'deadlineId' | 'kind' | 'settleme
 
 export interface UserDeadlineRow extends DeadlineRow, FollowUpRow {
   involvement: Involvement
-  lastWorkingDayAlertAt: Date | null
   /** True for a task that the user waits on. Otherwise the follow-up columns are null. */
   hasFollowUp: true | null
   assigneeRole: Role | null
 }
 
 /** `$1` is the user's id. */
-const SELECT_USER_DEADLINES = `SELECT ${DEADLINE_COLUMNS}, involvement,
-    alerts.last_working_day_alert_at, follow_ups.*
+const SELECT_USER_DEADLINES = `SELECT ${DEADLINE_COLUMNS}, involvement, follow_ups.*
   FROM deadline_alerts AS alerts
   CROSS JOIN get_deadline(deadline_id, deadline_kind) AS deadlines
   LEFT JOIN LATERAL (

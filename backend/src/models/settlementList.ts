@@ -44,7 +44,12 @@ const getCardsSql = (entriesSql: string): string =>
     ) AS unread_count
   FROM ${entriesSql} AS entries
   JOIN settlements ON settlements.id = entries.settlement_id
-  LEFT JOIN get_deadline(next_deadline_id, next_deadline_kind) AS deadlines ON true`
+  LEFT JOIN get_deadline(next_deadline_id, next_deadline_kind) AS deadlines ON true
+  LEFT JOIN LATERAL (
+    SELECT due_at, last_working_day_alert_at FROM deadline_alerts
+    WHERE (deadline_id, deadline_kind, recipient_id) = (next_deadline_id, next_deadline_kind, $1)
+    LIMIT 1
+  ) AS alerts ON true`
 
 const SELECT_CARDS = getCardsSql('settlement_list_entries')
 

@@ -14,14 +14,13 @@ export const getDeadlineTitle = ({
 
 export const presentDeadline = (
   deadline: DeadlineRow,
-  lastWorkingDayAlertAt: Date | null,
 ): Deadline => ({
   id: deadline.deadlineId,
   kind: deadline.kind,
   settlementId: deadline.settlementId,
   settlementAddress: deadline.settlementAddress,
   dueAt: deadline.dueAt,
-  lastWorkingDayAlertAt,
+  lastWorkingDayAlertAt: deadline.lastWorkingDayAlertAt,
   dueDate: deadline.dueDate,
   taskKind: deadline.taskKind,
   title: getDeadlineTitle(deadline),
@@ -32,7 +31,7 @@ export const presentDeadline = (
 })
 
 export const presentUserDeadline = (row: UserDeadlineRow): Deadline => {
-  const deadline = presentDeadline(row, row.lastWorkingDayAlertAt)
+  const deadline = presentDeadline(row)
   if (row.hasFollowUp) deadline.followUp = presentFollowUp(row, row.namesakeIds)
   return deadline
 }

@@ -1,7 +1,6 @@
 import type { SettlementListRow } from '../models/settlementList.js'
 import type { StageRow } from '../models/stages.js'
 import type { Access } from '../rules/access.js'
-import { getLastWorkingDayAlertTime } from '../rules/alertTimes.js'
 import { getSettlementPermissions } from '../rules/settlements.js'
 import type { Settlement, SettlementSummary } from '../schemas/settlements.js'
 import { presentDeadline } from './deadlines.js'
@@ -45,5 +44,5 @@ export const presentSettlementSummary = (row: SettlementListRow): SettlementSumm
   nextDeadline:
     row.deadlineId === null
       ? null
-      : presentDeadline(row, getLastWorkingDayAlertTime(row.dueAt, row)),
+      : presentDeadline(row),
 })
