@@ -15,7 +15,9 @@ it.each([
   await createSettlement(buyer)
   const expectedText = (await buyer.get(path).expect(200)).text
 
-  await database.system.execute("UPDATE settlements SET time_zone = 'Area/Unknown' WHERE id = $1", [id])
+  await database.system.execute("UPDATE settlements SET time_zone = 'Area/Unknown' WHERE id = $1", [
+    id,
+  ])
 
   const { text } = await buyer.get(path).expect(200)
   expect(text.replace('Area/Unknown', timeZone)).toBe(expectedText)

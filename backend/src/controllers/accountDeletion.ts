@@ -1,6 +1,5 @@
 import type { UserContext } from '../context.js'
-import type { Queryable } from '../database/queryable.js'
-import { selectUserMemberships } from '../models/memberships.js'
+import { selectUserSettlementIds } from '../models/memberships.js'
 import { selectPersonalUploadIds } from '../models/ownUploads.js'
 import { deleteSettlement } from '../models/settlements.js'
 import { eraseUser } from '../models/users.js'
@@ -17,12 +16,6 @@ import {
   writeSettlementIfEverMember,
   type SettlementScope,
 } from '../services/settlementScope.js'
-
-/** The user's current and former settlements, each once, in the order in which to lock them. */
-const listSettlementIds = async (client: Queryable, userId: string): Promise<string[]> => {
-  const memberships = await selectUserMemberships(client, userId)
-  return [...new Set(memberships.map(({ settlementId }) => settlementId))]
-}
 
 const describeOutcome = (access: Access): DeletionPreview['settlements'][number] => {
   const { id, address } = access.settlement
@@ -60,7 +53,7 @@ export const previewAccountDeletion = (context: UserContext): Promise<DeletionPr
   context.database.runSystemTransaction(async (transaction) => {
     const settlements: DeletionPreview['settlements'] = []
     const retainedIds: string[] = []
-    for (const id of await listSettlementIds(transaction, context.userId)) {
+    for (const id of await selectUserSettlementIds(transaction, context.userId)) {
       const scope = await findScope(context, transaction, { kind: 'Settlement', id })
       const settlement = scope && describeOutcome(scope)
       if (settlement) settlements.push(settlement)
@@ -76,7 +69,7 @@ export const deleteAccount = async (
   { password, removePersonalDocuments }: DeleteAccountBody,
 ): Promise<void> => {
   await runPasswordTransaction(context, password, async (transaction) => {
-    for (const id of await listSettlementIds(transaction, context.userId)) {
+    for (const id of await selectUserSettlementIds(transaction, context.userId)) {
       const ref = { kind: 'Settlement', id } as const
       await writeSettlementIfEverMember(context, transaction, ref, async (scope) => {
         if (getMemberIds(scope).includes(scope.userId)) await departFromSettlement(scope)

@@ -15,13 +15,10 @@ export interface MemberRow {
 type NewMembership = Pick<MemberRow, 'userId' | 'role' | 'joinedAt'> &
   Partial<Pick<MemberRow, 'invitedBy' | 'isApproved'>>
 
-export interface MembershipRow {
-  settlementId: string
-  address: string | null
-  role: Role
-  joinedAt: Date
-  active: boolean
-}
+/** Every settlement that user `$1` is or was in, once. Each half uses a partial index. */
+export const USER_SETTLEMENT_IDS = `SELECT settlement_id FROM memberships WHERE user_id = $1 AND active
+  UNION
+  SELECT settlement_id FROM memberships WHERE user_id = $1 AND NOT active`
 
 /** The active members of the settlement that holds `ref`, longest-standing first. */
 export const selectMembers = (client: Queryable, ref: RecordRef): Promise<MemberRow[]> =>
@@ -33,21 +30,17 @@ export const selectMembers = (client: Queryable, ref: RecordRef): Promise<Member
     [ref.id],
   )
 
-/** Current and ended memberships, in settlement id order so that callers lock in one order. */
-export const selectUserMemberships = (
+/** The user's current and former settlements, in id order so that callers lock in one order. */
+export const selectUserSettlementIds = async (
   client: Queryable,
   userId: string,
-): Promise<MembershipRow[]> =>
-  client.queryRows(
-    `SELECT settlement_id, address, role, joined_at, active
-     FROM memberships JOIN settlements ON settlements.id = settlement_id
-     WHERE user_id = $1 AND active
-     UNION ALL
-     SELECT settlement_id, NULL, role, joined_at, active
-     FROM memberships WHERE user_id = $1 AND NOT active
-     ORDER BY settlement_id`,
+): Promise<string[]> => {
+  const rows = await client.queryRows<{ settlementId: string }>(
+    `${USER_SETTLEMENT_IDS} ORDER BY settlement_id`,
     [userId],
   )
+  return rows.map(({ settlementId }) => settlementId)
+}
 
 export const insertMembership = async (
   client: Queryable,

@@ -2,20 +2,14 @@ import { addHours } from 'date-fns'
 
 import { PROPERTY_ADDRESS_LOCKOUT_HOURS } from '../config/durations.js'
 import type { Queryable } from '../database/queryable.js'
+import { USER_SETTLEMENT_IDS } from './memberships.js'
 
 /** Includes former settlements, because the user's export holds what they wrote and uploaded there. */
 export const selectPropertyAddresses = (
   client: Queryable,
   userId: string,
 ): Promise<{ address: string }[]> =>
-  client.queryRows(
-    `SELECT address FROM settlements WHERE id IN (
-       SELECT settlement_id FROM memberships WHERE user_id = $1 AND active
-       UNION ALL
-       SELECT settlement_id FROM memberships WHERE user_id = $1 AND NOT active
-     )`,
-    [userId],
-  )
+  client.queryRows(`SELECT address FROM settlements WHERE id IN (${USER_SETTLEMENT_IDS})`, [userId])
 
 export const countAddressFailures = async (
   client: Queryable,

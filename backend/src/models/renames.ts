@@ -1,9 +1,5 @@
 import type { Queryable } from '../database/queryable.js'
-
-/** Every settlement that shows the name of user `$1`. Each half uses a partial index. */
-const USER_SETTLEMENT_IDS = `SELECT settlement_id FROM memberships WHERE user_id = $1 AND active
-  UNION ALL
-  SELECT settlement_id FROM memberships WHERE user_id = $1 AND NOT active`
+import { USER_SETTLEMENT_IDS } from './memberships.js'
 
 const getNamesakeUpdateSql = (idsSql: string): string =>
   `UPDATE settlements SET namesake_ids = get_namesake_ids(id)

@@ -12,9 +12,7 @@ export const getDeadlineTitle = ({
 }: Pick<DeadlineRow, 'taskTitle' | 'stageKey'>): string =>
   taskTitle ?? (stageKey ? getStageLabel(stageKey) : translate('labels.settlementDate'))
 
-export const presentDeadline = (
-  deadline: DeadlineRow,
-): Deadline => ({
+export const presentDeadline = (deadline: DeadlineRow): Deadline => ({
   id: deadline.deadlineId,
   kind: deadline.kind,
   settlementId: deadline.settlementId,

@@ -41,8 +41,5 @@ export const presentSettlementSummary = (row: SettlementListRow): SettlementSumm
     label: getStageLabel(row.currentStage.key),
     ...row.currentStage,
   },
-  nextDeadline:
-    row.deadlineId === null
-      ? null
-      : presentDeadline(row),
+  nextDeadline: row.deadlineId === null ? null : presentDeadline(row),
 })
