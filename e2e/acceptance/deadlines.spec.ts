@@ -95,7 +95,7 @@ test('moving a task from its notification resolves that alert', async ({ openApp
   await createTask(buyer, settlement, { dueAt: getTimestampInHours(23) })
   const page = await openApp(buyer)
   await pressButtons(page, 'Notifications, 1 unread')
-  await page.getByRole('button', { name: /^Due in 23 hours.*Unread$/ }).click()
+  await page.getByRole('button', { name: /, Due in 23 hours.*Unread$/ }).click()
 
   await pressButtons(page, 'Change due date')
   await page.getByRole('radio', { name: 'Next week' }).click()

@@ -12,6 +12,7 @@ export interface AlertSummary extends EventSymbol {
   body: string
   caption?: string
   target: AlertTarget
+  isItemDeleted?: boolean
 }
 
 const URGENCY_ORDER: (Threshold | NotificationKind)[] = [
@@ -33,13 +34,22 @@ const URGENCY_ORDER: (Threshold | NotificationKind)[] = [
 const getUrgencyRank = ({ threshold, kind }: Notification): number =>
   URGENCY_ORDER.indexOf(threshold ?? kind)
 
-/** Keeps each record's most urgent notification, most urgent first. The newer of equals wins. */
+export const isDeletion = ({ type }: Notification): boolean =>
+  type === 'TaskDeleted' || type === 'DocumentDeleted'
+
+/**
+ * Keeps each record's deletion, or else its most urgent notification, most urgent first. The newer
+ * of equals wins.
+ */
 const pickMostUrgentByRecord = (notifications: Notification[]): Notification[] => {
   const notificationsByRecord = new Map<string, Notification>()
-  const sortedNotifications = [...notifications].sort(
-    (first, second) =>
-      getUrgencyRank(first) - getUrgencyRank(second) || Number(second.id) - Number(first.id),
-  )
+  const deletedIds = notifications.filter(isDeletion).map(({ refId }) => refId)
+  const sortedNotifications = notifications
+    .filter((notification) => isDeletion(notification) || !deletedIds.includes(notification.refId))
+    .sort(
+      (first, second) =>
+        getUrgencyRank(first) - getUrgencyRank(second) || Number(second.id) - Number(first.id),
+    )
   for (const notification of sortedNotifications) {
     const recordKey = `${notification.refKind}:${notification.refId}`
     if (!notificationsByRecord.has(recordKey)) notificationsByRecord.set(recordKey, notification)
@@ -61,12 +71,16 @@ export const summarizeNotifications = (
   const { settlementId, settlementAddress, refKind, refId, title } = mostUrgent
   const { headline, details, symbol } = describeNotification(mostUrgent, now)
   if (items.length === 1) {
+    const isItemDeleted = isDeletion(mostUrgent)
     return {
       ...symbol,
       title: headline,
       body: details.join('\n'),
       caption: splitAddress(settlementAddress).firstLine,
-      target: { kind: 'Record', settlementId, refKind, refId },
+      isItemDeleted,
+      target: isItemDeleted
+        ? { kind: 'Notifications' }
+        : { kind: 'Record', settlementId, refKind, refId },
     }
   }
 

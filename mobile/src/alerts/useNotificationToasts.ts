@@ -1,44 +1,41 @@
 import { useEffect, useEffectEvent, useRef } from 'react'
 
-import { summarizeNotifications } from '@/alerts/summarizeNotifications'
+import { isDeletion, summarizeNotifications } from '@/alerts/summarizeNotifications'
 import { useLiveFilter } from '@/alerts/useLiveFilter'
 import { BURST_MS, useNewNotifications } from '@/alerts/useNewNotifications'
 import { useSyncEngine } from '@/context/SessionContext'
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible'
 import { useStore } from '@/hooks/useStore'
 import { translate } from '@/lang/i18n'
-import { isRecordOpen, navigationRef, openAlertTarget } from '@/navigation/rootNavigation'
+import { isRecordOpen, openAlertTarget } from '@/navigation/rootNavigation'
 import type { Notification } from '@/types/api'
-import { hideToastWithAction, showToast } from '@/utils/toast'
+import { currentToast, hasProtectedAction, showToast } from '@/utils/toast'
 
 interface ShownToast {
   shownAt: number
   notifications: Notification[]
-  /** The key of the screen on which it appeared. */
-  routeKey?: string
-  onPress?: () => void
 }
 
 /** After this long a toast counts as read, so the next one does not repeat its notifications. */
 const TOAST_UPDATE_PERIOD_MS = 5000
 
-/** An open thread shows its new message, and an open task or stage shows its time left. */
+/** A record's screen shows each change. A settlement has several tabs, so its own do not count. */
 const isAlreadyOnScreen = (notification: Notification): boolean =>
-  (notification.kind === 'Query' || notification.kind === 'Deadline') &&
-  notification.refKind !== 'Settlement' &&
-  isRecordOpen(notification)
+  notification.refKind !== 'Settlement' && !isDeletion(notification) && isRecordOpen(notification)
 
 const isSameBurst = (first: Notification, second: Notification): boolean =>
   Math.abs(Date.parse(first.createdAt) - Date.parse(second.createdAt)) <= BURST_MS
 
-const getRouteKey = (): string | undefined => navigationRef.getCurrentRoute()?.key
-
 /**
- * Shows new notifications as one toast, once the app is in the foreground. When a batch spans several
- * responses, the toast is updated to cover all of it.
+ * Shows new notifications as one toast. It waits while the app is in the background, the user is
+ * typing, or Undo or Retry is on screen. When a batch spans several responses, the toast is updated.
  */
 export const useNotificationToasts = (): void => {
   const { serializedNewIds, isTruncated, takeNotifications } = useNewNotifications('toastLog')
   const isForeground = useStore(useSyncEngine().connection.isForeground)
+  const isKeyboardVisible = useIsKeyboardVisible()
+  const isActionOffered = hasProtectedAction(useStore(currentToast))
+  const canShowToast = isForeground && !isKeyboardVisible && !isActionOffered
   const isLive = useLiveFilter()
   const lastToastRef = useRef<ShownToast>({ shownAt: 0, notifications: [] })
 
@@ -58,23 +55,15 @@ export const useNotificationToasts = (): void => {
     const summary = summarizeNotifications(notifications, new Date(), { isTruncated })
     if (!summary) return
 
-    const { target, ...content } = summary
-    const onPress = (): void => openAlertTarget(target)
-    lastToastRef.current = { shownAt: Date.now(), notifications, routeKey: getRouteKey(), onPress }
-    showToast({ ...content, onPress, action: { label: translate('common.view'), onPress } })
+    const { target, isItemDeleted, ...content } = summary
+    const action = isItemDeleted
+      ? undefined
+      : { label: translate('common.view'), onPress: () => openAlertTarget(target) }
+    lastToastRef.current = { shownAt: Date.now(), notifications }
+    showToast({ ...content, action, onPress: action?.onPress, isIncoming: true })
   })
 
   useEffect(() => {
-    if (serializedNewIds && isForeground) presentNotifications()
-  }, [serializedNewIds, isForeground])
-
-  // On the next screen the toast would cover the first control, and take the tap meant for it.
-  useEffect(
-    () =>
-      navigationRef.addListener('state', () => {
-        const { routeKey, onPress } = lastToastRef.current
-        if (routeKey !== getRouteKey()) hideToastWithAction(onPress)
-      }),
-    [],
-  )
+    if (serializedNewIds && canShowToast) presentNotifications()
+  }, [serializedNewIds, canShowToast])
 }

@@ -39,7 +39,9 @@ const getRecordRoute = ({ settlementId, refKind, refId }: RecordReference): Root
 
 export const isRecordOpen = (reference: RecordReference): boolean => {
   const topRoute = navigationRef.getRootState()?.routes.at(-1)
-  return topRoute?.name === getRecordRoute(reference).name && hasIdParam(topRoute, reference.refId)
+  // All members of a settlement share one screen.
+  const id = reference.refKind === 'Member' ? reference.settlementId : reference.refId
+  return topRoute?.name === getRecordRoute(reference).name && hasIdParam(topRoute, id)
 }
 
 /** Opens the record's screen above the current one, unless it is the current one. */

@@ -15,6 +15,8 @@ export interface ToastContent {
   action?: Action
   /** Called when the message itself is tapped. */
   onPress?: () => void
+  /** Marks a notification, as opposed to the result of the user's own action. */
+  isIncoming?: boolean
 }
 
 export const TOAST_TYPE = 'card'
@@ -25,14 +27,19 @@ export const headerTabsHeight = new Store(0)
 const DURATION_MS = 4000
 const DURATION_WITH_ACTION_MS = 7000
 
-let lastContent: ToastContent | undefined
+export const currentToast = new Store<ToastContent | undefined>(undefined)
+
+/** Whether `toast` offers Undo or Retry. A toast that the user did not cause must not replace it. */
+export const hasProtectedAction = (toast: ToastContent | undefined): boolean =>
+  Boolean(toast?.action && !toast.isIncoming)
 
 /** Shows `content` in place of the current toast, and announces it to screen readers. */
 export const showToast = (content: ToastContent): void => {
-  lastContent = content
   Toast.show({
     type: TOAST_TYPE,
     props: content,
+    onShow: () => currentToast.setState(content),
+    onHide: () => currentToast.setState(undefined),
     visibilityTime: content.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
   })
   AccessibilityInfo.announceForAccessibility(
@@ -47,5 +54,5 @@ export const hideToast = (): void => Toast.hide()
 
 /** Hides the current toast only if its action calls `onPress`. */
 export const hideToastWithAction = (onPress: Action['onPress'] | undefined): void => {
-  if (onPress && onPress === lastContent?.action?.onPress) hideToast()
+  if (onPress && onPress === currentToast.getState()?.action?.onPress) hideToast()
 }

@@ -13,7 +13,7 @@ const task = buildTask()
 const readAt = getTimeInHours(0)
 const unreadAlert = buildDeadlineAlert({ refId: task.id })
 const readUpdate = buildNotification({ summary: 'New task from Priya', readAt })
-const UNREAD_ROW_NAME = /^Due in 23 hours, Arrange home insurance, 14 Harbour View, .*Unread$/
+const UNREAD_ROW_NAME = /^Arrange home insurance, Due in 23 hours, 14 Harbour View, .*Unread$/
 
 const renderNotifications = (notifications: Notification[] = [unreadAlert, readUpdate]) =>
   renderApp({ tasks: [task], notifications, route: ['Notifications'] })
@@ -36,10 +36,19 @@ it.each(['Unread', 'Deadlines'])('leaves a read task update out of %s', async (f
   expect(screen.queryByText(readUpdate.summary)).toBeNull()
 })
 
+it('names a stage once when its headline contains it', async () => {
+  const summary = 'Title search is blocked'
+  await renderNotifications([
+    buildNotification({ title: 'Title search', summary, isTitleInSummary: true, readAt }),
+  ])
+
+  expect(await screen.findByRole('button', { name: /^Title search is blocked, 14/ })).toBeVisible()
+})
+
 it('marks a resolved alert', async () => {
   await renderNotifications([buildDeadlineAlert({ resolution: 'Done', readAt })])
 
-  expect(await screen.findByRole('button', { name: /^24-hour reminder.*Done$/ })).toBeVisible()
+  expect(await screen.findByRole('button', { name: /, 24-hour reminder.*Done$/ })).toBeVisible()
 })
 
 it('marks all notifications read', async () => {

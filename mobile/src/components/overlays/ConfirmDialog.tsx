@@ -1,14 +1,14 @@
-import { useDeferredValue, useEffect, useLayoutEffect, type ReactElement } from 'react'
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useDeferredValue, type ReactElement } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Dialog } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '@/components/buttons/Button'
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/config/theme'
+import { useOverlayOpening } from '@/hooks/useOverlayOpening'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
-import { blockRecentTap } from '@/utils/tapGuard'
 
 export interface ConfirmOptions {
   title: string
@@ -40,8 +40,7 @@ export const ConfirmDialog = ({
   // False for the first render, because Paper fades a dialog in only when `visible` changes.
   const isVisible = useDeferredValue(true, false)
 
-  useEffect(() => Keyboard.dismiss(), [])
-  useLayoutEffect(() => blockRecentTap(), [])
+  useOverlayOpening()
 
   return (
     <Dialog

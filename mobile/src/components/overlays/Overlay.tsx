@@ -1,13 +1,13 @@
-import { useEffect, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react'
-import { Animated, Keyboard, Pressable, StyleSheet } from 'react-native'
+import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { Animated, Pressable, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { KeyboardSafeView } from '@/components/layout/KeyboardSafeView'
 import { spacing } from '@/config/theme'
 import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber'
+import { useOverlayOpening } from '@/hooks/useOverlayOpening'
 import { useTheme } from '@/hooks/useTheme'
-import { blockRecentTap } from '@/utils/tapGuard'
 
 interface OverlayProps {
   /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
@@ -27,8 +27,7 @@ export const Overlay = ({ onDismiss, children }: OverlayProps): ReactElement => 
     [opacity],
   )
 
-  useEffect(() => Keyboard.dismiss(), [])
-  useLayoutEffect(() => blockRecentTap(), [])
+  useOverlayOpening()
   useAndroidBack(onDismiss)
 
   return (

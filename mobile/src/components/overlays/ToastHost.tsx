@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 
 import { ToastCard } from '@/components/overlays/ToastCard'
 import { sizes, spacing } from '@/config/theme'
 import { useReducedMotion } from '@/hooks/useReducedMotion'
-import { TOAST_TYPE, type ToastContent } from '@/utils/toast'
+import { useToastDismissal } from '@/hooks/useToastDismissal'
+import { currentToast, TOAST_TYPE, type ToastContent } from '@/utils/toast'
 
 // The library keeps a hidden toast mounted off screen, where screen readers would still reach it.
 const config: ToastConfig = {
@@ -19,6 +20,9 @@ const ENTRANCE_MS = 200
 export const ToastHost = (): ReactElement => {
   const topOffset = useSafeAreaInsets().top + sizes.header + spacing.sm
   const duration = useReducedMotion() ? 0 : ENTRANCE_MS
+  useToastDismissal()
+  // The library does not call `onHide` when it unmounts.
+  useEffect(() => () => currentToast.setState(undefined), [])
 
   return (
     <Toast

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { IconTile } from '@/components/IconTile'
 import { ListRow } from '@/components/list/ListRow'
 import { StatusChip } from '@/components/StatusChip'
+import { Text } from '@/components/Text'
 import { UnreadDot } from '@/components/UnreadDot'
 import { spacing } from '@/config/theme'
 import { useNow } from '@/context/ClockContext'
@@ -25,8 +26,14 @@ export const NotificationRow = memo(function NotificationRow({
   notification,
 }: NotificationRowProps): ReactElement {
   const isCompact = useIsCompactLayout()
-  const { resolution, readAt, settlementAddress, createdAt } = notification
-  const { headline, details, symbol } = describeNotification(notification, useNow())
+  const { title, isTitleInSummary, resolution, readAt, settlementAddress, createdAt } = notification
+  const { headline, details, symbol } = describeNotification(
+    { ...notification, title: null },
+    useNow(),
+  )
+  // The item comes first, because many rows can have the same headline.
+  const itemTitle = isTitleInSummary ? null : title
+  const isUrgent = notification.kind === 'Deadline' && symbol.tone !== 'neutral'
   const address = splitAddress(settlementAddress).firstLine
   const time = formatTime(createdAt)
   const resolutionLabel = resolution && translate(`notifications.resolutions.${resolution}`)
@@ -42,9 +49,16 @@ export const NotificationRow = memo(function NotificationRow({
 
   return (
     <ListRow
-      title={headline}
-      subtitle={details}
-      aria-label={joinLabels(headline, details, address, time, resolutionLabel, unreadLabel)}
+      title={itemTitle ?? headline}
+      aria-label={joinLabels(
+        itemTitle,
+        headline,
+        details,
+        address,
+        time,
+        resolutionLabel,
+        unreadLabel,
+      )}
       leading={<IconTile {...symbol} />}
       trailing={
         (unreadLabel || trailingChip) && (
@@ -56,6 +70,19 @@ export const NotificationRow = memo(function NotificationRow({
       }
       onPress={() => openRecord(notification)}
     >
+      {itemTitle && (
+        <Text
+          variant={isUrgent ? 'captionStrong' : 'caption'}
+          tone={isUrgent ? symbol.tone : 'neutral'}
+        >
+          {headline}
+        </Text>
+      )}
+      {details.length > 0 && (
+        <Text variant="caption" tone="neutral">
+          {details.join('\n')}
+        </Text>
+      )}
       <AddressLine address={address} detail={time} />
       {isCompact && resolutionChip && <View style={styles.chipBelow}>{resolutionChip}</View>}
     </ListRow>
