@@ -13,6 +13,8 @@ export interface PreviewOptions {
 declare global {
   /** The running app's `FakePushGateway`, for acceptance checks and the debugger console. */
   var keydayPush: FakePushGateway
+  /** Runs the background task once, for acceptance checks and the debugger console. */
+  var runKeydayBackgroundTask: () => Promise<void>
   /** Set by acceptance checks before the preview loads, so that one export serves every test. */
   var keydayPreview: PreviewOptions | undefined
   var keydaySetFontScale: ((fontScale: number) => void) | undefined

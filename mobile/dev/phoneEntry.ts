@@ -3,6 +3,7 @@ import Constants from 'expo-constants'
 import { createDeviceGateways } from '@/gateways/createDeviceGateways'
 import { registerApp } from '@/registerApp'
 
+import { devBackgroundTaskGateway } from './devBackgroundTaskGateway'
 import { devOperator } from './devOperator'
 import { FakePushGateway } from './FakePushGateway'
 import { getDevApiUrl } from './getDevApiUrl'
@@ -15,4 +16,4 @@ if (process.env.EXPO_PUBLIC_DEV_FAKE_PUSH === 'true') {
   gateways.push = globalThis.keydayPush
 }
 
-registerApp(gateways)
+registerApp(gateways, devBackgroundTaskGateway)

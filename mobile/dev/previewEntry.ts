@@ -1,9 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
+import { runBackgroundSync } from '@/alerts/runBackgroundSync'
 import { cryptoGateway } from '@/gateways/cryptoGateway'
 import { createServerGateway } from '@/gateways/serverGateway'
+import type { Gateways } from '@/gateways/types'
+import { closeSettlementRoutes } from '@/navigation/rootNavigation'
+import { SessionManager } from '@/offline/SessionManager'
 import { registerApp } from '@/registerApp'
 
+import { devBackgroundTaskGateway } from './devBackgroundTaskGateway'
 import { devOperator } from './devOperator'
 import { FakePushGateway } from './FakePushGateway'
 import { getDevApiUrl } from './getDevApiUrl'
@@ -29,7 +34,7 @@ if (globalThis.keydayPreview?.hasFontScaling) installFontScaling()
 globalThis.keydayPush = new FakePushGateway()
 globalThis.keydayPush.permission = globalThis.keydayPreview?.permissions.push ?? 'undetermined'
 
-registerApp({
+const gateways: Gateways = {
   push: globalThis.keydayPush,
   secureStorage: previewSecureStorageGateway,
   // In a browser, AsyncStorage runs on localStorage and expo-crypto on WebCrypto.
@@ -43,4 +48,13 @@ registerApp({
   device: previewDeviceGateway,
   server: createServerGateway(globalThis.keydayPreview?.apiUrl ?? getDevApiUrl(location.hostname)),
   operator: devOperator,
-})
+}
+
+if (new URLSearchParams(location.search).has('closed')) {
+  // As in a closed app, no screen is mounted and each run starts from storage alone.
+  void devBackgroundTaskGateway.registerTask(() =>
+    runBackgroundSync(new SessionManager(gateways, closeSettlementRoutes), gateways.push),
+  )
+} else {
+  registerApp(gateways, devBackgroundTaskGateway)
+}

@@ -11,12 +11,14 @@ import type { Gateways } from '@/gateways/types'
 import { AppNavigation } from '@/navigation/AppNavigation'
 import { CrashNavigator } from '@/navigation/CrashNavigator'
 import { RootNavigator } from '@/navigation/RootNavigator'
+import type { SessionManager } from '@/offline/SessionManager'
 
 // The navigator mounts, and hides the splash screen, once the fonts and saved data have loaded.
 void SplashScreen.preventAutoHideAsync()
 
 interface AppProps {
   gateways: Gateways
+  sessionManager: SessionManager
 }
 
 /** Its `key` keeps the crash screen's navigation state out of the restarted navigator. */
@@ -26,12 +28,12 @@ const renderCrashNavigation = (onRestart: () => void): ReactElement => (
   </AppNavigation>
 )
 
-export const App = ({ gateways }: AppProps): ReactElement => (
+export const App = ({ gateways, sessionManager }: AppProps): ReactElement => (
   <ThemeProvider>
     <SafeAreaProvider>
       <GatewaysProvider gateways={gateways}>
         <ClockProvider>
-          <SessionProvider>
+          <SessionProvider manager={sessionManager}>
             <ErrorBoundary renderFallback={renderCrashNavigation}>
               <AppNavigation onReady={SplashScreen.hide}>
                 <RootNavigator />

@@ -2,14 +2,23 @@ import { registerRootComponent } from 'expo'
 import type { ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
+import { runBackgroundSync } from '@/alerts/runBackgroundSync'
 import { App } from '@/App'
-import type { Gateways } from '@/gateways/types'
+import type { BackgroundTaskGateway, Gateways } from '@/gateways/types'
+import { closeSettlementRoutes } from '@/navigation/rootNavigation'
+import { SessionManager } from '@/offline/SessionManager'
+import { logRejection } from '@/utils/logger'
 
 /** Starts the app on `gateways`. Every entry point ends with this call. */
-export const registerApp = (gateways: Gateways): void => {
+export const registerApp = (gateways: Gateways, backgroundTask: BackgroundTaskGateway): void => {
+  const sessionManager = new SessionManager(gateways, closeSettlementRoutes)
+  backgroundTask
+    .registerTask(() => runBackgroundSync(sessionManager, gateways.push))
+    .catch(logRejection('Registering the background task failed'))
+
   const Root = (): ReactElement => (
     <GestureHandlerRootView>
-      <App gateways={gateways} />
+      <App gateways={gateways} sessionManager={sessionManager} />
     </GestureHandlerRootView>
   )
 

@@ -6,4 +6,6 @@ export const alert: DeviceAlert = {
   body: 'Arrange home insurance',
   sendAt: new Date('2027-02-10T09:00:00Z'),
   target: { kind: 'Record', settlementId: 'settlement-1', refKind: 'Task', refId: 'task-1' },
+  isSilent: false,
+  canMarkDone: true,
 }

@@ -23,7 +23,7 @@ export const renderApp = async ({ route, ...options }: DeviceOptions & { route?:
   const device = await createTestDevice(options)
 
   const launchApp = async () => {
-    render(<App gateways={device.gateways} />)
+    render(<App gateways={device.gateways} sessionManager={device.createSessionManager()} />)
     await waitFor(() => expect(navigationRef.isReady()).toBe(true))
     if (route) await navigateTo(...route)
   }

@@ -41,7 +41,7 @@ export const renderDataHook = async <Result,>(useResult: () => Result, options?:
       <GatewaysProvider gateways={device.gateways}>
         <ThemeProvider>
           <ClockProvider>
-            <SessionProvider>
+            <SessionProvider manager={device.createSessionManager()}>
               <NavigationContainer>
                 <OverlayProvider>
                   <RootStack.Navigator>

@@ -1,3 +1,5 @@
+import { closeSettlementRoutes } from '@/navigation/rootNavigation'
+import { SessionManager } from '@/offline/SessionManager'
 import { SessionStore } from '@/offline/SessionStore'
 import type { User } from '@/types/api'
 
@@ -35,5 +37,8 @@ export const createTestDevice = async ({
       gateways.connectivity.setOnline(isOnline)
     })
 
-  return { server, gateways, setOnline }
+  /** Each call stands for a new process on the device. */
+  const createSessionManager = () => new SessionManager(gateways, closeSettlementRoutes)
+
+  return { server, gateways, setOnline, createSessionManager }
 }

@@ -1,7 +1,7 @@
-import type { Notification } from '@/types/api'
+import type { Notification, User } from '@/types/api'
 
 /** Records which notifications a channel has already presented. */
-interface PresentationLog {
+export interface PresentationLog {
   /** A set and not a highest id, because notifications can commit out of id order. */
   ids: string[]
   /**
@@ -14,6 +14,12 @@ interface PresentationLog {
 export const emptyLog: PresentationLog = { ids: [], cutoff: '' }
 
 const MAX_ID_COUNT = 500
+
+/** False if the user has turned its kind off, or its deadline no longer applies. */
+export const isPresentable = (
+  { kind, resolution }: Notification,
+  notifPrefs: User['notifPrefs'],
+): boolean => !resolution && (kind === 'Critical' || notifPrefs[kind])
 
 export const listUnpresentedNotifications = (
   log: PresentationLog,

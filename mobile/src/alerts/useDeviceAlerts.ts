@@ -1,13 +1,16 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 
-import { DeviceAlertDispatcher } from '@/alerts/DeviceAlertDispatcher'
+import { getAlertDispatcher } from '@/alerts/getAlertDispatcher'
+import { isPresentable } from '@/alerts/presentationLog'
 import { useLiveFilter } from '@/alerts/useLiveFilter'
-import { BURST_MS, useNewNotifications } from '@/alerts/useNewNotifications'
+import { BURST_MS } from '@/alerts/useNewNotifications'
 import { usePushPermission } from '@/alerts/usePushPermission'
 import { useGateways } from '@/context/GatewaysContext'
 import { useSessionManager, useSyncEngine, useUser } from '@/context/SessionContext'
 import { useScheduledAlerts } from '@/hooks/useDeadlines'
+import { useNotifications } from '@/hooks/useNotifications'
 import { useStore } from '@/hooks/useStore'
+import type { Notification } from '@/types/api'
 import { Store } from '@/utils/Store'
 
 /** Set while the device lacks alerts that it should have scheduled. */
@@ -16,17 +19,16 @@ export const scheduleFailure = new Store<{ onRetry: () => Promise<void> } | unde
 /** Keeps the server's upcoming alerts scheduled on the device, and hands it live notifications. */
 export const useDeviceAlerts = (): void => {
   const { push } = useGateways()
-  const session = useSessionManager().state
-  const [dispatcher] = useState(
-    () => new DeviceAlertDispatcher(push, () => session.getState().status === 'signedIn'),
-  )
+  const engine = useSyncEngine()
+  const user = useUser()
+  const dispatcher = getAlertDispatcher(useSessionManager(), { engine, user }, push)
 
-  const { pushOptIn, notifPrefs } = useUser()
+  const { pushOptIn, notifPrefs } = user
   const { permission } = usePushPermission()
   const isEnabled = pushOptIn && permission === 'granted'
 
   const scheduledAlerts = useScheduledAlerts().data
-  const isForeground = useStore(useSyncEngine().connection.isForeground)
+  const isForeground = useStore(engine.connection.isForeground)
   // `isForeground` is a dependency so that a failed sync is repeated even if the list never changes.
   useEffect(() => {
     const alerts = isEnabled && notifPrefs.Deadline ? scheduledAlerts : []
@@ -45,18 +47,21 @@ export const useDeviceAlerts = (): void => {
   }, [dispatcher, permission, isEnabled, notifPrefs.Deadline, scheduledAlerts, isForeground])
   useEffect(() => () => scheduleFailure.setState(undefined), [])
 
-  const { serializedNewIds, takeNotifications } = useNewNotifications('deviceAlertLog')
+  const { data: unread = [], hasMore } = useNotifications({ isUnread: true })
+  const serializedUnreadIds = unread.map(({ id }) => id).join()
   const isLive = useLiveFilter()
-  const presentNotifications = useEffectEvent(() => {
-    const notifications = takeNotifications().filter(isLive)
-    if (isEnabled) void dispatcher.presentNotifications(notifications)
-  })
+  // In the foreground, a toast alone shows what arrived before the app was opened.
+  const shouldPresent = (notification: Notification): boolean =>
+    isEnabled && isPresentable(notification, notifPrefs) && (!isForeground || isLive(notification))
+  const presentNotifications = useEffectEvent(
+    () => void dispatcher.presentNewNotifications(unread, { hasMore, shouldPresent }),
+  )
 
   // Unlike a toast, a delivered alert cannot be updated, so it waits for the end of a burst.
   useEffect(() => {
-    if (!serializedNewIds) return undefined
+    if (!serializedUnreadIds) return undefined
     const timeout = setTimeout(() => presentNotifications(), BURST_MS)
 
     return () => clearTimeout(timeout)
-  }, [serializedNewIds])
+  }, [serializedUnreadIds])
 }

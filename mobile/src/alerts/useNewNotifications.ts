@@ -1,4 +1,9 @@
-import { emptyLog, listUnpresentedNotifications, recordPresented } from '@/alerts/presentationLog'
+import {
+  emptyLog,
+  isPresentable,
+  listUnpresentedNotifications,
+  recordPresented,
+} from '@/alerts/presentationLog'
 import { useUser } from '@/context/SessionContext'
 import { useNotifications } from '@/hooks/useNotifications'
 import { useStoredValue } from '@/hooks/useStoredValue'
@@ -29,9 +34,7 @@ export const useNewNotifications = (logName: string): NewNotifications => {
     takeNotifications: () => {
       if (log) saveLog(recordPresented(log, unread, hasMore))
 
-      return newNotifications.filter(
-        ({ kind, resolution }) => !resolution && (kind === 'Critical' || notifPrefs[kind]),
-      )
+      return newNotifications.filter((notification) => isPresentable(notification, notifPrefs))
     },
   }
 }

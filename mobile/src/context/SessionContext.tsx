@@ -3,33 +3,37 @@ import type { AxiosInstance } from 'axios'
 import {
   createContext,
   useContext,
-  useEffect,
+  useLayoutEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react'
 
-import { useGateways } from '@/context/GatewaysContext'
 import { useStore } from '@/hooks/useStore'
-import { closeSettlementRoutes } from '@/navigation/rootNavigation'
-import { SessionManager, type SignedInState } from '@/offline/SessionManager'
+import type { SessionManager, SignedInState } from '@/offline/SessionManager'
 import type { SyncEngine } from '@/offline/SyncEngine'
 import type { User } from '@/types/api'
 
 const SessionManagerContext = createContext<SessionManager | null>(null)
 const SignedInContext = createContext<SignedInState | null>(null)
 
+interface SessionProviderProps extends PropsWithChildren {
+  manager: SessionManager
+}
+
 /** Renders `children` once the saved session, cache and edit queue have been restored. */
-export const SessionProvider = ({ children }: PropsWithChildren): ReactElement | null => {
-  const gateways = useGateways()
-  const [manager] = useState(() => new SessionManager(gateways, closeSettlementRoutes))
+export const SessionProvider = ({
+  manager,
+  children,
+}: SessionProviderProps): ReactElement | null => {
   const state = useStore(manager.state)
 
   // Outlives the session, because an open sheet unmounts one render later than its screen.
   const [lastSignedInState, setLastSignedInState] = useState<SignedInState | null>(null)
   if (state.status === 'signedIn' && state !== lastSignedInState) setLastSignedInState(state)
 
-  useEffect(() => {
+  // A layout effect precedes the children's first requests, which must wait for the socket.
+  useLayoutEffect(() => {
     void manager.start()
     return () => manager.stop()
   }, [manager])

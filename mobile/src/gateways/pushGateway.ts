@@ -11,14 +11,17 @@ import type {
   PushGateway,
 } from '@/gateways/types'
 import { translate } from '@/lang/i18n'
+import { logRejection } from '@/utils/logger'
 
 const CHANNEL_ID = 'alerts'
+const TASK_CATEGORY_ID = 'task'
+const MARK_DONE_ACTION_ID = 'markDone'
 
 /** iOS truncates a trigger date to seconds and rejects one in the past. Android drops it. */
 const MIN_TRIGGER_DELAY_MS = 2000
 
 /** The notification's payload, which must survive JSON serialization. */
-type AlertData = { target: AlertTarget; sendAt?: string }
+type AlertData = { target: AlertTarget; sendAt?: string; isSilent?: boolean }
 
 const createAndroidChannel = async (): Promise<void> => {
   if (Platform.OS !== 'android') return
@@ -28,6 +31,16 @@ const createAndroidChannel = async (): Promise<void> => {
     importance: Notifications.AndroidImportance.HIGH,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE,
   })
+}
+
+const createTaskCategory = async (): Promise<void> => {
+  await Notifications.setNotificationCategoryAsync(TASK_CATEGORY_ID, [
+    {
+      identifier: MARK_DONE_ACTION_ID,
+      buttonTitle: translate('tasks.completion.markDone'),
+      options: { opensAppToForeground: true },
+    },
+  ])
 }
 
 const getInstallationToken = async (secureStorage: KeyValueStorage): Promise<string> => {
@@ -64,7 +77,7 @@ const createTrigger = (sendAt: Date | null): Notifications.NotificationTriggerIn
 }
 
 const parseAlert = ({ request }: Notifications.Notification): DeviceAlert => {
-  const { target, sendAt } = request.content.data as AlertData
+  const { target, sendAt, isSilent = false } = request.content.data as AlertData
 
   return {
     id: request.identifier,
@@ -72,6 +85,8 @@ const parseAlert = ({ request }: Notifications.Notification): DeviceAlert => {
     body: request.content.body ?? '',
     sendAt: sendAt ? new Date(sendAt) : null,
     target,
+    isSilent,
+    canMarkDone: request.content.categoryIdentifier === TASK_CATEGORY_ID,
   }
 }
 
@@ -88,10 +103,16 @@ export const createPushGateway = (secureStorage: KeyValueStorage): PushGateway =
     }),
   })
 
+  // Creating the channel can reject in Expo Go. Android then uses the library's default channel.
+  const setup = Promise.all([
+    createAndroidChannel().catch(logRejection('Creating the notification channel failed')),
+    createTaskCategory().catch(logRejection('Creating the notification category failed')),
+  ])
+
   return {
     register: async () => {
       // Android 13 shows its permission prompt only once a channel exists.
-      await createAndroidChannel()
+      await setup
       const permission = parsePermission(await Notifications.requestPermissionsAsync())
       return permission === 'granted' ? getInstallationToken(secureStorage) : null
     },
@@ -99,10 +120,21 @@ export const createPushGateway = (secureStorage: KeyValueStorage): PushGateway =
     getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
 
     onReceive: (handler) => {
-      const handleResponse = ({ notification }: Notifications.NotificationResponse): void => {
+      const handleResponse = ({
+        notification,
+        actionIdentifier,
+      }: Notifications.NotificationResponse): void => {
         // The library retains the last tap, which would otherwise reach the next subscriber too.
         Notifications.clearLastNotificationResponse()
-        handler({ alert: parseAlert(notification), interaction: 'opened' })
+        const alert = parseAlert(notification)
+        if (actionIdentifier !== MARK_DONE_ACTION_ID)
+          return handler({ alert, interaction: 'opened' })
+
+        // Android dismisses an alert when it is tapped, but not when its button is.
+        Notifications.dismissNotificationAsync(alert.id).catch(
+          logRejection('Dismissing an alert failed'),
+        )
+        handler({ alert, interaction: 'markedDone' })
       }
       const subscriptions = [
         Notifications.addNotificationResponseReceivedListener(handleResponse),
@@ -117,13 +149,20 @@ export const createPushGateway = (secureStorage: KeyValueStorage): PushGateway =
       return () => subscriptions.forEach((subscription) => subscription.remove())
     },
 
-    schedule: async ({ id, title, body, sendAt, target }) => {
-      // Before Android 13 permission is granted at install, so `register` may never have run.
-      await createAndroidChannel()
-      const data: AlertData = sendAt ? { target, sendAt: sendAt.toISOString() } : { target }
+    schedule: async ({ id, title, body, sendAt, target, isSilent, canMarkDone }) => {
+      await setup
+      const data: AlertData = { target, isSilent, ...(sendAt && { sendAt: sendAt.toISOString() }) }
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, data, sound: true },
+        content: {
+          title,
+          body,
+          data,
+          // On Android, `false` also overrides the channel's sound and vibration.
+          sound: !isSilent,
+          interruptionLevel: isSilent ? 'passive' : 'active',
+          ...(canMarkDone && { categoryIdentifier: TASK_CATEGORY_ID }),
+        },
         trigger: createTrigger(sendAt),
       })
     },

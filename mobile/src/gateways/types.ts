@@ -27,12 +27,19 @@ export interface DeviceAlert {
   /** `null` presents the alert immediately. */
   sendAt: Date | null
   target: AlertTarget
+  /** It has no sound or vibration. */
+  isSilent: boolean
+  /** It has a "Mark as done" button for the task that is its `target`. */
+  canMarkDone: boolean
 }
 
 export interface PushEvent {
   alert: DeviceAlert
-  /** `delivered`: it arrived while the app was in the foreground. `opened`: the user tapped it. */
-  interaction: 'delivered' | 'opened'
+  /**
+   * `delivered`: it arrived while the app was in the foreground. `opened`: the user tapped it.
+   * `markedDone`: the user pressed its "Mark as done" button.
+   */
+  interaction: 'delivered' | 'opened' | 'markedDone'
 }
 
 export interface PushGateway {
@@ -48,6 +55,14 @@ export interface PushGateway {
   cancel(id: string): Promise<void>
   /** Also dismisses the alerts that were already delivered. */
   cancelAll(): Promise<void>
+}
+
+export interface BackgroundTaskGateway {
+  /**
+   * Asks the system to call `runTask` from time to time while the app is closed or in the
+   * background. Call it while the bundle loads, because the system may start it with no screen.
+   */
+  registerTask(runTask: () => Promise<void>): Promise<void>
 }
 
 export interface KeyValueStorage {

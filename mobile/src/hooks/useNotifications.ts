@@ -21,14 +21,16 @@ interface NotificationFilter {
   isUnread?: boolean
 }
 
+/** Notifications that arrive together are counted in the first page of the unread list. */
+export const UNREAD_FILTER = { unread: 'true', limit: MAX_PAGE_SIZE } as const
+
 /** Returns notifications, newest first. */
 export const useNotifications = ({
   kind,
   isUnread,
 }: NotificationFilter = {}): PagedQueryState<Notification> => {
   const http = useHttp()
-  // Notifications that arrive together are counted in the first page of the unread list.
-  const params = isUnread ? ({ kind, unread: 'true', limit: MAX_PAGE_SIZE } as const) : { kind }
+  const params = isUnread ? { kind, ...UNREAD_FILTER } : { kind }
 
   return toPagedQueryState(
     useInfiniteQuery({

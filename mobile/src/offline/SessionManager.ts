@@ -23,7 +23,10 @@ export interface SignedInState {
 
 export type SessionState = { status: 'restoring' | 'signedOut' } | SignedInState
 
-/** The root of the data layer: it starts and ends sessions, and runs a `SyncEngine` for each. */
+/**
+ * The root of the data layer: it starts and ends sessions, and runs a `SyncEngine` for each. A
+ * process has one, which the screens and the background task share.
+ */
 export class SessionManager implements SessionSource {
   readonly state = new Store<SessionState>({ status: 'restoring' })
   readonly queryClient = createQueryClient()
@@ -32,6 +35,9 @@ export class SessionManager implements SessionSource {
   private readonly sessionStore: SessionStore
   private pendingRefresh?: Promise<void>
   private engine?: SyncEngine
+  private restoration?: Promise<void>
+  /** The mounted root components. The system can mount a new one before it unmounts the last. */
+  private rootCount = 0
 
   constructor(
     private readonly gateways: Gateways,
@@ -41,20 +47,32 @@ export class SessionManager implements SessionSource {
     this.http = createHttpClient(gateways.server, this)
   }
 
-  /** Opens the saved session, if any, without a request. */
-  async start(): Promise<void> {
-    this.gateways.files.clearLocalCopies().catch(logRejection('Deleting local file copies failed'))
-    await this.sessionStore.restore()
-
-    const session = this.getSession()
-    if (session) await this.startEngine(session.user)
-    else this.state.setState({ status: 'signedOut' })
+  /** Opens the saved session, cache and edit queue, with no request or timer. Callers share one run. */
+  restore(): Promise<void> {
+    this.restoration ??= this.restoreSession()
+    return this.restoration
   }
 
-  /** Stops all background work, and leaves storage as it is. */
+  /** Call when a root component mounts. It restores the session and connects to the server. */
+  async start(): Promise<void> {
+    this.rootCount += 1
+    if (this.rootCount > 1) return
+
+    this.gateways.files.clearLocalCopies().catch(logRejection('Deleting local file copies failed'))
+    // The background task may have restored the session already.
+    const state = this.state.getState()
+    if (state.status === 'signedIn') state.engine.connect()
+    await this.restore()
+  }
+
+  /** Call when a root component unmounts. It stops all work, and leaves storage as it is. */
   stop(): void {
-    this.engine?.stop()
-    this.engine = undefined
+    this.rootCount -= 1
+    if (this.rootCount > 0) return
+
+    this.stopEngine()
+    this.restoration = undefined
+    this.state.setState({ status: 'restoring' })
   }
 
   getSession(): Session | null {
@@ -93,10 +111,26 @@ export class SessionManager implements SessionSource {
     await this.endSession((engine) => engine.storage.erase())
   }
 
+  /** Discards a response that an update made in the meantime has outdated. */
+  async refetchUser(): Promise<void> {
+    const previousState = this.state.getState()
+    const user = await getUser(this.http)
+    if (this.state.getState() === previousState) await this.saveUser(user)
+  }
+
+  private async restoreSession(): Promise<void> {
+    // A session in memory can be newer than the stored one, whose write may be in progress.
+    if (!this.getSession()) await this.sessionStore.restore()
+
+    const session = this.getSession()
+    if (session) await this.startEngine(session.user)
+    else this.state.setState({ status: 'signedOut' })
+  }
+
   private async startEngine(user: User): Promise<void> {
     const { gateways, http, queryClient, closeSettlementRoutes } = this
 
-    this.stop()
+    this.stopEngine()
     queryClient.clear()
     const engine = new SyncEngine({
       gateways,
@@ -112,14 +146,13 @@ export class SessionManager implements SessionSource {
     if (this.engine !== engine) return
 
     engine.start()
+    if (this.rootCount > 0) engine.connect()
     this.state.setState({ status: 'signedIn', user, engine })
   }
 
-  /** Discards a response that an update made in the meantime has outdated. */
-  private async refetchUser(): Promise<void> {
-    const previousState = this.state.getState()
-    const user = await getUser(this.http)
-    if (this.state.getState() === previousState) await this.saveUser(user)
+  private stopEngine(): void {
+    this.engine?.stop()
+    this.engine = undefined
   }
 
   private async requestRefresh(): Promise<void> {
@@ -150,7 +183,7 @@ export class SessionManager implements SessionSource {
 
   private async endSession(clearStorage: (engine: SyncEngine) => Promise<void>): Promise<void> {
     const { engine, gateways } = this
-    this.stop()
+    this.stopEngine()
     hideToast()
     this.state.setState({ status: 'signedOut' })
     this.queryClient.getQueryCache().clear()

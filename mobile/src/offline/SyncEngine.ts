@@ -24,6 +24,7 @@ import { UserStorage } from '@/offline/UserStorage'
 import { hasErrorKind } from '@/services/http/ApiError'
 import type { SessionSource } from '@/services/http/createHttpClient'
 import type { ErrorBody, LiveMessage, Notification, RecordKind, User } from '@/types/api'
+import { isInBackground } from '@/utils/appState'
 import { showErrorToast } from '@/utils/errorToast'
 import { logError, logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
@@ -114,10 +115,15 @@ export class SyncEngine {
     ])
   }
 
+  /** Starts saving the cache. This is all that the background task needs. */
   start(): void {
     this.persister.start()
-    this.scheduler.start()
     this.subscriptions = [watchResponses(this.options.queryClient), this.access.watchQueries()]
+  }
+
+  /** Starts the socket and the refetches, which use timers. */
+  connect(): void {
+    this.scheduler.start()
     this.connection.start()
     void this.uploadCancellations.flush()
     if (onlineManager.isOnline()) void this.queue.flush()
@@ -214,9 +220,9 @@ export class SyncEngine {
   }
 
   private async handleRefusal(edit: QueuedEdit, error: ErrorBody): Promise<void> {
-    const hasAccess =
-      error.code !== 'RECORD_UNAVAILABLE' || (await this.access.verifyAccess(edit.settlementId))
-    if (!hasAccess) return
+    // The notice of lost access is not saved, so the background task leaves that to the next launch.
+    const shouldVerifyAccess = error.code === 'RECORD_UNAVAILABLE' && !isInBackground()
+    if (shouldVerifyAccess && !(await this.access.verifyAccess(edit.settlementId))) return
 
     // Changed permissions or a cancellation can be the cause, so the whole settlement is refetched.
     this.scheduler.scheduleChange(edit.settlementId, 'Settlement')

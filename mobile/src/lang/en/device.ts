@@ -3,6 +3,11 @@ export const device = {
     name: 'Deadlines and updates',
     description: 'Reminders before a deadline, and changes to your settlements',
   },
+  markDone: {
+    alreadyDone: 'Already done',
+    failed: 'Not marked as done',
+    reassigned: 'This task is now assigned to %{name}.',
+  },
   confirmDate: 'Done',
   photoName: 'Photo %{takenAt}',
   unnamedFile: 'Document',

@@ -28,6 +28,7 @@ const isFetching: QueryPredicate = ({ state }) => state.fetchStatus === 'fetchin
 export class RefetchScheduler {
   private readonly staleQueries = new Set<Query>()
   private readonly snapshots: SnapshotQueue
+  private isStarted = false
   private timer?: ReturnType<typeof setTimeout>
   private unsubscribe?: Unsubscribe
 
@@ -44,6 +45,8 @@ export class RefetchScheduler {
     this.unsubscribe = this.queryClient
       .getQueryCache()
       .subscribe((event) => this.handleCacheEvent(event))
+    this.isStarted = true
+    this.scheduleBatch()
   }
 
   stop(): void {
@@ -77,7 +80,7 @@ export class RefetchScheduler {
       const isSaved = query.state.data !== undefined && isSavedQuery(query.queryKey)
       if (isSaved || query.isActive() || isFetching(query)) this.staleQueries.add(query)
     }
-    if (this.timer === undefined && !this.isIdle()) this.startTimer(FIRST_DELAY_MS)
+    this.scheduleBatch()
   }
 
   /** With `refId`, one snapshot of that record replaces the refetch of each list that holds it. */
@@ -111,6 +114,11 @@ export class RefetchScheduler {
     // A screen that mounts can start the refetch before its batch does.
     if (!event.action.meta?.fetchMore) this.staleQueries.delete(event.query)
     this.snapshots.restartRequests(event.query.queryKey)
+  }
+
+  private scheduleBatch(): void {
+    if (this.isStarted && this.timer === undefined && !this.isIdle())
+      this.startTimer(FIRST_DELAY_MS)
   }
 
   private startTimer(delayMs: number): void {
