@@ -8,6 +8,7 @@ import { createSettlement } from '../support/settlements.js'
 import { createTask } from '../support/tasks.js'
 import { createTeam } from '../support/team.js'
 import { database, dependencies, settings } from '../support/testServer.js'
+import { countWaitingConnections } from '../support/writeLock.js'
 
 /** A connection outside the server's pool, as another process has. */
 let client: pg.Client
@@ -16,11 +17,6 @@ const lockRow = async (table: 'settlements' | 'users', { id }: { id: string }) =
   await client.query('BEGIN')
   await client.query(`SELECT FROM ${table} WHERE id = $1 FOR UPDATE`, [id])
 }
-
-const countLockWaits = () =>
-  database.system.execute(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  )
 
 /** Runs a transaction that stays idle after `sql`, as in a frozen process, until it is resumed. */
 const startIdleTransaction = async (sql: string) => {
@@ -53,11 +49,11 @@ it('waits on one connection for all the writes to a locked settlement', async ()
     buyer.patch(`/tasks/${task.id}`, { done: true }).expect(200),
     ...Object.values(members).map((member) => member.post('/queries', query).expect(201)),
   ])
-  await pollUntil(async () => (await countLockWaits()) > 0)
+  await pollUntil(async () => (await countWaitingConnections()) > 0)
 
   await createSettlement(otherUser)
 
-  expect(await countLockWaits()).toBe(1)
+  expect(await countWaitingConnections()).toBe(1)
   await client.query('COMMIT')
   await writes
 })
@@ -66,11 +62,11 @@ it('gives one user half of a pool of four', async () => {
   const [user, otherUser] = [await createAccount(), await createAccount()]
   await lockRow('users', user)
   const writes = Promise.all(Array.from({ length: 8 }, () => createSettlement(user)))
-  await pollUntil(async () => (await countLockWaits()) >= 2)
+  await pollUntil(async () => (await countWaitingConnections()) >= 2)
 
   await createSettlement(otherUser)
 
-  expect(await countLockWaits()).toBe(2)
+  expect(await countWaitingConnections()).toBe(2)
   await client.query('COMMIT')
   await writes
 })
