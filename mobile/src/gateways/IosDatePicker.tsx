@@ -1,14 +1,14 @@
 import DateTimePicker from '@react-native-community/datetimepicker'
-import { startOfDay } from 'date-fns/startOfDay'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
 import type { PlatformDatePickerProps } from '@/gateways/types'
+import { combineDateAndTime, getStartOfDay, toDateOnly, toTimeOnly } from '@/utils/dates'
 
 /** UIDatePicker highlights `firstDay` in place of an earlier value, but reports no change. */
 const clampToFirstDay = (date: Date, firstDay: Date | undefined): Date => {
   if (!firstDay || date >= firstDay) return date
-  return new Date(new Date(firstDay).setHours(date.getHours(), date.getMinutes()))
+  return combineDateAndTime(toDateOnly(firstDay), toTimeOnly(date))
 }
 
 export const IosDatePicker = ({
@@ -22,7 +22,7 @@ export const IosDatePicker = ({
   Sheet,
 }: PlatformDatePickerProps): ReactElement => {
   const { isDark, tones } = theme
-  const firstDay = mode === 'date' && minimumDate ? startOfDay(minimumDate) : undefined
+  const firstDay = mode === 'date' && minimumDate ? getStartOfDay(minimumDate) : undefined
   const [selectedDate, setSelectedDate] = useState(() => clampToFirstDay(value, firstDay))
 
   return (

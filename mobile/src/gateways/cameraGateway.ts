@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat'
 import { Camera } from 'expo-camera'
 import { File } from 'expo-file-system'
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator'
@@ -7,6 +6,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker'
 import type { CameraGateway, LocalFile, Photo } from '@/gateways/types'
 import { Viewfinder } from '@/gateways/Viewfinder'
 import { translate } from '@/lang/i18n'
+import { toFileTimestamp } from '@/utils/dates'
 
 const JPEG_QUALITY = 0.8
 
@@ -45,7 +45,7 @@ const preparePhoto = async (photo: Photo, maxBytes: number): Promise<LocalFile> 
   const source = await renderImage(photo.uri)
   const { uri, size } = await encodeJpeg(source, maxBytes).finally(() => source.release())
 
-  const takenAt = lightFormat(new Date(), 'yyyy-MM-dd HH.mm')
+  const takenAt = toFileTimestamp(new Date())
   const name = `${translate('device.photoName', { takenAt })}.jpg`
   return { uri, name, sizeBytes: size, mimeType: 'image/jpeg' }
 }

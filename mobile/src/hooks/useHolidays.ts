@@ -7,7 +7,7 @@ import { toQueryState, type QueryState } from '@/hooks/queryState'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listHolidayRegions, listHolidays } from '@/services/holidayService'
 import type { Holiday, HolidayRegionList } from '@/types/api'
-import { parseDate, type DateInput } from '@/utils/dates'
+import { getYear, type DateInput } from '@/utils/dates'
 
 /** Returns every holiday region, and the one that the server suggests for this device. */
 export const useHolidayRegions = (): QueryState<HolidayRegionList> => {
@@ -27,7 +27,7 @@ export const useHolidayRegions = (): QueryState<HolidayRegionList> => {
 /** Returns the holidays in the year of `date`, or `undefined` until they have loaded. */
 export const useHolidays = (region: string | null, date: DateInput): Holiday[] | undefined => {
   const http = useHttp()
-  const year = parseDate(date).getFullYear()
+  const year = getYear(date)
   const { data } = useQuery({
     queryKey: queryKeys.holidays(region, year),
     queryFn: region === null ? skipToken : () => listHolidays(http, region, year),

@@ -1,8 +1,7 @@
-import { lightFormat } from 'date-fns/lightFormat'
-
 import { MAX_FILE_BYTES } from '@/config/fileLimits'
 import type { Gateways, LocalFile } from '@/gateways/types'
 import { translate } from '@/lang/i18n'
+import { toFileTimestamp } from '@/utils/dates'
 
 /** A picked file, or photographed pages in order. */
 export type ChosenFile = LocalFile | LocalFile[]
@@ -34,6 +33,6 @@ export const createUploadFile = async (
     fittedPages.push(mustShrink ? await camera.preparePhoto(page, maxPageBytes) : page)
   }
 
-  const takenAt = lightFormat(new Date(), 'yyyy-MM-dd HH.mm')
+  const takenAt = toFileTimestamp(new Date())
   return files.createPdf(fittedPages, `${translate('files.pages.fileName', { takenAt })}.pdf`)
 }

@@ -1,9 +1,9 @@
-import { addDays } from 'date-fns/addDays'
 import { isWeekend } from 'date-fns/isWeekend'
+import { parseISO } from 'date-fns/parseISO'
 
 import { translate } from '@/lang/i18n'
 import type { Holiday } from '@/types/api'
-import { parseDate, toDateOnly, type DateInput } from '@/utils/dates'
+import { addCalendarDays, toDateOnly, type DateInput } from '@/utils/dates'
 
 /** Names the holiday or the weekend that `date` falls on. Returns `undefined` for a working day. */
 const describeNonWorkingDay = (date: DateInput, holidays: Holiday[]): string | undefined => {
@@ -11,7 +11,7 @@ const describeNonWorkingDay = (date: DateInput, holidays: Holiday[]): string | u
   const holiday = holidays.find((candidate) => candidate.date === dateOnly)
   if (holiday) return translate('workingDays.flags.holiday', { name: holiday.name })
 
-  return isWeekend(parseDate(date)) ? translate('workingDays.flags.weekend') : undefined
+  return isWeekend(parseISO(dateOnly)) ? translate('workingDays.flags.weekend') : undefined
 }
 
 /** Lists the reasons to check `date`. None of them makes it invalid. */
@@ -28,8 +28,8 @@ export const listDateFlags = (
 
 /** Whether `date` is the first day after today that is neither a weekend nor one of `holidays`. */
 export const isNextWorkingDay = (date: DateInput, holidays: Holiday[], now: Date): boolean => {
-  let day = addDays(now, 1)
-  while (describeNonWorkingDay(day, holidays)) day = addDays(day, 1)
+  let day = addCalendarDays(now, 1)
+  while (describeNonWorkingDay(day, holidays)) day = addCalendarDays(day, 1)
 
   return toDateOnly(day) === toDateOnly(date)
 }

@@ -1,9 +1,13 @@
 import { translate, type TranslationKey } from '@/lang/i18n'
-import { countDaysUntil, parseDate, type DateInput } from '@/utils/dates'
+import { getClockSettings } from '@/utils/clockSettings'
+import { countDaysUntil, getYear, parseDate, type DateInput } from '@/utils/dates'
 import { getLocaleTag } from '@/utils/locale'
+import { getZonedFormatter } from '@/utils/timeZone'
 
 const formatOptions = {
-  time: { timeStyle: 'short' },
+  localeTime: { timeStyle: 'short' },
+  time12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  time24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
   weekday: { weekday: 'long' },
   date: { weekday: 'short', day: 'numeric', month: 'short' },
   dateWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
@@ -21,24 +25,21 @@ const adjacentDayKeys = new Map<number, TranslationKey>([
   [1, 'time.tomorrow'],
 ])
 
-// Constructing an Intl formatter is slow on Hermes, and a list formats several dates in each row.
-const formatters = new Map<string, Intl.DateTimeFormat>()
+const applyFormat = (formatName: FormatName, value: DateInput): string =>
+  getZonedFormatter(
+    formatName,
+    () => new Intl.DateTimeFormat(getLocaleTag(), formatOptions[formatName]),
+  ).format(parseDate(value))
 
-const applyFormat = (formatName: FormatName, value: DateInput): string => {
-  // A formatter keeps the time zone of its construction, and the device's zone can change.
-  const cacheKey = `${formatName}:${new Date().getTimezoneOffset()}`
-  const formatter =
-    formatters.get(cacheKey) ?? new Intl.DateTimeFormat(getLocaleTag(), formatOptions[formatName])
-  formatters.set(cacheKey, formatter)
+const isCurrentYear = (value: DateInput, now: Date): boolean => getYear(value) === getYear(now)
 
-  return formatter.format(parseDate(value))
+/** "14:00" or "2:00 pm", by the device's 24-hour setting if it has one. */
+export const formatTime = (value: DateInput): string => {
+  const { uses24hourClock } = getClockSettings()
+  if (uses24hourClock === null) return applyFormat('localeTime', value)
+
+  return applyFormat(uses24hourClock ? 'time24' : 'time12', value)
 }
-
-const isCurrentYear = (value: DateInput, now: Date): boolean =>
-  parseDate(value).getFullYear() === now.getFullYear()
-
-/** "14:00" */
-export const formatTime = (value: DateInput): string => applyFormat('time', value)
 
 /** "Wed 20 Jan", with the year when it differs from that of `now`. */
 export const formatDate = (value: DateInput, now: Date): string =>

@@ -1,5 +1,4 @@
 import { max } from 'date-fns/max'
-import { startOfDay } from 'date-fns/startOfDay'
 import { useState, type ReactElement } from 'react'
 
 import { DatePicker } from '@/components/form/DatePicker'
@@ -7,7 +6,7 @@ import { useNow } from '@/context/ClockContext'
 import { useEditActions } from '@/hooks/useEdits'
 import { translate } from '@/lang/i18n'
 import type { Stage } from '@/types/api'
-import { parseDate, toDateOnly } from '@/utils/dates'
+import { getStartOfDay, parseDate, toDateOnly } from '@/utils/dates'
 
 interface StageDatePickerProps {
   stage: Stage
@@ -18,7 +17,7 @@ interface StageDatePickerProps {
 export const StageDatePicker = ({ stage, onClose }: StageDatePickerProps): ReactElement => {
   const { updateStage } = useEditActions()
   const [baseStage] = useState(stage)
-  const today = startOfDay(useNow())
+  const today = getStartOfDay(useNow())
 
   const saveDueDate = (date: Date): void => {
     updateStage(baseStage, { dueDate: toDateOnly(date) })

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays'
 import type { ReactElement } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 
@@ -10,7 +9,7 @@ import { Columns } from '@/components/layout/Columns'
 import { useNow } from '@/context/ClockContext'
 import { translate } from '@/lang/i18n'
 import { findDueErrors, findExtensionError, type DueValues } from '@/screens/tasks/dueValues'
-import { toDateOnly } from '@/utils/dates'
+import { addCalendarDays } from '@/utils/dates'
 
 interface DueFieldsProps {
   settlementId: string
@@ -47,7 +46,7 @@ export const DueFields = ({
     <>
       <FilterChips
         options={presets.map(({ name, dayCount }) => ({
-          value: toDateOnly(addDays(startDate, dayCount)),
+          value: addCalendarDays(startDate, dayCount),
           label: translate(`${presetKey}.${name}`),
         }))}
         value={selectedDate}

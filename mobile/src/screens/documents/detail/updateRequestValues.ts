@@ -1,9 +1,7 @@
-import { addDays } from 'date-fns/addDays'
-
 import { translate } from '@/lang/i18n'
 import { defaultDueValues } from '@/screens/tasks/dueValues'
 import { formatTime } from '@/utils/dateFormat'
-import { combineDateAndTime, toDateOnly } from '@/utils/dates'
+import { addCalendarDays, combineDateAndTime } from '@/utils/dates'
 
 export interface UpdateRequestValues {
   comment: string
@@ -15,7 +13,7 @@ const DEFAULT_DUE_DAYS = 3
 
 export const getDefaultUpdateRequest = (now: Date): UpdateRequestValues => ({
   comment: '',
-  dueDate: toDateOnly(addDays(now, DEFAULT_DUE_DAYS)),
+  dueDate: addCalendarDays(now, DEFAULT_DUE_DAYS),
 })
 
 export const getDueAt = (dueDate: string): Date =>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { subDays } from 'date-fns/subDays'
 import { useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 
@@ -20,7 +19,7 @@ import { useDeadlineSelection } from '@/screens/settlements/reschedule/useDeadli
 import { hasErrorCode } from '@/services/http/ApiError'
 import type { RescheduleBody, Settlement } from '@/types/api'
 import { formatDate } from '@/utils/dateFormat'
-import { parseDate, toDateOnly } from '@/utils/dates'
+import { addCalendarDays } from '@/utils/dates'
 import { showSuccessToast } from '@/utils/toast'
 
 interface RescheduleFormProps {
@@ -64,7 +63,7 @@ export const RescheduleForm = ({ settlement }: RescheduleFormProps): ReactElemen
     setReviewedMove({
       targetDate,
       deadlineIds: deadlines.map(({ id }) => id),
-      expectedTargetDate: toDateOnly(subDays(parseDate(targetDate), dayOffset)),
+      expectedTargetDate: addCalendarDays(targetDate, -dayOffset),
       expectedDeadlines: deadlines.map(({ id, dueAt }) => ({ id, dueAt })),
     })
 
