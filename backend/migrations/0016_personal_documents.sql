@@ -114,7 +114,11 @@ BEGIN
       'type', 'RecordChanged', 'settlementId', settlement_id, 'refKind', kind, 'refId', ref_id
     )
   )
-  FROM (SELECT DISTINCT settlement_id, kind, ref_id FROM new_events) AS changes;
+  FROM (
+    SELECT DISTINCT settlement_id, kind, ref_id FROM new_events
+    -- A bulk write publishes one message for all of its records.
+    WHERE NOT details ? 'isHistoryOnly' AND type <> 'ChecklistAdded'
+  ) AS changes;
   RETURN NULL;
 END $$;
 

@@ -1,5 +1,6 @@
 import { createAccount, type Account } from './accounts.js'
 import { dispatchAlertsAtHour } from './alerts.js'
+import { addChecklist, buildItem } from './checklists.js'
 import { getTimeInHours } from './clock.js'
 import { postReview, uploadDocument } from './documents.js'
 import { createInvite, redeemInvite, revokeMember, transferOwnership } from './members.js'
@@ -35,6 +36,7 @@ export const createPopulatedSettlement = async (owner: Account) => {
   const task = await createTask(owner, settlement, { title, dueAt: getTimeInHours(47) })
   const buyerTask = await createTask(owner, settlement, { title, assigneeId: buyer.id })
   await owner.post(`/tasks/${task.id}/comments`, { body: title }).expect(201)
+  await addChecklist(owner, settlement, [buildItem({ title: `${title} item` })])
   await dispatchAlertsAtHour(0)
 
   const request = await requestDocument(owner, settlement, owner, {

@@ -1,6 +1,7 @@
 import { createSecretToken, hashToken } from '../../src/auth/secrets.js'
 import { insertResetToken } from '../../src/models/resetTokens.js'
 import { createAccount, createEmail, PASSWORD, type Account } from './accounts.js'
+import { buildItem, CONTRACT_DATE } from './checklists.js'
 import { getTimeInHours } from './clock.js'
 import { operations, type Operation, type OperationInput } from './openApi.js'
 import { CONFIDENTIAL_TEXT, type PopulatedSettlement } from './populatedSettlement.js'
@@ -12,6 +13,8 @@ type InputFactories<Source> = Record<
 >
 
 const text = `${CONFIDENTIAL_TEXT} change`
+
+const checklistItems = [buildItem({ title: text })]
 
 const createEmptyInput = () => ({})
 const createRecordInput = ({ id }: { id: string }, json?: OperationInput['json']) => ({
@@ -58,6 +61,9 @@ const ACCOUNT_INPUTS: InputFactories<Account> = {
   listPendingItems: () => ({ query: { kind: 'Query' } }),
   remindOverdueTasks: createEmptyInput,
   listScheduledAlerts: createEmptyInput,
+  listChecklists: () => ({ query: { role: 'Lawyer' } }),
+  saveChecklist: () => ({ json: { name: 'Purchase', items: [buildItem()] } }),
+  deleteChecklist: () => createRecordInput({ id: crypto.randomUUID() }),
   listHolidayRegions: createEmptyInput,
   listHolidays: () => ({ query: { region: 'IE', year: '2027' } }),
   listNotifications: createEmptyInput,
@@ -130,6 +136,10 @@ const SETTLEMENT_INPUTS: InputFactories<PopulatedSettlement> = {
     path: { id: settlementId },
     query: { taskId: id, assigneeId, dueAt },
   }),
+  previewChecklist: ({ settlement }) =>
+    createRecordInput(settlement, { contractDate: CONTRACT_DATE, items: checklistItems }),
+  addChecklist: ({ settlement }) =>
+    createRecordInput(settlement, { id: settlement.id, contractDate: CONTRACT_DATE, items: checklistItems }),
   listActivity: createListInput,
   getRecordSnapshot: ({ settlement, task }) => ({ path: { id: settlement.id, refId: task.id } }),
   listDocuments: createListInput,

@@ -28,10 +28,17 @@ export const MAX_QUERIES_PER_AUTHOR = 500
 export const MAX_MESSAGES_PER_AUTHOR = 500
 /** On one task. */
 export const MAX_COMMENTS_PER_AUTHOR = 200
+export const MAX_CHECKLISTS_PER_USER = 20
 export const MAX_SETTLEMENTS_PER_USER = 10_000
 export const MAX_SESSIONS_PER_USER = 20
 /** In one process. The app opens one, and a lost one stays open for up to 45 seconds. */
 export const MAX_SOCKETS_PER_SESSION = 20
+
+export const MAX_CHECKLIST_ITEM_COUNT = 100
+export const MAX_CHECKLIST_NAME_LENGTH = 80
+/** Shorter than a task's, because all of a checklist's items share `MAX_JSON_BYTES`. */
+export const MAX_ITEM_DESCRIPTION_LENGTH = 500
+export const MAX_DAY_OFFSET = 365
 
 export const MAX_PROPERTY_ADDRESS_ATTEMPTS = 5
 

@@ -16,6 +16,7 @@ import { recordMemberEvent } from '../services/recordEvent.js'
 import { assertSettlementLimit } from '../services/recordLimits.js'
 import { loadSettlement } from '../services/settlementChanges.js'
 import { findScope, writeSettlementInTransaction } from '../services/settlementScope.js'
+import { fillVacantRole } from '../services/vacantRoles.js'
 import { ApiError, requireRecord } from '../utils/ApiError.js'
 
 /** The code is the caller's only authority, so guesses are limited. */
@@ -94,6 +95,7 @@ export const joinSettlement = (
         details: { role: invite.role },
         notify: { kind: 'Critical' },
       })
+      await fillVacantRole(scope)
       if (!isApproved) await requestBuyerApproval(scope)
       return loadSettlement(scope)
     })

@@ -4,12 +4,15 @@ import type { UserContext } from '../context.js'
 import {
   findLastReschedule,
   saveShiftedDeadline,
+  selectHiddenTaskContacts,
   selectShiftedDeadlines,
   type ShiftedDeadlineRow,
 } from '../models/reschedule.js'
 import { getDeadlineTitle } from '../presenters/deadlines.js'
 import { assertWritePermitted } from '../rules/access.js'
+import { countDueDate } from '../rules/dueRules.js'
 import { getSettlementPermissions } from '../rules/settlements.js'
+import type { DueChange } from '../schemas/activity.js'
 import { isSupportedYear } from '../schemas/common.js'
 import type { RescheduleBody, ReschedulePreview } from '../schemas/reschedule.js'
 import type { Settlement } from '../schemas/settlements.js'
@@ -21,9 +24,43 @@ import {
   type SettlementScope,
 } from '../services/settlementScope.js'
 import { ApiError, createInputError } from '../utils/ApiError.js'
+import { isWeekend } from '../utils/calendarDates.js'
 
 const getDayOffset = ({ settlement }: SettlementScope, targetDate: string): number =>
   differenceInCalendarDays(parseISO(targetDate), parseISO(settlement.targetDate))
+
+/** A deadline that is counted from the settlement date is recounted. Any other shifts with it. */
+const loadMovedDeadlines = async (
+  scope: SettlementScope,
+  targetDate: string,
+): Promise<ShiftedDeadlineRow[]> => {
+  const dayOffset = getDayOffset(scope, targetDate)
+  const deadlines = await selectShiftedDeadlines(scope.transaction, scope.settlement, dayOffset)
+
+  return deadlines.map((deadline) => {
+    if (deadline.dueRule?.anchor !== 'SettlementDate') return deadline
+
+    const { dueDate, dueAt } = countDueDate(targetDate, deadline.dueRule, scope.settlement)
+    return { ...deadline, newDueDate: dueDate, newDueAt: dueAt, isWeekend: isWeekend(dueDate) }
+  })
+}
+
+/** Prompts the members whose deadlines the mover could not see. Only its subject can read a prompt. */
+const requestDeadlineChecks = (scope: SettlementScope, dueChange: DueChange): Promise<void> =>
+  scope.transaction.bypassRowSecurity(async () => {
+    const { transaction, settlement, userId } = scope
+    const contacts = await selectHiddenTaskContacts(transaction, settlement.id, userId)
+
+    for (const { contactId } of contacts) {
+      await recordSettlementEvent(scope, {
+        type: 'DeadlineCheckRequested',
+        actorId: null,
+        subjectId: contactId,
+        details: { dueChange },
+        notify: { kind: 'Critical', recipientIds: [contactId] },
+      })
+    }
+  })
 
 /** It notifies nobody: each member gets one notification for the whole move. */
 const createMoveEvent = (deadline: ShiftedDeadlineRow): EventInput => {
@@ -46,8 +83,7 @@ const moveDeadlines = async (
   scope: SettlementScope,
   { targetDate, deadlineIds, expectedDeadlines }: RescheduleBody,
 ): Promise<void> => {
-  const dayOffset = getDayOffset(scope, targetDate)
-  const deadlines = await selectShiftedDeadlines(scope.transaction, scope.settlement, dayOffset)
+  const deadlines = await loadMovedDeadlines(scope, targetDate)
 
   for (const deadline of deadlines.filter(({ id }) => deadlineIds.includes(id))) {
     const expectedDueAt = expectedDeadlines.find(({ id }) => id === deadline.id)?.dueAt
@@ -80,10 +116,9 @@ export const previewReschedule = (
   readSettlement(context, { kind: 'Settlement', id }, async (scope) => {
     assertWritePermitted(scope, getSettlementPermissions(scope).canReschedule)
 
-    const dayOffset = getDayOffset(scope, targetDate)
-    const deadlines = await selectShiftedDeadlines(scope.transaction, scope.settlement, dayOffset)
+    const deadlines = await loadMovedDeadlines(scope, targetDate)
     const items = deadlines.map((deadline) => ({ ...deadline, title: getDeadlineTitle(deadline) }))
-    return { dayOffset, items }
+    return { dayOffset: getDayOffset(scope, targetDate), items }
   })
 
 export const rescheduleSettlement = (
@@ -101,11 +136,13 @@ export const rescheduleSettlement = (
     }
     if (targetDate === currentDate) return loadSettlement(scope)
 
+    const dueChange = { unit: 'date', from: currentDate, to: targetDate } as const
     await moveDeadlines(scope, body)
     await recordSettlementEvent(scope, {
       type: 'SettlementRescheduled',
-      details: { note: reason, dueChange: { unit: 'date', from: currentDate, to: targetDate } },
+      details: { note: reason, dueChange },
       notify: { kind: 'Critical' },
     })
+    await requestDeadlineChecks(scope, dueChange)
     return loadSettlement(await changeSettlement(scope, { targetDate }))
   })

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
-import { MAX_OPEN_TASK_COUNT } from '../config/limits.js'
 import type { UserContext } from '../context.js'
 import {
-  countOpenTasks,
   findTask,
   insertTask,
   selectDoneTasks,
@@ -17,6 +15,7 @@ import {
   assertChangesPermitted,
   canCreateTask,
   ensureActiveAssignee,
+  getRoleAssignment,
   getTaskPermissions,
   getTaskVisibleRoles,
 } from '../rules/tasks.js'
@@ -31,25 +30,12 @@ import type {
 } from '../schemas/tasks.js'
 import { assertNoConflict } from '../services/editConflicts.js'
 import { claimRequestKeys } from '../services/idempotency.js'
+import { assertTaskCapacity } from '../services/recordLimits.js'
 import { loadReminders } from '../services/reminders.js'
-import {
-  readSettlement,
-  writeSettlement,
-  type SettlementScope,
-} from '../services/settlementScope.js'
+import { readSettlement, writeSettlement } from '../services/settlementScope.js'
 import { changeTask, recordTaskCreation, removeTask } from '../services/taskChanges.js'
 import { readTask, writeTask } from '../services/taskScope.js'
-import { ApiError, requireRecord } from '../utils/ApiError.js'
-
-/** Counts the tasks that the user can see, so that the refusal reveals no hidden request. */
-const assertBelowTaskLimit = async ({
-  transaction,
-  settlement,
-}: SettlementScope): Promise<void> => {
-  if ((await countOpenTasks(transaction, settlement.id)) >= MAX_OPEN_TASK_COUNT) {
-    throw new ApiError('TASK_LIMIT_REACHED', { values: { limit: MAX_OPEN_TASK_COUNT } })
-  }
-}
+import { requireRecord } from '../utils/ApiError.js'
 
 export const listTasks = (context: UserContext, query: TaskListQuery): Promise<Page<Task>> =>
   readSettlement(context, { kind: 'Settlement', id: query.settlementId }, async (scope) => {
@@ -74,19 +60,20 @@ export const createTask = (context: UserContext, body: CreateTaskBody): Promise<
     if (existingTask?.settlementId === body.settlementId) return presentTask(scope, existingTask)
 
     assertWritePermitted(scope, canCreateTask(scope, body.kind))
-    const assignee = requireMember(scope, body.assigneeId)
-    await assertBelowTaskLimit(scope)
+    const assigneeRole = body.vacantRole ?? requireMember(scope, body.assigneeId).role
+    await assertTaskCapacity(scope)
 
     const task = requireRecord(
       await insertTask(scope.transaction, {
         ...body,
+        ...(body.vacantRole ? getRoleAssignment(scope, body.vacantRole) : { vacantRole: null }),
         id: body.id ?? randomUUID(),
         creatorId: scope.userId,
         description: body.description ?? null,
         isPrivate: body.isPrivate ?? false,
         location: body.location ?? null,
         linkedDocType: body.linkedDocType ?? null,
-        visibleRoles: getTaskVisibleRoles(body, scope.role, assignee.role),
+        visibleRoles: getTaskVisibleRoles(body, scope.role, assigneeRole),
         createdAt: scope.now,
       }),
     )
@@ -109,10 +96,11 @@ export const updateTask = (
 
     assertChangesPermitted(scope, task, changes)
     await assertNoConflict(scope, currentRecord, conflictingFields)
-    if (changes.done === false) await assertBelowTaskLimit(scope)
+    if (changes.done === false) await assertTaskCapacity(scope)
 
     const finalChanges = ensureActiveAssignee(scope, task, changes)
-    const saveChanges = (): Promise<TaskRow> => changeTask(scope, task, finalChanges)
+    const vacantRole = changes.assigneeId ? null : task.vacantRole
+    const saveChanges = (): Promise<TaskRow> => changeTask(scope, { ...task, vacantRole }, finalChanges)
     // Reassigning a private task changes who can see it, and may hide it from the caller.
     const changedTask = await (task.isPrivate && finalChanges.assigneeId
       ? scope.transaction.bypassRowSecurity(saveChanges)

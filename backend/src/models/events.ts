@@ -26,6 +26,14 @@ export interface EventDetails {
   isUnshared?: boolean
   /** An alert that is already in the feed, sent to a recipient who was added later. */
   isRedelivery?: boolean
+  /** Listed in its record's history and not in the feed. It publishes no live message. */
+  isHistoryOnly?: true
+  /** The task was created for this role while nobody held it. */
+  vacantRole?: Role
+  /** Only these roles can read a ChecklistAdded. */
+  visibleRoles?: Role[]
+  /** A ChecklistAdded that replaced an earlier revision. */
+  isCorrection?: boolean
 }
 
 export interface EventRow {
@@ -56,6 +64,8 @@ export interface NewEvent {
   createdAt: Date
   notification?: { kind: NotificationKind; recipientIds: string[] }
 }
+
+export type HistoryEvent = Pick<NewEvent, 'refKind' | 'refId' | 'type' | 'subjectId' | 'details'>
 
 export const EVENT_COLUMNS = `events.id, events.settlement_id, events.kind AS ref_kind,
   events.ref_id, type, actor_id, get_display_name(actor_id) AS actor_name,
@@ -93,6 +103,23 @@ export const insertEvent = async (client: Queryable, event: NewEvent): Promise<v
   )
 }
 
+/** Inserts `events` in one statement, each with `isHistoryOnly`. */
+export const insertHistoryEvents = async (
+  client: Queryable,
+  { settlementId, actorId, createdAt }: Pick<NewEvent, 'settlementId' | 'actorId' | 'createdAt'>,
+  events: HistoryEvent[],
+): Promise<void> => {
+  await client.execute(
+    `INSERT INTO activity_events
+       (settlement_id, actor_id, created_at, kind, ref_id, type, subject_id, details)
+     SELECT $1, $2, $3, "refKind", "refId", type, "subjectId",
+       coalesce(details, '{}') || '{"isHistoryOnly": true}'
+     FROM jsonb_to_recordset($4)
+       AS events ("refKind" text, "refId" uuid, type text, "subjectId" uuid, details jsonb)`,
+    [settlementId, actorId, createdAt, JSON.stringify(events)],
+  )
+}
+
 export const selectEvents = (
   client: Queryable,
   { settlementId, kind, refId, cursor, limit }: ActivityListQuery,
@@ -100,7 +127,7 @@ export const selectEvents = (
   client.queryRows(
     `SELECT ${EVENT_COLUMNS} FROM activity_events AS events
      WHERE settlement_id = $1 AND id < $2 AND ($3::text IS NULL OR kind = $3)
-       AND ${refId ? 'ref_id = $4' : '$4::uuid IS NULL'}
+       AND ${refId ? 'ref_id = $4' : `$4::uuid IS NULL AND NOT details ? 'isHistoryOnly'`}
        AND NOT details @> '{"isRedelivery": true}'
      ORDER BY id DESC LIMIT $5`,
     [settlementId, getSequenceBound(cursor), kind, refId, limit + 1],

@@ -6,7 +6,7 @@ const EVENT_TYPES_BY_FIELD: Record<EditableField, EventType[]> = {
   title: ['TaskEdited'],
   description: ['TaskEdited'],
   location: ['TaskEdited'],
-  assigneeId: ['TaskReassigned'],
+  assigneeId: ['TaskReassigned', 'TaskReceived'],
   dueAt: ['TaskMoved', 'ExtensionAccepted'],
   done: ['TaskCompleted', 'TaskReopened', 'DocumentRequestFulfilled'],
   status: ['StageStarted', 'StageCompleted', 'StageBlocked', 'StageReopened'],

@@ -60,7 +60,7 @@ export const saveStage = (
   client.queryRow(
     `UPDATE stages
      SET status = $4, blocked_reason = $5, due_date = $6, note = $7,
-       completed_at = $8, completed_by = $9
+       completed_at = $8, completed_by = $9, due_rule = CASE WHEN due_date = $6 THEN due_rule END
      WHERE id = $1 RETURNING ${STAGE_COLUMNS}`,
     [id, timeZone, userId, status, blockedReason, dueDate, note, completedAt, completedBy],
   )

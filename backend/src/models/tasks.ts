@@ -15,6 +15,7 @@ export interface NewTask {
   kind: TaskKind
   isPrivate: boolean
   assigneeId: string
+  vacantRole: Role | null
   creatorId: string
   dueAt: Date
   location: string | null
@@ -50,7 +51,7 @@ export const FOLLOW_UP_COLUMNS = `seen_at, reminded_at, reminded_by,
 
 const IS_PRIVATE = `(is_private OR kind = 'DocumentRequest')`
 const TASK_COLUMNS = `id, settlement_id, title, description, kind, ${IS_PRIVATE} AS is_private,
-  assignee_id, get_display_name(assignee_id) AS assignee_name,
+  assignee_id, get_display_name(assignee_id) AS assignee_name, vacant_role,
   creator_id, get_display_name(creator_id) AS creator_name,
   CASE WHEN kind = 'DocumentRequest'
     THEN (SELECT document_id FROM request_fulfillments WHERE task_id = tasks.id)
@@ -119,9 +120,9 @@ export const insertTask = (client: Queryable, task: NewTask): Promise<TaskRow | 
   client.queryOptionalRow(
     `INSERT INTO tasks (
        id, settlement_id, title, kind, assignee_id, creator_id, due_at, location,
-       linked_doc_type, visible_roles, created_at, description, is_private, seen_at
+       linked_doc_type, visible_roles, created_at, description, is_private, seen_at, vacant_role
      )
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
      ON CONFLICT DO NOTHING RETURNING ${TASK_COLUMNS}`,
     [
       task.id,
@@ -138,6 +139,7 @@ export const insertTask = (client: Queryable, task: NewTask): Promise<TaskRow | 
       task.description,
       task.isPrivate,
       task.assigneeId === task.creatorId ? task.createdAt : null,
+      task.vacantRole,
     ],
   )
 
@@ -156,13 +158,14 @@ const updateTask = (
 /** A trigger clears `seenAt` and the extension request if the change outdates them. */
 export const saveTask = (
   client: Queryable,
-  { id, title, description, assigneeId, dueAt, location, doneAt }: TaskRow,
+  { id, title, description, assigneeId, dueAt, location, doneAt, vacantRole }: TaskRow,
 ): Promise<TaskRow> =>
   updateTask(
     client,
     id,
-    'title = $2, description = $3, assignee_id = $4, due_at = $5, location = $6, done_at = $7',
-    [title, description, assigneeId, dueAt, location, doneAt],
+    `title = $2, description = $3, assignee_id = $4, due_at = $5, location = $6, done_at = $7,
+     vacant_role = $8, due_rule = CASE WHEN due_at = $5 THEN due_rule END`,
+    [title, description, assigneeId, dueAt, location, doneAt, vacantRole],
   )
 
 export const saveTaskSeen = (client: Queryable, taskId: string, now: Date): Promise<TaskRow> =>

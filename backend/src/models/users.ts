@@ -75,6 +75,8 @@ export const eraseUser = async (client: Queryable, userId: string, now: Date): P
     'password_submissions',
     'property_address_failures',
     'consents',
+    'saved_checklists',
+    'checklist_submissions',
     'idempotency_keys',
     'recent_uploads',
     'mail_outbox',

@@ -18,6 +18,7 @@ const hasDepartureSummary = (type: EventType): type is keyof typeof events.depar
 const getSummaryKey = (event: EventRow): TranslationKey => {
   const { type, details } = event
   if (type === 'DeadlineAlert') return getAlertKey(event)
+  if (details.isCorrection) return 'events.correctedChecklist'
   if (details.isUnshared) return 'events.unsharedUpload'
   if (details.isCausedByDeparture && hasDepartureSummary(type)) return `events.departure.${type}`
   return `events.${type}`
@@ -44,6 +45,9 @@ const getActorName = (
 const getSubjectName = (event: EventRow, viewerId: string): string | null => {
   const { actorId, subjectId, subjectName, details } = event
   if (!subjectId) return null
+  if (details.vacantRole) {
+    return translate('labels.vacantRole', { role: translate(`labels.roles.${details.vacantRole}`) })
+  }
 
   // The wording of a change that a departure causes does not name the actor.
   if (subjectId === actorId && !details.isCausedByDeparture) {
@@ -94,7 +98,10 @@ const describeEvent = (
 // These run for every row, and in Node 20 a spread followed by new keys is slower than Object.assign.
 
 export const presentEvent = (event: EventRow, viewerId: string): ActivityEvent =>
-  Object.assign(describeEvent(event, viewerId, getSummaryKey(event)), { kind: event.refKind })
+  Object.assign(describeEvent(event, viewerId, getSummaryKey(event)), {
+    kind: event.refKind,
+    isHistoryOnly: event.details.isHistoryOnly,
+  })
 
 export const presentNotification = (row: NotificationRow, viewerId: string): Notification =>
   Object.assign(describeEvent(row, viewerId, getHeadlineKey(row, viewerId)), {

@@ -59,6 +59,7 @@ export const presentTaskData = (
   kind: task.kind,
   isPrivate: task.isPrivate,
   assigneeId: task.assigneeId,
+  vacantRole: task.vacantRole,
   dueAt: task.dueAt,
   location: task.location,
   done: task.done,

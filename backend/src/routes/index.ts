@@ -1,6 +1,7 @@
 import type { Route } from './defineRoute.js'
 import { accountRoutes } from './accountRoutes.js'
 import { authRoutes } from './authRoutes.js'
+import { checklistRoutes } from './checklistRoutes.js'
 import { deadlineRoutes } from './deadlineRoutes.js'
 import { documentRoutes } from './documentRoutes.js'
 import { feedRoutes } from './feedRoutes.js'
@@ -26,6 +27,7 @@ export const routes: Route[] = [
   ...stageRoutes,
   ...taskRoutes,
   ...taskUpdateRoutes,
+  ...checklistRoutes,
   ...deadlineRoutes,
   ...holidayRoutes,
   ...feedRoutes,

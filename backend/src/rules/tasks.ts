@@ -99,6 +99,18 @@ export const canCreateTask = (access: Access, kind: TaskKind): boolean => {
   }[kind]
 }
 
+/**
+ * Who holds a new task for `role`: the user if it is theirs, or else its longest-standing member.
+ * While the role is vacant, the user holds the task for it.
+ */
+export const getRoleAssignment = (
+  access: Access,
+  role: Role,
+): Pick<TaskRow, 'assigneeId' | 'vacantRole'> => {
+  const memberId = role === access.role ? access.userId : getMemberIds(access, [role])[0]
+  return { assigneeId: memberId ?? access.userId, vacantRole: memberId ? null : role }
+}
+
 export const getTaskVisibleRoles = (
   { kind, isPrivate }: { kind: TaskKind; isPrivate?: boolean },
   creatorRole: Role,

@@ -29,6 +29,8 @@ const eventTypeSchema = z
     'SettlementCancelled',
     'SettlementReactivated',
     'SettlementSettled',
+    'ChecklistAdded',
+    'DeadlineCheckRequested',
     'MemberInvited',
     'InviteCancelled',
     'MemberJoined',
@@ -47,6 +49,7 @@ const eventTypeSchema = z
     'TaskEdited',
     'TaskMoved',
     'TaskReassigned',
+    'TaskReceived',
     'TaskTakenOver',
     'TaskCompleted',
     'TaskReopened',
@@ -103,6 +106,10 @@ export const activityEventSchema = z
     threshold: z.union([thresholdSchema, z.null()]),
     dueAt: timestampSchema.nullable().describe('The due time that a deadline alert was sent for.'),
     createdAt: timestampSchema,
+    isHistoryOnly: z
+      .boolean()
+      .optional()
+      .describe('Part of a bulk change, such as a checklist. It is listed only with refId.'),
   })
   .meta({ id: 'ActivityEvent' })
 export type ActivityEvent = z.output<typeof activityEventSchema>

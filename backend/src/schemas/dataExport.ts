@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import { userSchema } from './account.js'
 import { activityEventSchema } from './activity.js'
+import { savedChecklistSchema } from './checklists.js'
 import { dateSchema, idSchema, roleSchema, timestampSchema } from './common.js'
 import { documentDetailSchema, documentSchema } from './documents.js'
 import { notificationSchema } from './notifications.js'
@@ -53,6 +54,7 @@ export const exportHeaderSchema = z.object({ exportedAt: timestampSchema, user: 
 /** Each list needs an entry in `EXPORT_SECTIONS`. */
 export const EXPORT_LIST_SCHEMAS = {
   consents: z.array(consentSchema),
+  checklists: z.array(savedChecklistSchema),
   memberships: z.array(membershipSchema),
   settlements: z.array(createdSettlementSchema).describe('Those that the caller created.'),
   documents: z

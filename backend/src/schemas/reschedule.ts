@@ -10,6 +10,7 @@ import {
   timestampInputSchema,
   timestampSchema,
 } from './common.js'
+import { dueRuleSchema } from './dueRules.js'
 import { STAGE_KEYS } from './stages.js'
 
 const MAX_DEADLINE_COUNT = MAX_OPEN_TASK_COUNT + STAGE_KEYS.length
@@ -26,6 +27,9 @@ const rescheduleItemSchema = z
     dueDate: dateSchema.describe("In the settlement's time zone, as are newDueDate and isWeekend."),
     newDueDate: dateSchema,
     isWeekend: z.boolean().describe('Whether newDueDate is a Saturday or Sunday.'),
+    dueRule: z
+      .union([dueRuleSchema, z.null()])
+      .describe('How a checklist counted the date, unless it has since been moved by hand.'),
   })
   .meta({ id: 'RescheduleItem' })
 export type RescheduleItem = z.output<typeof rescheduleItemSchema>
@@ -46,7 +50,7 @@ export const rescheduleSchema = z
       .array(idInputSchema)
       .max(MAX_DEADLINE_COUNT)
       .default([])
-      .describe('The open tasks and stages that move by the same number of days.'),
+      .describe('The open tasks and stages that move: by their dueRule if its anchor is SettlementDate, and otherwise by the same number of days.'),
     expectedTargetDate: dateInputSchema
       .optional()
       .describe('The date that the preview was based on. A different current date is a conflict.'),

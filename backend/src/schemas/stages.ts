@@ -26,7 +26,7 @@ export const STAGE_KEYS = [
   'StatementIssued',
   'FundsReleased',
 ] as const
-const stageKeySchema = z.enum(STAGE_KEYS).meta({ id: 'StageKey' })
+export const stageKeySchema = z.enum(STAGE_KEYS).meta({ id: 'StageKey' })
 export type StageKey = z.output<typeof stageKeySchema>
 
 const stageStatusSchema = z

@@ -35,6 +35,9 @@ export const taskSchema = z
       .describe('Only visibleRoles can see it. True for every document request.'),
     assigneeId: idSchema,
     assignee: personSchema,
+    vacantRole: z
+      .union([roleSchema, z.null()])
+      .describe('The assignee holds the task until a member joins in this role.'),
     creator: personSchema,
     dueAt: timestampSchema,
     lastWorkingDayAlertAt: lastWorkingDayAlertAtSchema,
@@ -115,6 +118,10 @@ export const createTaskSchema = z
     title: titleSchema,
     assigneeId: idInputSchema,
     dueAt: timestampInputSchema,
+    vacantRole: z
+      .union([roleSchema, z.null()])
+      .optional()
+      .describe('Overrides assigneeId. The caller holds the task until this role has a member.'),
     kind: z.enum(taskKindSchema.options).default('General'),
     description: optionalTextSchema.optional(),
     isPrivate: z

@@ -100,6 +100,7 @@ const createUpdateRequest = async (
       kind: 'DocumentRequest',
       isPrivate: true,
       assigneeId: assignee.userId,
+      vacantRole: null,
       creatorId: scope.userId,
       dueAt,
       location: null,

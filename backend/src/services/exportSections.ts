@@ -18,6 +18,7 @@ import {
 } from '../models/exportPaging.js'
 import { selectUserNotifications } from '../models/notifications.js'
 import { selectUserMessages } from '../models/queryMessages.js'
+import { selectSavedChecklists } from '../models/savedChecklists.js'
 import { selectUserTasks } from '../models/tasks.js'
 import { presentEvent, presentNotification } from '../presenters/events.js'
 import { presentMessage } from '../presenters/propertyQueries.js'
@@ -83,6 +84,9 @@ const keepRow = <Row>(row: Row): Row => row
 export const EXPORT_SECTIONS: { [Name in ExportListName]: ExportSection<ExportItem<Name>> } = {
   async *consents({ database, userId }, serializeItems) {
     yield serializeItems(await selectConsents(database.system, userId))
+  },
+  async *checklists({ database, userId }, serializeItems) {
+    yield serializeItems(await selectSavedChecklists(database.system, userId))
   },
   memberships: createSection('all', selectExportMemberships, keepRow),
   settlements: createSection('all', selectCreatedSettlements, keepRow),

@@ -1,13 +1,10 @@
-import { insertEvent, type NewEvent } from '../models/events.js'
+import { insertEvent, insertHistoryEvents, type HistoryEvent } from '../models/events.js'
 import { saveNotificationsRead } from '../models/notifications.js'
 import { getMemberIds } from '../rules/access.js'
 import type { NotificationKind } from '../schemas/notifications.js'
 import type { SettlementScope } from './settlementScope.js'
 
-export interface EventInput extends Pick<
-  NewEvent,
-  'refKind' | 'refId' | 'type' | 'subjectId' | 'details'
-> {
+export interface EventInput extends HistoryEvent {
   /** Null for an event that the server raises. Defaults to the scope's user. */
   actorId?: null
   /** `recipientIds` defaults to every member. */
@@ -36,6 +33,20 @@ export const recordEvent = (
     },
   })
 }
+
+/**
+ * Adds each event to its record's history alone. The caller records one Settlement or Member event
+ * for the whole change, which reaches the feed and the open apps, and syncs the alerts.
+ */
+export const recordHistoryEvents = (
+  { transaction, settlement, userId, now }: SettlementScope,
+  events: HistoryEvent[],
+): Promise<void> =>
+  insertHistoryEvents(
+    transaction,
+    { settlementId: settlement.id, actorId: userId, createdAt: now },
+    events,
+  )
 
 export const recordSettlementEvent = (
   scope: SettlementScope,

@@ -2,6 +2,7 @@ import {
   MAX_COMMENTS_PER_AUTHOR,
   MAX_MESSAGES_PER_AUTHOR,
   MAX_OPEN_INVITE_COUNT,
+  MAX_OPEN_TASK_COUNT,
   MAX_QUERIES_PER_AUTHOR,
   MAX_SETTLEMENTS_PER_USER,
 } from '../config/limits.js'
@@ -12,6 +13,7 @@ import {
   countAuthorMessages,
   countAuthorQueries,
 } from '../models/recordCounts.js'
+import { countOpenTasks } from '../models/tasks.js'
 import type { ErrorCode } from '../schemas/errors.js'
 import { ApiError } from '../utils/ApiError.js'
 import type { SettlementScope } from './settlementScope.js'
@@ -52,4 +54,13 @@ export const assertMessageLimit = async (
 export const assertCommentLimit = async (scope: SettlementScope, taskId: string): Promise<void> => {
   const commentCount = await countAuthorComments(scope.transaction, taskId, scope.userId)
   assertWithinLimit(commentCount, MAX_COMMENTS_PER_AUTHOR, 'COMMENT_LIMIT_REACHED')
+}
+
+/**
+ * Unlike the other checks, it precedes the write that opens `newTaskCount` tasks. It counts the
+ * tasks that the user can see, so that the refusal reveals no private one.
+ */
+export const assertTaskCapacity = async (scope: SettlementScope, newTaskCount = 1): Promise<void> => {
+  const taskCount = await countOpenTasks(scope.transaction, scope.settlement.id)
+  assertWithinLimit(taskCount + newTaskCount, MAX_OPEN_TASK_COUNT, 'TASK_LIMIT_REACHED')
 }

@@ -38,6 +38,7 @@ export const recordTaskCreation = (scope: SettlementScope, task: TaskRow): Promi
   const isRequest = task.kind === 'DocumentRequest'
   return recordTaskEvent(scope, task, {
     type: isRequest ? 'DocumentRequested' : 'TaskCreated',
+    details: { vacantRole: task.vacantRole ?? undefined },
     notify: { kind: isRequest ? 'DocumentRequest' : 'TaskUpdate', recipientIds: [task.assigneeId] },
   })
 }

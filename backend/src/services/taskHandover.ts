@@ -44,7 +44,8 @@ export const takeOverOpenTasks = async (
 
 /**
  * A task goes to the owner, or to its creator if it is hidden from the owner. It is deleted if
- * neither can see it, as is a document request, which no other role can fulfil.
+ * neither can see it, as is a document request, which no other role can fulfil. Any viewer can hold
+ * a task or request that waits for a vacant role.
  */
 const reassignOrDeleteTask = async (
   scope: SettlementScope,
@@ -52,9 +53,10 @@ const reassignOrDeleteTask = async (
   viewerIds: string[],
 ): Promise<void> => {
   const options = { isCausedByDeparture: true }
-  const assigneeId = [scope.settlement.ownerId, task.creatorId].find((id) => viewerIds.includes(id))
+  const candidateIds = [scope.settlement.ownerId, task.creatorId, ...(task.vacantRole ? viewerIds : [])]
+  const assigneeId = candidateIds.find((id) => viewerIds.includes(id))
 
-  if (assigneeId && task.kind !== 'DocumentRequest') {
+  if (assigneeId && (task.vacantRole || task.kind !== 'DocumentRequest')) {
     await changeTask(scope, task, { assigneeId }, options)
   } else {
     await removeTask(scope, task, options)

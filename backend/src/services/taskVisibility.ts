@@ -13,7 +13,8 @@ export const transferVisibility = async (
   assigneeId: string,
 ): Promise<void> => {
   const creatorRoles = await selectCreatorRoles(scope.transaction, task)
-  const visibleRoles = toVisibleRoles([...creatorRoles, requireMember(scope, assigneeId).role])
+  const { role } = requireMember(scope, assigneeId)
+  const visibleRoles = toVisibleRoles([...creatorRoles, role, task.vacantRole ?? role])
   await changeRecordAccess(scope, { kind: 'Task', id: task.id }, () =>
     saveTaskVisibleRoles(scope.transaction, task.id, visibleRoles),
   )

@@ -9,6 +9,7 @@ import type { ServerGateway } from '@/gateways/types'
 import type { ErrorBody, LiveMessage, RecordKind } from '@/types/api'
 
 import { accountHandlers } from './handlers/accountHandlers'
+import { checklistHandlers } from './handlers/checklistHandlers'
 import { deadlineHandlers } from './handlers/deadlineHandlers'
 import { documentHandlers } from './handlers/documentHandlers'
 import { feedHandlers } from './handlers/feedHandlers'
@@ -72,6 +73,7 @@ export class InMemoryServer {
     ...settlementHandlers,
     ...taskHandlers,
     ...taskUpdateHandlers,
+    ...checklistHandlers,
     ...deadlineHandlers,
     ...workingDayHandlers,
     ...feedHandlers,

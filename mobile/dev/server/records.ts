@@ -1,5 +1,6 @@
 import type {
   ActivityEvent,
+  ChecklistItem,
   Consent,
   Deadline,
   DeletionPreview,
@@ -13,6 +14,7 @@ import type {
   PropertyQuery,
   QueryMessage,
   ReschedulePreview,
+  SavedChecklist,
   ScheduledAlert,
   Settlement,
   TaskComment,
@@ -42,6 +44,9 @@ export interface Records {
   reschedulePreview: ReschedulePreview
   invites: Invite[]
   tasks: TaskDetail[]
+  /** The starter checklist of every role. */
+  starterItems: ChecklistItem[]
+  savedChecklists: SavedChecklist[]
   /** Stage and settlement-date deadlines. Those of tasks are derived from `tasks`. */
   deadlines: Deadline[]
   scheduledAlerts: ScheduledAlert[]
@@ -73,6 +78,8 @@ export const buildRecords = (overrides: Partial<Records>): Records => {
     reschedulePreview: { dayOffset: 0, items: [] },
     invites: [],
     tasks: [],
+    starterItems: [],
+    savedChecklists: [],
     deadlines: [],
     scheduledAlerts: [],
     pendingItems: [],

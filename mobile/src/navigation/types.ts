@@ -66,6 +66,7 @@ export type RootStackParamList = {
   TaskDetail: SettlementParams & { taskId: string }
   /** Edits `taskId`, or creates a task when it is omitted. */
   TaskForm: SettlementParams & RefusalParams & { taskId?: string }
+  AddChecklist: SettlementParams
   DocumentDetail: SettlementParams & { documentId: string }
   EditDocument: SettlementParams & { documentId: string }
   UploadDocument: SettlementParams & {

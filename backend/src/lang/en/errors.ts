@@ -40,6 +40,8 @@ export const errors = {
     'You can send up to %{limit} messages in a query. Open a new query to continue.',
   TASK_LIMIT_REACHED: 'A settlement can have up to %{limit} open tasks.',
   COMMENT_LIMIT_REACHED: 'You can add up to %{limit} comments to a task. Open a query to continue.',
+  CHECKLIST_LIMIT_REACHED: 'You can save up to %{limit} checklists. Update or delete one.',
+  CHECKLIST_NAME_TAKEN: 'You already have a checklist with this name.',
   ALREADY_REMINDED: 'A reminder was already sent in the last %{hours} hours.',
   EXTENSION_REQUEST_CHANGED: 'The request is now for a different date. Check it and answer again.',
   EXTENSION_REQUEST_CLOSED: 'This request for more time is no longer open.',

@@ -6,6 +6,8 @@ export const events = {
   SettlementCancelled: '%{actor} cancelled the settlement',
   SettlementReactivated: '%{actor} reactivated the settlement',
   SettlementSettled: 'The purchase is settled',
+  ChecklistAdded: '%{actor} added a checklist of deadlines',
+  DeadlineCheckRequested: 'Check your private deadlines: they did not move with the settlement date',
   MemberInvited: '%{actor} invited someone as %{role}',
   InviteCancelled: '%{actor} cancelled the %{role} invite',
   MemberJoined: '%{actor} joined as %{role}',
@@ -24,6 +26,7 @@ export const events = {
   TaskEdited: '%{actor} edited a task',
   TaskMoved: '%{actor} moved the due date',
   TaskReassigned: '%{actor} reassigned a task to %{subject}',
+  TaskReceived: '%{actor} joined as %{role} and received a task',
   TaskTakenOver: '%{actor} took over a task that a colleague set',
   TaskCompleted: '%{actor} completed a task',
   TaskReopened: '%{actor} reopened a task',
@@ -52,6 +55,7 @@ export const events = {
   QueryReplied: '%{actor} replied to a query',
   QueryResolved: '%{actor} resolved a query',
   QueryReopened: '%{actor} reopened a query',
+  correctedChecklist: '%{actor} corrected a checklist of deadlines',
   unsharedUpload: '%{actor} uploaded a document, but did not share it with %{subject}',
   /** Changes that a member's departure causes. */
   departure: {

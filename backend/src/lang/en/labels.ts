@@ -4,6 +4,7 @@ export const labels = {
   youAsSubject: 'you',
   yourself: 'yourself',
   themselves: 'themselves',
+  vacantRole: 'the %{role}',
   settlementDate: 'Settlement date',
   roles: { Buyer: 'Buyer', Adviser: 'Adviser', Lawyer: 'Lawyer', Agent: 'Agent' },
   stages: {

@@ -1,3 +1,4 @@
+export * from './checklists'
 export * from './documents'
 export * from './feeds'
 export * from './ids'

@@ -33,6 +33,7 @@ export const buildTask = ({
   isPrivate: overrides.kind === 'DocumentRequest',
   assigneeId: assignee.id,
   assignee,
+  vacantRole: null,
   creator: toPerson(adviser),
   dueAt: getTimeInHours(72),
   lastWorkingDayAlertAt: null,

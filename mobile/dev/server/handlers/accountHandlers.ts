@@ -48,6 +48,7 @@ export const accountHandlers = {
     exportedAt: getTimeInHours(0),
     user: getUser(),
     consents: records.consents,
+    checklists: records.savedChecklists,
     memberships: [],
     documents: records.documents,
     tasks: records.tasks,

@@ -30,6 +30,7 @@ export const queryKeys = {
   documentTypes: createUserKey('documentTypes'),
   holidayRegions: createUserKey('holidayRegions'),
   holidays: createUserKey('holidays'),
+  checklists: createUserKey('checklists'),
   consents: createUserKey('consents'),
   formerUploads: createUserKey('formerUploads'),
   deletionPreview: createUserKey('deletionPreview'),
@@ -41,6 +42,7 @@ export const queryKeys = {
   settlement: createScopedKey('detail'),
   settlementVersion: createScopedKey('version'),
   reschedulePreview: createScopedKey('reschedulePreview'),
+  checklistPreview: createScopedKey('checklistPreview'),
   invites: createScopedKey('invites'),
   activity: createScopedKey('activity'),
   taskScope: createScopedKey('tasks'),
@@ -111,6 +113,7 @@ export const listAffectedKeys = (settlementId: string, kind: RecordKind): QueryK
     queryKeys.deadlines(),
     queryKeys.scheduledAlerts(),
     queryKeys.reschedulePreview(settlementId),
+    queryKeys.checklistPreview(settlementId),
   ]
   const taskKeys = [queryKeys.taskScope(settlementId), ...deadlineKeys]
   const settlementKeys = [

@@ -83,6 +83,7 @@ const buildProvisionalTask = (
   location: body.location ?? null,
   linkedDocType: body.linkedDocType ?? null,
   assignee: getPerson(context, body.assigneeId),
+  vacantRole: body.vacantRole ?? null,
   creator: getPerson(context, context.user.id),
   lastWorkingDayAlertAt: null,
   done: false,
@@ -146,6 +147,7 @@ export const buildUpdateTaskEdit = (
   const patch: Partial<Task> = { ...changes }
   if (changes.dueAt) patch.lastWorkingDayAlertAt = null
   if (changes.assigneeId) patch.assignee = getPerson(context, changes.assigneeId)
+  if (baseTask.vacantRole && changes.assigneeId) patch.vacantRole = null
   if (baseTask.extensionRequest && (changes.dueAt || changes.assigneeId)) {
     patch.extensionRequest = null
   }

@@ -60,6 +60,7 @@ export const migrateTask = ({ permissions, ...task }: version1.Task): TaskView =
   ...task,
   description: null,
   isPrivate: task.kind === 'DocumentRequest',
+  vacantRole: null,
   seenAt: null,
   lastReminder: null,
   extensionRequest: null,

@@ -17,6 +17,7 @@ const matchesFilter = (row: FeedRow, queryKey: QueryKey): boolean => {
 
   if (filter.kind && filter.kind !== row.kind) return false
   if ('refId' in filter && filter.refId) return filter.refId === row.refId
+  if ('isHistoryOnly' in row && row.isHistoryOnly) return false
   return !('unread' in filter && 'readAt' in row && row.readAt)
 }
 
