@@ -139,7 +139,11 @@ const SETTLEMENT_INPUTS: InputFactories<PopulatedSettlement> = {
   previewChecklist: ({ settlement }) =>
     createRecordInput(settlement, { contractDate: CONTRACT_DATE, items: checklistItems }),
   addChecklist: ({ settlement }) =>
-    createRecordInput(settlement, { id: settlement.id, contractDate: CONTRACT_DATE, items: checklistItems }),
+    createRecordInput(settlement, {
+      id: settlement.id,
+      contractDate: CONTRACT_DATE,
+      items: checklistItems,
+    }),
   listActivity: createListInput,
   getRecordSnapshot: ({ settlement, task }) => ({ path: { id: settlement.id, refId: task.id } }),
   listDocuments: createListInput,

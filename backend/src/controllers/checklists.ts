@@ -56,7 +56,9 @@ export const previewChecklist = (
     const { transaction, userId } = scope
     assertWritePermitted(scope, canCreateTask(scope, 'General'))
 
-    const previous = id ? await findSubmission(transaction, { settlementId, userId, id }) : undefined
+    const previous = id
+      ? await findSubmission(transaction, { settlementId, userId, id })
+      : undefined
     const replacedIds = previous?.isReplaceable ? previous.recordIds : []
     const plan = planItems(scope, body, await loadExistingRecords(scope, replacedIds))
     return presentChecklistPreview(plan, scope.settlement, scope.now)
@@ -90,7 +92,9 @@ export const addChecklist = (
 
     const result = {
       addedCount: recordIds.length,
-      excludedItems: plan.flatMap(({ exclusion }, index) => (exclusion ? { index, exclusion } : [])),
+      excludedItems: plan.flatMap(({ exclusion }, index) =>
+        exclusion ? { index, exclusion } : [],
+      ),
     }
     await upsertSubmission(transaction, key, { recordIds, visibleRoles, result })
     return result

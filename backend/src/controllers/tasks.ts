@@ -100,7 +100,8 @@ export const updateTask = (
 
     const finalChanges = ensureActiveAssignee(scope, task, changes)
     const vacantRole = changes.assigneeId ? null : task.vacantRole
-    const saveChanges = (): Promise<TaskRow> => changeTask(scope, { ...task, vacantRole }, finalChanges)
+    const saveChanges = (): Promise<TaskRow> =>
+      changeTask(scope, { ...task, vacantRole }, finalChanges)
     // Reassigning a private task changes who can see it, and may hide it from the caller.
     const changedTask = await (task.isPrivate && finalChanges.assigneeId
       ? scope.transaction.bypassRowSecurity(saveChanges)

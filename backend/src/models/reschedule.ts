@@ -34,9 +34,17 @@ export const saveShiftedDeadline = async (
 ): Promise<void> => {
   const newRule = dueRule?.anchor === 'SettlementDate' ? dueRule : null
   if (kind === 'Task') {
-    await client.execute('UPDATE tasks SET due_at = $2, due_rule = $3 WHERE id = $1', [id, newDueAt, newRule])
+    await client.execute('UPDATE tasks SET due_at = $2, due_rule = $3 WHERE id = $1', [
+      id,
+      newDueAt,
+      newRule,
+    ])
   } else {
-    await client.execute('UPDATE stages SET due_date = $2, due_rule = $3 WHERE id = $1', [id, newDueDate, newRule])
+    await client.execute('UPDATE stages SET due_date = $2, due_rule = $3 WHERE id = $1', [
+      id,
+      newDueDate,
+      newRule,
+    ])
   }
 }
 

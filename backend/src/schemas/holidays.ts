@@ -42,6 +42,8 @@ export const holidayListQuerySchema = z.object({
 })
 export type HolidayListQuery = z.output<typeof holidayListQuerySchema>
 
-export const holidaySchema = z.object({ date: dateSchema, name: z.string() }).meta({ id: 'Holiday' })
+export const holidaySchema = z
+  .object({ date: dateSchema, name: z.string() })
+  .meta({ id: 'Holiday' })
 export type Holiday = z.output<typeof holidaySchema>
 export const holidayPageSchema = createPageSchema(holidaySchema, 'HolidayPage')

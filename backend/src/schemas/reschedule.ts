@@ -50,7 +50,9 @@ export const rescheduleSchema = z
       .array(idInputSchema)
       .max(MAX_DEADLINE_COUNT)
       .default([])
-      .describe('The open tasks and stages that move: by their dueRule if its anchor is SettlementDate, and otherwise by the same number of days.'),
+      .describe(
+        'The open tasks and stages that move: by their dueRule if its anchor is SettlementDate, and otherwise by the same number of days.',
+      ),
     expectedTargetDate: dateInputSchema
       .optional()
       .describe('The date that the preview was based on. A different current date is a conflict.'),

@@ -60,7 +60,10 @@ export const assertCommentLimit = async (scope: SettlementScope, taskId: string)
  * Unlike the other checks, it precedes the write that opens `newTaskCount` tasks. It counts the
  * tasks that the user can see, so that the refusal reveals no private one.
  */
-export const assertTaskCapacity = async (scope: SettlementScope, newTaskCount = 1): Promise<void> => {
+export const assertTaskCapacity = async (
+  scope: SettlementScope,
+  newTaskCount = 1,
+): Promise<void> => {
   const taskCount = await countOpenTasks(scope.transaction, scope.settlement.id)
   assertWithinLimit(taskCount + newTaskCount, MAX_OPEN_TASK_COUNT, 'TASK_LIMIT_REACHED')
 }

@@ -53,7 +53,11 @@ const reassignOrDeleteTask = async (
   viewerIds: string[],
 ): Promise<void> => {
   const options = { isCausedByDeparture: true }
-  const candidateIds = [scope.settlement.ownerId, task.creatorId, ...(task.vacantRole ? viewerIds : [])]
+  const candidateIds = [
+    scope.settlement.ownerId,
+    task.creatorId,
+    ...(task.vacantRole ? viewerIds : []),
+  ]
   const assigneeId = candidateIds.find((id) => viewerIds.includes(id))
 
   if (assigneeId && (task.vacantRole || task.kind !== 'DocumentRequest')) {

@@ -7,7 +7,8 @@ export const events = {
   SettlementReactivated: '%{actor} reactivated the settlement',
   SettlementSettled: 'The purchase is settled',
   ChecklistAdded: '%{actor} added a checklist of deadlines',
-  DeadlineCheckRequested: 'Check your private deadlines: they did not move with the settlement date',
+  DeadlineCheckRequested:
+    'Check your private deadlines: they did not move with the settlement date',
   MemberInvited: '%{actor} invited someone as %{role}',
   InviteCancelled: '%{actor} cancelled the %{role} invite',
   MemberJoined: '%{actor} joined as %{role}',
