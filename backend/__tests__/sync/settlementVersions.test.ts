@@ -2,7 +2,7 @@ import type { Account } from '../support/accounts.js'
 import { uploadDocument } from '../support/documents.js'
 import { markRead } from '../support/feeds.js'
 import { revokeMember } from '../support/members.js'
-import { createTask, requestDocument } from '../support/tasks.js'
+import { createTask, requestDocument, updateTask } from '../support/tasks.js'
 import { createTeam, type Team } from '../support/team.js'
 
 const listVersions = async (member: Account, { id }: { id: string }) =>
@@ -50,6 +50,24 @@ it('changes when a document older than the newest event is hidden', async () => 
     buyer.patch(`/documents/${document.id}`, { visibleRoles: ['Buyer'] }).expect(200)
 
   expect(await changesAgentVersion(team, hideDocument)).toBe(true)
+})
+
+it('changes when a private task older than the newest event is hidden', async () => {
+  const { buyer, lawyer, agent, settlement } = team
+  const task = await createTask(buyer, settlement, { assigneeId: agent.id, isPrivate: true })
+  await createTask(buyer, settlement)
+  await markRead(agent)
+  const hideTask = () => updateTask(buyer, task, { assigneeId: lawyer.id })
+
+  expect(await changesAgentVersion(team, hideTask)).toBe(true)
+})
+
+it('changes when an assignee first sees a task', async () => {
+  const { buyer, agent, settlement } = team
+  const { id, dueAt } = await createTask(agent, settlement, { assigneeId: buyer.id })
+  const markSeen = () => buyer.post(`/tasks/${id}/seen`, { dueAt }).expect(200)
+
+  expect(await changesAgentVersion(team, markSeen)).toBe(true)
 })
 
 it('does not change with a request that the caller cannot see', async () => {
