@@ -44,6 +44,19 @@ it('records a new event for a deadline that is moved away and back', async () =>
   expect(await listAlertEvents(buyer, settlement)).toHaveLength(2)
 })
 
+it('records no second event for a new assignee after an extension request', async () => {
+  const { buyer, adviser, lawyer, settlement } = await createTeam()
+  const task = await createTask(buyer, settlement, { assigneeId: adviser.id })
+  await dispatchAlertsAtHour(24)
+  const extension = { dueAt: getTimeInHours(200), reason: 'The lender is slow' }
+  await adviser.post(`/tasks/${task.id}/extension-request`, extension).expect(200)
+  await updateTask(buyer, task, { assigneeId: lawyer.id })
+
+  await dispatchAlertsAtHour(25)
+
+  expect(await listAlertEvents(buyer, settlement)).toHaveLength(1)
+})
+
 describe('an alert that a new assignee receives later', () => {
   const createReassignedTask = async () => {
     const team = await createTeam()

@@ -150,6 +150,18 @@ describe('approval is needed', () => {
     expect([documents, tasks, notifications]).toEqual([[], [], []])
   })
 
+  it('before a request that the member completed can be reopened for them', async () => {
+    const { owner, buyer, adviser, lawyer, settlement } = await createTeam('Agent')
+    const request = await requestDocument(lawyer, settlement, adviser)
+    await uploadDocument(adviser, settlement, { requestId: request.id })
+    await revokeMember(owner, settlement, adviser)
+    await joinSettlement(owner, settlement, 'Adviser', adviser)
+
+    const { body } = await buyer.patch(`/tasks/${request.id}`, { done: false })
+
+    expect(body.code).toBe('MEMBER_INACTIVE')
+  })
+
   it('while the Buyer is revoked', async () => {
     const { owner, buyer, settlement } = await createPassport()
     await revokeMember(owner, settlement, buyer)

@@ -3,10 +3,12 @@ import { existsSync } from 'node:fs'
 import { createAccount, PASSWORD, type Account } from '../support/accounts.js'
 import { deleteAccount } from '../support/auth.js'
 import {
+  downloadFile,
   getDocument,
   listDocuments,
   postReview,
   postVersion,
+  UPDATE_REQUIRED,
   uploadDocument,
 } from '../support/documents.js'
 import { listUnreadNotifications } from '../support/feeds.js'
@@ -139,6 +141,32 @@ describe('deleting a former upload', () => {
     await deleteFormerUpload(buyer, document)
 
     expect(await getDocument(lawyer, document)).toMatchObject({ version: 1, status: 'Verified' })
+  })
+
+  it('reopens the update request that it completed', async () => {
+    const { buyer, lawyer, agent, settlement } = await createTeam('Agent')
+    const document = await uploadDocument(agent, settlement, CONTRACT)
+    await postReview(lawyer, document, UPDATE_REQUIRED).expect(201)
+    await postVersion(buyer, document).expect(201)
+    await leaveSettlement(buyer, settlement).expect(204)
+
+    await deleteFormerUpload(buyer, document)
+
+    expect(await listItems(agent, '/tasks', { settlementId: settlement.id })).toMatchObject([
+      { assigneeId: agent.id, documentId: document.id, done: false },
+    ])
+  })
+
+  it('never lets a review of its file apply to the next upload', async () => {
+    const { buyer, lawyer, agent, settlement } = await createTeam('Agent')
+    const document = await uploadDocument(agent, settlement, CONTRACT)
+    await postVersion(buyer, document).expect(201)
+    await downloadFile(lawyer, document)
+    await leaveSettlement(buyer, settlement).expect(204)
+    await deleteFormerUpload(buyer, document)
+    await postVersion(agent, document).expect(201)
+
+    await postReview(lawyer, document, { version: 2 }).expect(409)
   })
 
   it('changes nothing when anyone else asks', async () => {

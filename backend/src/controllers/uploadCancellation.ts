@@ -55,7 +55,6 @@ const removeVersion = async (scope: SettlementScope, upload: UploadedVersionRow)
   await deleteVersion(transaction, documentId, version)
   if (version !== document.version) return
 
-  // An upload completes its requests in its own transaction, so `doneAt` equals its `createdAt`.
   await reopenLinkedRequests(scope, documentId, upload.createdAt)
   const [previous] = await selectVersions(transaction, documentId)
   if (previous) await restoreVersion(scope, document, previous.version)

@@ -61,13 +61,14 @@ export const removeOwnVersions = async (
     return
   }
 
-  for (const { version } of versions.filter(({ uploaderId }) => uploaderId === userId)) {
+  for (const { version, createdAt } of versions.filter(({ uploaderId }) => uploaderId === userId)) {
     await deleteVersion(transaction, documentId, version)
     await recordDocumentEvent(scope, document, {
       type: 'DocumentVersionDeleted',
       details: { version },
       notify: { kind: 'Approval', recipientIds },
     })
+    if (version > newestRetained.version) await reopenLinkedRequests(scope, documentId, createdAt)
   }
   if (newestRetained.version !== document.version) {
     await restoreVersion(scope, document, newestRetained.version)

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
 import type { DocumentRow } from '../models/documents.js'
-import { selectViewerIds } from '../models/recordViewers.js'
 import {
   restrictTaskToDocument,
   saveFulfillment,
@@ -11,6 +10,7 @@ import {
 import { findTask, insertTask, type TaskRow } from '../models/tasks.js'
 import { getMemberIds, requireMember, toVisibleRoles } from '../rules/access.js'
 import { chooseUpdaterId, getUpdaterIds } from '../rules/documents.js'
+import { getTaskViewerIds } from '../rules/tasks.js'
 import { createInputError, requireRecord } from '../utils/ApiError.js'
 import { changeRecordAccess } from './recordAccess.js'
 import type { SettlementScope } from './settlementScope.js'
@@ -19,22 +19,17 @@ import { changeTask, recordTaskEvent } from './taskChanges.js'
 // A member may see a request but not its document, so a request's events never mention it. The
 // actor may see the document but not its requests, so these steps bypass row-level security.
 
-interface LinkedRequest extends TaskRow {
-  viewerIds: string[]
-}
-
 /** The requests linked to the document, except those whose assignee can no longer see them. */
 const loadLinkedRequests = async (
-  { transaction, settlement }: SettlementScope,
+  scope: SettlementScope,
   documentId: string,
-): Promise<LinkedRequest[]> => {
-  const requests: LinkedRequest[] = []
-  for (const id of await selectFulfilledTaskIds(transaction, documentId)) {
-    const [request, viewerIds] = await Promise.all([
-      findTask(transaction, id),
-      selectViewerIds(transaction, settlement.id, { kind: 'Task', id }),
-    ])
-    if (request && viewerIds.includes(request.assigneeId)) requests.push({ ...request, viewerIds })
+): Promise<TaskRow[]> => {
+  const requests: TaskRow[] = []
+  for (const id of await selectFulfilledTaskIds(scope.transaction, documentId)) {
+    const request = await findTask(scope.transaction, id)
+    if (request && getTaskViewerIds(scope, request).includes(request.assigneeId)) {
+      requests.push(request)
+    }
   }
   return requests
 }
@@ -71,15 +66,15 @@ export const completeLinkedRequests = (
     }
   })
 
-/** After an upload is removed. With `doneAt`, only the requests that were completed at that time. */
+/** After an upload is removed. With `uploadedAt`, only the requests that this upload completed. */
 export const reopenLinkedRequests = (
   scope: SettlementScope,
   documentId: string,
-  doneAt?: Date,
+  uploadedAt?: Date,
 ): Promise<void> =>
   scope.transaction.bypassRowSecurity(async () => {
     for (const request of await loadLinkedRequests(scope, documentId)) {
-      const isSelected = !doneAt || request.doneAt?.getTime() === doneAt.getTime()
+      const isSelected = !uploadedAt || request.doneAt?.getTime() === uploadedAt.getTime()
       if (isSelected) await changeTask(scope, request, { done: false })
     }
   })
@@ -127,8 +122,8 @@ export const requestDocumentUpdate = (
   scope.transaction.bypassRowSecurity(async () => {
     const updaterIds = getUpdaterIds(scope, document)
     const requests = (await loadLinkedRequests(scope, document.id)).filter(
-      ({ assigneeId, viewerIds }) =>
-        updaterIds.includes(assigneeId) && viewerIds.every((id) => document.viewerIds.includes(id)),
+      (request) =>
+        updaterIds.includes(request.assigneeId) && getTaskViewerIds(scope, request).every((id) => document.viewerIds.includes(id)),
     )
     if (requests.length === 0) {
       const { assigneeId } = await createUpdateRequest(scope, document, dueAt)
