@@ -124,28 +124,3 @@ END $$;
 
 -- services/recordAccess.ts deletes the notifications of members who lose access to a record.
 DROP FUNCTION delete_hidden_document_notifications CASCADE;
-
-CREATE OR REPLACE VIEW open_deadlines WITH (security_invoker) AS
-SELECT deadlines.id AS deadline_id, deadlines.kind AS deadline_kind, user_id AS recipient_id,
-  deadlines.settlement_id, due_at, involvement,
-  involvement = 'Responsible' OR (task_kind = 'Inspection' AND user_id = creator_id) IS TRUE
-    AS receives_reminders
-FROM deadlines
-JOIN memberships ON memberships.settlement_id = deadlines.settlement_id AND active
-CROSS JOIN LATERAL (
-  SELECT CASE
-    WHEN kind = 'Settlement' THEN 'Responsible'
-    WHEN kind = 'Stage' THEN get_stage_involvement(
-      deadlines.settlement_id, stage_key, owner_role, role, user_id = owner_id
-    )
-    WHEN user_id = assignee_id THEN 'Responsible'
-    WHEN user_id IN (creator_id, owner_id) THEN 'Waiting'
-  END AS involvement
-) AS recipients
-WHERE state = 'Open' AND involvement IS NOT NULL
-  AND (
-    kind <> 'Task' OR can_see_record(
-      role, is_approved, memberships.id, visible_roles,
-      (SELECT approval_cutoff FROM tasks WHERE tasks.id = deadlines.id)
-    )
-  );

@@ -4,19 +4,24 @@ ALTER TABLE users
   ADD COLUMN pending_email text;
 ALTER TABLE users ALTER COLUMN is_email_confirmed SET DEFAULT false;
 
--- Requests now lose the invisible characters in an address, so the stored ones do too. An account
--- keeps its address if another has the clean one.
-UPDATE users SET email = clean_email
+-- Removes the characters of utils/invisibleCharacters.ts from stored addresses. If another account
+-- has the clean address, this one keeps its own and becomes unconfirmed, so that its open sessions
+-- offer to change it.
+UPDATE users
+SET email = CASE WHEN gets_clean_email THEN clean_email ELSE email END,
+  is_email_confirmed = gets_clean_email
 FROM (
-  SELECT DISTINCT ON (clean_email) id, clean_email
+  SELECT id, clean_email,
+    row_number() OVER (PARTITION BY clean_email ORDER BY email <> clean_email, created_at) = 1
+      AS gets_clean_email
   FROM users, regexp_replace(
     email,
     '[\u00AD\u034F\u061C\u115F\u1160\u17B4\u17B5\u180B-\u180F\u200B-\u200F\u202A-\u202E'
-    '\u2060-\u206F\u3164\uFE00-\uFE0F\uFEFF\uFFA0]',
+    '\u2060-\u206F\u2800\u3164\uFE00-\uFE0F\uFEFF\uFFA0\uFFF0-\uFFF8'
+    '\U0001BCA0-\U0001BCA3\U0001D173-\U0001D17A\U000E0000-\U000E0FFF]',
     '', 'g'
   ) AS clean_email
   WHERE email IS NOT NULL
-  ORDER BY clean_email, email <> clean_email, created_at
 ) AS cleaned
 WHERE users.id = cleaned.id AND email <> clean_email;
 

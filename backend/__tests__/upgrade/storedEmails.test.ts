@@ -1,9 +1,19 @@
 import { migrateDatabase } from '../../src/database/migrate.js'
 import { findUserByEmail } from '../../src/models/users.js'
+import { removeInvisibleCharacters } from '../../src/utils/invisibleCharacters.js'
 import { database, settings } from '../support/testServer.js'
 import { restoreRelease } from './storedRelease.js'
 
-const STORED_EMAILS = ['\u200bpasted@example.com', '\u200btaken@example.com', 'taken@example.com']
+const CODE_POINT_COUNT = 0x110000
+const INVISIBLE_CHARACTERS = Array.from({ length: CODE_POINT_COUNT }, (_, code) => String.fromCodePoint(code))
+  .filter((character) => removeInvisibleCharacters(character) === '')
+
+const STORED_EMAILS = [
+  '\u200bpasted@example.com',
+  '\u200btaken@example.com',
+  'taken@example.com',
+  ...INVISIBLE_CHARACTERS.map((character, index) => `${character}code${index}@example.com`),
+]
 
 beforeAll(async () => {
   await restoreRelease()
@@ -15,8 +25,16 @@ beforeAll(async () => {
   await migrateDatabase(settings.DATABASE_URL)
 })
 
-it('counts every stored account as confirmed', async () => {
-  expect(await database.system.execute('SELECT FROM users WHERE NOT is_email_confirmed')).toBe(0)
+it('counts every stored account as confirmed, except one whose clean address is taken', async () => {
+  const users = await database.system.queryRows('SELECT email FROM users WHERE NOT is_email_confirmed')
+
+  expect(users).toEqual([{ email: '\u200btaken@example.com' }])
+})
+
+it('removes every character that a sign-in request loses', async () => {
+  const cleanCount = await database.system.execute("SELECT FROM users WHERE email ~ '^code[0-9]+@'")
+
+  expect(cleanCount).toBe(INVISIBLE_CHARACTERS.length)
 })
 
 it('removes the invisible characters of a stored address', async () => {
