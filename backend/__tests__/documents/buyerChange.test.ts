@@ -3,6 +3,7 @@ import { deleteAccount, registerAccount } from '../support/auth.js'
 import { postVersion, uploadDocument } from '../support/documents.js'
 import { createInvite, redeemInvite, revokeMember } from '../support/members.js'
 import { createSettlement } from '../support/settlements.js'
+import { createTask } from '../support/tasks.js'
 import { createTeam, type Team } from '../support/team.js'
 
 const joinAsBuyer = async (team: Pick<Team, 'owner' | 'settlement'>, account: Account) =>
@@ -39,6 +40,20 @@ describe('a different Buyer', () => {
       await uploadDocument(team.adviser, team.settlement, { type })
 
       expect(await replaceBuyer(team)).toMatchObject(REFUSAL)
+    },
+  )
+
+  it.each([
+    [409, true],
+    [200, false],
+  ])(
+    'gets %i after the former Buyer commented on a task with isPrivate %s',
+    async (status, isPrivate) => {
+      const team = await createTeam('Agent')
+      const { id } = await createTask(team.adviser, team.settlement, { isPrivate })
+      await team.buyer.post(`/tasks/${id}/comments`, { body: 'I owe €4,000' }).expect(201)
+
+      expect(await replaceBuyer(team)).toMatchObject({ status })
     },
   )
 

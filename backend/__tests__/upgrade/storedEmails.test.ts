@@ -5,8 +5,9 @@ import { database, settings } from '../support/testServer.js'
 import { restoreRelease } from './storedRelease.js'
 
 const CODE_POINT_COUNT = 0x110000
-const INVISIBLE_CHARACTERS = Array.from({ length: CODE_POINT_COUNT }, (_, code) => String.fromCodePoint(code))
-  .filter((character) => removeInvisibleCharacters(character) === '')
+const INVISIBLE_CHARACTERS = Array.from({ length: CODE_POINT_COUNT }, (_, code) =>
+  String.fromCodePoint(code),
+).filter((character) => removeInvisibleCharacters(character) === '')
 
 const STORED_EMAILS = [
   '\u200bpasted@example.com',
@@ -26,7 +27,9 @@ beforeAll(async () => {
 })
 
 it('counts every stored account as confirmed, except one whose clean address is taken', async () => {
-  const users = await database.system.queryRows('SELECT email FROM users WHERE NOT is_email_confirmed')
+  const users = await database.system.queryRows(
+    'SELECT email FROM users WHERE NOT is_email_confirmed',
+  )
 
   expect(users).toEqual([{ email: '\u200btaken@example.com' }])
 })

@@ -71,24 +71,6 @@ export const countDocuments = async (client: Queryable, settlementId: string): P
   return count
 }
 
-/** Deleted documents count too, because their titles and review comments stay in the feed. */
-export const hasBuyerRecords = async (
-  client: Queryable,
-  settlementId: string,
-  buyerId: string,
-): Promise<boolean> => {
-  const rowCount = await client.execute(
-    `SELECT FROM documents WHERE settlement_id = $1 AND is_personal
-     UNION ALL
-     SELECT FROM activity_events
-     WHERE settlement_id = $1 AND actor_id = $2
-       AND type IN ('DocumentUploaded', 'DocumentVersionUploaded')
-     LIMIT 1`,
-    [settlementId, buyerId],
-  )
-  return rowCount > 0
-}
-
 /** Whether a document is visible to `role` but hidden from `userId`, who holds that role. */
 export const hasWithheldDocument = async (
   client: Queryable,

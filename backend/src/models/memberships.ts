@@ -88,17 +88,6 @@ export const isFormerMember = async (
   return rowCount > 0
 }
 
-export const findLastBuyer = (
-  client: Queryable,
-  settlementId: string,
-): Promise<{ userId: string; isDeleted: boolean } | undefined> =>
-  client.queryOptionalRow(
-    `SELECT user_id, get_display_name(user_id) IS NULL AS is_deleted
-     FROM memberships WHERE settlement_id = $1 AND role = 'Buyer'
-     ORDER BY joined_at DESC, id DESC LIMIT 1`,
-    [settlementId],
-  )
-
 /** The role of the user's current or most recent membership of the settlement that holds `ref`. */
 export const findLastRole = async (
   client: Queryable,

@@ -1,7 +1,6 @@
 import type { Queryable } from '../database/queryable.js'
 import { translate } from '../lang/i18n.js'
-import { hasBuyerRecords } from '../models/documents.js'
-import { findLastBuyer } from '../models/memberships.js'
+import { findLastBuyer, hasBuyerRecords } from '../models/formerBuyers.js'
 import { ApiError } from '../utils/ApiError.js'
 
 // A Buyer sees every document, so a new one must not inherit the records of the last.

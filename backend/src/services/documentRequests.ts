@@ -123,7 +123,8 @@ export const requestDocumentUpdate = (
     const updaterIds = getUpdaterIds(scope, document)
     const requests = (await loadLinkedRequests(scope, document.id)).filter(
       (request) =>
-        updaterIds.includes(request.assigneeId) && getTaskViewerIds(scope, request).every((id) => document.viewerIds.includes(id)),
+        updaterIds.includes(request.assigneeId) &&
+        getTaskViewerIds(scope, request).every((id) => document.viewerIds.includes(id)),
     )
     if (requests.length === 0) {
       const { assigneeId } = await createUpdateRequest(scope, document, dueAt)

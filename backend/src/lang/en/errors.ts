@@ -78,7 +78,7 @@ export const errorDetails = {
   rateLimit: 'The limit is %{limit} in %{minutes} minutes.',
   taskMove: 'Whoever set this date has to agree to a new one.',
   pendingStage: '%{stage} has not started. %{names} can complete it.',
-  formerBuyerRecords: 'This settlement holds the previous buyer’s documents.',
+  formerBuyerRecords: 'This settlement holds the previous buyer’s private records.',
   detectedFileType: 'Its content is %{extension}, whatever its name says.',
 }
 
