@@ -41,16 +41,19 @@ const waitUntilHealthy = async (url: string, apiProcess: ChildProcess): Promise<
   throw new Error(`${url}/health did not succeed within ${STARTUP_TIMEOUT_MS} ms`)
 }
 
-/** Starts the server's dev entry on a new, seeded database, which `stop` drops. */
-export const startApi = async (storageDirectory: string): Promise<RunningServer> => {
+/** Starts one of the server's dev entries on a new database, which `stop` drops. */
+export const startApi = async (
+  storageDirectory: string,
+  { entryPath = 'dev/index.ts', databaseSuffix = '' } = {},
+): Promise<RunningServer> => {
   const database = await createTemporaryDatabase(
     readDatabaseUrl(),
-    `keyday_e2e_${process.env.E2E_RUN_ID}`,
+    `keyday_e2e_${process.env.E2E_RUN_ID}${databaseSuffix}`,
   )
   const port = await findFreePort()
   const url = `http://${LOOPBACK_ADDRESS}:${port}`
 
-  const apiProcess = spawn(process.execPath, ['--import', 'tsx', 'dev/index.ts'], {
+  const apiProcess = spawn(process.execPath, ['--import', 'tsx', entryPath], {
     cwd: BACKEND_DIRECTORY,
     env: {
       ...process.env,

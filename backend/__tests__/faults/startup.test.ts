@@ -111,7 +111,7 @@ describe.each([
   'src/index.ts',
   'src/commands/migrate.ts',
   'src/commands/rotateMasterKey.ts',
-  'dev/index.ts',
+  'dev/prepareDatabase.ts',
 ])('%s', (entryPath) => {
   it('prints one message when DATABASE_URL is missing', async () => {
     const lines = await runFailingEntry(entryPath, { DATABASE_URL: undefined })
