@@ -10,6 +10,7 @@ import {
 import type { Edit } from '@/offline/edits/types'
 import { applyEditsToAlerts } from '@/offline/predictions/alertPredictions'
 import { applyEditsToDeadlines, countDeadlines } from '@/offline/predictions/deadlinePredictions'
+import { needsAnswer, needsReview } from '@/offline/predictions/pendingPredictions'
 import {
   applyEditsToCards,
   applyEditsToSettlement,
@@ -19,6 +20,9 @@ import type {
   CreateTaskBody,
   Deadline,
   DeadlineCounts,
+  Document,
+  PendingItem,
+  PropertyQuery,
   ScheduledAlert,
   Settlement,
   SettlementSummary,
@@ -26,10 +30,11 @@ import type {
   Task,
   TaskFields,
 } from '@/types/api'
-import { matchesSearch } from '@/utils/search'
+import { searchCards } from '@/utils/search'
 
 import {
   addProfessionals,
+  createPropertyQuery,
   createPurchase,
   createSettlement,
   expect,
@@ -38,6 +43,7 @@ import {
   registerAccount,
   sendRequest,
   test,
+  uploadDocument,
   type Account,
 } from '../support'
 
@@ -214,6 +220,9 @@ test('finds offline the settlements that the server finds', async () => {
     '12 O’Connell St.',
     'Søndergade 3/1',
     '東京都港区 1',
+    '16 Mill Lane, Dublin 6',
+    'Flat 6, 2 Mill Lane',
+    '6 Mill Lane, Dublin 6',
   ]) {
     await createSettlement(user, { address })
   }
@@ -226,14 +235,37 @@ test('finds offline the settlements that the server finds', async () => {
     'sonder',
     '3/1',
     '港区',
-    'mill',
+    '6 Mill Lane',
+    'nair 12',
+    'quay',
     '%',
   ]) {
     const expectedCards = await listItems(user, `/settlements?search=${encodeURIComponent(search)}`)
 
-    expect(
-      cards.filter(({ searchText }) => matchesSearch(searchText, search)),
-      search,
-    ).toEqual(expectedCards)
+    expect(searchCards(cards, search), search).toEqual(expectedCards)
+  }
+})
+
+test('predicts the documents and queries that need each member', async () => {
+  const { buyer, settlement } = await createPurchase()
+  const professionals = await addProfessionals({ buyer, settlement })
+  await uploadDocument(buyer, settlement)
+  await uploadDocument(professionals.agent, settlement, { type: 'Contract' })
+  await createPropertyQuery(buyer, settlement)
+  await createPropertyQuery(professionals.lawyer, settlement)
+
+  for (const user of [buyer, ...Object.values(professionals)]) {
+    const view = await sendRequest<Settlement>(user, 'GET', `/settlements/${settlement.id}`)
+    const documents = await listItems<Document>(user, `/documents?settlementId=${view.id}`)
+    const queries = await listItems<PropertyQuery>(user, `/queries?settlementId=${view.id}`)
+    const predictedItems = [
+      ...documents.filter(needsReview),
+      ...queries.filter((query) => needsAnswer(query, view)),
+    ]
+
+    expect([
+      ...(await listItems<PendingItem>(user, '/me/pending-items?kind=Document')),
+      ...(await listItems<PendingItem>(user, '/me/pending-items?kind=Query')),
+    ]).toMatchObject(predictedItems.map(({ id }) => ({ id })))
   }
 })

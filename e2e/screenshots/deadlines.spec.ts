@@ -14,7 +14,7 @@ test('my deadlines', async ({ openApp }) => {
 
   await page.context().setOffline(true)
   await page.getByRole('radio', { name: 'Waiting on others' }).click()
-  await captureWithText(page, 'Waiting on Tom', 'my-deadlines-waiting-offline')
+  await captureWithText(page, 'Tom has not seen it', 'my-deadlines-waiting-offline')
 })
 
 test('my deadlines with nobody to wait on', async ({ openApp }) => {

@@ -66,7 +66,7 @@ test('overdue and blocked home', async ({ openApp }) => {
   await page.route(/\/tasks\?/, (route) => route.fulfill(SERVER_ERROR))
   await openFirstSettlement(page)
   await expect(page.getByRole('alert')).toBeHidden()
-  await captureWithText(page, 'Blocked: Deposit payment', 'settlement-home-overdue')
+  await captureWithText(page, 'Deposit payment is blocked', 'settlement-home-overdue')
 })
 
 test('settlement not loaded', async ({ openApp }) => {

@@ -24,7 +24,7 @@ test('settlements', async ({ openApp }) => {
   await captureWithText(page, '3 Quay Street', 'settlements-closed')
 
   await page.getByRole('searchbox').fill('Harbour')
-  await captureWithText(page, 'No matching address', 'settlements-no-results')
+  await captureWithText(page, 'No matching settlement', 'settlements-no-results')
 })
 
 test('settlements with a long address', async ({ openApp }) => {

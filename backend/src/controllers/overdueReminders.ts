@@ -26,7 +26,8 @@ const remindIfOverdue = async (
 
     if (isRecentlyReminded(task, scope.now)) {
       if (!(await isRequestKeyClaimed(scope, id, idempotencyKey))) return 'RecentlyReminded'
-    } else if (await claimRequestKeys(scope, id, { idempotencyKey })) {
+    } else {
+      await claimRequestKeys(scope, id, { idempotencyKey })
       await remindAssignee(scope, task)
     }
     const { hasAlertsOn } = await loadRemindResult(scope, task)

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tansta
 import { useCallback } from 'react'
 
 import { useNow } from '@/context/ClockContext'
-import { useHttp } from '@/context/SessionContext'
+import { useHttp, useSyncEngine } from '@/context/SessionContext'
 import {
   toPagedQueryState,
   toQueryState,
@@ -10,6 +10,12 @@ import {
   type QueryState,
 } from '@/hooks/queryState'
 import { usePendingEdits } from '@/hooks/useEdits'
+import {
+  useServerMutation,
+  type MutationCallbacks,
+  type ServerMutation,
+} from '@/hooks/useServerMutation'
+import { useSubmission } from '@/hooks/useSubmission'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { listUniqueRows } from '@/offline/cache/rows'
 import { savedQueries } from '@/offline/cache/savedQueries'
@@ -22,8 +28,14 @@ import {
   type DeadlinePages,
 } from '@/offline/predictions/deadlinePredictions'
 import { markWaitingRows } from '@/offline/predictions/markWaitingRows'
-import { listScheduledAlerts } from '@/services/deadlineService'
-import type { Deadline, DeadlineCounts, Involvement, ScheduledAlert } from '@/types/api'
+import { listScheduledAlerts, remindOverdueTasks } from '@/services/deadlineService'
+import type {
+  Deadline,
+  DeadlineCounts,
+  Involvement,
+  ReminderAttempt,
+  ScheduledAlert,
+} from '@/types/api'
 
 const useDeadlinePages = <Data>(
   involvement: Involvement,
@@ -77,4 +89,21 @@ export const useScheduledAlerts = (): QueryState<ScheduledAlert[]> => {
       select,
     }),
   )
+}
+
+/** A retry after a lost response reports the reminders that the first attempt sent. */
+export const useRemindOverdueTasks = (
+  callbacks: MutationCallbacks<void, ReminderAttempt[]>,
+): ServerMutation<void> => {
+  const http = useHttp()
+  const engine = useSyncEngine()
+  const sendSubmission = useSubmission()
+
+  return useServerMutation(async () => {
+    const attempts = await sendSubmission(null, ({ id }) => remindOverdueTasks(http, id))
+    for (const { id, settlementId, outcome } of attempts) {
+      if (outcome !== 'NotATask') engine.applyChange(settlementId, 'Task', undefined, id)
+    }
+    return attempts
+  }, callbacks)
 }

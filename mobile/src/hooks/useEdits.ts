@@ -34,3 +34,13 @@ export const useUnsentMessages = (
     .filter(isMessage)
     .filter((edit) => edit.recordId === recordId && !sentMessages.some(({ id }) => id === edit.id))
     .reverse()
+
+/** Returns the ids of the queries that have a queued reply. */
+export const useRepliedQueryIds = (): Set<string> => {
+  const edits = useStore(useSyncEngine().queue.edits)
+
+  return useMemo(() => {
+    const replies = edits.filter(({ kind }) => kind === 'createQueryMessage')
+    return new Set(replies.map(({ recordId }) => recordId))
+  }, [edits])
+}

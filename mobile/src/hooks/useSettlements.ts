@@ -24,7 +24,7 @@ import {
 } from '@/offline/predictions/settlementPredictions'
 import { previewReschedule, type SettlementListStatus } from '@/services/settlementService'
 import type { Deadline, ReschedulePreview, Settlement, SettlementSummary, Stage } from '@/types/api'
-import { matchesSearch } from '@/utils/search'
+import { searchCards } from '@/utils/search'
 
 export type SettlementView = Omit<Settlement, 'stages'> & { stages: Syncable<Stage>[] }
 
@@ -42,7 +42,8 @@ const searchCachedCards = (
   )
   if (!list) return undefined
 
-  const items = listUniqueRows(list).filter(({ searchText }) => matchesSearch(searchText, search))
+  const cards = listUniqueRows(list)
+  const items = searchCards(status === 'Active' ? sortByUrgency(cards) : cards, search)
   if (items.length === 0 && isOnline && list.pages.at(-1)?.nextCursor) return undefined
   return { pages: [{ items, nextCursor: null }], pageParams: [undefined] }
 }

@@ -6,7 +6,7 @@ import type {
 } from '@react-navigation/native-stack'
 
 import type { LocalFile } from '@/gateways/types'
-import type { DocumentType, Involvement, Role } from '@/types/api'
+import type { DocumentType, Involvement, PendingKind, Role } from '@/types/api'
 
 export type LegalTextKey = 'terms' | 'privacy' | 'cookies'
 
@@ -41,6 +41,7 @@ export type RootStackParamList = {
   LegalText: { textKey: LegalTextKey }
 
   Home: { tab?: 'settlements' | 'deadlines'; involvement?: Involvement } | undefined
+  PendingItems: { kind: PendingKind }
   Notifications: undefined
   NotSaved: undefined
   Account: undefined
@@ -58,6 +59,7 @@ export type RootStackParamList = {
   /** `code` comes from an invite link. */
   JoinSettlement: { code: string } | undefined
   Settlement: SettlementParams & Partial<NavigatorScreenParams<SettlementTabParamList>>
+  NextSteps: SettlementParams
   EditSettlement: SettlementParams
   MoveSettlementDate: SettlementParams
   Members: SettlementParams

@@ -41,6 +41,10 @@ export const formatDueStatus = (due: DueTime & { dueDate?: string | null }, now:
 export const formatTimeLeft = (dueAt: DateInput, now: Date): string =>
   formatDeadline(dueAt, now, 'time.remaining')
 
+/** "16 hours" or "3 days". */
+export const formatElapsedTime = (since: DateInput, now: Date): string =>
+  formatDuration(getElapsedMinutes(since, now))
+
 /** "3 days ago". A `value` after `now` is "Just now", since `now` advances only once a minute. */
 export const formatTimeAgo = (value: DateInput, now: Date): string => {
   const elapsedMinutes = getElapsedMinutes(value, now)

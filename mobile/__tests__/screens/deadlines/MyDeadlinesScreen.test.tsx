@@ -78,7 +78,7 @@ it('names the assignee under Waiting on others', async () => {
 
   await selectRadio('Waiting on others')
 
-  expect(await screen.findByText('Waiting on Priya Nair')).toBeVisible()
+  expect(await screen.findByText('Priya has seen it')).toBeVisible()
 })
 
 it('shows from Mine that a task given to someone else is overdue', async () => {

@@ -12,9 +12,9 @@ import {
   getTimeInHours,
   lawyer,
   toMember,
+  toPerson,
 } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
-import { pressCheckbox } from '../../components/selectionControls'
 import { getCurrentRoute } from '../../support/renderApp'
 import { NON_OWNER_PERMISSIONS, renderSettlementRoute } from './renderSettlementRoute'
 
@@ -30,7 +30,7 @@ it('shows the days to go and the progress', async () => {
 it('opens the first stage that is not Complete', async () => {
   await renderSettlementRoute('Settlement', { stages: { PreApproval: { status: 'Complete' } } })
 
-  await pressButton(/^Now: Offer acceptance, Waiting for Jack/)
+  await pressButton(/^Now: Offer acceptance, with Jack/)
 
   expect(getCurrentRoute()?.params).toMatchObject({ stageId: getStageId('OfferAccepted') })
 })
@@ -85,12 +85,16 @@ it('shows no prompt to a member who cannot act on it', async () => {
 
 it('lists the three earliest open tasks, with a link to all of them', async () => {
   const tasks = [1, 2, 3, 4].map((dayCount) =>
-    buildTask({ title: `Task ${dayCount}`, dueAt: getTimeInHours(dayCount * 24) }),
+    buildTask({
+      title: `Task ${dayCount}`,
+      assignee: toPerson(lawyer),
+      dueAt: getTimeInHours(dayCount * 24),
+    }),
   )
 
   await renderSettlementRoute('Settlement', {}, { tasks })
 
-  expect(await screen.findByRole('button', { name: 'See all 4' })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'All tasks' })).toBeOnTheScreen()
   expect(screen.getAllByText(/^Task [123]$/)).toHaveLength(3)
   expect(screen.queryByText('Task 4')).not.toBeOnTheScreen()
 })
@@ -114,7 +118,7 @@ it('stops offering device alerts when only the settlement date is left', async (
   await renderSettlementRoute('Settlement', {}, records)
   const acceptButton = await screen.findByRole('button', { name: 'Turn on alerts' })
 
-  await pressCheckbox(/Arrange home insurance/)
+  await pressButton('Mark as done')
 
   await waitFor(() => expect(acceptButton).not.toBeOnTheScreen())
 })

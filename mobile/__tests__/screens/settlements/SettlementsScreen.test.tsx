@@ -44,6 +44,14 @@ it('shows the address, role, progress, next deadline and unread count on a card'
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen()
 })
 
+it('shows a professional the Buyer’s name, the settlement date and a blocked stage', async () => {
+  const stages = { TitleSearch: { status: 'Blocked' as const } }
+  await renderApp({ settlements: [buildSettlement({ role: 'Lawyer', stages })] })
+
+  const name = /Lawyer, Blocked, Erin Byrne, Settles /
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen()
+})
+
 it('opens a settlement from its card', async () => {
   await renderApp()
 
@@ -58,7 +66,7 @@ it('opens a settlement from its card', async () => {
 it('filters the cards by address', async () => {
   await renderApp({ settlements })
 
-  await fillField('Search by address', 'mill')
+  await fillField('Search by address or buyer', 'mill')
 
   await waitFor(() => expect(screen.queryByText('14 Harbour View')).not.toBeOnTheScreen())
   expect(screen.getByText('8 Mill Lane')).toBeOnTheScreen()
@@ -66,7 +74,7 @@ it('filters the cards by address', async () => {
 
 it('offers to repeat a search without results among the closed settlements', async () => {
   await renderApp({ settlements })
-  await fillField('Search by address', 'quay')
+  await fillField('Search by address or buyer', 'quay')
 
   await pressButton('Search closed settlements')
 
@@ -105,7 +113,7 @@ it('searches the saved cards while offline', async () => {
   await screen.findByText('14 Harbour View')
   await setOnline(false)
 
-  await fillField('Search by address', 'naas')
+  await fillField('Search by address or buyer', 'naas')
 
   await waitFor(() => expect(screen.queryByText('14 Harbour View')).not.toBeOnTheScreen())
   expect(screen.getByText('8 Mill Lane')).toBeOnTheScreen()

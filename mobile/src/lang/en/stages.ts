@@ -26,87 +26,65 @@ export const stages = {
     yourPart: 'What you need to do',
     buyerPart: 'What the buyer is asked to do',
   },
-  /** `goal` follows "to", and `activity` follows "is" or "are", in the sentences of `current`. */
+  /** `goal` follows "It’s your turn to". */
   descriptions: {
     PreApproval: {
       whatHappens: 'A lender looks at income and savings, and says how much it is willing to lend.',
       buyerPart: 'Upload your ID, and send your adviser the payslips and statements they ask for.',
       goal: 'confirm how much a lender will offer',
-      activity: 'confirming how much a lender will offer',
     },
     OfferAccepted: {
       whatHappens: 'The agent takes the offer to the seller and confirms when a price is agreed.',
       buyerPart: 'Tell the agent your offer and any conditions, and get the answer in writing.',
       goal: 'get the seller’s answer to the offer',
-      activity: 'getting the seller’s answer to the offer',
     },
     DepositPaid: {
       whatHappens: 'Part of the price is paid up front and held safely until settlement day.',
       buyerPart: 'Pay the deposit, then upload the receipt or bank statement for your adviser.',
       goal: 'check that the deposit is paid',
-      activity: 'checking that the deposit is paid',
     },
     FinanceCleared: {
       whatHappens:
         'The lender values the property and confirms the loan once its conditions are met.',
       buyerPart: 'Sign the loan offer, and arrange what it asks for, such as home insurance.',
       goal: 'clear the lender’s last conditions',
-      activity: 'clearing the lender’s last conditions',
     },
     TitleSearch: {
       whatHappens:
         'The lawyer checks that the seller owns the property, and that no debt or dispute comes with it.',
       buyerPart: 'Read what your lawyer finds, and open a query about anything that is unclear.',
       goal: 'check who legally owns the property',
-      activity: 'checking who legally owns the property',
     },
     ContractsSigned: {
       whatHappens: 'Buyer and seller sign the contract, which makes the sale legally binding.',
       buyerPart: 'Go through the contract with your lawyer, and sign only when you understand it.',
       goal: 'get the contract signed',
-      activity: 'getting the contract signed',
     },
     Inspection: {
       whatHappens: 'The agent arranges a last visit to check that the property is as agreed.',
       buyerPart: 'Go to the visit, and tell your lawyer at once if anything is damaged or missing.',
       goal: 'arrange the final inspection',
-      activity: 'arranging the final inspection',
     },
     StatementIssued: {
       whatHappens: 'The lawyer adds up the price, taxes and fees, and shows what is left to pay.',
       buyerPart: 'Check the figures, and have the balance ready a few days before settlement.',
       goal: 'work out the final amount to pay',
-      activity: 'working out the final amount to pay',
     },
     FundsReleased: {
       whatHappens: 'The lawyer sends the money to the seller, and the property changes hands.',
       buyerPart:
         'Wait for your lawyer to confirm the payment, then collect your keys from the agent.',
       goal: 'send the money to the seller',
-      activity: 'sending the money to the seller',
     },
   },
   current: {
     title: 'Now: %{stage}',
-    blockedTitle: 'Blocked: %{stage}',
-    Pending: {
-      user: 'It’s your turn to %{goal}.',
-      members: {
-        one: 'Waiting for %{names}, the %{role}, to %{goal}.',
-        other: 'Waiting for %{names} to %{goal}.',
-      },
-    },
-    InProgress: {
-      user: 'You are %{activity}.',
-      members: {
-        one: '%{names}, the %{role}, is %{activity}.',
-        other: '%{names} are %{activity}.',
-      },
-    },
-    blocked: '“%{reason}”\n%{names} can resume it.',
-    vacantRole: 'No %{role} has joined yet. %{names} can update this stage.',
-    due: 'Due %{date}.',
-    overdue: 'Overdue since %{date}.',
+    blockedTitle: '%{stage} is blocked:',
+    actors: 'with %{names}',
+    user: 'you',
+    vacantRole: 'no %{role} yet',
+    due: 'due %{date}',
+    overdue: 'overdue since %{date}',
   },
   owner: {
     role: '%{role} · Leads this stage',

@@ -5,6 +5,8 @@ import { MyDeadlinesScreen } from '@/screens/deadlines/MyDeadlinesScreen'
 import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen'
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen'
 import { NotSavedScreen } from '@/screens/notSaved/NotSavedScreen'
+import { PendingItemsScreen } from '@/screens/pendingItems/PendingItemsScreen'
+import { NextStepsScreen } from '@/screens/settlements/nextSteps/NextStepsScreen'
 import { TaskDetailScreen } from '@/screens/tasks/TaskDetailScreen'
 import { TaskFormScreen } from '@/screens/tasks/TaskFormScreen'
 import { TasksScreen } from '@/screens/tasks/TasksScreen'
@@ -28,6 +30,18 @@ export const taskScreens = (
       options={({ route }) => ({
         title: translate(route.params.taskId ? 'tasks.detail.edit' : 'tasks.newTask'),
       })}
+    />
+    <RootStack.Screen
+      name="PendingItems"
+      component={PendingItemsScreen}
+      options={({ route }) => ({
+        title: translate(`deadlines.pending.${route.params.kind}.title`),
+      })}
+    />
+    <RootStack.Screen
+      name="NextSteps"
+      component={NextStepsScreen}
+      options={{ title: translate('settlements.nextSteps.listTitle') }}
     />
     <RootStack.Screen
       name="NotSaved"

@@ -24,6 +24,7 @@ const createUserKey =
 export const queryKeys = {
   settlements: createUserKey('settlements'),
   deadlines: createUserKey('deadlines'),
+  pendingItems: createUserKey('pendingItems'),
   scheduledAlerts: createUserKey('scheduledAlerts'),
   notifications: createUserKey('notifications'),
   unreadCount: createUserKey('unreadCount'),
@@ -119,14 +120,24 @@ export const listAffectedKeys = (settlementId: string, kind: RecordKind): QueryK
   const settlementKeys = [
     queryKeys.settlementScope(settlementId),
     queryKeys.deletionPreview(),
+    queryKeys.pendingItems(),
     ...deadlineKeys,
   ]
   const keysByKind: Record<RecordKind, QueryKey[]> = {
     Task: taskKeys,
-    Stage: [queryKeys.settlement(settlementId), ...deadlineKeys],
+    // No review is expected once the last stage is complete.
+    Stage: [
+      queryKeys.settlement(settlementId),
+      queryKeys.pendingItems('Document'),
+      ...deadlineKeys,
+    ],
     // An upload completes a document request, and a review can reopen it.
-    Document: [queryKeys.documentScope(settlementId), ...taskKeys],
-    Query: [queryKeys.propertyQueryScope(settlementId)],
+    Document: [
+      queryKeys.documentScope(settlementId),
+      queryKeys.pendingItems('Document'),
+      ...taskKeys,
+    ],
+    Query: [queryKeys.propertyQueryScope(settlementId), queryKeys.pendingItems('Query')],
     Member: settlementKeys,
     Settlement: settlementKeys,
   }

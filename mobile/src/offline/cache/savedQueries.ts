@@ -5,7 +5,7 @@ import { matchQueryKey, queryKeys } from '@/offline/cache/queryKeys'
 import type { ActivityFilter, NotificationFilter } from '@/offline/cache/types'
 import type { CountedDeadlinePage } from '@/offline/predictions/deadlinePredictions'
 import { listActivity } from '@/services/activityService'
-import { getDeadlineCounts, listDeadlines } from '@/services/deadlineService'
+import { getDeadlineCounts, listDeadlines, listPendingItems } from '@/services/deadlineService'
 import { listDocuments } from '@/services/documentService'
 import { MAX_PAGE_SIZE, readAllPages, type Page } from '@/services/http/requests'
 import { listInvites } from '@/services/inviteService'
@@ -18,7 +18,7 @@ import {
 } from '@/services/settlementService'
 import { listTasks } from '@/services/taskService'
 import { listTaskComments } from '@/services/taskUpdateService'
-import type { Involvement } from '@/types/api'
+import type { Involvement, PendingKind } from '@/types/api'
 
 interface SingleQuery<Data> {
   queryKey: QueryKey
@@ -75,6 +75,10 @@ export const savedQueries = {
   deadlines: (http, involvement: Involvement) =>
     definePagedQuery(queryKeys.deadlines(involvement), (cursor) =>
       fetchDeadlinePage(http, involvement, cursor),
+    ),
+  pendingItems: (http, kind: PendingKind) =>
+    definePagedQuery(queryKeys.pendingItems(kind), (cursor) =>
+      listPendingItems(http, { kind, cursor }),
     ),
   notifications: (http, filter: NotificationFilter) =>
     definePagedQuery(queryKeys.notifications(filter), (cursor) =>

@@ -6,14 +6,19 @@ import { filterAlertDeadlines } from '@/offline/predictions/alertPredictions'
 import type {
   Deadline,
   Notification,
+  PendingItem,
   ScheduledAlert,
   Settlement,
   SettlementSummary,
 } from '@/types/api'
 
-type SettlementRow = Deadline | Notification
+type SettlementRow = Deadline | Notification | PendingItem
 
-const SETTLEMENT_ROW_KEYS = [queryKeys.deadlines(), queryKeys.notifications()]
+const SETTLEMENT_ROW_KEYS = [
+  queryKeys.deadlines(),
+  queryKeys.notifications(),
+  queryKeys.pendingItems(),
+]
 
 /** Maps the id of each settlement that a cached list mentions to its address. */
 const getListedAddresses = (queryClient: QueryClient): Map<string, string> => {

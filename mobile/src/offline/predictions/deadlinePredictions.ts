@@ -37,6 +37,15 @@ export const applyEditToDeadline = (
   return { ...deadline, title: patch.title ?? saved.title, dueAt, dueDate, lastWorkingDayAlertAt }
 }
 
+/** Only the server's own rows have `followUp`. A move clears what applied to the old due time. */
+const keepFollowUp = (saved: Deadline | undefined, deadline: Deadline): Deadline => {
+  const hasSameAssignee = saved?.assignee?.id === deadline.assignee?.id
+  if (deadline.followUp || !saved?.followUp || !hasSameAssignee) return deadline
+
+  const clearedFields = saved.dueAt !== deadline.dueAt && { seenAt: null, extensionRequest: null }
+  return { ...deadline, followUp: { ...saved.followUp, ...clearedFields } }
+}
+
 /** Without `involvement`, `deadlines` is a list of both involvements. */
 export const applyEditsToDeadlines = (
   deadlines: Deadline[],
@@ -52,8 +61,11 @@ export const applyEditsToDeadlines = (
     const staysListed = listed !== undefined && listed.assignee?.id === deadline?.assignee?.id
     const isInvolved = involvement ? edit.involvement === involvement : edit.involvement !== null
 
-    if (deadline && (staysListed || isInvolved)) deadlinesById.set(edit.recordId, deadline)
-    else deadlinesById.delete(edit.recordId)
+    if (deadline && (staysListed || isInvolved)) {
+      deadlinesById.set(edit.recordId, keepFollowUp(listed, deadline))
+    } else {
+      deadlinesById.delete(edit.recordId)
+    }
   }
   return [...deadlinesById.values()].sort(compareByDueTime)
 }

@@ -11,6 +11,7 @@ import { openRecord } from '@/navigation/rootNavigation'
 import type { Syncable } from '@/offline/edits/types'
 import { AddressLine } from '@/screens/deadlines/AddressLine'
 import { formatDeadlineTime } from '@/screens/deadlines/deadlineSections'
+import { WaitingTaskRow } from '@/screens/deadlines/WaitingTaskRow'
 import { TaskCheckbox } from '@/screens/tasks/TaskCheckbox'
 import { useSyncText } from '@/screens/tasks/useSyncText'
 import type { Deadline } from '@/types/api'
@@ -29,20 +30,20 @@ export const DeadlineRow = memo(function DeadlineRow({ deadline }: DeadlineRowPr
   const syncText = useSyncText(deadline)
   const { id, kind, settlementId, title, dueAt, stageOrder, taskKind, assignee } = deadline
 
+  if (assignee && assignee.id !== user.id) {
+    return <WaitingTaskRow deadline={deadline} assignee={assignee} />
+  }
+
   const urgency = getUrgency(deadline, now)
   const address = splitAddress(deadline.settlementAddress).firstLine
   const time = urgency === 'overdue' ? undefined : formatDeadlineTime(deadline)
   const overdueText = urgency === 'overdue' && formatTimeLeft(dueAt, now)
   const stageText = kind === 'Stage' && translate('deadlines.stage')
-  const waitingText =
-    assignee &&
-    assignee.id !== user.id &&
-    translate('deadlines.waitingOn', { name: assignee.displayName })
 
   return (
     <ListRow
       title={title}
-      aria-label={joinLabels(title, address, stageText, time, overdueText, waitingText, syncText)}
+      aria-label={joinLabels(title, address, stageText, time, overdueText, syncText)}
       leadingControl={
         kind === 'Task' && (
           <TaskCheckbox task={deadline} isDocumentRequest={taskKind === 'DocumentRequest'} />
@@ -72,7 +73,6 @@ export const DeadlineRow = memo(function DeadlineRow({ deadline }: DeadlineRowPr
           {overdueText}
         </Text>
       )}
-      {waitingText && <FootNote icon="person" text={waitingText} />}
       {syncText && <FootNote icon="sync" text={syncText} />}
     </ListRow>
   )

@@ -14,7 +14,9 @@ import type { RootScreenProps } from '@/navigation/types'
 import { CountTiles } from '@/screens/deadlines/CountTiles'
 import { DeadlineRow } from '@/screens/deadlines/DeadlineRow'
 import { buildDeadlineSections } from '@/screens/deadlines/deadlineSections'
+import { useRemindAllAction } from '@/screens/deadlines/useRemindAllAction'
 import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
+import { PendingItemLinks } from '@/screens/pendingItems/PendingItemLinks'
 import type { DeadlineCounts, Involvement } from '@/types/api'
 import type { Option } from '@/types/ui'
 
@@ -40,16 +42,22 @@ export const MyDeadlinesScreen = (): ReactElement => {
   const deadlines = list.data ?? []
   const counts = useDeadlineCounts(filter)
   const waitingCounts = useDeadlineCounts('Waiting')
+  const remindAll = useRemindAllAction(lists.Waiting)
 
   return (
     <Screen>
       <CardSectionList
-        sections={buildDeadlineSections(deadlines, now)}
+        sections={buildDeadlineSections(
+          deadlines,
+          now,
+          filter === 'Waiting' ? remindAll : undefined,
+        )}
         keyExtractor={({ kind, id }) => `${kind}:${id}`}
         renderItem={(deadline) => <DeadlineRow deadline={deadline} />}
         header={
           <>
             <CountTiles counts={counts} />
+            <PendingItemLinks />
             <FilterChips
               options={listFilterOptions(waitingCounts)}
               value={filter}

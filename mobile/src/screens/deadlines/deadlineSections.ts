@@ -1,6 +1,7 @@
 import type { CardSection } from '@/components/list/CardSectionList'
 import { translate } from '@/lang/i18n'
 import type { Deadline } from '@/types/api'
+import type { Action } from '@/types/ui'
 import { formatDate, formatTime } from '@/utils/dateFormat'
 import { toDateOnly } from '@/utils/dates'
 import { groupByDay } from '@/utils/daySections'
@@ -10,6 +11,7 @@ import { getUrgency, urgencyTones } from '@/utils/urgency'
 export const buildDeadlineSections = <Row extends Deadline>(
   deadlines: readonly Row[],
   now: Date,
+  overdueAction?: Action,
 ): CardSection<Row>[] => {
   const isOverdue = (deadline: Row): boolean => getUrgency(deadline, now) === 'overdue'
   const upcomingDeadlines = deadlines.filter((deadline) => !isOverdue(deadline))
@@ -26,6 +28,7 @@ export const buildDeadlineSections = <Row extends Deadline>(
       key: 'overdue',
       title: translate('time.urgency.overdue'),
       tone: urgencyTones.overdue,
+      action: overdueAction,
       data: deadlines.filter(isOverdue),
     },
     ...daySections,

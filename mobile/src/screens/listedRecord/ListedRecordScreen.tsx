@@ -9,12 +9,14 @@ import { MessageState } from '@/components/states/MessageState'
 import { Text } from '@/components/Text'
 import { useUser } from '@/context/SessionContext'
 import { useLoadedNotifications } from '@/hooks/useNotifications'
+import { useSavedPendingItem } from '@/hooks/usePendingItems'
 import { translate } from '@/lang/i18n'
 import { CompleteListedTaskButton } from '@/screens/listedRecord/CompleteListedTaskButton'
 import { ListedDeadlineDetails } from '@/screens/listedRecord/ListedDeadlineDetails'
 import { PartialDataNotice } from '@/screens/listedRecord/PartialDataNotice'
 import { useListedDeadlines } from '@/screens/listedRecord/useListedDeadlines'
 import { NotificationRow } from '@/screens/notifications/NotificationRow'
+import { describePendingItem } from '@/screens/pendingItems/describePendingItem'
 import { SettlementLink } from '@/screens/tasks/SettlementLink'
 
 interface ListedRecordScreenProps {
@@ -22,7 +24,7 @@ interface ListedRecordScreenProps {
   recordId: string
 }
 
-/** Offline, stands in for a record that only My deadlines or a notification holds. */
+/** Offline, stands in for a record that only a list across settlements holds. */
 export const ListedRecordScreen = ({
   settlementId,
   recordId,
@@ -30,7 +32,8 @@ export const ListedRecordScreen = ({
   const user = useUser()
   const deadline = useListedDeadlines(settlementId).find(({ id }) => id === recordId)
   const notifications = useLoadedNotifications().filter(({ refId }) => refId === recordId)
-  const row = deadline ?? notifications[0]
+  const pendingItem = useSavedPendingItem(recordId)
+  const row = deadline ?? pendingItem ?? notifications[0]
   const isOwnTask = deadline?.assignee?.id === user.id && deadline.taskKind !== 'DocumentRequest'
 
   if (!row) {
@@ -51,6 +54,7 @@ export const ListedRecordScreen = ({
           <SettlementLink settlement={{ id: settlementId, address: row.settlementAddress }} />
         </View>
         {deadline && <ListedDeadlineDetails deadline={deadline} />}
+        {pendingItem && <Text>{describePendingItem(pendingItem)}</Text>}
       </Card>
       <PartialDataNotice />
       {notifications.length > 0 && (

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query'
 
+import { correctPendingItems, removePendingItems } from '@/offline/cache/copies/pendingItemCopies'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import {
   removeCachedRecords,
@@ -8,6 +9,7 @@ import {
   upsertRows,
 } from '@/offline/cache/rows'
 import type { DocumentView } from '@/offline/cache/types'
+import { needsReview } from '@/offline/predictions/pendingPredictions'
 import type { Document } from '@/types/api'
 
 /** An upload or a review outdates the saved `versions` and `reviews`. */
@@ -16,13 +18,20 @@ const mergeDocument = (saved: DocumentView, document: Document): DocumentView =>
     ? { ...saved, ...document }
     : document
 
+const correctPendingReviews = (queryClient: QueryClient, documents: Document[]): void =>
+  correctPendingItems(queryClient, 'Document', documents, (document) =>
+    needsReview(document) ? { title: document.title } : null,
+  )
+
 export const saveDocument = (
   queryClient: QueryClient,
   { versions, reviews, ...document }: DocumentView,
-): void =>
+): void => {
   updateCachedRows<Document>(queryClient, queryKeys.documents(document.settlementId), (rows) =>
     upsertRows(rows, [document]),
   )
+  correctPendingReviews(queryClient, [document])
+}
 
 /** `documents` are all that the user can see in the settlement, so any other is deleted or hidden. */
 export const saveDocuments = (
@@ -35,4 +44,10 @@ export const saveDocuments = (
 
   updateCachedRecords<DocumentView>(queryClient, queryKey, documents, mergeDocument)
   removeCachedRecords<Document>(queryClient, queryKey, ({ id }) => !visibleIds.has(id))
+  correctPendingReviews(queryClient, documents)
+  removePendingItems(
+    queryClient,
+    'Document',
+    (item) => item.settlementId === settlementId && !visibleIds.has(item.id),
+  )
 }

@@ -95,6 +95,10 @@ export const saveSettlement = (queryClient: QueryClient, settlement: Settlement)
   )
 
   const card = findCachedRow<SettlementSummary>(queryClient, queryKeys.settlements(), id)
-  const { currentStage } = summarizeStages(stages, status)
-  if (card) updateCardLists(queryClient, [{ ...copySharedFields(card, settlement), currentStage }])
+  if (!card) return
+
+  const { currentStage, hasBlockedStage } = summarizeStages(stages, status)
+  const buyerName = settlement.members.find(({ role }) => role === 'Buyer')?.displayName ?? null
+  const fields = { ...settlement, currentStage, hasBlockedStage, buyerName }
+  updateCardLists(queryClient, [copySharedFields(card, fields)])
 }

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query'
+import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query'
 
 import { correctDeadlineCopies, listDeadlineCopies } from '@/offline/cache/copies/deadlineCopies'
 import { queryKeys } from '@/offline/cache/queryKeys'
@@ -14,7 +14,7 @@ import { findCachedAddress } from '@/offline/cache/settlementCache'
 import type { TaskView } from '@/offline/cache/types'
 import { toTaskDeadline } from '@/offline/predictions/toDeadline'
 import { mergeTask } from '@/offline/predictions/taskPredictions'
-import type { Deadline, Task } from '@/types/api'
+import type { Deadline, FollowUp, Task } from '@/types/api'
 
 export const findCachedTask = (
   queryClient: QueryClient,
@@ -25,6 +25,25 @@ export const findCachedTask = (
   [queryKeys.openTasks(settlementId), queryKeys.doneTasks(settlementId)]
     .flatMap((queryKey) => listRows(queryClient.getQueryData<RowList<Task>>(queryKey)))
     .find(({ id }) => id === taskId)
+
+type FollowUpFields = Omit<FollowUp, 'assigneeRole'>
+
+/** The fields that both a task and its row of Waiting on others have. */
+const getFollowUpFields = (source: FollowUpFields): FollowUpFields => {
+  const { seenAt, lastReminder, extensionRequest, lastComment } = source
+  return { seenAt, lastReminder, extensionRequest, lastComment }
+}
+
+const saveFollowUps = (queryClient: QueryClient, tasks: Task[]): void => {
+  const fieldsById = new Map(tasks.map((task) => [task.id, getFollowUpFields(task)]))
+
+  updateCachedRows<Deadline>(queryClient, queryKeys.deadlines('Waiting'), (rows) =>
+    rows.map((row) => {
+      const fields = fieldsById.get(row.id)
+      return fields ? { ...row, followUp: { assigneeRole: null, ...row.followUp, ...fields } } : row
+    }),
+  )
+}
 
 export const saveTasks = (
   queryClient: QueryClient,
@@ -45,6 +64,7 @@ export const saveTasks = (
     queryClient,
     new Map(tasks.map((task) => [task.id, toTaskDeadline(task, address)])),
   )
+  saveFollowUps(queryClient, tasks)
 }
 
 /** `tasks` are all of the settlement's open tasks, so any other is done or deleted. */
@@ -68,16 +88,14 @@ export const saveOpenTasks = (
 }
 
 export const saveTaskDeadline = (queryClient: QueryClient, deadline: Deadline): void => {
-  const { id, settlementId, title, dueAt, lastWorkingDayAlertAt, assignee } = deadline
+  const { id, settlementId, title, dueAt, lastWorkingDayAlertAt, assignee, followUp } = deadline
   const task = findCachedTask(queryClient, settlementId, id)
   if (!task || !assignee) return
 
-  const isCurrent =
-    !task.done && task.title === title && task.dueAt === dueAt && task.assigneeId === assignee.id
-  if (isCurrent) return
-
   const fields = { title, dueAt, lastWorkingDayAlertAt, assignee, assigneeId: assignee.id }
-  saveTasks(queryClient, settlementId, [{ ...task, ...fields, done: false, doneAt: null }])
+  const followUpFields = followUp && getFollowUpFields(followUp)
+  const newTask = { ...task, ...fields, ...followUpFields, done: false, doneAt: null }
+  if (replaceEqualDeep(task, newTask) !== task) saveTasks(queryClient, settlementId, [newTask])
 }
 
 export const removeTask = (

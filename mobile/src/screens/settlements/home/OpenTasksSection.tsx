@@ -12,18 +12,28 @@ import type { HomeNavigation, HomeSectionProps } from '@/screens/settlements/hom
 import { TaskRow } from '@/screens/tasks/TaskRow'
 import type { Action } from '@/types/ui'
 
+interface OpenTasksSectionProps extends HomeSectionProps {
+  /** The task that Your next step shows. */
+  omittedTaskId?: string
+}
+
 const MAX_ROW_COUNT = 3
 
-export const OpenTasksSection = ({ settlement }: HomeSectionProps): ReactElement => {
+export const OpenTasksSection = ({
+  settlement,
+  omittedTaskId,
+}: OpenTasksSectionProps): ReactElement | null => {
   const navigation = useNavigation<HomeNavigation>()
   const { id: settlementId, members, permissions } = settlement
   const query = useOpenTasks(settlementId)
   const tasks = query.data ?? []
+  const listedTasks = tasks.filter(({ id }) => id !== omittedTaskId).slice(0, MAX_ROW_COUNT)
+  if (omittedTaskId && listedTasks.length === 0) return null
 
   const getHeaderAction = (): Action | undefined => {
     if (tasks.length > 0) {
       return {
-        label: translate('settlements.home.tasks.seeAll', { count: tasks.length }),
+        label: translate('settlements.home.tasks.seeAll'),
         onPress: () => navigation.navigate('Tasks', { settlementId }),
       }
     }
@@ -36,10 +46,13 @@ export const OpenTasksSection = ({ settlement }: HomeSectionProps): ReactElement
   }
 
   return (
-    <Section title={translate('settlements.home.tasks.title')} action={getHeaderAction()}>
+    <Section
+      title={translate(`settlements.home.tasks.${omittedTaskId ? 'otherTitle' : 'title'}`)}
+      action={getHeaderAction()}
+    >
       <SectionFallback query={query}>
         <RowGroup>
-          {tasks.slice(0, MAX_ROW_COUNT).map((task) => (
+          {listedTasks.map((task) => (
             <TaskRow key={task.id} task={task} members={members} />
           ))}
           {tasks.length === 0 && (

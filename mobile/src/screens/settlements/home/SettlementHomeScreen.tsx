@@ -16,6 +16,8 @@ import { PropertySection } from '@/screens/settlements/home/PropertySection'
 import { SettledCard } from '@/screens/settlements/home/SettledCard'
 import { StagePromptsSection } from '@/screens/settlements/home/StagePromptsSection'
 import { useHasOwnDeadline } from '@/screens/settlements/home/useHasOwnDeadline'
+import { NextStepSection } from '@/screens/settlements/nextSteps/NextStepSection'
+import { useNextSteps } from '@/screens/settlements/nextSteps/useNextSteps'
 import { BankDetailsWarning } from '@/screens/stages/BankDetailsWarning'
 import { findCurrentStage } from '@/screens/stages/stageOrder'
 import type { Settlement } from '@/types/api'
@@ -26,6 +28,7 @@ export const SettlementHomeScreen = ({
   const { settlementId } = route.params
   const query = useSettlement(settlementId)
   const hasOwnDeadline = useHasOwnDeadline(settlementId)
+  const nextSteps = useNextSteps(settlementId, query.data)
   useMarkReadOnOpen(settlementId)
 
   const renderSettlement = (settlement: Settlement): ReactElement => {
@@ -37,6 +40,7 @@ export const SettlementHomeScreen = ({
         {settlement.status === 'Settled' && <SettledCard settlement={settlement} />}
         {settlement.status === 'Cancelled' && <CancelledCard settlement={settlement} />}
         <ProgressCard settlement={settlement} />
+        <NextStepSection settlement={settlement} {...nextSteps} />
         <ApprovalPrompts settlement={settlement} isDismissible />
         {currentStage && (
           <>
@@ -44,7 +48,12 @@ export const SettlementHomeScreen = ({
             <StagePromptsSection settlement={settlement} stage={currentStage} />
           </>
         )}
-        {settlement.status !== 'Cancelled' && <OpenTasksSection settlement={settlement} />}
+        {settlement.status !== 'Cancelled' && (
+          <OpenTasksSection
+            settlement={settlement}
+            omittedTaskId={nextSteps.steps[0]?.ownTask?.id}
+          />
+        )}
         {hasOwnDeadline && <DeviceAlertPrompt />}
         <MembersSection settlement={settlement} />
         <PropertySection settlement={settlement} />
