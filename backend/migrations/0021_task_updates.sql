@@ -39,8 +39,8 @@ BEGIN
 END $$;
 CREATE TRIGGER reset_assignee_state BEFORE UPDATE ON tasks FOR EACH ROW
 WHEN (
-  (NEW.assignee_id, NEW.due_at, NEW.done_at)
-    IS DISTINCT FROM (OLD.assignee_id, OLD.due_at, OLD.done_at)
+  (NEW.assignee_id, NEW.due_at, NEW.done_at, NEW.deleted_at)
+    IS DISTINCT FROM (OLD.assignee_id, OLD.due_at, OLD.done_at, OLD.deleted_at)
 )
 EXECUTE FUNCTION reset_assignee_state();
 

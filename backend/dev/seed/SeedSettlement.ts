@@ -60,13 +60,26 @@ export class SeedSettlement {
     }
   }
 
-  createTask(creator: Role, assignee: Role, fields: TaskFields): Promise<{ id: string }> {
+  createTask(
+    creator: Role,
+    assignee: Role,
+    fields: TaskFields,
+  ): Promise<{ id: string; dueAt: string }> {
     const ids = { settlementId: this.settlement.id, assigneeId: this.team[assignee].user.id }
     return this.client.post(this.team[creator], '/tasks', { ...fields, ...ids })
   }
 
   completeTask(actor: Role, task: { id: string }): Promise<void> {
     return this.client.patch(this.team[actor], `/tasks/${task.id}`, { done: true })
+  }
+
+  async postTaskUpdate(
+    actor: Role,
+    task: { id: string },
+    route: 'comments' | 'seen' | 'remind' | 'extension-request',
+    body?: object,
+  ): Promise<void> {
+    await this.client.post(this.team[actor], `/tasks/${task.id}/${route}`, body)
   }
 
   uploadDocument(uploader: Role, type: DocumentType, title: string): Promise<{ id: string }> {

@@ -36,6 +36,7 @@ const seedTasks = async (client: SeedClient, settlement: SeedSettlement): Promis
   await client.advanceClock(getTimeInDays(-4, 14))
   await settlement.createTask('Adviser', 'Buyer', {
     title: 'Send your latest payslip',
+    description: 'Last month’s, showing your employer’s name.',
     kind: 'DocumentRequest',
     linkedDocType: 'Other',
     dueAt: getTimeInHours(-16),
@@ -65,6 +66,36 @@ const seedTasks = async (client: SeedClient, settlement: SeedSettlement): Promis
   await settlement.reviewDocument('Adviser', loanOffer, 'Page 4 is missing your signature.')
 }
 
+/** A private task with comments, a reminder, and a request for more time. */
+const seedTaskUpdates = async (client: SeedClient, settlement: SeedSettlement): Promise<void> => {
+  const authority = await settlement.createTask('Lawyer', 'Buyer', {
+    title: 'Return the signed authority',
+    description: 'Sign pages 2 and 4 in front of a witness who is not family.',
+    isPrivate: true,
+    dueAt: getTimeInDays(5, 17),
+  })
+  const map = await settlement.createTask('Lawyer', 'Agent', {
+    title: 'Send the boundary map',
+    dueAt: getTimeInDays(4, 17),
+  })
+
+  await client.advanceClock(getTimeInHours(-3))
+  await settlement.postTaskUpdate('Lawyer', map, 'remind')
+  await settlement.postTaskUpdate('Buyer', authority, 'seen', { dueAt: authority.dueAt })
+  await settlement.postTaskUpdate('Buyer', authority, 'comments', {
+    body: 'Can my neighbour be the witness?',
+  })
+
+  await client.advanceClock(getTimeInHours(-2))
+  await settlement.postTaskUpdate('Lawyer', authority, 'comments', {
+    body: 'Yes, if they are over 18.',
+  })
+  await settlement.postTaskUpdate('Agent', map, 'extension-request', {
+    dueAt: getTimeInDays(7, 17),
+    reason: 'The sellers’ surveyor is away this week.',
+  })
+}
+
 const seedLastDay = async (client: SeedClient, settlement: SeedSettlement): Promise<void> => {
   await settlement.uploadDocument('Lawyer', 'Contract', 'Draft contract of sale')
   await settlement.createTask('Lawyer', 'Buyer', {
@@ -84,6 +115,7 @@ const seedLastDay = async (client: SeedClient, settlement: SeedSettlement): Prom
     'The wall behind the shed is leaning. Is it ours or the neighbour’s?',
   )
   await settlement.replyToQuery('Lawyer', query, 'The title plan is unclear. Jack, can you ask?')
+  await seedTaskUpdates(client, settlement)
 
   await client.advanceClock(getTimeInHours(-1))
   await settlement.replyToQuery(

@@ -49,7 +49,9 @@ export const resetUnreadAlerts = async (
     `DELETE FROM deadline_alerts
      WHERE settlement_id = $1 AND recipient_id = $2 AND deadline_id IN (
        SELECT ref_id FROM notifications
-       WHERE settlement_id = $1 AND user_id = $2 AND kind = 'Deadline'
+       WHERE settlement_id = $1 AND user_id = $2 AND event_id IN (
+         SELECT id FROM activity_events WHERE settlement_id = $1 AND type = 'DeadlineAlert'
+       )
        GROUP BY ref_id HAVING max(event_id) = max(event_id) FILTER (WHERE read_at IS NULL)
      )`,
     [settlementId, userId],
