@@ -21,7 +21,6 @@ export const createApp = (dependencies: Dependencies, proxyCount: number): Expre
   app.use(helmet())
   app.use(nocache())
   app.use(compression())
-  app.use(createLinkRouter(dependencies))
   app.use(express.json({ limit: MAX_JSON_BYTES }))
 
   for (const route of routes) {
@@ -30,6 +29,7 @@ export const createApp = (dependencies: Dependencies, proxyCount: number): Expre
     )
   }
 
+  app.use(createLinkRouter(dependencies))
   app.use(() => {
     throw new ApiError('ROUTE_NOT_FOUND')
   })

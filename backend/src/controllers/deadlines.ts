@@ -17,9 +17,7 @@ export const listDeadlines = async (
   { database, userId }: UserContext,
   query: DeadlineListQuery,
 ): Promise<Page<Deadline>> => {
-  const rows = await database.runUserTransaction(userId, (transaction) =>
-    selectDeadlines(transaction, userId, query),
-  )
+  const rows = await selectDeadlines(database.asUser(userId), userId, query)
   return createPage(
     rows,
     query.limit,
@@ -31,10 +29,7 @@ export const listDeadlines = async (
 export const getDeadlineCounts = (
   { database, userId, getNow }: UserContext,
   involvement: Involvement,
-): Promise<DeadlineCounts> =>
-  database.runUserTransaction(userId, (transaction) =>
-    countDeadlines(transaction, userId, involvement, getNow()),
-  )
+): Promise<DeadlineCounts> => countDeadlines(database.asUser(userId), userId, involvement, getNow())
 
 export const listScheduledAlerts = async ({
   database,
@@ -44,8 +39,6 @@ export const listScheduledAlerts = async ({
   const { notifPrefs } = await loadAccount(database.system, userId)
   if (!notifPrefs.Deadline) return createSinglePage([])
 
-  const rows = await database.runUserTransaction(userId, (transaction) =>
-    selectUpcomingAlerts(transaction, userId, getNow()),
-  )
+  const rows = await selectUpcomingAlerts(database.asUser(userId), userId, getNow())
   return createSinglePage(presentScheduledAlerts(rows))
 }

@@ -97,9 +97,7 @@ export const createInvite = (
 
 /** Only the owner can see an invite. For anyone else the code is unknown, and nothing happens. */
 export const cancelInvite = async (context: UserContext, code: string): Promise<void> => {
-  const invite = await context.database.runUserTransaction(context.userId, (transaction) =>
-    findInvite(transaction, code),
-  )
+  const invite = await findInvite(context.database.asUser(context.userId), code)
   if (!invite) return
 
   await writeSettlement(context, { kind: 'Settlement', id: invite.settlementId }, async (scope) => {

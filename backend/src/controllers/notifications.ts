@@ -17,9 +17,7 @@ export const listNotifications = async (
   { database, userId }: UserContext,
   query: NotificationListQuery,
 ): Promise<Page<Notification>> => {
-  const rows = await database.runUserTransaction(userId, (transaction) =>
-    selectNotifications(transaction, userId, query),
-  )
+  const rows = await selectNotifications(database.asUser(userId), userId, query)
   return createPage(
     rows,
     query.limit,
@@ -29,14 +27,9 @@ export const listNotifications = async (
 }
 
 export const getUnreadCount = ({ database, userId }: UserContext): Promise<UnreadCount> =>
-  database.runUserTransaction(userId, (transaction) =>
-    countUnreadNotifications(transaction, userId),
-  )
+  countUnreadNotifications(database.asUser(userId), userId)
 
 export const markNotificationsRead = (
   { database, userId, getNow }: UserContext,
   body: MarkReadBody,
-): Promise<void> =>
-  database.runUserTransaction(userId, (transaction) =>
-    saveNotificationsRead(transaction, userId, body, getNow()),
-  )
+): Promise<void> => saveNotificationsRead(database.asUser(userId), userId, body, getNow())

@@ -42,9 +42,7 @@ export const remindOverdueTasks = async (
   idempotencyKey?: string,
 ): Promise<ReminderBatch> => {
   const { database, userId, getNow } = context
-  const rows = await database.runUserTransaction(userId, (transaction) =>
-    selectOverdueWaitingDeadlines(transaction, userId, query, getNow()),
-  )
+  const rows = await selectOverdueWaitingDeadlines(database.asUser(userId), userId, query, getNow())
   const page = createPage(
     rows,
     query.limit,

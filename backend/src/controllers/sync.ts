@@ -50,10 +50,8 @@ export const getRecordSnapshot = (
     }
   })
 
-export const listSettlementVersions = (
+export const listSettlementVersions = async (
   { database, userId }: UserContext,
   settlementIds: string[],
 ): Promise<Page<SettlementVersion>> =>
-  database.runUserTransaction(userId, async (transaction) =>
-    createSinglePage(await selectSettlementVersions(transaction, settlementIds)),
-  )
+  createSinglePage(await selectSettlementVersions(database.asUser(userId), settlementIds))

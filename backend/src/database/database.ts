@@ -1,18 +1,18 @@
-import pg from 'pg'
 import { RateLimiterPostgres, type IRateLimiterOptions } from 'rate-limiter-flexible'
 import type { Logger } from 'winston'
 
 import { createKeyedLimiter } from '../utils/keyedLimiter.js'
 import { startListener, type Listener, type ListenerOptions } from './listener.js'
 import { createPool, type PoolOptions } from './pool.js'
-import { createQueryable, throwDriverError, type Queryable } from './queryable.js'
+import { createQueryable, type Queryable } from './queryable.js'
+import {
+  runSystemTransaction,
+  runUserStatement,
+  runUserTransaction,
+  type TransactionCallback,
+} from './transactions.js'
 
-export interface Transaction extends Queryable {
-  /** For an authorized step that must reach rows that the user cannot see. */
-  bypassRowSecurity: <Result>(callback: () => Promise<Result>) => Promise<Result>
-}
-
-type TransactionCallback<Result> = (transaction: Transaction) => Promise<Result>
+export type { Transaction } from './transactions.js'
 
 export interface Database {
   /**
@@ -25,6 +25,8 @@ export interface Database {
     callback: TransactionCallback<Result>,
     lockKey?: string,
   ) => Promise<Result>
+  /** Like `runUserTransaction`, for single statements. Each takes one round trip. */
+  asUser: (userId: string) => Queryable
   /** Without row-level security: for accounts, jobs, and creating or joining a settlement. */
   runSystemTransaction: <Result>(callback: TransactionCallback<Result>) => Promise<Result>
   /** Like `runSystemTransaction`, for single statements. */
@@ -42,59 +44,6 @@ type Limiter = <Result>(task: () => Promise<Result>) => Promise<Result>
 
 /** The fraction of the pool that one user or IP address can hold. */
 const CALLER_POOL_SHARE = 0.3
-const ASSUME_APP_ROLE = 'SET LOCAL ROLE keyday_app'
-
-const runTransaction = async <Result>(
-  pool: pg.Pool,
-  beginSql: string,
-  callback: (queryable: Queryable) => Promise<Result>,
-): Promise<Result> => {
-  const client = await pool.connect().catch(throwDriverError)
-  try {
-    // BEGIN shares a round trip with the first statement, and that statement reports its failure.
-    const begin = client.query(beginSql)
-    begin.catch(() => {})
-    const result = await callback(createQueryable((query) => client.query(query), begin))
-    await client.query('COMMIT').catch(throwDriverError)
-    client.release()
-    return result
-  } catch (error) {
-    // Releasing with an error discards a connection that cannot roll back.
-    await client.query('ROLLBACK').then(
-      () => client.release(),
-      (rollbackError: Error) => client.release(rollbackError),
-    )
-    throw error
-  }
-}
-
-const runUserTransaction = <Result>(
-  pool: pg.Pool,
-  userId: string,
-  callback: TransactionCallback<Result>,
-): Promise<Result> =>
-  runTransaction(
-    pool,
-    `BEGIN; ${ASSUME_APP_ROLE}; SET LOCAL keyday.user_id = ${pg.escapeLiteral(userId)}`,
-    (queryable) =>
-      callback({
-        ...queryable,
-        bypassRowSecurity: async (step) => {
-          await queryable.execute('SET LOCAL ROLE NONE')
-          const result = await step()
-          await queryable.execute(ASSUME_APP_ROLE)
-          return result
-        },
-      }),
-  )
-
-const runSystemTransaction = <Result>(
-  pool: pg.Pool,
-  callback: TransactionCallback<Result>,
-): Promise<Result> =>
-  runTransaction(pool, 'BEGIN', (queryable) =>
-    callback({ ...queryable, bypassRowSecurity: (step) => step() }),
-  )
 
 export const createDatabase = (
   databaseUrl: string,
@@ -110,6 +59,8 @@ export const createDatabase = (
       const run = (): ReturnType<typeof callback> => runUserTransaction(pool, userId, callback)
       return limit(() => (lockKey ? limitByLock(lockKey, run) : run()))
     },
+    asUser: (userId) =>
+      createQueryable((query) => limit(() => runUserStatement(pool, userId, query))),
     runSystemTransaction: (callback) => limit(() => runSystemTransaction(pool, callback)),
     system: createQueryable((query) => limit(() => pool.query(query))),
     limitToCaller: (callerKey) => createLimitedDatabase((task) => limitByCaller(callerKey, task)),

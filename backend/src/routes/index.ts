@@ -17,22 +17,23 @@ import { syncRoutes } from './syncRoutes.js'
 import { taskRoutes } from './taskRoutes.js'
 import { taskUpdateRoutes } from './taskUpdateRoutes.js'
 
+/** Express tries the routes in order, so those that the app requests most often come first. */
 export const routes: Route[] = [
+  ...feedRoutes,
+  ...syncRoutes,
+  ...deadlineRoutes,
+  ...settlementRoutes,
+  ...taskRoutes,
+  ...taskUpdateRoutes,
+  ...stageRoutes,
+  ...documentRoutes,
+  ...propertyQueryRoutes,
+  ...checklistRoutes,
+  ...holidayRoutes,
+  ...memberRoutes,
+  ...inviteRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...privacyRoutes,
-  ...settlementRoutes,
-  ...memberRoutes,
-  ...inviteRoutes,
-  ...stageRoutes,
-  ...taskRoutes,
-  ...taskUpdateRoutes,
-  ...checklistRoutes,
-  ...deadlineRoutes,
-  ...holidayRoutes,
-  ...feedRoutes,
-  ...syncRoutes,
-  ...documentRoutes,
-  ...propertyQueryRoutes,
   ...healthRoutes,
 ]

@@ -56,13 +56,11 @@ const createSection = <Row extends ExportRow, Item>(
   presentRow: (row: Row, userId: string) => Item,
 ): ExportSection<Item> =>
   async function* ({ database, userId, settlementIds }, serializeItems) {
+    const client = settlementSet === 'current' ? database.asUser(userId) : database.system
+
     // It returns text, so that an export retains no rows while it waits for its next page.
     const readPage = async (query: ExportPageQuery): Promise<{ json: string; lastRow?: Row }> => {
-      const rows = await limitByUser(userId, () =>
-        settlementSet === 'current'
-          ? database.runUserTransaction(userId, (transaction) => selectRows(transaction, query))
-          : selectRows(database.system, query),
-      )
+      const rows = await limitByUser(userId, () => selectRows(client, query))
       const json = serializeItems(rows.map((row) => presentRow(row, userId)))
       return { json, lastRow: rows[EXPORT_PAGE_SIZE - 1] }
     }
