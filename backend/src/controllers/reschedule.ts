@@ -23,6 +23,7 @@ import {
   writeSettlement,
   type SettlementScope,
 } from '../services/settlementScope.js'
+import { createDueChange } from '../services/taskChanges.js'
 import { ApiError, createInputError } from '../utils/ApiError.js'
 import { isWeekend } from '../utils/calendarDates.js'
 
@@ -70,12 +71,12 @@ const createMoveEvent = (deadline: ShiftedDeadlineRow): EventInput => {
     return { refKind: 'Stage', refId, type: 'StageMoved', details: { stageKey, dueChange } }
   }
 
-  const [from, to] = [deadline.dueAt.toISOString(), deadline.newDueAt.toISOString()]
+  const dueChange = createDueChange(deadline.dueAt, deadline.newDueAt)
   return {
     refKind: 'Task',
     refId,
     type: 'TaskMoved',
-    details: { title: getDeadlineTitle(deadline), dueChange: { unit: 'time', from, to } },
+    details: { title: getDeadlineTitle(deadline), dueChange },
   }
 }
 

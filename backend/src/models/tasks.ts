@@ -60,6 +60,7 @@ const TASK_COLUMNS = `id, settlement_id, title, description, kind, ${IS_PRIVATE}
     SELECT user_id FROM memberships
     WHERE settlement_id = tasks.settlement_id AND active
       AND can_see_record(role, is_approved, id, visible_roles, approval_cutoff)
+    ORDER BY id
   ) END AS private_viewer_ids,
   ${FOLLOW_UP_COLUMNS},
   due_at, location, linked_doc_type, visible_roles, created_at, done_at IS NOT NULL AS done, done_at`

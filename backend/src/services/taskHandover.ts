@@ -1,5 +1,5 @@
-import { selectViewerIds } from '../models/recordViewers.js'
 import { saveTaskCreator, selectOpenMemberTasks, type TaskRow } from '../models/tasks.js'
+import { getTaskViewerIds } from '../rules/tasks.js'
 import type { SettlementScope } from './settlementScope.js'
 import { changeTask, recordTaskEvent, removeTask } from './taskChanges.js'
 
@@ -9,9 +9,6 @@ interface Handover {
   colleagueId: string
   isCausedByDeparture?: boolean
 }
-
-const loadViewerIds = ({ transaction }: SettlementScope, task: TaskRow): Promise<string[]> =>
-  selectViewerIds(transaction, task.settlementId, { kind: 'Task', id: task.id })
 
 /** Makes the colleague the task's assignee, its creator or both, whichever the member was. */
 const transferTask = async (
@@ -73,12 +70,9 @@ export const redistributeOpenTasks = async (
   memberId: string,
   colleagueId?: string,
 ): Promise<void> => {
-  for (const task of await selectOpenMemberTasks(
-    scope.transaction,
-    scope.settlement.id,
-    memberId,
-  )) {
-    const viewerIds = await loadViewerIds(scope, task)
+  const tasks = await selectOpenMemberTasks(scope.transaction, scope.settlement.id, memberId)
+  for (const task of tasks) {
+    const viewerIds = getTaskViewerIds(scope, task)
 
     if (colleagueId && viewerIds.includes(colleagueId)) {
       await transferTask(scope, task, { memberId, colleagueId, isCausedByDeparture: true })
