@@ -56,7 +56,7 @@ it('gives a settled card the time at which the funds were released', async () =>
 
   const [card] = await listItems(buyer, '/settlements', { status: 'Closed' })
 
-  expect(card.settledAt).toMatch(/^2027-01-08/)
+  expect(card.settledDate).toBe('2027-01-08')
 })
 
 it('finds the house number in each form of address', async () => {

@@ -42,15 +42,37 @@ describe('stage order', () => {
     },
   )
 
-  it('refuses a return to Pending', async () => {
+  it.each([{ status: 'InProgress' }, BLOCKED])(
+    'returns from $status to Pending',
+    async (changes) => {
+      const { buyer, settlement } = await createTeam()
+      await patchStage(buyer, settlement, 'PreApproval', changes).expect(200)
+
+      const { body } = await patchStage(buyer, settlement, 'PreApproval', { status: 'Pending' })
+
+      expect(body).toMatchObject({ status: 'Pending', blockedReason: null })
+    },
+  )
+
+  it('tells the other members of a return to Pending', async () => {
+    const { buyer, lawyer, settlement } = await createTeam()
+    await patchStage(lawyer, settlement, 'TitleSearch', { status: 'InProgress' }).expect(200)
+
+    await patchStage(lawyer, settlement, 'TitleSearch', { status: 'Pending' }).expect(200)
+
+    const { body } = await buyer.get('/notifications')
+    expect(body.items[0].summary).toBe('Title search is back to Pending')
+  })
+
+  it('refuses a return to Pending once a later stage is Complete', async () => {
     const { buyer, settlement } = await createTeam()
     await completeStages(buyer, settlement, 2)
 
     const { body } = await patchStage(buyer, settlement, 'PreApproval', {
       status: 'Pending',
-    }).expect(400)
+    }).expect(409)
 
-    expect(body.fieldErrors).toMatchObject([{ field: 'status' }])
+    expect(body.code).toBe('LATER_STAGE_COMPLETE')
   })
 })
 

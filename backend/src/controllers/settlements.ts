@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto'
 import type { UserContext } from '../context.js'
 import { insertMembership } from '../models/memberships.js'
 import { selectSettlementList } from '../models/settlementList.js'
-import { insertSettlement, isKnownTimeZone } from '../models/settlements.js'
+import { insertSettlement, isKnownTimeZone, type SettlementRow } from '../models/settlements.js'
 import { insertStages } from '../models/stages.js'
 import { presentSettlementSummary } from '../presenters/settlements.js'
 import { assertPermitted, assertWritePermitted, isOwner } from '../rules/access.js'
 import { resolveEdit } from '../rules/edits.js'
-import { getSettlementPermissions } from '../rules/settlements.js'
+import { canUpdateSettlement, getSettlementPermissions } from '../rules/settlements.js'
 import { STAGE_RULES } from '../rules/stages.js'
 import { createPage, encodeTimeCursor, type Page } from '../schemas/pagination.js'
 import type {
@@ -28,8 +28,10 @@ import {
   readSettlement,
   writeSettlement,
   writeSettlementInTransaction,
+  type SettlementScope,
 } from '../services/settlementScope.js'
 import { createInputError } from '../utils/ApiError.js'
+import { getZonedDate } from '../utils/zonedTime.js'
 
 export const listSettlements = async (
   { database, userId }: UserContext,
@@ -81,17 +83,38 @@ export const createSettlement = async (
   return createdSettlement ?? getSettlement(context, id)
 }
 
+type SettlementFields = Partial<Pick<SettlementRow, keyof UpdateSettlementBody>>
+
+const assertNotInFuture = ({ now, settlement }: SettlementScope, settledDate: string): void => {
+  if (settledDate > getZonedDate(now, settlement.timeZone)) {
+    throw createInputError({ field: 'settledDate', message: 'must not be in the future' })
+  }
+}
+
 export const updateSettlement = (
   context: UserContext,
   id: string,
   body: UpdateSettlementBody,
 ): Promise<Settlement> =>
   writeSettlement(context, { kind: 'Settlement', id }, async (scope) => {
-    assertWritePermitted(scope, getSettlementPermissions(scope).canEdit)
-    const { changes, hasChanges } = resolveEdit(scope.settlement, body)
+    assertWritePermitted(scope, canUpdateSettlement(scope, body))
+    const { changes, hasChanges } = resolveEdit<SettlementFields>(scope.settlement, body)
     if (!hasChanges) return loadSettlement(scope)
 
-    await recordSettlementEvent(scope, { type: 'SettlementEdited' })
+    const { settledDate, ...propertyChanges } = changes
+    if (settledDate) {
+      assertNotInFuture(scope, settledDate)
+      await recordSettlementEvent(scope, {
+        type: 'SettledDateCorrected',
+        details: {
+          dueChange: { unit: 'date', from: scope.settlement.settledDate, to: settledDate },
+        },
+        notify: { kind: 'Critical' },
+      })
+    }
+    if (Object.keys(propertyChanges).length > 0) {
+      await recordSettlementEvent(scope, { type: 'SettlementEdited' })
+    }
     return loadSettlement(await changeSettlement(scope, changes))
   })
 

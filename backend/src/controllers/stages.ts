@@ -3,7 +3,7 @@ import { selectStages, type StageRow } from '../models/stages.js'
 import { describePendingStage, presentStage } from '../presenters/stages.js'
 import { assertWritePermitted, type Access } from '../rules/access.js'
 import { resolveEdit } from '../rules/edits.js'
-import { canChangeStage, findEarlierPendingStage } from '../rules/stages.js'
+import { canChangeStage, findEarlierPendingStage, hasLaterCompleteStage } from '../rules/stages.js'
 import type { Stage, StageFields, UpdateStageBody } from '../schemas/stages.js'
 import { assertNoConflict } from '../services/editConflicts.js'
 import { claimRequestKeys } from '../services/idempotency.js'
@@ -41,6 +41,9 @@ export const updateStage = (
     assertWritePermitted(scope, canChangeStage(scope, stage, changes))
     await assertNoConflict(scope, currentRecord, conflictingFields)
     if (changes.status === 'Complete') assertStageOrder(scope, stages, stage)
+    if (changes.status === 'Pending' && hasLaterCompleteStage(stages, stage)) {
+      throw new ApiError('LATER_STAGE_COMPLETE')
+    }
 
     return presentStage(scope, await changeStage(scope, stages, stage, changes))
   })

@@ -9,8 +9,8 @@ const EVENT_TYPES_BY_FIELD: Record<EditableField, EventType[]> = {
   assigneeId: ['TaskReassigned', 'TaskReceived'],
   dueAt: ['TaskMoved', 'ExtensionAccepted'],
   done: ['TaskCompleted', 'TaskReopened', 'DocumentRequestFulfilled'],
-  status: ['StageStarted', 'StageCompleted', 'StageBlocked', 'StageReopened'],
-  blockedReason: ['StageStarted', 'StageCompleted', 'StageBlocked'],
+  status: ['StageStarted', 'StageCompleted', 'StageBlocked', 'StageReopened', 'StageReset'],
+  blockedReason: ['StageStarted', 'StageCompleted', 'StageBlocked', 'StageReset'],
   dueDate: ['StageMoved'],
   note: ['StageNoteEdited'],
 }

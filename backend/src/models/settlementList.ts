@@ -14,7 +14,6 @@ interface CardColumns {
   buyerName: string | null
   houseNumber: string | null
   hasBlockedStage: boolean
-  settledAt: Date | null
   role: Role
   currentStage: Pick<StageRow, 'order' | 'key' | 'status'> | null
   unreadCount: number
@@ -31,9 +30,6 @@ const getCardsSql = (entriesSql: string): string =>
     EXISTS (
       SELECT FROM stages WHERE settlement_id = settlements.id AND status = 'Blocked' OFFSET 0
     ) AS has_blocked_stage,
-    CASE WHEN settlements.status = 'Settled' THEN (
-      SELECT completed_at FROM stages WHERE settlement_id = settlements.id AND key = 'FundsReleased'
-    ) END AS settled_at,
     (SELECT role FROM current_memberships WHERE settlement_id = settlements.id),
     (
       SELECT json_build_object('order', stage_order, 'key', key, 'status', status) FROM stages

@@ -18,6 +18,7 @@ export interface SettlementRow {
   cancellationReason: string | null
   createdAt: Date
   closedAt: Date | null
+  settledDate: string | null
   /** The present and former members who share their first name with another. */
   namesakeIds: string[]
 }
@@ -40,7 +41,7 @@ export const SETTLEMENT_ID_SQL: Record<RecordRef['kind'], string> = {
 /** pg returns a bigint as a string, and every accepted price is exact as a float8. */
 export const SETTLEMENT_COLUMNS = `settlements.id, settlements.owner_id, settlements.address,
   price::float8, currency, target_date, time_zone, holiday_region, settlements.status, progress,
-  cancellation_reason, settlements.created_at, closed_at, namesake_ids`
+  cancellation_reason, settlements.created_at, closed_at, settled_date, namesake_ids`
 
 const INVALID_PARAMETER_VALUE = '22023'
 
@@ -74,7 +75,7 @@ export const insertSettlement = async (
   client: Queryable,
   settlement: Omit<
     SettlementRow,
-    'status' | 'progress' | 'cancellationReason' | 'closedAt' | 'namesakeIds'
+    'status' | 'progress' | 'cancellationReason' | 'closedAt' | 'settledDate' | 'namesakeIds'
   >,
 ): Promise<boolean> => {
   const rowCount = await client.execute(
@@ -108,7 +109,7 @@ export const saveSettlement = async (
     `UPDATE settlements
      SET owner_id = $2, address = $3, search_text = $4, price = $5, currency = $6,
        target_date = $7, status = $8, progress = $9, cancellation_reason = $10, closed_at = $11,
-       holiday_region = $12
+       holiday_region = $12, settled_date = $13
      WHERE id = $1`,
     [
       settlement.id,
@@ -123,6 +124,7 @@ export const saveSettlement = async (
       settlement.cancellationReason,
       settlement.closedAt,
       settlement.holidayRegion,
+      settlement.settledDate,
     ],
   )
 }

@@ -36,7 +36,7 @@ export const presentSettlementSummary = (row: SettlementListRow): SettlementSumm
   buyerName: row.buyerName,
   houseNumber: row.houseNumber,
   hasBlockedStage: row.hasBlockedStage,
-  settledAt: row.settledAt,
+  settledDate: row.settledDate,
   currentStage: row.currentStage && {
     label: getStageLabel(row.currentStage.key),
     ...row.currentStage,

@@ -56,7 +56,7 @@ export const settlementRoutes: Route[] = [
     method: 'patch',
     path: '/settlements/{id}',
     operationId: 'updateSettlement',
-    summary: 'Change the address or price',
+    summary: 'Change the property details, or correct the day on which it settled',
     params: idParamsSchema,
     body: updateSettlementSchema,
     response: settlementSchema,

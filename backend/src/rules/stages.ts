@@ -55,6 +55,10 @@ export const findEarlierPendingStage = (
 ): StageRow | undefined =>
   stages.find(({ order, status }) => order < stage.order && status === 'Pending')
 
+/** Whether a later stage prevents `stage` from going back to Pending. */
+export const hasLaterCompleteStage = (stages: StageRow[], stage: StageRow): boolean =>
+  stages.some(({ order, status }) => order > stage.order && status === 'Complete')
+
 export const calculateProgress = (stages: StageRow[]): number => {
   const completeCount = stages.filter(({ status }) => status === 'Complete').length
   return Math.floor((completeCount * 100) / STAGE_KEYS.length)

@@ -46,6 +46,7 @@ const settlementFields = {
   price: z.int().nullable().describe('In hundredths of the currency unit.'),
   currency: z.string(),
   targetDate: dateSchema,
+  settledDate: dateSchema.nullable().describe('The day on which it settled. Null unless Settled.'),
   timeZone: z.string(),
   holidayRegion: z.string().nullable().describe('Null if only weekends are non-working days.'),
   status: settlementStatusSchema,
@@ -70,7 +71,6 @@ export const settlementSummarySchema = z
     houseNumber: z.string().nullable().describe('In lowercase, such as 12b.'),
     buyerName: z.string().nullable().describe('Null while no Buyer is a member.'),
     hasBlockedStage: z.boolean(),
-    settledAt: timestampSchema.nullable().describe('When the funds were released, if Settled.'),
   })
   .meta({ id: 'SettlementSummary' })
 export type SettlementSummary = z.output<typeof settlementSummarySchema>
@@ -87,6 +87,7 @@ export const settlementSchema = z
       canCancel: z.boolean(),
       canReactivate: z.boolean(),
       canReschedule: z.boolean(),
+      canCorrectSettledDate: z.boolean(),
       canInvite: z.boolean(),
       canRevoke: z.boolean(),
       canTransferOwnership: z.boolean(),
@@ -161,6 +162,7 @@ export const updateSettlementSchema = z
     price: priceSchema,
     currency: currencySchema,
     holidayRegion: holidayRegionInputSchema.nullable(),
+    settledDate: dateInputSchema.describe("Not after today in the settlement's time zone."),
   })
   .partial()
   .meta({ id: 'UpdateSettlementBody' })

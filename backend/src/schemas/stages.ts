@@ -75,7 +75,6 @@ export type StageFields = z.output<typeof stageFieldsSchema>
 export const updateStageSchema = z
   .strictObject({
     ...stageFieldsSchema.shape,
-    status: z.enum(['InProgress', 'Complete', 'Blocked']).optional(),
     expected: stageFieldsSchema.optional(),
     undoneKey: undoneKeySchema,
   })

@@ -1,4 +1,5 @@
 import { saveStage, type StageRow } from '../models/stages.js'
+import { getDefaultSettledDate } from '../rules/settlements.js'
 import { areFundsReleased, calculateProgress } from '../rules/stages.js'
 import type { EventType } from '../schemas/activity.js'
 import type { StageFields } from '../schemas/stages.js'
@@ -33,6 +34,7 @@ const applyChanges = (scope: SettlementScope, stage: StageRow, changes: StageFie
 const getStatusEventType = (before: StageRow, after: StageRow): EventType => {
   if (after.status === 'Complete') return 'StageCompleted'
   if (after.status === 'Blocked') return 'StageBlocked'
+  if (after.status === 'Pending') return 'StageReset'
   return before.status === 'Complete' ? 'StageReopened' : 'StageStarted'
 }
 
@@ -58,10 +60,13 @@ const listChangeEvents = (before: StageRow, after: StageRow): RecordEventInput[]
 const updateProgress = async (scope: SettlementScope, stages: StageRow[]): Promise<void> => {
   const isSettled = areFundsReleased(stages)
   const status = isSettled ? 'Settled' : 'Active'
+  const settledDate =
+    scope.settlement.settledDate ?? getDefaultSettledDate(scope.settlement, scope.now)
   await changeSettlement(scope, {
     progress: calculateProgress(stages),
     status,
     closedAt: isSettled ? (scope.settlement.closedAt ?? scope.now) : null,
+    settledDate: isSettled ? settledDate : null,
   })
 
   if (status !== scope.settlement.status) {

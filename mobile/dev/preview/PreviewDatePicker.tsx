@@ -6,12 +6,14 @@ import type { PlatformDatePickerProps } from '@/gateways/types'
 
 const DATE_PATTERN = 'yyyy-MM-dd'
 const TIME_PATTERN = 'HH:mm'
+const LAST_DATE = new Date('9999-12-31T00:00')
 
 /** The iOS sheet around the browser's own input, labelled "Selected date" or "Selected time". */
 export const PreviewDatePicker = ({
   mode,
   value,
   minimumDate,
+  maximumDate = LAST_DATE,
   label,
   onConfirm,
   onDismiss,
@@ -40,7 +42,7 @@ export const PreviewDatePicker = ({
         required
         defaultValue={initialParts[mode]}
         min={mode === 'date' && minimumDate ? lightFormat(minimumDate, DATE_PATTERN) : undefined}
-        max={mode === 'date' ? '9999-12-31' : undefined}
+        max={mode === 'date' ? lightFormat(maximumDate, DATE_PATTERN) : undefined}
         style={{
           ...inputStyle,
           color: colors.text,

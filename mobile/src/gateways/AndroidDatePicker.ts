@@ -11,6 +11,7 @@ export const AndroidDatePicker = ({
   mode,
   value,
   minimumDate,
+  maximumDate,
   onConfirm,
   onDismiss,
 }: DatePickerProps): null => {
@@ -22,6 +23,7 @@ export const AndroidDatePicker = ({
       mode,
       value,
       minimumDate: mode === 'date' ? minimumDate : undefined,
+      maximumDate,
       onValueChange: (_event, date) => handleConfirm(date),
       onDismiss: () => handleDismiss(),
       onError: () => handleDismiss(),

@@ -15,6 +15,7 @@ export const IosDatePicker = ({
   mode,
   value,
   minimumDate,
+  maximumDate,
   label,
   onConfirm,
   onDismiss,
@@ -32,6 +33,7 @@ export const IosDatePicker = ({
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={selectedDate}
         minimumDate={firstDay}
+        maximumDate={maximumDate}
         accentColor={tones.primary.color}
         themeVariant={isDark ? 'dark' : 'light'}
         onValueChange={(_event, date) => setSelectedDate(date)}

@@ -174,6 +174,8 @@ export interface DatePickerProps {
   value: Date
   /** Applies in `date` mode only. */
   minimumDate?: Date
+  /** For `date` mode only. `value` must not be later. */
+  maximumDate?: Date
   label: string
   onConfirm: (date: Date) => void
   onDismiss: () => void

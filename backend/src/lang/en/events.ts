@@ -6,6 +6,7 @@ export const events = {
   SettlementCancelled: '%{actor} cancelled the settlement',
   SettlementReactivated: '%{actor} reactivated the settlement',
   SettlementSettled: 'The purchase is settled',
+  SettledDateCorrected: '%{actor} corrected the settlement date',
   ChecklistAdded: '%{actor} added a checklist of deadlines',
   DeadlineCheckRequested:
     'Check your private deadlines: they did not move with the settlement date',
@@ -21,6 +22,7 @@ export const events = {
   StageCompleted: '%{actor} completed a stage',
   StageBlocked: '%{actor} marked a stage as blocked',
   StageReopened: '%{actor} reopened a stage',
+  StageReset: '%{actor} set a stage back to Pending',
   StageMoved: '%{actor} changed the due date',
   StageNoteEdited: '%{actor} updated the note',
   TaskCreated: '%{actor} created a task for %{subject}',
@@ -73,6 +75,7 @@ export const headlines = {
   StageCompleted: '%{stage} is complete',
   StageBlocked: '%{stage} is blocked',
   StageReopened: '%{stage} was reopened',
+  StageReset: '%{stage} is back to Pending',
   TaskCreated: 'New task from %{actor}',
   TaskReminded: 'Reminder from %{actor}',
   DocumentRequested: 'Document request from %{actor}',

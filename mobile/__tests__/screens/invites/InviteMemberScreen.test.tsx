@@ -44,6 +44,12 @@ it('starts with the first vacant role', async () => {
   expect(await screen.findByRole('radio', { name: 'Lawyer' })).toBeChecked()
 })
 
+it('says why only one Buyer can join', async () => {
+  await renderSettlementRoute('InviteMember')
+
+  expect(await screen.findByText(/Only one buyer can join, because/)).toBeOnTheScreen()
+})
+
 it('offers no second Buyer', async () => {
   await renderSettlementRoute('InviteMember')
 

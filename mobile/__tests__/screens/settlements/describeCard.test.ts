@@ -16,7 +16,7 @@ const describeFields = (fields: Partial<SettlementSummary>) =>
       houseNumber: null,
       buyerName: null,
       hasBlockedStage: false,
-      settledAt: null,
+      settledDate: null,
       ...fields,
     },
     now,
@@ -53,7 +53,7 @@ it.each([
 it('describes a settled card without its unfinished stage or target date', () => {
   const description = describeFields({
     status: 'Settled',
-    settledAt: now.toISOString(),
+    settledDate: now.toISOString(),
     hasBlockedStage: true,
     nextDeadline: buildDeadline({ kind: 'Task', title: 'Pay the stamp duty' }),
   })

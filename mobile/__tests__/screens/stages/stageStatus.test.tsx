@@ -27,6 +27,21 @@ it('starts a stage', async () => {
   await waitFor(() => expect(getSavedStage()?.status).toBe('InProgress'))
 })
 
+it('sets a started stage back to Pending', async () => {
+  const stages = { TitleSearch: { status: 'InProgress' } } as const
+  const { getSavedStage } = await renderStage('TitleSearch', { stages })
+
+  await pressButton('Back to Pending')
+
+  await waitFor(() => expect(getSavedStage()?.status).toBe('Pending'))
+})
+
+it('offers no return to Pending once a later stage is Complete', async () => {
+  await renderStage('Inspection', { stages: stagesBeforeRelease })
+
+  expect(screen.queryByRole('button', { name: 'Back to Pending' })).toBeNull()
+})
+
 it('announces a started stage to screen readers', async () => {
   await renderStage('Inspection')
 

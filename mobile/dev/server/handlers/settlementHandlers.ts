@@ -31,7 +31,6 @@ export const toSummary = (context: HandlerContext, settlement: Settlement): Sett
     houseNumber: /^\d+/.exec(fields.address)?.[0] ?? null,
     buyerName,
     hasBlockedStage: stages.some(({ status }) => status === 'Blocked'),
-    settledAt: stages.at(-1)?.completedAt ?? null,
     nextDeadline: listDeadlines(context).find(isInSettlement) ?? null,
     unreadCount: context.records.notifications.filter((row) => isInSettlement(row) && !row.readAt)
       .length,

@@ -96,6 +96,8 @@ export const members = {
     open: 'Invite',
     title: 'Invite someone',
     role: 'Who are you inviting?',
+    singleBuyer:
+      'Buying together? Only one buyer can join, because the buyer sees every personal document and decides who else does. That buyer can upload for both.',
     visibleTypes: 'Documents they will see',
     hiddenTypes: 'Hidden unless shared',
     access: 'What the %{role} can see',

@@ -115,7 +115,11 @@ export const stages = {
     complete: 'Mark as complete',
     start: 'Start stage',
     resume: 'Resume',
-    started: '%{stage} is in progress',
+    reset: 'Back to Pending',
+    announcements: {
+      InProgress: '%{stage} is in progress',
+      Pending: '%{stage} is back to Pending',
+    },
     block: 'Mark as blocked',
     editReason: 'Edit reason',
     reopen: 'Reopen stage',
@@ -140,6 +144,7 @@ export const stages = {
   release: {
     title: 'Have the funds been released?',
     body: 'This marks the purchase as settled.',
+    late: 'The settlement date stays %{date}. If it settled on another day, change that on Home afterwards.',
     unfinished: {
       one: 'This stage is not finished:',
       other: 'These stages are not finished:',
@@ -147,6 +152,12 @@ export const stages = {
     unfinishedStage: '• %{stage} (%{status})',
     confirm: 'Yes, mark as settled',
     cancel: 'Not yet',
+  },
+  settledDate: {
+    change: 'Change',
+    changeLabel: 'Change settlement date',
+    question: 'When did it settle?',
+    saved: 'Recorded as settled on %{date}',
   },
   reopen: {
     title: 'Reopen %{stage}?',

@@ -4,6 +4,7 @@ import {
   type DeadlineChange,
 } from '@/offline/predictions/deadlinePredictions'
 import type { Deadline, Settlement, SettlementStatus, SettlementSummary, Stage } from '@/types/api'
+import { toDateOnly } from '@/utils/dates'
 
 /** Predicts the figures that the server derives from `stages`. */
 export const summarizeStages = (
@@ -24,6 +25,12 @@ export const summarizeStages = (
   }
 }
 
+/** A release of funds that is recorded after the target date counts as made on that date. */
+const predictSettledDate = ({ settledDate, targetDate }: Settlement, editedAt: string): string => {
+  const editDate = toDateOnly(editedAt)
+  return settledDate ?? (targetDate < editDate ? targetDate : editDate)
+}
+
 export const applyEditsToSettlement = (settlement: Settlement, edits: Edit[]): Settlement =>
   edits.reduce((result, edit) => {
     if (edit.kind !== 'updateStage' || edit.settlementId !== settlement.id) return result
@@ -32,7 +39,8 @@ export const applyEditsToSettlement = (settlement: Settlement, edits: Edit[]): S
       stage.id === edit.recordId ? { ...stage, ...edit.patch } : stage,
     )
     const { progress, status } = summarizeStages(stages, result.status)
-    return { ...result, stages, progress, status }
+    const settledDate = status === 'Settled' ? predictSettledDate(result, edit.createdAt) : null
+    return { ...result, stages, progress, status, settledDate }
   }, settlement)
 
 /** `userDeadlines` supplies a card's next deadline when an edit closes or moves its current one. */

@@ -29,6 +29,8 @@ const migrateStage = (stage: version1.Stage): api.Stage => ({
 export const migrateSettlement = (settlement: version1.Settlement): api.Settlement => ({
   ...settlement,
   holidayRegion: null,
+  settledDate: null,
+  permissions: { ...settlement.permissions, canCorrectSettledDate: false },
   stages: settlement.stages.map(migrateStage),
   members: settlement.members.map(migrateMember),
 })
@@ -44,7 +46,7 @@ export const migrateCard = (card: version1.SettlementSummary): api.SettlementSum
   houseNumber: null,
   buyerName: null,
   hasBlockedStage: card.currentStage?.status === 'Blocked',
-  settledAt: null,
+  settledDate: null,
   holidayRegion: null,
   nextDeadline: card.nextDeadline && migrateDeadline(card.nextDeadline),
 })

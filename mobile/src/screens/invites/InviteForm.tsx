@@ -28,6 +28,7 @@ export const InviteForm = ({
 }: InviteFormProps): ReactElement => {
   const form = useForm({ defaultValues: { role: initialRole } })
   const role = useWatch({ control: form.control, name: 'role' })
+  const hasBuyer = !isRoleVacant(members, 'Buyer')
   const creation = useCreateInvite(id, {
     onSuccess: (invite) => {
       onCreated(invite)
@@ -60,9 +61,10 @@ export const InviteForm = ({
         body={translate(`members.roleDescriptions.${role}`)}
       />
       <RoleAccessSection role={role} />
-      {userRole !== 'Buyer' && !isRoleVacant(members, 'Buyer') && (
+      {userRole !== 'Buyer' && hasBuyer && (
         <FootNote icon="lock" text={translate('members.approval.inviteNote')} />
       )}
+      {hasBuyer && <FootNote icon="group" text={translate('members.invite.singleBuyer')} />}
     </ScrollScreen>
   )
 }

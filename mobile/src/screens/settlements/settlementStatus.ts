@@ -7,6 +7,8 @@ export const settlementTones: Record<SettlementStatus, Tone> = {
   Cancelled: 'neutral',
 }
 
-/** Returns the time at which the funds were released, or the target date until then. */
-export const getSettlementDate = ({ stages, targetDate }: Settlement): string =>
-  stages.find(({ key }) => key === 'FundsReleased')?.completedAt ?? targetDate
+/** Returns the day on which the purchase settled, or the target date until then. */
+export const getSettlementDate = ({
+  settledDate,
+  targetDate,
+}: Pick<Settlement, 'settledDate' | 'targetDate'>): string => settledDate ?? targetDate

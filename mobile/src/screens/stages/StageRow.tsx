@@ -24,10 +24,12 @@ import { urgencyTones } from '@/utils/urgency'
 const getLineAfter = (stage: Stage): TimelineLine =>
   isStageComplete(stage) ? 'complete' : 'pending'
 
-const describeRoleAndDate = ({ ownerRole, completedAt, dueDate }: Stage, now: Date): string => {
+const describeRoleAndDate = ({ settlement, stage }: StageProps, now: Date): string => {
+  const { key, ownerRole, completedAt, dueDate } = stage
   const role = translate(`common.roles.${ownerRole}`)
   if (completedAt) {
-    return translate('stages.list.completed', { role, date: formatDayTitle(completedAt, now) })
+    const day = (key === 'FundsReleased' && settlement.settledDate) || completedAt
+    return translate('stages.list.completed', { role, date: formatDayTitle(day, now) })
   }
   if (!dueDate) return role
 
@@ -41,7 +43,7 @@ export const StageRow = ({ settlement, stage }: StageProps): ReactElement => {
   const { id, settlementId, order, label, status, blockedReason, dueAt } = stage
   const previousStage = settlement.stages.find((candidate) => candidate.order === order - 1)
   const isCurrent = findCurrentStage(settlement)?.id === id
-  const subtitle = describeRoleAndDate(stage, now)
+  const subtitle = describeRoleAndDate({ settlement, stage }, now)
   const openUrgency = getStageUrgency(settlement, stage, now)
   const flags = useDateFlags(openUrgency ? stage.dueDate : null, settlement)
   const urgency = openUrgency ?? 'later'

@@ -11,3 +11,7 @@ export const findCurrentStage = ({ status, stages }: Settlement): Stage | undefi
 /** Predicts the server's order check, so that a queued edit is not shown and then rolled back. */
 export const findEarlierPendingStage = (stages: Stage[], stage: Stage): Stage | undefined =>
   stages.find(({ order, status }) => order < stage.order && status === 'Pending')
+
+/** The server refuses to set `stage` back to Pending once a later stage is Complete. */
+export const hasLaterCompleteStage = (stages: Stage[], stage: Stage): boolean =>
+  stages.some((candidate) => candidate.order > stage.order && isStageComplete(candidate))

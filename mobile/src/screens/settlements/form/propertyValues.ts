@@ -16,7 +16,7 @@ export const toPropertyBody = ({
   price,
   currency,
   holidayRegion = null,
-}: PropertyValues): Required<UpdateSettlementBody> => ({
+}: PropertyValues): Required<Omit<UpdateSettlementBody, 'settledDate'>> => ({
   address: address.trim(),
   price: parsePrice(price, currency).cents,
   currency,

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/list/ListRow'
 import { RowGroup } from '@/components/list/RowGroup'
 import { useNow } from '@/context/ClockContext'
 import { translate } from '@/lang/i18n'
+import { CorrectDateButton } from '@/screens/settlements/home/CorrectDateButton'
 import type { HomeNavigation, HomeSectionProps } from '@/screens/settlements/home/types'
 import { getSettlementDate } from '@/screens/settlements/settlementStatus'
 import { splitAddress } from '@/utils/address'
@@ -51,11 +52,13 @@ export const PropertySection = ({ settlement }: HomeSectionProps): ReactElement 
           subtitle={translate('settlements.home.property.date')}
           leading={<IconTile icon="event" tone="neutral" />}
           trailingControl={
-            permissions.canReschedule && (
+            permissions.canReschedule ? (
               <TextButton
                 label={translate('settlements.reschedule.open')}
                 onPress={() => navigation.navigate('MoveSettlementDate', { settlementId })}
               />
+            ) : (
+              permissions.canCorrectSettledDate && <CorrectDateButton settlement={settlement} />
             )
           }
         />

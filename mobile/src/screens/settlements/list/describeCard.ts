@@ -62,13 +62,13 @@ const describeActiveCard = (
 
 /** Names no stage, since a settled purchase can have unfinished ones. Only its tasks stay open. */
 const describeClosedCard = (
-  { status, settledAt, nextDeadline }: SettlementSummary,
+  { status, settledDate, nextDeadline }: SettlementSummary,
   now: Date,
 ): CardDescription => ({
   statusChip: { label: translate(`settlements.statuses.${status}`), tone: settlementTones[status] },
   stageText: translate(`settlements.card.outcomes.${status}`),
-  dateText: settledAt
-    ? translate('settlements.card.dates.settled', { date: formatDate(settledAt, now) })
+  dateText: settledDate
+    ? translate('settlements.card.dates.settled', { date: formatDate(settledDate, now) })
     : undefined,
   deadline:
     status === 'Settled' && nextDeadline?.kind === 'Task'

@@ -7,6 +7,7 @@ import { spacing } from '@/config/theme'
 import { useEditActions } from '@/hooks/useEdits'
 import { translate } from '@/lang/i18n'
 import { useStageCompletion } from '@/screens/stages/detail/useStageCompletion'
+import { hasLaterCompleteStage } from '@/screens/stages/stageOrder'
 import type { StageProps } from '@/screens/stages/types'
 
 export interface StageActionsProps extends StageProps {
@@ -22,11 +23,12 @@ export const OpenStageActions = ({
   const { updateStage } = useEditActions()
   const completeStage = useStageCompletion(settlement, stage)
   const isBlocked = stage.status === 'Blocked'
+  const canReset = stage.status === 'InProgress' && !hasLaterCompleteStage(settlement.stages, stage)
 
-  const startStage = (): void => {
-    updateStage(stage, { status: 'InProgress' })
+  const changeStatus = (status: 'InProgress' | 'Pending'): void => {
+    updateStage(stage, { status })
     AccessibilityInfo.announceForAccessibility(
-      translate('stages.actions.started', { stage: stage.label }),
+      translate(`stages.actions.announcements.${status}`, { stage: stage.label }),
     )
   }
 
@@ -37,7 +39,14 @@ export const OpenStageActions = ({
           <TextButton
             icon="play-arrow"
             label={translate(isBlocked ? 'stages.actions.resume' : 'stages.actions.start')}
-            onPress={startStage}
+            onPress={() => changeStatus('InProgress')}
+          />
+        )}
+        {canReset && (
+          <TextButton
+            icon="undo"
+            label={translate('stages.actions.reset')}
+            onPress={() => changeStatus('Pending')}
           />
         )}
         <TextButton

@@ -2,7 +2,9 @@ import type { ConfirmOptions } from '@/components/overlays/ConfirmDialog'
 import { translate } from '@/lang/i18n'
 import { describeMemberNotification } from '@/screens/stages/detail/describeMemberNotification'
 import { isStageComplete } from '@/screens/stages/stageOrder'
-import type { Stage } from '@/types/api'
+import type { Settlement, Stage } from '@/types/api'
+import { formatDate } from '@/utils/dateFormat'
+import { countDaysUntil } from '@/utils/dates'
 import { preventLineBreaks } from '@/utils/text'
 
 const describeUnfinishedStages = (stages: Stage[]): string =>
@@ -16,11 +18,20 @@ const describeUnfinishedStages = (stages: Stage[]): string =>
     ),
   ].join('\n')
 
-export const buildReleaseConfirmation = (stages: Stage[], isOnline: boolean): ConfirmOptions => {
+export const buildReleaseConfirmation = (
+  { stages, targetDate }: Settlement,
+  isOnline: boolean,
+  now: Date,
+): ConfirmOptions => {
   const unfinishedStages = stages.filter(
     (stage) => stage.key !== 'FundsReleased' && !isStageComplete(stage),
   )
   const paragraphs = [`${translate('stages.release.body')} ${describeMemberNotification(isOnline)}`]
+  if (countDaysUntil(targetDate, now) < 0) {
+    paragraphs.push(
+      translate('stages.release.late', { date: preventLineBreaks(formatDate(targetDate, now)) }),
+    )
+  }
   if (unfinishedStages.length > 0) paragraphs.push(describeUnfinishedStages(unfinishedStages))
 
   return {

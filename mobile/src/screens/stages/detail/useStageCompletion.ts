@@ -16,9 +16,10 @@ import { showSuccessToast } from '@/utils/toast'
 
 /** Returns a function that completes `stage`, with `note` if given, unless a check stops it. */
 export const useStageCompletion = (
-  { id: settlementId, stages, members }: Settlement,
+  settlement: Settlement,
   stage: Stage,
 ): ((note?: string) => Promise<void>) => {
+  const { id: settlementId, stages, members } = settlement
   const navigation = useNavigation<RootNavigation>()
   const confirm = useConfirm()
   const isOnline = useIsOnline()
@@ -42,7 +43,10 @@ export const useStageCompletion = (
     if (pendingStage) return reportPendingStage(pendingStage)
 
     const settlesPurchase = stage.key === 'FundsReleased'
-    if (settlesPurchase && !(await confirm(buildReleaseConfirmation(stages, isOnline)))) return
+    const isConfirmed =
+      !settlesPurchase ||
+      (await confirm(buildReleaseConfirmation(settlement, isOnline, new Date())))
+    if (!isConfirmed) return
 
     updateStage(stage, { status: 'Complete', note })
     void device.playCompletionHaptic()
