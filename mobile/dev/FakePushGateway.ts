@@ -17,7 +17,7 @@ export class FakePushGateway implements PushGateway {
   deliveredAlerts: DeviceAlert[] = []
 
   private readonly handlers = new Set<(event: PushEvent) => void>()
-  private launchAlert: DeviceAlert | null = null
+  private launchEvent: PushEvent | null = null
 
   async register(): Promise<string | null> {
     if (this.permission === 'undetermined') this.permission = this.promptResult
@@ -30,7 +30,7 @@ export class FakePushGateway implements PushGateway {
 
   onReceive(handler: (event: PushEvent) => void): Unsubscribe {
     this.handlers.add(handler)
-    if (this.launchAlert) this.openAlert(this.launchAlert)
+    if (this.launchEvent) this.openAlert(this.launchEvent.alert, this.launchEvent.interaction)
     return () => void this.handlers.delete(handler)
   }
 
@@ -62,9 +62,9 @@ export class FakePushGateway implements PushGateway {
   }
 
   /** Simulates a tap. With no subscriber yet, it is the tap that cold-starts the app. */
-  openAlert(alert: DeviceAlert): void {
-    this.launchAlert = this.handlers.size === 0 ? alert : null
-    this.emitEvent({ alert, interaction: 'opened' })
+  openAlert(alert: DeviceAlert, interaction: PushEvent['interaction'] = 'opened'): void {
+    this.launchEvent = this.handlers.size === 0 ? { alert, interaction } : null
+    this.emitEvent({ alert, interaction })
   }
 
   private deliverAlert(alert: DeviceAlert): void {

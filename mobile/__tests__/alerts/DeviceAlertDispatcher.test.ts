@@ -1,7 +1,8 @@
 import { getScheduledAlertId } from '@/alerts/buildDeviceAlerts'
 import { DeviceAlertDispatcher } from '@/alerts/DeviceAlertDispatcher'
+import { UserStorage } from '@/offline/UserStorage'
 
-import { FakePushGateway } from '../../dev/FakePushGateway'
+import { createFakeGateways } from '../../dev/createFakeGateways'
 import { getTimeInHours } from '../../dev/server/builders'
 import { buildDeadlineAlert, toScheduledAlert } from './builders'
 
@@ -10,11 +11,16 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-IE
 const notification = buildDeadlineAlert()
 const alert = toScheduledAlert([notification])
 
-const createDispatcher = () => {
-  const push = new FakePushGateway()
+const options = { hasMore: false, shouldPresent: () => true }
+
+/** Pass the `gateways` of an earlier dispatcher to simulate a restart. */
+const createDispatcher = (gateways = createFakeGateways()) => {
+  const { push } = gateways
   push.permission = 'granted'
   const session = { isSignedIn: true }
-  return { push, session, dispatcher: new DeviceAlertDispatcher(push, () => session.isSignedIn) }
+  const storage = new UserStorage(gateways, 'user-1')
+  const dispatcher = new DeviceAlertDispatcher(push, storage, () => session.isSignedIn)
+  return { gateways, push, session, dispatcher }
 }
 
 it('words a scheduled alert without claiming that its deadline is still open', async () => {
@@ -42,12 +48,22 @@ it('replaces an alert when a second deadline shares its send time', async () => 
 })
 
 it('cancels an alert that an earlier launch scheduled and the server no longer lists', async () => {
-  const { push, dispatcher } = createDispatcher()
+  const { gateways, push, dispatcher } = createDispatcher()
   await dispatcher.syncSchedule([alert])
 
-  await new DeviceAlertDispatcher(push, () => true).syncSchedule([])
+  await createDispatcher(gateways).dispatcher.syncSchedule([])
 
   expect(push.scheduledAlerts).toEqual([])
+})
+
+it('schedules its alerts again after a restart, in case the device lost them', async () => {
+  const { gateways, push, dispatcher } = createDispatcher()
+  await dispatcher.syncSchedule([alert])
+  await push.cancelAll()
+
+  await createDispatcher(gateways).dispatcher.syncSchedule([alert])
+
+  expect(push.scheduledAlerts).toHaveLength(1)
 })
 
 it('does not schedule a saved alert whose time has passed', async () => {
@@ -74,7 +90,7 @@ it('does not repeat a delivered alert after the server stops listing it', async 
   push.fireAlert(getScheduledAlertId(alert))
   await dispatcher.syncSchedule([])
 
-  await dispatcher.presentNotifications([notification])
+  await dispatcher.presentNewNotifications([notification], options)
 
   expect(push.deliveredAlerts).toHaveLength(1)
 })
@@ -83,7 +99,7 @@ it('presents the live notification in place of a late scheduled alert', async ()
   const { push, dispatcher } = createDispatcher()
   await dispatcher.syncSchedule([alert])
 
-  await dispatcher.presentNotifications([notification])
+  await dispatcher.presentNewNotifications([notification], options)
 
   expect(push).toMatchObject({
     scheduledAlerts: [],
@@ -94,7 +110,7 @@ it('presents the live notification in place of a late scheduled alert', async ()
 it('does not schedule a late alert again once the live notification has replaced it', async () => {
   const { push, dispatcher } = createDispatcher()
   await dispatcher.syncSchedule([alert])
-  await dispatcher.presentNotifications([notification])
+  await dispatcher.presentNewNotifications([notification], options)
 
   await dispatcher.syncSchedule([alert])
 
@@ -106,7 +122,7 @@ it('presents the live notification of an alert that was cancelled before deliver
   await dispatcher.syncSchedule([alert])
   await dispatcher.syncSchedule([])
 
-  await dispatcher.presentNotifications([notification])
+  await dispatcher.presentNewNotifications([notification], options)
 
   expect(push.deliveredAlerts).toHaveLength(1)
 })
@@ -136,7 +152,10 @@ it('does not repeat a deadline that a delivered alert counted without listing it
   await dispatcher.syncSchedule([{ ...alert, deadlineCount: 40 }])
   push.fireAlert(getScheduledAlertId(alert))
 
-  await dispatcher.presentNotifications([buildDeadlineAlert({ createdAt: alert.sendAt })])
+  await dispatcher.presentNewNotifications(
+    [buildDeadlineAlert({ createdAt: alert.sendAt })],
+    options,
+  )
 
   expect(push.deliveredAlerts).toMatchObject([{ title: '40 deadlines to check' }])
 })

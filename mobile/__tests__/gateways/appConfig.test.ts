@@ -38,3 +38,11 @@ it('declares the permission for exact alarms', () => {
 it('keeps a left-to-right layout in every device language', () => {
   expect(getPluginOptions('expo-localization').supportsRTL).toBe(false)
 })
+
+it('adopts the scene life cycle that Xcode 27 requires', () => {
+  expect(getPluginOptions('expo-build-properties').ios.enableSceneSupport).toBe(true)
+})
+
+it('declares the background task to iOS', () => {
+  expect(config.plugins).toContain('expo-background-task')
+})

@@ -3,13 +3,10 @@ import { Platform } from 'react-native'
 
 import { createPushGateway } from '@/gateways/pushGateway'
 
+import { FakeSecureStorageGateway } from '../../dev/fakes/FakeStorageGateway'
 import { alert } from './alertFixture'
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'))
-jest.mock('@/gateways/secureStorageGateway', () => {
-  const { FakeSecureStorageGateway } = jest.requireActual('../../dev/fakes/FakeStorageGateway')
-  return { secureStorageGateway: new FakeSecureStorageGateway() }
-})
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   AndroidNotificationVisibility: { PRIVATE: 2 },
@@ -20,11 +17,13 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }))
@@ -34,8 +33,11 @@ const removeSubscription = jest.fn()
 const now = new Date('2027-02-08T09:00:00Z').getTime()
 const isAndroid = Platform.OS === 'android'
 
+const secureStorage = new FakeSecureStorageGateway()
+const createGateway = () => createPushGateway(secureStorage)
+
 const scheduleAlert = async (overrides = {}) => {
-  await createPushGateway().schedule({ ...alert, ...overrides })
+  await createGateway().schedule({ ...alert, ...overrides })
   return library.scheduleNotificationAsync.mock.lastCall[0]
 }
 
@@ -57,10 +59,10 @@ beforeEach(() => {
 
 describe('permission', () => {
   it('returns the same installation token on every registration', async () => {
-    const firstToken = await createPushGateway().register()
+    const firstToken = await createGateway().register()
 
     expect(firstToken).toEqual(expect.any(String))
-    expect(await createPushGateway().register()).toBe(firstToken)
+    expect(await createGateway().register()).toBe(firstToken)
   })
 
   it.each([
@@ -69,7 +71,7 @@ describe('permission', () => {
   ])('returns null when %s', async (_description, response) => {
     library.requestPermissionsAsync.mockResolvedValue(response)
 
-    expect(await createPushGateway().register()).toBeNull()
+    expect(await createGateway().register()).toBeNull()
   })
 
   it('creates a private, high-importance channel before prompting, on Android only', async () => {
@@ -81,7 +83,7 @@ describe('permission', () => {
       return { status: 'granted', granted: true }
     })
 
-    await createPushGateway().register()
+    await createGateway().register()
 
     const expectedChannel = {
       importance: Notifications.AndroidImportance.HIGH,
@@ -99,7 +101,7 @@ describe('permission', () => {
   ])('reads %j as %s without prompting', async (response, expected) => {
     library.getPermissionsAsync.mockResolvedValue(response)
 
-    expect(await createPushGateway().getPermission()).toBe(expected)
+    expect(await createGateway().getPermission()).toBe(expected)
     expect(library.requestPermissionsAsync).not.toHaveBeenCalled()
   })
 })
@@ -123,8 +125,37 @@ describe('scheduling', () => {
     expect(trigger).toEqual(isAndroid ? { channelId: 'alerts' } : null)
   })
 
+  it('still prompts and schedules when the channel cannot be created', async () => {
+    library.setNotificationChannelAsync.mockRejectedValue(new Error('No channel provider'))
+
+    expect(await createGateway().register()).toEqual(expect.any(String))
+    expect(await scheduleAlert()).toMatchObject({ identifier: alert.id })
+  })
+
+  it.each([
+    [false, { sound: true, interruptionLevel: 'active' }],
+    [true, { sound: false, interruptionLevel: 'passive' }],
+  ])('schedules an alert with isSilent=%s as %j', async (isSilent, content) => {
+    expect(await scheduleAlert({ isSilent })).toMatchObject({ content })
+  })
+
+  it('gives a task’s alert a "Mark as done" button that opens the app', async () => {
+    const { content } = await scheduleAlert({ canMarkDone: true })
+
+    expect(library.setNotificationCategoryAsync.mock.lastCall).toMatchObject([
+      content.categoryIdentifier,
+      [{ buttonTitle: 'Mark as done', options: { opensAppToForeground: true } }],
+    ])
+  })
+
+  it('gives any other alert no button', async () => {
+    const { content } = await scheduleAlert({ canMarkDone: false })
+
+    expect(content).not.toHaveProperty('categoryIdentifier')
+  })
+
   it('lists a foreground alert without a banner or sound', async () => {
-    createPushGateway()
+    createGateway()
     const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall
 
     expect(await handleNotification()).toMatchObject({
@@ -137,17 +168,17 @@ describe('scheduling', () => {
   it('lists the ids of scheduled alerts', async () => {
     library.getAllScheduledNotificationsAsync.mockResolvedValue([await scheduleAlert()])
 
-    expect(await createPushGateway().listScheduledIds()).toEqual([alert.id])
+    expect(await createGateway().listScheduledIds()).toEqual([alert.id])
   })
 
   it('cancels one alert by id', async () => {
-    await createPushGateway().cancel(alert.id)
+    await createGateway().cancel(alert.id)
 
     expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith(alert.id)
   })
 
   it('removes scheduled and delivered alerts on cancelAll', async () => {
-    await createPushGateway().cancelAll()
+    await createGateway().cancelAll()
 
     expect(library.cancelAllScheduledNotificationsAsync).toHaveBeenCalled()
     expect(library.dismissAllNotificationsAsync).toHaveBeenCalled()
@@ -157,7 +188,7 @@ describe('scheduling', () => {
 describe('onReceive', () => {
   it('reports a foreground delivery with the alert that was scheduled', async () => {
     const handler = jest.fn()
-    createPushGateway().onReceive(handler)
+    createGateway().onReceive(handler)
     const [emitDelivery] = library.addNotificationReceivedListener.mock.lastCall
 
     emitDelivery(await createNotification())
@@ -167,7 +198,7 @@ describe('onReceive', () => {
 
   it('reports a tap', async () => {
     const handler = jest.fn()
-    createPushGateway().onReceive(handler)
+    createGateway().onReceive(handler)
     const [emitTap] = library.addNotificationResponseReceivedListener.mock.lastCall
 
     emitTap({ notification: await createNotification() })
@@ -175,12 +206,24 @@ describe('onReceive', () => {
     expect(handler.mock.calls).toEqual([[{ alert, interaction: 'opened' }]])
   })
 
+  it('reports "Mark as done", and dismisses its alert', async () => {
+    const handler = jest.fn()
+    createGateway().onReceive(handler)
+    const [emitTap] = library.addNotificationResponseReceivedListener.mock.lastCall
+    library.dismissNotificationAsync.mockResolvedValue()
+
+    emitTap({ notification: await createNotification(), actionIdentifier: 'markDone' })
+
+    expect(handler.mock.calls).toEqual([[{ alert, interaction: 'markedDone' }]])
+    expect(library.dismissNotificationAsync).toHaveBeenCalledWith(alert.id)
+  })
+
   it('reports the tap that cold-started the app to the first subscriber only', async () => {
     library.getLastNotificationResponse.mockReturnValue({
       notification: await createNotification(),
     })
     const [firstHandler, secondHandler] = [jest.fn(), jest.fn()]
-    const push = createPushGateway()
+    const push = createGateway()
 
     push.onReceive(firstHandler)
     push.onReceive(secondHandler)
@@ -190,7 +233,7 @@ describe('onReceive', () => {
   })
 
   it('removes both native subscriptions on unsubscribe', () => {
-    const unsubscribe = createPushGateway().onReceive(jest.fn())
+    const unsubscribe = createGateway().onReceive(jest.fn())
 
     unsubscribe()
 
