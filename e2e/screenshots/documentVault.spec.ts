@@ -60,7 +60,7 @@ test('vault without content', async ({ openApp }) => {
   await captureWithText(page, 'No documents yet', 'vault-empty')
 
   await pressButtons(page, 'Request a document')
-  await captureWithText(page, 'No one to ask yet', 'request-document-no-members')
+  await captureWithText(page, 'For the Buyer, once joined', 'request-document-no-members')
 
   await pressButtons(page, 'Back')
   await uploadDocument(owner, settlement)

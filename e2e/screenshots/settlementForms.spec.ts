@@ -83,7 +83,7 @@ test('move settlement date without a preview', async ({ openApp }) => {
   await openFirstSettlement(page, 'Stages')
   await pressButtons(page, 'Move date')
   await pickDateOrTime(dateField, getDateInDays(36))
-  await captureWithText(page, 'No other deadlines', 'settlement-move-no-deadlines')
+  await captureWithText(page, 'Nothing else for you to move', 'settlement-move-no-deadlines')
 
   await page.route(/reschedule-preview/, () => {})
   await pickDateOrTime(dateField, getDateInDays(38))

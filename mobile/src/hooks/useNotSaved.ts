@@ -16,9 +16,12 @@ export const useNotSaved = (): { refusals: Refusal[]; unreadableCount: number } 
   return { refusals: useStore(refusals), unreadableCount: useStore(unreadableNames).length }
 }
 
-/** Leaves out an assignee who is no longer a member. */
+/** Leaves out an assignee who is no longer a member. A form takes a vacant role as `assigneeId`. */
 const getRefusedTaskValues = ({ edit, error }: Refusal): Partial<Task> => {
   if (edit.kind !== 'createTask' && edit.kind !== 'updateTask') return {}
+  if (edit.kind === 'createTask' && edit.task.vacantRole) {
+    return { ...edit.task, assigneeId: edit.task.vacantRole }
+  }
 
   return filterFields(
     edit.kind === 'createTask' ? edit.task : edit.patch,

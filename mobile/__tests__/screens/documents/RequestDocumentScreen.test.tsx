@@ -106,8 +106,8 @@ it('queues the request offline and shows it in the vault', async () => {
   ).toBeOnTheScreen()
 })
 
-it('says so when there is no other member to ask', async () => {
+it('asks a Buyer who has not joined yet by default', async () => {
   await renderRequestForm({ members: [toMember(adviser, 'Adviser')] })
 
-  expect(await screen.findByText('No one to ask yet')).toBeOnTheScreen()
+  expect(await screen.findByRole('radio', { name: 'Buyer' })).toBeChecked()
 })

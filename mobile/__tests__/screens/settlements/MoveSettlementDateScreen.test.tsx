@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import type { RescheduleItem } from '@/types/api'
 import { parseDate } from '@/utils/dates'
 
-import { createId, getTimeInHours } from '../../../dev/server/builders'
+import { agent, createId, getTimeInHours } from '../../../dev/server/builders'
 import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
 import { pressCheckbox } from '../../components/selectionControls'
@@ -22,6 +22,7 @@ const stageItem: RescheduleItem = {
   dueDate: '2090-01-13',
   newDueDate: '2090-01-20',
   isWeekend: false,
+  dueRule: null,
 }
 const taskItem: RescheduleItem = {
   ...stageItem,
@@ -83,6 +84,41 @@ it('moves the date with its stages, but not its tasks, by default', async () => 
     expectedDeadlines: [{ id: stageItem.id, dueAt: stageItem.dueAt }],
     reason: 'The seller needs a week',
   })
+})
+
+it.each([
+  ['Task', 'SettlementDate', true],
+  ['Stage', 'ContractDate', false],
+] as const)(
+  'starts a %s that is counted from the %s as ticked: %s',
+  async (kind, anchor, checked) => {
+    const dueRule = { anchor, offset: -5, unit: 'WorkingDays' } as const
+
+    await renderWithNewDate(NEXT_FRIDAY, [{ ...stageItem, kind, dueRule }])
+
+    expect(await screen.findByRole('checkbox', { checked })).toBeOnTheScreen()
+  },
+)
+
+it('shows no new date on an unticked row', async () => {
+  await renderWithNewDate()
+
+  await pressCheckbox(/^Title search/)
+
+  expect(screen.getByLabelText('Title search, Stays on Fri Jan 13, 2090')).toBeOnTheScreen()
+})
+
+it('tells a professional that hidden deadlines may exist', async () => {
+  const { gateways } = await renderSettlementRoute(
+    'MoveSettlementDate',
+    { role: 'Agent' },
+    { user: agent },
+  )
+  gateways.datePicker.queueDate(parseDate(NEXT_FRIDAY))
+
+  await pressButton('New settlement date')
+
+  expect(await screen.findByText(/^Any private deadlines that you can’t see/)).toBeOnTheScreen()
 })
 
 it('moves only the ticked deadlines', async () => {

@@ -1,6 +1,7 @@
 import { account } from './account'
 import { activity } from './activity'
 import { auth } from './auth'
+import { checklists } from './checklists'
 import { common } from './common'
 import { deadlines } from './deadlines'
 import { device } from './device'
@@ -24,6 +25,7 @@ export const en = {
   account,
   activity,
   auth,
+  checklists,
   common,
   deadlines,
   device,

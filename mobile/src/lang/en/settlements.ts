@@ -172,26 +172,30 @@ export const settlements = {
     daysLater: { one: '1 day later than %{date}', other: '%{count} days later than %{date}' },
     daysEarlier: { one: '1 day earlier than %{date}', other: '%{count} days earlier than %{date}' },
     sameDate: 'This is already the settlement date',
-    instructions: 'Ticked deadlines move by the same number of days. The rest stay as they are.',
+    instructions:
+      'Ticked deadlines move by the same number of days, or by the rule shown. The rest stay as they are.',
+    hiddenDeadlines:
+      'Any private deadlines that you can’t see won’t move. Whoever set them is asked to check them.',
     sections: { Stage: 'Stages', Task: 'Tasks' },
     selectAll: { Stage: 'Tick all stages', Task: 'Tick all tasks' },
     deselectAll: { Stage: 'Untick all stages', Task: 'Untick all tasks' },
     dateChange: '%{oldDate} → %{newDate}',
     dateChangeLabel: 'from %{oldDate} to %{newDate}',
+    dateKept: 'Stays on %{oldDate}',
     inPast: 'Would already be overdue',
     noDate: {
       title: 'Choose the new date',
       body: 'You’ll see which deadlines can move with it before anything changes.',
     },
     noDeadlines: {
-      title: 'No other deadlines',
+      title: 'Nothing else for you to move',
       body: 'Only the settlement date will move.',
     },
     offline: 'The deadlines that can move will show when you’re back online.',
     continue: 'Continue',
     confirmTitle: 'Move to %{date}?',
     confirmBody: {
-      zero: 'No other deadline moves. All members are notified.',
+      zero: 'Only the settlement date moves. All members are notified.',
       one: '1 deadline moves with it. All members are notified.',
       other: '%{count} deadlines move with it. All members are notified.',
     },

@@ -1,6 +1,7 @@
 import { translate } from '@/lang/i18n'
 import { RootStack } from '@/navigation/RootStack'
 import { ActivityScreen } from '@/screens/activity/ActivityScreen'
+import { AddChecklistScreen } from '@/screens/checklists/AddChecklistScreen'
 import { MyDeadlinesScreen } from '@/screens/deadlines/MyDeadlinesScreen'
 import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen'
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen'
@@ -42,6 +43,11 @@ export const taskScreens = (
       name="NextSteps"
       component={NextStepsScreen}
       options={{ title: translate('settlements.nextSteps.listTitle') }}
+    />
+    <RootStack.Screen
+      name="AddChecklist"
+      component={AddChecklistScreen}
+      options={{ title: translate('checklists.title') }}
     />
     <RootStack.Screen
       name="NotSaved"

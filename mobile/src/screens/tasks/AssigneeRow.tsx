@@ -12,6 +12,7 @@ import { PersonAvatar } from '@/screens/tasks/PersonAvatar'
 import { ReassignButton } from '@/screens/tasks/ReassignButton'
 import { describeSeenState } from '@/screens/tasks/updates/describeUpdates'
 import { RemindButton } from '@/screens/tasks/updates/RemindButton'
+import { describeVacantRole } from '@/screens/tasks/vacantRoles'
 import type { Member, Task } from '@/types/api'
 
 interface AssigneeRowProps {
@@ -29,6 +30,7 @@ export const AssigneeRow = ({ task, members }: AssigneeRowProps): ReactElement =
   // Where only one control fits, the edit form still reassigns.
   const showsReassign =
     permissions.canReassign && !done && members.length > 1 && !(showsRemind && isCompact)
+  const vacancyText = task.vacantRole && !done && describeVacantRole(task.vacantRole)
   const creatorText =
     creator.id === user.id
       ? !showsRemind && translate('tasks.detail.createdByYou')
@@ -38,7 +40,7 @@ export const AssigneeRow = ({ task, members }: AssigneeRowProps): ReactElement =
     <DetailRow
       leading={<PersonAvatar person={assignee} members={members} size={40} />}
       title={assignee.id === user.id ? translate('common.you') : assignee.displayName}
-      subtitle={[showsRemind && describeSeenState(task, now), creatorText]}
+      subtitle={[vacancyText, showsRemind && describeSeenState(task, now), creatorText]}
       control={
         <View style={styles.controls}>
           {showsReassign && (

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react'
-import { useController, useWatch } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 
-import { IconTile } from '@/components/IconTile'
-import { RowGroup } from '@/components/list/RowGroup'
-import { SwitchRow } from '@/components/list/SwitchRow'
-import { translate } from '@/lang/i18n'
-import { describeAudience, listPrivateRoles } from '@/screens/tasks/privateRoles'
+import { PrivacySwitch } from '@/screens/tasks/PrivacySwitch'
+import { listPrivateRoles } from '@/screens/tasks/privateRoles'
 import { TaskVisibilityNote } from '@/screens/tasks/TaskVisibilityNote'
 import type { Settlement, Task } from '@/types/api'
 
@@ -19,25 +16,17 @@ type PrivacyValues = Pick<Task, 'kind' | 'assigneeId' | 'isPrivate'>
 
 /** Says who will see the task of the enclosing form. */
 export const PrivacyField = ({ settlement, task }: PrivacyFieldProps): ReactElement => {
-  const [kind, assigneeId] = useWatch<PrivacyValues, ['kind', 'assigneeId']>({
-    name: ['kind', 'assigneeId'],
+  const [kind, assigneeId, isPrivate] = useWatch<
+    PrivacyValues,
+    ['kind', 'assigneeId', 'isPrivate']
+  >({
+    name: ['kind', 'assigneeId', 'isPrivate'],
   })
-  const { value: isPrivate, onChange } = useController<PrivacyValues, 'isPrivate'>({
-    name: 'isPrivate',
-  }).field
-  const audience = { kind, isPrivate, visibleRoles: listPrivateRoles(settlement, assigneeId, task) }
+  const visibleRoles = listPrivateRoles(settlement, assigneeId, task)
 
-  if (task) return <TaskVisibilityNote task={audience} />
-
-  return (
-    <RowGroup>
-      <SwitchRow
-        leading={<IconTile icon={isPrivate ? 'lock' : 'group'} tone="neutral" />}
-        title={translate('tasks.form.private')}
-        subtitle={describeAudience(audience)}
-        value={isPrivate}
-        onChange={onChange}
-      />
-    </RowGroup>
+  return task ? (
+    <TaskVisibilityNote task={{ kind, isPrivate, visibleRoles }} />
+  ) : (
+    <PrivacySwitch visibleRoles={visibleRoles} />
   )
 }

@@ -7,6 +7,7 @@ import { TextField } from '@/components/form/TextField'
 import { FootNote } from '@/components/FootNote'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { Section } from '@/components/layout/Section'
+import { useUser } from '@/context/SessionContext'
 import { translate } from '@/lang/i18n'
 import { AssigneeTiles } from '@/screens/tasks/AssigneeTiles'
 import { DueFields } from '@/screens/tasks/DueFields'
@@ -16,6 +17,7 @@ import { ReminderPlanNotice } from '@/screens/tasks/ReminderPlanNotice'
 import { TaskFormFooter } from '@/screens/tasks/TaskFormFooter'
 import { listTitleSuggestions } from '@/screens/tasks/titleSuggestions'
 import { useTaskForm } from '@/screens/tasks/useTaskForm'
+import { listVacantRoles, toAssignment } from '@/screens/tasks/vacantRoles'
 import type { Settlement, Task } from '@/types/api'
 import { buildTextRules, characterLimits } from '@/utils/validation'
 
@@ -46,7 +48,8 @@ export const TaskForm = ({ settlement, task, refusalId }: TaskFormProps): ReactE
   const { dirtyFields, defaultValues } = form.formState
   const [kind, title, assigneeId] = useWatch({ control, name: ['kind', 'title', 'assigneeId'] })
 
-  const assignee = settlement.members.find(({ userId }) => userId === assigneeId)
+  const holderId = toAssignment(assigneeId, useUser().id).assigneeId
+  const assignee = settlement.members.find(({ userId }) => userId === holderId)
   const startsNewReminders = !task || dirtyFields.date || dirtyFields.time || dirtyFields.assigneeId
   const submitLabel = translate(task ? 'tasks.form.save' : 'tasks.form.create')
 
@@ -91,6 +94,7 @@ export const TaskForm = ({ settlement, task, refusalId }: TaskFormProps): ReactE
         {(!task || task.permissions.canReassign) && (
           <AssigneeTiles
             members={settlement.members}
+            vacantRoles={task ? [] : listVacantRoles(settlement.members)}
             value={assigneeId}
             onChange={(value) => setValue('assigneeId', value, { shouldDirty: true })}
           />
@@ -115,7 +119,7 @@ export const TaskForm = ({ settlement, task, refusalId }: TaskFormProps): ReactE
           <ReminderPlanNotice
             settlementId={settlement.id}
             kind={kind}
-            assigneeId={assigneeId}
+            assigneeId={holderId}
             task={task}
           />
         )}

@@ -14,6 +14,7 @@ import { describeTaskKind, describeTaskTiming } from '@/screens/tasks/describeTa
 import { PersonAvatar } from '@/screens/tasks/PersonAvatar'
 import { TaskCheckbox } from '@/screens/tasks/TaskCheckbox'
 import { useSyncText } from '@/screens/tasks/useSyncText'
+import { describeVacantRole } from '@/screens/tasks/vacantRoles'
 import type { Member, Task } from '@/types/api'
 import { joinLabels } from '@/utils/text'
 
@@ -28,6 +29,7 @@ export const TaskRow = memo(function TaskRow({ task, members }: TaskRowProps): R
   const { tone, timeLeft, time } = describeTaskTiming(task, useNow())
   const kindNote = describeTaskKind(task, useUser().id)
   const assigneeText = translate('tasks.row.assignedTo', { name: task.assignee.displayName })
+  const vacancyText = task.vacantRole && !task.done && describeVacantRole(task.vacantRole)
   const separator = useCaptionSeparator()
   const hasTimingLine = !(task.done && syncText)
 
@@ -35,7 +37,15 @@ export const TaskRow = memo(function TaskRow({ task, members }: TaskRowProps): R
     <ListRow
       title={task.title}
       isStruckThrough={task.done}
-      aria-label={joinLabels(task.title, timeLeft, time, kindNote?.text, assigneeText, syncText)}
+      aria-label={joinLabels(
+        task.title,
+        timeLeft,
+        time,
+        kindNote?.text,
+        assigneeText,
+        vacancyText,
+        syncText,
+      )}
       leadingControl={
         <TaskCheckbox
           task={task}
@@ -61,6 +71,7 @@ export const TaskRow = memo(function TaskRow({ task, members }: TaskRowProps): R
         </Text>
       )}
       {kindNote && !task.done && <FootNote {...kindNote} />}
+      {vacancyText && <FootNote icon="hourglass-top" text={vacancyText} />}
       {syncText && <FootNote icon="sync" text={syncText} />}
     </ListRow>
   )

@@ -36,6 +36,13 @@ export const TasksScreen = ({ navigation, route }: SettlementTabProps<'Tasks'>):
   const sections = list.data ? buildTaskSections({ openTasks, doneTasks, filter, userId, now }) : []
   const members = settlement.data?.members ?? NO_MEMBERS
   const canCreateTask = settlement.data?.permissions.canCreateTask
+  const checklistAction =
+    settlement.data?.status === 'Active'
+      ? {
+          label: translate('checklists.title'),
+          onPress: () => navigation.navigate('AddChecklist', { settlementId }),
+        }
+      : undefined
 
   return (
     <Screen>
@@ -52,6 +59,7 @@ export const TasksScreen = ({ navigation, route }: SettlementTabProps<'Tasks'>):
               }))}
               value={filter}
               onChange={setFilter}
+              action={openTasks.length > 0 ? checklistAction : undefined}
             />
             {canCreateTask === false && (
               <Notice tone="neutral" icon="lock" body={translate('tasks.readOnly')} />
@@ -67,6 +75,7 @@ export const TasksScreen = ({ navigation, route }: SettlementTabProps<'Tasks'>):
               illustration={<TasksIllustration />}
               title={translate(`tasks.list.empty.${filter}.title`)}
               body={translate(`tasks.list.empty.${filter}.body`)}
+              secondaryAction={filter === 'everyone' ? checklistAction : undefined}
             />
           </QueryFallback>
         }

@@ -1,6 +1,7 @@
 import { translate } from '@/lang/i18n'
 import { findMemberRole } from '@/screens/members/memberLookup'
 import { listRoleLabels, ROLES } from '@/screens/members/roles'
+import { findChosenRole } from '@/screens/tasks/vacantRoles'
 import type { Role, Settlement, Task } from '@/types/api'
 import { joinList } from '@/utils/text'
 
@@ -15,7 +16,7 @@ const listCreatorRoles = ({ members, role: ownRole }: Settlement, task?: Task): 
   return creatorRole ? [creatorRole] : task.visibleRoles.filter((role) => role !== assigneeRole)
 }
 
-/** The roles that see a private `task`, or the user's new one, once `assigneeId` holds it. */
+/** The roles that see a private `task`, or the user's new one, for the member or role `assigneeId`. */
 export const listPrivateRoles = (
   settlement: Settlement,
   assigneeId: string,
@@ -25,7 +26,7 @@ export const listPrivateRoles = (
 
   const roles = [
     ...listCreatorRoles(settlement, task),
-    findMemberRole(settlement.members, assigneeId),
+    findChosenRole(assigneeId) ?? findMemberRole(settlement.members, assigneeId),
   ]
   return ROLES.filter((role) => role === 'Buyer' || roles.includes(role))
 }

@@ -16,6 +16,7 @@ import {
   type DueValues,
 } from '@/screens/tasks/dueValues'
 import { useTaskLimitMessage } from '@/screens/tasks/useTaskLimitMessage'
+import { toAssignment } from '@/screens/tasks/vacantRoles'
 import type { Task, TaskKind } from '@/types/api'
 import { showSuccessToast } from '@/utils/toast'
 
@@ -48,8 +49,9 @@ export const useTaskForm = (
   const { createTask, updateTask } = useEditActions()
   const limitMessage = useTaskLimitMessage(settlementId)
   const { refusedValues, removeRefusal } = useRefusedTaskValues(refusalId)
+  const userId = useUser().id
   const initialTask = { ...task, ...refusedValues }
-  const form = useForm({ defaultValues: buildDefaultValues(useUser().id, initialTask) })
+  const form = useForm({ defaultValues: buildDefaultValues(userId, initialTask) })
   const releaseGuard = useDiscardGuard(form.formState.isDirty)
 
   const { baseRecord, refusal, submitEdit } = useEditSubmit(task, () => {
@@ -68,7 +70,7 @@ export const useTaskForm = (
     const fields = {
       title,
       description,
-      assigneeId,
+      ...toAssignment(assigneeId, userId),
       location: kind === 'Inspection' ? location : undefined,
     }
     return submitEdit((listener) => {

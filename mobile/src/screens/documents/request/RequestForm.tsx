@@ -4,6 +4,7 @@ import { FormProvider, useWatch } from 'react-hook-form'
 import { FormScreen } from '@/components/layout/FormScreen'
 import { Section } from '@/components/layout/Section'
 import { Notice } from '@/components/Notice'
+import { useUser } from '@/context/SessionContext'
 import { useDocumentTypeRule } from '@/hooks/useDocuments'
 import { translate } from '@/lang/i18n'
 import { DocumentTitleField } from '@/screens/documents/DocumentTitleField'
@@ -16,12 +17,11 @@ import { ReminderPlanNotice } from '@/screens/tasks/ReminderPlanNotice'
 import { listPrivateRoles } from '@/screens/tasks/privateRoles'
 import { TaskFormFooter } from '@/screens/tasks/TaskFormFooter'
 import { TaskVisibilityNote } from '@/screens/tasks/TaskVisibilityNote'
-import type { DocumentType, Member, Settlement } from '@/types/api'
+import { listVacantRoles, toAssignment } from '@/screens/tasks/vacantRoles'
+import type { DocumentType, Settlement } from '@/types/api'
 
 interface RequestFormProps {
   settlement: Settlement
-  otherMembers: readonly Member[]
-  defaultAssignee: Member
   refusalId?: string
 }
 
@@ -29,23 +29,14 @@ interface RequestFormProps {
 const suggestRequestTitle = (type: DocumentType | null): string =>
   type && type !== 'Other' ? translate(`documents.request.suggestedTitles.${type}`) : ''
 
-export const RequestForm = ({
-  settlement,
-  otherMembers,
-  defaultAssignee,
-  refusalId,
-}: RequestFormProps): ReactElement => {
-  const { form, refusal, submitForm } = useRequestForm(
-    settlement,
-    defaultAssignee.userId,
-    refusalId,
-  )
+export const RequestForm = ({ settlement, refusalId }: RequestFormProps): ReactElement => {
+  const { form, refusal, submitForm } = useRequestForm(settlement, refusalId)
   const { control, getValues, setValue } = form
   const { isSubmitted } = form.formState
   const [type, assigneeId] = useWatch({ control, name: ['type', 'assigneeId'] })
   const typeRule = useDocumentTypeRule(type)
-  const assignee = otherMembers.find(({ userId }) => userId === assigneeId) ?? defaultAssignee
-  const visibleRoles = listPrivateRoles(settlement, assignee.userId)
+  const user = useUser()
+  const visibleRoles = listPrivateRoles(settlement, assigneeId)
 
   const replaceSuggestedTitle = (newType: DocumentType): void => {
     const isTitleTyped = !['', suggestRequestTitle(type)].includes(getValues('title'))
@@ -76,7 +67,8 @@ export const RequestForm = ({
         <DocumentTitleField />
         <InstructionsField />
         <AssigneeTiles
-          members={otherMembers}
+          members={settlement.members.filter(({ userId }) => userId !== user.id)}
+          vacantRoles={listVacantRoles(settlement.members)}
           value={assigneeId}
           onChange={(value) => setValue('assigneeId', value, { shouldDirty: true })}
         />
@@ -86,7 +78,7 @@ export const RequestForm = ({
         <ReminderPlanNotice
           settlementId={settlement.id}
           kind="DocumentRequest"
-          assigneeId={assignee.userId}
+          assigneeId={toAssignment(assigneeId, user.id).assigneeId}
         />
         <TaskVisibilityNote task={{ kind: 'DocumentRequest', isPrivate: true, visibleRoles }} />
       </FormScreen>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useForm, type UseFormReturn } from 'react-hook-form'
 
+import { useUser } from '@/context/SessionContext'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useEditActions } from '@/hooks/useEdits'
 import { useEditSubmit } from '@/hooks/useEditSubmit'
@@ -8,6 +9,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { useRefusedTaskValues } from '@/hooks/useNotSaved'
 import { translate } from '@/lang/i18n'
 import type { Refusal } from '@/offline/edits/types'
+import { listRoleMembers } from '@/screens/members/memberLookup'
 import {
   defaultDueValues,
   resolveDueAt,
@@ -15,6 +17,7 @@ import {
   type DueValues,
 } from '@/screens/tasks/dueValues'
 import { useTaskLimitMessage } from '@/screens/tasks/useTaskLimitMessage'
+import { describeVacantRole, findChosenRole, toAssignment } from '@/screens/tasks/vacantRoles'
 import type { DocumentType, Settlement } from '@/types/api'
 import { showSuccessToast } from '@/utils/toast'
 
@@ -28,10 +31,11 @@ interface RequestValues extends DueValues {
 /** A request is a task, so it is queued and works offline. The screen closes unless it is refused. */
 export const useRequestForm = (
   { id: settlementId, members }: Settlement,
-  defaultAssigneeId: string,
   refusalId?: string,
 ): { form: UseFormReturn<RequestValues>; refusal?: Refusal; submitForm: () => Promise<void> } => {
   const navigation = useNavigation()
+  const user = useUser()
+  const [buyer] = listRoleMembers(members, 'Buyer')
   const { createTask } = useEditActions()
   const limitMessage = useTaskLimitMessage(settlementId)
   const { refusedValues, removeRefusal } = useRefusedTaskValues(refusalId)
@@ -40,7 +44,7 @@ export const useRequestForm = (
       type: refusedValues.linkedDocType ?? null,
       title: refusedValues.title ?? '',
       description: refusedValues.description ?? '',
-      assigneeId: refusedValues.assigneeId ?? defaultAssigneeId,
+      assigneeId: refusedValues.assigneeId ?? buyer?.userId ?? 'Buyer',
       ...(refusedValues.dueAt ? toDueValues(refusedValues.dueAt) : defaultDueValues),
     },
   })
@@ -50,7 +54,11 @@ export const useRequestForm = (
     const { title, assigneeId } = form.getValues()
     const name = members.find(({ userId }) => userId === assigneeId)?.shortName
     const titleKey = isSaved ? 'documents.request.sent' : 'documents.vault.waitingToSync'
-    showSuccessToast(translate(titleKey, { name }), title.trim())
+    const role = findChosenRole(assigneeId)
+    showSuccessToast(
+      role ? describeVacantRole(role, 'requestSaved') : translate(titleKey, { name }),
+      title.trim(),
+    )
     removeRefusal()
     releaseGuard()
     navigation.goBack()
@@ -65,7 +73,7 @@ export const useRequestForm = (
         settlementId,
         title,
         description: description || undefined,
-        assigneeId,
+        ...toAssignment(assigneeId, user.id),
         dueAt: resolveDueAt(dueValues),
       }
       return submitEdit((listener) =>

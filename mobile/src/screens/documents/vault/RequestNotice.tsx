@@ -9,6 +9,7 @@ import { useIsOnline } from '@/hooks/useIsOnline'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import type { Syncable } from '@/offline/edits/types'
+import { describeVacantRole } from '@/screens/tasks/vacantRoles'
 import type { Task } from '@/types/api'
 import { formatDueStatus } from '@/utils/relativeTime'
 import { getUrgency, urgencyTones } from '@/utils/urgency'
@@ -23,12 +24,12 @@ export const RequestNotice = ({ request }: RequestNoticeProps): ReactElement => 
   const user = useUser()
   const now = useNow()
   const isOnline = useIsOnline()
-  const { id, settlementId, title, assignee, creator, isWaitingToSync } = request
+  const { id, settlementId, title, assignee, creator, vacantRole, isWaitingToSync } = request
   const dueSuffix = useCaptionSeparator() + formatDueStatus(request, now)
   const urgency = getUrgency(request, now)
   const tone = urgency === 'later' ? 'primary' : urgencyTones[urgency]
 
-  if (assignee.id === user.id) {
+  if (assignee.id === user.id && !vacantRole) {
     return (
       <Notice
         tone={tone}
@@ -47,9 +48,12 @@ export const RequestNotice = ({ request }: RequestNoticeProps): ReactElement => 
   }
 
   const isQueued = isWaitingToSync && !isOnline
-  const body = isQueued
-    ? translate('documents.vault.waitingToSync', { name: assignee.shortName })
-    : translate('documents.vault.waitingFor', { name: assignee.shortName }) + dueSuffix
+  const describeState = (): string => {
+    if (vacantRole) return describeVacantRole(vacantRole) + dueSuffix
+    return isQueued
+      ? translate('documents.vault.waitingToSync', { name: assignee.shortName })
+      : translate('documents.vault.waitingFor', { name: assignee.shortName }) + dueSuffix
+  }
 
   return (
     <Notice
@@ -57,7 +61,7 @@ export const RequestNotice = ({ request }: RequestNoticeProps): ReactElement => 
       icon={isQueued ? 'sync' : 'hourglass-top'}
       title={title}
       titleLineCount={3}
-      body={body}
+      body={describeState()}
       onPress={() => navigation.navigate('TaskDetail', { settlementId, taskId: id })}
     />
   )

@@ -4,7 +4,9 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen'
 import { QueryScreen } from '@/components/sync/QueryScreen'
 import { useMarkReadOnOpen } from '@/hooks/useNotifications'
 import { useSettlement } from '@/hooks/useSettlements'
+import { useOpenTasks } from '@/hooks/useTasks'
 import type { SettlementTabProps } from '@/navigation/types'
+import { ChecklistOffer } from '@/screens/checklists/ChecklistOffer'
 import { ListedSettlementScreen } from '@/screens/listedRecord/ListedSettlementScreen'
 import { ApprovalPrompts } from '@/screens/members/ApprovalPrompts'
 import { DeviceAlertPrompt } from '@/screens/notifications/DeviceAlertPrompt'
@@ -29,6 +31,7 @@ export const SettlementHomeScreen = ({
   const query = useSettlement(settlementId)
   const hasOwnDeadline = useHasOwnDeadline(settlementId)
   const nextSteps = useNextSteps(settlementId, query.data)
+  const openTasks = useOpenTasks(settlementId).data
   useMarkReadOnOpen(settlementId)
 
   const renderSettlement = (settlement: Settlement): ReactElement => {
@@ -41,6 +44,9 @@ export const SettlementHomeScreen = ({
         {settlement.status === 'Cancelled' && <CancelledCard settlement={settlement} />}
         <ProgressCard settlement={settlement} />
         <NextStepSection settlement={settlement} {...nextSteps} />
+        {settlement.status === 'Active' && openTasks?.length === 0 && (
+          <ChecklistOffer settlementId={settlementId} />
+        )}
         <ApprovalPrompts settlement={settlement} isDismissible />
         {currentStage && (
           <>

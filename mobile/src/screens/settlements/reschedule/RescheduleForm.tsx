@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form'
 import { Screen } from '@/components/layout/Screen'
 import { ScreenFooter } from '@/components/layout/ScreenFooter'
 import { ReasonSheet } from '@/components/overlays/ReasonSheet'
+import { ConflictNotice } from '@/components/sync/ConflictNotice'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useNow } from '@/context/ClockContext'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
@@ -12,7 +13,6 @@ import { useRescheduleSettlement } from '@/hooks/useSettlementMutations'
 import { useReschedulePreview } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
-import { ConflictNotice } from '@/screens/settlements/reschedule/ConflictNotice'
 import { NewDateField } from '@/screens/settlements/reschedule/NewDateField'
 import { ReschedulePreviewList } from '@/screens/settlements/reschedule/ReschedulePreviewList'
 import { useDeadlineSelection } from '@/screens/settlements/reschedule/useDeadlineSelection'
@@ -80,9 +80,15 @@ export const RescheduleForm = ({ settlement }: RescheduleFormProps): ReactElemen
         calendar={{ holidayRegion: settlement.holidayRegion, targetDate }}
         query={hasNewDate ? previewQuery : undefined}
         selection={selection}
+        seesEveryTask={settlement.role === 'Buyer'}
       />
       <ScreenFooter>
-        {refusedReason !== undefined && !reviewedMove && <ConflictNotice />}
+        {refusedReason !== undefined && !reviewedMove && (
+          <ConflictNotice
+            title={translate('settlements.reschedule.conflict.title')}
+            body={translate('settlements.reschedule.conflict.body')}
+          />
+        )}
         <OnlineButton
           label={translate('settlements.reschedule.continue')}
           disabled={hasNewDate && previewQuery.status !== 'ready'}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 
+import { FootNote } from '@/components/FootNote'
 import { CardSectionList, type CardSection } from '@/components/list/CardSectionList'
 import { Notice } from '@/components/Notice'
 import type { QueryState } from '@/hooks/queryState'
@@ -17,6 +18,7 @@ interface ReschedulePreviewListProps {
   /** Undefined until a new date is chosen. */
   query: QueryState<ReschedulePreview> | undefined
   selection: DeadlineSelection
+  seesEveryTask: boolean
 }
 
 export const ReschedulePreviewList = ({
@@ -24,6 +26,7 @@ export const ReschedulePreviewList = ({
   calendar,
   query,
   selection: { isSelected, setSelected },
+  seesEveryTask,
 }: ReschedulePreviewListProps): ReactElement => {
   const deadlines = query?.data?.items ?? []
 
@@ -64,6 +67,9 @@ export const ReschedulePreviewList = ({
               icon="event-repeat"
               body={translate('settlements.reschedule.instructions')}
             />
+          )}
+          {query?.data && !seesEveryTask && (
+            <FootNote icon="lock" text={translate('settlements.reschedule.hiddenDeadlines')} />
           )}
         </>
       }

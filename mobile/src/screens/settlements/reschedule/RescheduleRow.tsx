@@ -6,6 +6,7 @@ import { CheckboxRow } from '@/components/list/CheckboxRow'
 import { useNow } from '@/context/ClockContext'
 import { useDateFlags, type DateCalendar } from '@/hooks/useDateFlags'
 import { translate } from '@/lang/i18n'
+import { describeSettlementRule } from '@/screens/checklists/describeItem'
 import type { DeadlineSelection } from '@/screens/settlements/reschedule/useDeadlineSelection'
 import type { RescheduleItem } from '@/types/api'
 import { formatDate, formatDateAndTime } from '@/utils/dateFormat'
@@ -31,17 +32,20 @@ export const RescheduleRow = memo(
   ({ deadline, isSelected, onChange, ...calendar }: RescheduleRowProps): ReactElement => {
     const now = useNow()
     const dates = formatDates(deadline, now)
-    const flags = useDateFlags(deadline.newDueDate, calendar)
+    const flags = useDateFlags(isSelected ? deadline.newDueDate : deadline.dueDate, calendar)
+    const keptText = !isSelected && translate('settlements.reschedule.dateKept', dates)
+    const ruleText = isSelected && describeSettlementRule(deadline.dueRule)
     const pastWarning =
-      isOverdue(deadline.newDueAt, now) && translate('settlements.reschedule.inPast')
+      isSelected && isOverdue(deadline.newDueAt, now) && translate('settlements.reschedule.inPast')
 
     return (
       <CheckboxRow
         title={deadline.title}
-        subtitle={translate('settlements.reschedule.dateChange', dates)}
+        subtitle={[keptText || translate('settlements.reschedule.dateChange', dates), ruleText]}
         aria-label={joinLabels(
           deadline.title,
-          translate('settlements.reschedule.dateChangeLabel', dates),
+          keptText || translate('settlements.reschedule.dateChangeLabel', dates),
+          ruleText,
           ...flags,
           pastWarning,
         )}

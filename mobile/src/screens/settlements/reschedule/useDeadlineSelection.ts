@@ -9,9 +9,13 @@ export interface DeadlineSelection {
 }
 
 /**
- * Tracks which deadlines move with the settlement date. Stages start selected. Tasks do not, because
- * a third party fixes some of their dates, such as the expiry of a loan offer.
+ * A checklist's deadline starts selected if it is counted from the settlement date. Of the others,
+ * only stages do, because a third party fixes some task dates, such as the expiry of a loan offer.
  */
+const isSelectedByDefault = ({ kind, dueRule }: RescheduleItem): boolean =>
+  dueRule ? dueRule.anchor === 'SettlementDate' : kind === 'Stage'
+
+/** Tracks which deadlines move with the settlement date. */
 export const useDeadlineSelection = (): DeadlineSelection => {
   const [overrides, setOverrides] = useState<Record<string, boolean | undefined>>({})
 
@@ -20,5 +24,8 @@ export const useDeadlineSelection = (): DeadlineSelection => {
     setOverrides((previousOverrides) => ({ ...previousOverrides, ...changes }))
   }, [])
 
-  return { isSelected: ({ id, kind }) => overrides[id] ?? kind === 'Stage', setSelected }
+  return {
+    isSelected: (deadline) => overrides[deadline.id] ?? isSelectedByDefault(deadline),
+    setSelected,
+  }
 }

@@ -2,12 +2,15 @@ import type { ReactElement } from 'react'
 
 import { Notice } from '@/components/Notice'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
-import { translate } from '@/lang/i18n'
 import { joinLabels } from '@/utils/text'
 
-export const ConflictNotice = (): ReactElement => {
-  const title = translate('settlements.reschedule.conflict.title')
-  const body = translate('settlements.reschedule.conflict.body')
+interface ConflictNoticeProps {
+  title: string
+  body: string
+}
+
+/** Says, also to a screen reader, that a write was refused because its preview is outdated. */
+export const ConflictNotice = ({ title, body }: ConflictNoticeProps): ReactElement => {
   useAnnouncement(joinLabels(title, body))
 
   return <Notice tone="warning" icon="update" title={title} body={body} />
