@@ -58,6 +58,27 @@ it('waits on one connection for all the writes to a locked settlement', async ()
   await writes
 })
 
+it('answers a read while writes wait for as many settlements as the pool has connections', async () => {
+  const writers = await Promise.all(
+    Array.from({ length: settings.DATABASE_POOL_SIZE }, async () => {
+      const owner = await createAccount()
+      return { owner, id: (await createSettlement(owner)).id }
+    }),
+  )
+  const reader = await createAccount()
+  await client.query('BEGIN; SELECT FROM settlements FOR UPDATE')
+  const writes = Promise.all(
+    writers.map(({ owner, id }) => owner.patch(`/settlements/${id}`, { price: 1 }).expect(200)),
+  )
+  await pollUntil(async () => (await countWaitingConnections()) >= 3)
+
+  await reader.get('/settlements').expect(200)
+
+  expect(await countWaitingConnections()).toBe(3)
+  await client.query('COMMIT')
+  await writes
+})
+
 it('gives one user half of a pool of four', async () => {
   const [user, otherUser] = [await createAccount(), await createAccount()]
   await lockRow('users', user)

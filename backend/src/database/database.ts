@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import { RateLimiterPostgres, type IRateLimiterOptions } from 'rate-limiter-flexible'
 import type { Logger } from 'winston'
 
@@ -45,6 +46,9 @@ type Limiter = <Result>(task: () => Promise<Result>) => Promise<Result>
 /** The fraction of the pool that one user or IP address can hold. */
 const CALLER_POOL_SHARE = 0.3
 
+/** The fraction that transactions with a `lockKey` can hold, so that their waits never stop reads. */
+const WRITE_POOL_SHARE = 0.8
+
 export const createDatabase = (
   databaseUrl: string,
   poolOptions: PoolOptions,
@@ -53,11 +57,12 @@ export const createDatabase = (
   const pool = createPool(databaseUrl, poolOptions, logger)
   const limitByCaller = createKeyedLimiter(Math.ceil(poolOptions.size * CALLER_POOL_SHARE))
   const limitByLock = createKeyedLimiter(1)
+  const limitWrites = pLimit(Math.max(1, Math.floor(poolOptions.size * WRITE_POOL_SHARE)))
 
   const createLimitedDatabase = (limit: Limiter): Database => ({
     runUserTransaction: (userId, callback, lockKey) => {
       const run = (): ReturnType<typeof callback> => runUserTransaction(pool, userId, callback)
-      return limit(() => (lockKey ? limitByLock(lockKey, run) : run()))
+      return limit(() => (lockKey ? limitByLock(lockKey, () => limitWrites(run)) : run()))
     },
     asUser: (userId) =>
       createQueryable((query) => limit(() => runUserStatement(pool, userId, query))),
