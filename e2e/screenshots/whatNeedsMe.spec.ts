@@ -105,7 +105,7 @@ test('a professional with nothing to do, until after settlement', async ({ openA
   const agent = await addMember(purchase.buyer, purchase.settlement, 'Agent', 'Jack O’Neill')
   const page = await openApp(agent)
   await openFirstSettlement(page)
-  await captureWithText(page, 'Nothing needs you right now', 'next-step-none')
+  await captureWithText(page, 'Nobody is waiting on you', 'next-step-none')
 
   await createTask(agent, purchase.settlement, { title: 'Take down the sign' })
   await completeFirstStages(purchase, 9)

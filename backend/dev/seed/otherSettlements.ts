@@ -44,11 +44,24 @@ export const seedOverduePurchase = async (client: SeedClient, team: Team): Promi
     title: 'Confirm deposit received',
     dueAt: getTimeInDays(3, 17),
   })
+  const lateTask = await settlement.createTask('Lawyer', 'Buyer', {
+    title: 'Send the surveyor’s report',
+    dueAt: getTimeInHours(-30),
+  })
+
+  await client.advanceClock(getTimeInDays(-5))
+  await settlement.postTaskUpdate('Buyer', lateTask, 'seen', { dueAt: lateTask.dueAt })
+  await settlement.postTaskUpdate('Buyer', lateTask, 'comments', { body: 'The survey is booked.' })
+  await settlement.openQuery(
+    'Buyer',
+    'Is there a right of way?',
+    'The neighbours use our side lane to reach their garage. Can they?',
+  )
 }
 
 export const seedClosingPurchase = async (client: SeedClient, team: Team): Promise<void> => {
   const settlement = await SeedSettlement.create(client, team, {
-    address: '22 Orchard Road, Salthill, Galway',
+    address: 'Apt B, 22 Orchard Road, Salthill, Galway',
     price: 515_000_00,
     targetDate: getDateInDays(6),
   })
@@ -57,5 +70,9 @@ export const seedClosingPurchase = async (client: SeedClient, team: Team): Promi
   await settlement.createTask('Adviser', 'Lawyer', {
     title: 'Request the loan funds',
     dueAt: getTimeInDays(4),
+  })
+  await settlement.createTask('Lawyer', 'Buyer', {
+    title: 'Sign the mortgage deed',
+    dueAt: getTimeInHours(-20),
   })
 }

@@ -85,7 +85,7 @@ it('leads with the current stage when that is the user’s', async () => {
 it('says so when nothing needs the user', async () => {
   await renderSettlementRoute('Settlement', {}, { propertyQueries: [buildPropertyQuery()] })
 
-  expect(await screen.findByText('Nothing needs you right now')).toBeOnTheScreen()
+  expect(await screen.findByText('Nobody is waiting on you')).toBeOnTheScreen()
 })
 
 it('names a blocked stage that is not the current one, and the reason', async () => {

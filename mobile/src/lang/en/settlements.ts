@@ -161,7 +161,7 @@ export const settlements = {
     actions: { Task: 'Answer request', Stage: 'Open stage', Document: 'Review', Query: 'Answer' },
     stageGoal: 'It’s your turn to %{goal}.',
     documentUpdated: 'Updated %{time}',
-    emptyTitle: 'Nothing needs you right now',
+    emptyTitle: 'Nobody is waiting on you',
     emptyBody: 'Your next task will show here',
   },
   reschedule: {

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/list/ListRow'
 import { Text } from '@/components/Text'
 import { useNow } from '@/context/ClockContext'
 import { useUser } from '@/context/SessionContext'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { translate } from '@/lang/i18n'
 import { openRecord } from '@/navigation/rootNavigation'
 import type { Syncable } from '@/offline/edits/types'
@@ -46,6 +47,7 @@ const describeFollowUp = (
 
 export const WaitingTaskRow = ({ deadline, assignee }: WaitingTaskRowProps): ReactElement => {
   const now = useNow()
+  const isCompactLayout = useIsCompactLayout()
   const syncText = useSyncText(deadline)
   const { id, settlementId, title, dueAt, followUp } = deadline
 
@@ -63,7 +65,9 @@ export const WaitingTaskRow = ({ deadline, assignee }: WaitingTaskRowProps): Rea
     <ListRow
       title={title}
       aria-label={joinLabels(title, address, dueText, lines, syncText)}
-      leading={<Avatar name={assignee.displayName} role={followUp?.assigneeRole} />}
+      leading={
+        !isCompactLayout && <Avatar name={assignee.displayName} role={followUp?.assigneeRole} />
+      }
       trailingControl={
         offersRemind && <RemindButton task={{ id, title, assignee, lastReminder }} />
       }

@@ -42,8 +42,9 @@ export const describeStageLine = (
   const isOverdue = getStageUrgency(settlement, stage, now) === 'overdue'
   const parts = [describeActors(settlement.members, stage, userId)]
   if (stage.dueDate) {
-    const date = preventLineBreaks(formatDate(stage.dueDate, now))
-    parts.push(translate(isOverdue ? 'stages.current.overdue' : 'stages.current.due', { date }))
+    const date = formatDate(stage.dueDate, now)
+    const key = isOverdue ? 'stages.current.overdue' : 'stages.current.due'
+    parts.push(preventLineBreaks(translate(key, { date })))
   }
 
   return {

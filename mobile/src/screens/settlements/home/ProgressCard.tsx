@@ -39,5 +39,5 @@ export const ProgressCard = ({ settlement }: HomeSectionProps): ReactElement => 
 
 const styles = StyleSheet.create({
   // The touch targets extend into the card's gap and padding.
-  lines: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  lines: { marginVertical: -spacing.sm },
 })

@@ -42,5 +42,5 @@ export const OwnTaskActions = ({ task, onRequestExtension }: OwnTaskActionsProps
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: 0 },
+  button: { flexGrow: 1 },
 })
