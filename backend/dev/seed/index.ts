@@ -10,6 +10,7 @@ import {
   seedSettledPurchase,
 } from './otherSettlements.js'
 import { getTimeInDays } from './relativeTimes.js'
+import { seedSavedChecklist } from './savedChecklist.js'
 import { SeedClient } from './SeedClient.js'
 import type { Team } from './SeedSettlement.js'
 
@@ -32,6 +33,7 @@ export const seedEmptyDatabase = async (dependencies: Dependencies): Promise<voi
     return { ...team, Buyer: await client.registerUser(login) }
   }
 
+  await seedSavedChecklist(client, team)
   await seedCancelledPurchase(createClient(), team)
   await seedSettledPurchase(createClient(), await createTeamWithBuyer('Marta Kowalska'))
   await seedOverduePurchase(createClient(), await createTeamWithBuyer('Daniel Okafor'))
