@@ -1,4 +1,5 @@
 import { getTimeInHours } from '../support/clock.js'
+import { addMember } from '../support/members.js'
 import { createTask, getTask, postTask, updateTask } from '../support/tasks.js'
 import { createTeam } from '../support/team.js'
 
@@ -22,16 +23,40 @@ it.each([
   expect(statuses).toEqual(expectedStatuses)
 })
 
+const CREATOR_PERMISSIONS = {
+  canComplete: true,
+  canEdit: true,
+  canMove: true,
+  canReassign: true,
+  canDelete: true,
+  canComment: true,
+  canRemind: true,
+  canRequestExtension: false,
+}
+const EDITOR_PERMISSIONS = { ...CREATOR_PERMISSIONS, canMove: false, canDelete: false }
+
 describe.each([
-  { relation: 'the owner', role: 'Buyer', canEdit: true, canDelete: true },
-  { relation: 'the creator', role: 'Lawyer', canEdit: true, canDelete: true },
-  { relation: 'the assignee', role: 'Adviser', canEdit: true, canDelete: false },
-  { relation: 'another member', role: 'Agent', canEdit: false, canDelete: false },
-] as const)('$relation', ({ role, canEdit, canDelete }) => {
+  ['the owner', 'Buyer', false, CREATOR_PERMISSIONS],
+  ['the creator', 'Lawyer', false, CREATOR_PERMISSIONS],
+  ["the creator's colleague", 'Lawyer', true, { ...CREATOR_PERMISSIONS, canDelete: false }],
+  [
+    'the assignee',
+    'Adviser',
+    false,
+    { ...EDITOR_PERMISSIONS, canRemind: false, canRequestExtension: true },
+  ],
+  ["the assignee's colleague", 'Adviser', true, EDITOR_PERMISSIONS],
+  ['another member', 'Agent', false, { ...EDITOR_PERMISSIONS, canEdit: false, canReassign: false }],
+] as const)('%s', (_relation, role, isColleague, expectedPermissions) => {
+  const { canEdit, canMove, canReassign, canDelete } = expectedPermissions
+
   const createAssignedTask = async () => {
     const team = await createTeam()
     const task = await createTask(team.lawyer, team.settlement, { assigneeId: team.adviser.id })
-    return { ...team, task, member: team.members[role] }
+    const member = isColleague
+      ? await addMember(team.owner, team.settlement, role)
+      : team.members[role]
+    return { ...team, task, member }
   }
 
   it('can complete and reopen a task', async () => {
@@ -47,24 +72,28 @@ describe.each([
     })
   })
 
-  it.each(['title', 'location', 'dueAt', 'assigneeId'] as const)(
-    `${canEdit ? 'can' : 'cannot'} change %s`,
-    async (field) => {
-      const { member, agent, task } = await createAssignedTask()
-      const values = {
-        title: 'Compare insurers',
-        location: 'Side gate',
-        dueAt: getTimeInHours(100).toISOString(),
-        assigneeId: agent.id,
-      }
+  it.each([
+    ['title', canEdit],
+    ['description', canEdit],
+    ['location', canEdit],
+    ['dueAt', canMove],
+    ['assigneeId', canReassign],
+  ] as const)('can change %s: %s', async (field, isPermitted) => {
+    const { member, agent, task } = await createAssignedTask()
+    const values = {
+      title: 'Compare insurers',
+      description: 'Get three quotes',
+      location: 'Side gate',
+      dueAt: getTimeInHours(100).toISOString(),
+      assigneeId: agent.id,
+    }
 
-      await member
-        .patch(`/tasks/${task.id}`, { [field]: values[field] })
-        .expect(canEdit ? 200 : 403)
+    await member
+      .patch(`/tasks/${task.id}`, { [field]: values[field] })
+      .expect(isPermitted ? 200 : 403)
 
-      expect((await getTask(member, task))[field]).toBe(canEdit ? values[field] : task[field])
-    },
-  )
+    expect((await getTask(member, task))[field]).toBe(isPermitted ? values[field] : task[field])
+  })
 
   it(`${canDelete ? 'can' : 'cannot'} delete a task`, async () => {
     const { member, task } = await createAssignedTask()
@@ -79,6 +108,6 @@ describe.each([
 
     const { permissions } = await getTask(member, task)
 
-    expect(permissions).toEqual({ canComplete: true, canEdit, canReassign: canEdit, canDelete })
+    expect(permissions).toEqual(expectedPermissions)
   })
 })

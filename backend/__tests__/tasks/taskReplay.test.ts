@@ -160,6 +160,11 @@ describe('an edit of a task that another member moved meanwhile', () => {
       expected: { title: task.title },
     })
 
-    expect(editedTask).toEqual({ ...task, title: 'Compare insurers', dueAt: SERVER_DUE_AT })
+    expect(editedTask).toEqual({
+      ...task,
+      title: 'Compare insurers',
+      dueAt: SERVER_DUE_AT,
+      seenAt: null,
+    })
   })
 })

@@ -11,7 +11,7 @@ import { claimRequestKeys } from '../services/idempotency.js'
 import { markRecordRead } from '../services/recordEvent.js'
 import type { SettlementScope } from '../services/settlementScope.js'
 import { changeTask, createDueChange, recordTaskEvent } from '../services/taskChanges.js'
-import { writeTask } from '../services/taskScope.js'
+import { assertTaskOpen, writeTask } from '../services/taskScope.js'
 import { ApiError, createInputError } from '../utils/ApiError.js'
 
 const isRequested = ({ extensionDueAt }: TaskRow, dueAt: Date): boolean =>
@@ -33,6 +33,7 @@ export const requestExtension = (
     const shouldApply = await claimRequestKeys(scope, taskId, { idempotencyKey })
     if (!shouldApply) return presentTask(scope, task)
 
+    assertTaskOpen(scope, task)
     assertWritePermitted(scope, getTaskPermissions(scope, task).canRequestExtension)
     if (isRequested(task, dueAt) && task.extensionReason === reason) return presentTask(scope, task)
     if (dueAt <= max([task.dueAt, scope.now])) {

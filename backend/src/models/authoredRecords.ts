@@ -73,6 +73,22 @@ export const selectAuthoredQueries = createExportSelect<ExportItem<'queries'>>(
    WHERE author_id = $1 AND settlement_id = ANY ($2)`,
 )
 
+export const selectAuthoredExtensionRequests = createExportSelect<
+  ExportItem<'extensionRequests'> & ExportRow
+>(
+  `SELECT id, ref_id AS task_id, (details #>> '{dueChange, to}')::timestamptz AS due_at,
+     details ->> 'note' AS reason, created_at
+   FROM activity_events
+   WHERE type = 'ExtensionRequested' AND actor_id = $1 AND settlement_id = ANY ($2)`,
+)
+
+/** A text of the task that the row `events` created, unless another member may have changed it. */
+const getCreatedTaskTextSql = (column: 'description' | 'location'): string =>
+  `CASE WHEN type IN ('TaskCreated', 'DocumentRequested') THEN (
+     SELECT ${column} FROM tasks
+     WHERE tasks.id = events.ref_id AND NOT ${getChangedByOthersSql('tasks.id', 'TaskEdited')}
+   ) END AS ${column}`
+
 /** Later events and requests repeat a title, so its author is the actor of its first event. */
 export const selectAuthoredTexts = createExportSelect<ExportItem<'formerSettlementTexts'>>(
   `SELECT * FROM (
@@ -81,11 +97,9 @@ export const selectAuthoredTexts = createExportSelect<ExportItem<'formerSettleme
        CASE WHEN id = min(id) OVER (PARTITION BY settlement_id, details ->> 'title')
          THEN details ->> 'title'
        END AS title,
-       CASE WHEN type IN ('TaskCreated', 'DocumentRequested') THEN (
-         SELECT location FROM tasks
-         WHERE tasks.id = events.ref_id AND NOT ${getChangedByOthersSql('tasks.id', 'TaskEdited')}
-       ) END AS location
+       ${getCreatedTaskTextSql('description')}, ${getCreatedTaskTextSql('location')}
      FROM activity_events AS events WHERE settlement_id = ANY ($2)
    ) AS texts
-   WHERE actor_id = $1 AND num_nonnulls(title, note, location) > 0`,
+   WHERE actor_id = $1 AND num_nonnulls(title, note, description, location) > 0
+     AND type NOT IN ('TaskCommented', 'ExtensionRequested')`,
 )

@@ -20,6 +20,8 @@ const getSummaryKey = (event: EventRow): TranslationKey => {
   if (type === 'DeadlineAlert') return getAlertKey(event)
   if (details.isCorrection) return 'events.correctedChecklist'
   if (details.isUnshared) return 'events.unsharedUpload'
+  if (details.isCausedByDeparture && details.taskKind && details.taskKind !== 'DocumentRequest')
+    return 'events.privateTaskDeleted'
   if (details.isCausedByDeparture && hasDepartureSummary(type)) return `events.departure.${type}`
   return `events.${type}`
 }

@@ -9,6 +9,7 @@ import { notificationSchema } from './notifications.js'
 import { consentSchema } from './privacy.js'
 import { queryMessageSchema } from './propertyQueries.js'
 import { taskSchema } from './tasks.js'
+import { extensionRequestSchema, taskCommentSchema } from './taskUpdates.js'
 
 const membershipSchema = z.object({
   settlementId: idSchema,
@@ -45,6 +46,7 @@ const formerSettlementTextSchema = activityEventSchema
   .extend({
     title: z.string().nullable(),
     note: z.string().nullable(),
+    description: z.string().nullable(),
     location: z.string().nullable(),
   })
   .describe('What the caller typed in one action, in a settlement that they are no longer in.')
@@ -62,7 +64,13 @@ export const EXPORT_LIST_SCHEMAS = {
     .describe("The version and file are the caller's newest upload to the document."),
   documentVersions: z.array(versions.element.omit({ uploader: true }).extend(documentIdFields)),
   reviews: z.array(reviews.element.omit({ reviewer: true }).extend(documentIdFields)),
-  tasks: z.array(taskSchema.omit({ lastWorkingDayAlertAt: true, permissions: true })),
+  tasks: z.array(
+    taskSchema.omit({ lastWorkingDayAlertAt: true, lastComment: true, permissions: true }),
+  ),
+  taskComments: z.array(taskCommentSchema),
+  extensionRequests: z
+    .array(extensionRequestSchema.extend({ taskId: idSchema, createdAt: timestampSchema }))
+    .describe('Those that the caller made, whether open or closed.'),
   queries: z.array(querySchema),
   messages: z.array(queryMessageSchema),
   events: z.array(activityEventSchema),

@@ -1,5 +1,6 @@
 import type { Database } from '../database/database.js'
 import {
+  selectAuthoredExtensionRequests,
   selectAuthoredQueries,
   selectAuthoredReviews,
   selectAuthoredTexts,
@@ -19,10 +20,11 @@ import {
 import { selectUserNotifications } from '../models/notifications.js'
 import { selectUserMessages } from '../models/queryMessages.js'
 import { selectSavedChecklists } from '../models/savedChecklists.js'
+import { selectUserComments } from '../models/taskComments.js'
 import { selectUserTasks } from '../models/tasks.js'
 import { presentEvent, presentNotification } from '../presenters/events.js'
 import { presentMessage } from '../presenters/propertyQueries.js'
-import { presentTaskData } from '../presenters/tasks.js'
+import { presentComment, presentTaskData } from '../presenters/tasks.js'
 import type { ExportItem, ExportListName } from '../schemas/dataExport.js'
 import { createKeyedLimiter } from '../utils/keyedLimiter.js'
 
@@ -92,6 +94,8 @@ export const EXPORT_SECTIONS: { [Name in ExportListName]: ExportSection<ExportIt
   documentVersions: createSection('all', selectAuthoredVersions, keepRow),
   reviews: createSection('all', selectAuthoredReviews, keepRow),
   tasks: createSection('current', selectUserTasks, (task) => presentTaskData(task, [])),
+  taskComments: createSection('all', selectUserComments, (comment) => presentComment(comment, [])),
+  extensionRequests: createSection('all', selectAuthoredExtensionRequests, keepRow),
   queries: createSection('all', selectAuthoredQueries, keepRow),
   messages: createSection('all', selectUserMessages, (message) => presentMessage(message, [])),
   events: createSection('current', selectUserEvents, presentEvent),

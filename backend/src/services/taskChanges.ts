@@ -124,7 +124,7 @@ export const removeTask = async (
   await markTaskDeleted(scope.transaction, task.id, scope.now)
   await recordTaskEvent(scope, task, {
     type: 'TaskDeleted',
-    details: options,
+    details: { ...options, taskKind: task.kind },
     notify: { kind: 'TaskUpdate', recipientIds: [task.assigneeId, task.creatorId] },
   })
 }

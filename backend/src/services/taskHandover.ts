@@ -40,9 +40,9 @@ export const takeOverOpenTasks = async (
 }
 
 /**
- * A task goes to the owner, or to its creator if it is hidden from the owner. It is deleted if
- * neither can see it, as is a document request, which no other role can fulfil. Any viewer can hold
- * a task or request that waits for a vacant role.
+ * A task goes to the owner, or else its creator, or else any member who can see it. It is deleted
+ * if nobody can. So is a document request, which no other role can fulfil, unless it waits for a
+ * vacant role.
  */
 const reassignOrDeleteTask = async (
   scope: SettlementScope,
@@ -50,11 +50,7 @@ const reassignOrDeleteTask = async (
   viewerIds: string[],
 ): Promise<void> => {
   const options = { isCausedByDeparture: true }
-  const candidateIds = [
-    scope.settlement.ownerId,
-    task.creatorId,
-    ...(task.vacantRole ? viewerIds : []),
-  ]
+  const candidateIds = [scope.settlement.ownerId, task.creatorId, ...viewerIds]
   const assigneeId = candidateIds.find((id) => viewerIds.includes(id))
 
   if (assigneeId && (task.vacantRole || task.kind !== 'DocumentRequest')) {

@@ -8,9 +8,11 @@ import type { RemindResult } from '../schemas/tasks.js'
 import { ApiError } from '../utils/ApiError.js'
 import type { SettlementScope } from './settlementScope.js'
 import { recordTaskEvent } from './taskChanges.js'
+import { assertTaskOpen } from './taskScope.js'
 
 /** Notifies the assignee as an overdue alert does. Throws unless `canRemind` and the limit allow it. */
 export const remindAssignee = async (scope: SettlementScope, task: TaskRow): Promise<TaskRow> => {
+  assertTaskOpen(scope, task)
   assertWritePermitted(scope, getTaskPermissions(scope, task).canRemind)
   if (isRecentlyReminded(task, scope.now)) {
     throw new ApiError('ALREADY_REMINDED', {

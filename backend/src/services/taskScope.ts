@@ -1,6 +1,7 @@
 import type { UserContext } from '../context.js'
 import { findTask, type TaskRow } from '../models/tasks.js'
-import { requireRecord } from '../utils/ApiError.js'
+import { presentTask } from '../presenters/tasks.js'
+import { ApiError, requireRecord } from '../utils/ApiError.js'
 import { readSettlement, writeSettlement, type SettlementScope } from './settlementScope.js'
 
 type TaskRunner = <Result>(
@@ -21,3 +22,7 @@ export const readTask = createTaskRunner(readSettlement)
 
 /** Like `readTask`, under the settlement's write lock. */
 export const writeTask = createTaskRunner(writeSettlement)
+
+export const assertTaskOpen = (scope: SettlementScope, task: TaskRow): void => {
+  if (task.done) throw new ApiError('TASK_DONE', { currentRecord: presentTask(scope, task) })
+}

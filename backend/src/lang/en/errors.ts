@@ -44,6 +44,7 @@ export const errors = {
   COMMENT_LIMIT_REACHED: 'You can add up to %{limit} comments to a task. Open a query to continue.',
   CHECKLIST_LIMIT_REACHED: 'You can save up to %{limit} checklists. Update or delete one.',
   CHECKLIST_NAME_TAKEN: 'You already have a checklist with this name.',
+  TASK_DONE: 'This task is already done.',
   ALREADY_REMINDED: 'A reminder was already sent in the last %{hours} hours.',
   EXTENSION_REQUEST_CHANGED: 'The request is now for a different date. Check it and answer again.',
   EXTENSION_REQUEST_CLOSED: 'This request for more time is no longer open.',

@@ -59,6 +59,7 @@ export const events = {
   QueryResolved: '%{actor} resolved a query',
   QueryReopened: '%{actor} reopened a query',
   correctedChecklist: '%{actor} corrected a checklist of deadlines',
+  privateTaskDeleted: 'A private task was deleted because %{subject} left',
   unsharedUpload: '%{actor} uploaded a document, but did not share it with %{subject}',
   /** Changes that a member's departure causes. */
   departure: {

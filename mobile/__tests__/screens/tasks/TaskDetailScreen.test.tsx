@@ -1,6 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 
-import type { TaskDetail } from '@/types/api'
 import { combineDateAndTime } from '@/utils/dates'
 
 import {
@@ -15,20 +14,9 @@ import {
 } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
 import { selectRadio } from '../../components/selectionControls'
-import { getCurrentRoute, renderApp } from '../../support/renderApp'
-import type { DeviceOptions } from '../../support/testDevice'
+import { getCurrentRoute } from '../../support/renderApp'
 import { buildRequest } from '../documents/fixtures'
-import { buildCancelledRecords } from './fixtures'
-
-const renderDetail = async (task: TaskDetail = buildTask(), options?: DeviceOptions) => {
-  const app = await renderApp({
-    tasks: [task],
-    ...options,
-    route: ['TaskDetail', { settlementId: SETTLEMENT_ID, taskId: task.id }],
-  })
-  await screen.findByRole('heading', { name: task.title })
-  return app
-}
+import { buildCancelledRecords, renderDetail } from './fixtures'
 
 it('completes the task', async () => {
   const { server } = await renderDetail()
@@ -148,7 +136,7 @@ it('opens the upload form from a document request', async () => {
 it('names the roles that can see a document request', async () => {
   await renderDetail({ ...buildRequest(), visibleRoles: ['Buyer', 'Adviser'] })
 
-  expect(screen.getByText('Only the Buyer and Adviser can see this request')).toBeVisible()
+  expect(screen.getByText('Buyer and Adviser only')).toBeVisible()
 })
 
 it('says who can change the task, in place of the controls that the user lacks', async () => {

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native'
+
 import {
   buildSettlement,
   buildTask,
@@ -25,3 +27,13 @@ export const buildCancelledRecords = () => ({
 
 export const renderTasks = (options?: DeviceOptions) =>
   renderApp({ ...options, route: ['Settlement', { settlementId: SETTLEMENT_ID, screen: 'Tasks' }] })
+
+export const renderDetail = async (task = buildTask(), options?: DeviceOptions) => {
+  const app = await renderApp({
+    tasks: [task],
+    ...options,
+    route: ['TaskDetail', { settlementId: SETTLEMENT_ID, taskId: task.id }],
+  })
+  await screen.findByRole('heading', { name: task.title })
+  return app
+}

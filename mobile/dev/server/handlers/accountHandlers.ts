@@ -58,6 +58,8 @@ export const accountHandlers = {
     settlements: [],
     documentVersions: [],
     reviews: [],
+    taskComments: [],
+    extensionRequests: [],
     queries: [],
     formerSettlementTexts: [],
   }),

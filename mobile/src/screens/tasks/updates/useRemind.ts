@@ -1,6 +1,7 @@
 import type { ServerMutation } from '@/hooks/useServerMutation'
 import { getCurrentTask, useRemindTask, type RemindTarget } from '@/hooks/useTaskUpdates'
 import { translate } from '@/lang/i18n'
+import { hasErrorCode } from '@/services/http/ApiError'
 import type { RemindResult } from '@/types/api'
 import { formatDateAndTime } from '@/utils/dateFormat'
 import { formatTimeAgo } from '@/utils/relativeTime'
@@ -25,7 +26,7 @@ const showResultToast = ({ task, hasAlertsOn }: RemindResult): void => {
 /** Returns false unless `error` says that a reminder was sent too recently. */
 const showTooSoonToast = (error: unknown): boolean => {
   const lastReminder = getCurrentTask(error)?.lastReminder
-  if (!lastReminder) return false
+  if (!lastReminder || !hasErrorCode(error, 'ALREADY_REMINDED')) return false
 
   const now = new Date()
   const sentTime = formatTimeAgo(lastReminder.sentAt, now).toLowerCase()
