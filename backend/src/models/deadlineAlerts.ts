@@ -6,7 +6,7 @@ import type { DeadlineRow } from './deadlines.js'
 
 export interface UpcomingAlertRow extends Pick<
   DeadlineRow,
-  'deadlineId' | 'kind' | 'settlementId' | 'dueAt' | 'taskTitle' | 'stageKey'
+  'deadlineId' | 'kind' | 'settlementId' | 'dueAt' | 'taskTitle' | 'taskKind' | 'stageKey'
 > {
   threshold: Threshold
   sendAt: Date
@@ -134,8 +134,8 @@ export const selectUpcomingAlerts = (
        FROM upcoming JOIN send_times USING (send_at)
        WINDOW send_order AS (ORDER BY send_at, threshold DESC, deadline_id)
      )
-     SELECT deadline_id, kind, settlement_id, ranked.due_at, task_title, stage_key, threshold, send_at,
-       involvement, deadline_count
+     SELECT deadline_id, kind, settlement_id, ranked.due_at, task_title, task_kind, stage_key, threshold,
+       send_at, involvement, deadline_count
      FROM ranked, get_deadline(deadline_id, deadline_kind)
      WHERE row_number <= ${MAX_UPCOMING_ROW_COUNT} OR is_first_of_send_time
      ORDER BY row_number`,

@@ -15,6 +15,7 @@ const presentScheduledDeadline = (row: UpcomingAlertRow): ScheduledDeadline => (
   settlementId: row.settlementId,
   title: getDeadlineTitle(row),
   dueAt: row.dueAt,
+  taskKind: row.taskKind,
   threshold: row.threshold,
   involvement: row.involvement,
 })

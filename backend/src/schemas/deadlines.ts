@@ -79,6 +79,7 @@ const scheduledDeadlineSchema = z
     settlementId: idSchema,
     title: z.string(),
     dueAt: timestampSchema,
+    taskKind: deadlineSchema.shape.taskKind,
     threshold: thresholdSchema,
     involvement: involvementSchema,
   })

@@ -23,6 +23,7 @@ export const remindAssignee = async (scope: SettlementScope, task: TaskRow): Pro
 
   await recordTaskEvent(scope, task, {
     type: 'TaskReminded',
+    details: { taskKind: task.kind },
     notify: { kind: 'Deadline', recipientIds: [task.assigneeId] },
   })
   return saveTaskReminder(scope.transaction, task.id, scope.userId, scope.now)

@@ -9,6 +9,7 @@ export const buildDeadlineAlert = (overrides: Partial<Notification> = {}) =>
     kind: 'Deadline',
     type: 'DeadlineAlert',
     summary: '24-hour reminder',
+    taskKind: 'General',
     threshold: 'Due24h',
     involvement: 'Responsible',
     dueAt: getTimeInHours(23),
@@ -22,15 +23,18 @@ export const toScheduledAlert = (
 ): ScheduledAlert => ({
   sendAt,
   deadlineCount: notifications.length,
-  deadlines: notifications.map(({ refId, settlementId, title, dueAt, threshold, involvement }) => ({
-    id: refId,
-    kind: 'Task',
-    settlementId,
-    title: title!,
-    dueAt: dueAt!,
-    threshold: threshold!,
-    involvement: involvement!,
-  })),
+  deadlines: notifications.map(
+    ({ refId, settlementId, title, dueAt, taskKind, threshold, involvement }) => ({
+      id: refId,
+      kind: 'Task',
+      settlementId,
+      title: title!,
+      dueAt: dueAt!,
+      taskKind,
+      threshold: threshold!,
+      involvement: involvement!,
+    }),
+  ),
 })
 
 /** The `renderApp` options of a device with this system permission and account opt-in. */

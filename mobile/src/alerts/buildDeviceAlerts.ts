@@ -60,7 +60,7 @@ export const buildScheduledAlert = (alert: ScheduledAlert): DeviceAlert => {
     }),
     target: { kind: 'Record', settlementId, refKind, refId },
     isSilent,
-    canMarkDone: refKind === 'Task',
+    canMarkDone: isCompletableTask(deadline),
   }
 }
 

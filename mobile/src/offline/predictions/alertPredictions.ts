@@ -53,7 +53,7 @@ const buildAlerts = (
     .map(({ threshold, sendAt }) => ({
       sendAt: sendAt.toISOString(),
       deadlineCount: 1,
-      deadlines: [{ id, kind, settlementId, title, dueAt, threshold, involvement }],
+      deadlines: [{ id, kind, settlementId, title, dueAt, taskKind, threshold, involvement }],
     }))
 }
 

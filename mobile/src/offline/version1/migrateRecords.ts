@@ -54,7 +54,11 @@ export const migrateCard = (card: version1.SettlementSummary): api.SettlementSum
 export const migrateScheduledAlert = (alert: version1.ScheduledAlert): api.ScheduledAlert => ({
   ...alert,
   deadlineCount: alert.deadlines.length,
-  deadlines: alert.deadlines.map((deadline) => ({ ...deadline, involvement: 'Responsible' })),
+  deadlines: alert.deadlines.map((deadline) => ({
+    ...deadline,
+    taskKind: null,
+    involvement: 'Responsible',
+  })),
 })
 
 /** Those who could delete a task, its creator and the owner, can still move it. */
