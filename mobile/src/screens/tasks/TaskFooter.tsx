@@ -8,6 +8,7 @@ import { FootNote } from '@/components/FootNote'
 import { spacing } from '@/config/theme'
 import { useDraft } from '@/hooks/useDraft'
 import { useEditActions } from '@/hooks/useEdits'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { translate } from '@/lang/i18n'
 import { MessageComposer } from '@/screens/propertyQueries/thread/MessageComposer'
 import { CompletionButtons } from '@/screens/tasks/CompletionButtons'
@@ -22,6 +23,7 @@ interface TaskFooterProps {
 
 /** The task's actions, which the comment composer replaces while it is open. */
 export const TaskFooter = ({ task, onShowUpdates }: TaskFooterProps): ReactElement | null => {
+  const isCompact = useIsCompactLayout()
   const { sendMessage } = useEditActions()
   const [draft, saveDraft] = useDraft(task.settlementId, task.id)
   const [isOpenedByUser, setIsOpenedByUser] = useState<boolean>()
@@ -75,7 +77,7 @@ export const TaskFooter = ({ task, onShowUpdates }: TaskFooterProps): ReactEleme
   const commentButton = (
     <Button
       variant="outlined"
-      icon="chat-bubble-outline"
+      icon={isCompact ? undefined : 'chat-bubble-outline'}
       style={styles.button}
       label={translate('taskUpdates.comments.add')}
       onPress={openComposer}
