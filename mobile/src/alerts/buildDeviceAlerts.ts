@@ -75,9 +75,7 @@ export const buildLiveAlert = (
 
   const { title, body, caption, target } = summary
   // `TaskCreated` has no `taskKind`. It goes only to the assignee, and never for a document request.
-  const hasCompletableTask = notifications.some(
-    (notification) => notification.type === 'TaskCreated' || isCompletableTask(notification),
-  )
+  const isCompletable = newest.type === 'TaskCreated' || isCompletableTask(newest)
   return {
     id: `live:${newest.id}`,
     sendAt: null,
@@ -85,6 +83,6 @@ export const buildLiveAlert = (
     body: [body, caption].filter(Boolean).join('\n'),
     target,
     isSilent: isInSilentHours(now),
-    canMarkDone: target.kind === 'Record' && hasCompletableTask,
+    canMarkDone: target.kind === 'Record' && isCompletable,
   }
 }

@@ -21,11 +21,11 @@ interface NewNotifications {
   takeNotifications: () => Notification[]
 }
 
-/** Tracks the unread notifications that the channel whose log is `logName` has yet to present. */
-export const useNewNotifications = (logName: string): NewNotifications => {
+/** Tracks the unread notifications that no toast has shown. */
+export const useNewNotifications = (): NewNotifications => {
   const { notifPrefs } = useUser()
   const { data: unread = [], hasMore } = useNotifications({ isUnread: true })
-  const [log, saveLog] = useStoredValue(logName, emptyLog)
+  const [log, saveLog] = useStoredValue('toastLog', emptyLog)
   const newNotifications = log ? listUnpresentedNotifications(log, unread) : []
 
   return {

@@ -31,7 +31,7 @@ const isSameBurst = (first: Notification, second: Notification): boolean =>
  * typing, or Undo or Retry is on screen. When a batch spans several responses, the toast is updated.
  */
 export const useNotificationToasts = (): void => {
-  const { serializedNewIds, isTruncated, takeNotifications } = useNewNotifications('toastLog')
+  const { serializedNewIds, isTruncated, takeNotifications } = useNewNotifications()
   const isForeground = useStore(useSyncEngine().connection.isForeground)
   const isKeyboardVisible = useIsKeyboardVisible()
   const isActionOffered = hasProtectedAction(useStore(currentToast))
