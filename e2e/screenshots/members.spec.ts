@@ -81,6 +81,9 @@ test('invite', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Lawyer' }).click()
   await captureWithText(page, 'Documents they will see', 'invite')
 
+  await page.getByText('Buying together?').scrollIntoViewIfNeeded()
+  await captureWithText(page, 'Buying together?', 'invite-single-buyer')
+
   await page.context().setOffline(true)
   await captureWithText(page, 'back online', 'invite-offline')
 
@@ -108,6 +111,17 @@ test('join', async ({ openApp }) => {
   await page.context().setOffline(true)
   await expect(page.getByRole('button', { name: 'Join settlement' })).toBeDisabled()
   await captureWithText(page, 'back online', 'join-offline')
+})
+
+test('join as a second buyer', async ({ openApp }) => {
+  const { buyer: lawyer, settlement } = await createPurchase({ role: 'Lawyer' })
+  const { code } = await createInvite(lawyer, settlement, 'Buyer')
+  await addMember(lawyer, settlement, 'Buyer', 'Aoife Ryan')
+  const page = await openApp(await registerAccount('Sam Ryan'))
+  await pressButtons(page, 'Enter invite code')
+  await page.getByRole('textbox', { name: 'Invite code' }).fill(code)
+  await pressButtons(page, 'Continue')
+  await captureWithText(page, 'Only one can join', 'join-second-buyer')
 })
 
 test('cover by a colleague', async ({ openApp }) => {

@@ -100,6 +100,15 @@ it.each(release.files)(
   },
 )
 
+it('gives a Settled purchase the day on which it settled', async () => {
+  const rows = await database.system.queryRows(
+    'SELECT status, settled_date FROM settlements WHERE settled_date IS NOT NULL',
+    [],
+  )
+
+  expect(rows).toEqual([{ status: 'Settled', settledDate: '2027-01-08' }])
+})
+
 it('keeps a revoked member out', async () => {
   await getAccount('revokedLawyer').get(`/settlements/${settlement.id}`).expect(403)
 })

@@ -53,7 +53,7 @@ it.each([
 it('describes a settled card without its unfinished stage or target date', () => {
   const description = describeFields({
     status: 'Settled',
-    settledDate: now.toISOString(),
+    settledDate: '2027-01-08',
     hasBlockedStage: true,
     nextDeadline: buildDeadline({ kind: 'Task', title: 'Pay the stamp duty' }),
   })
