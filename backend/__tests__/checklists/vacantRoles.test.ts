@@ -15,6 +15,14 @@ it('leaves an item for a vacant role with whoever added it', async () => {
   ])
 })
 
+it("marks the task in its holder's deadlines", async () => {
+  const { owner, settlement } = await createSingleMemberSettlement()
+
+  await createTask(owner, settlement, { vacantRole: 'Buyer' })
+
+  expect((await listItems(owner, '/me/deadlines', {}))[0]).toMatchObject({ vacantRole: 'Buyer' })
+})
+
 it('alerts the member who holds the task', async () => {
   const { owner, settlement } = await createSingleMemberSettlement()
   const task = await createTask(owner, settlement, { vacantRole: 'Buyer' })

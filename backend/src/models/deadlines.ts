@@ -45,10 +45,15 @@ export interface UserDeadlineRow extends DeadlineRow, FollowUpRow {
   /** True for a task that the user waits on. Otherwise the follow-up columns are null. */
   hasFollowUp: true | null
   assigneeRole: Role | null
+  vacantRole: Role | null
 }
 
 /** `$1` is the user's id. */
-const SELECT_USER_DEADLINES = `SELECT ${DEADLINE_COLUMNS}, involvement, follow_ups.*
+const SELECT_USER_DEADLINES = `SELECT ${DEADLINE_COLUMNS}, involvement, follow_ups.*,
+    (
+      SELECT vacant_role FROM tasks
+      WHERE id = deadline_id AND deadline_kind = 'Task' AND vacant_role IS NOT NULL
+    )
   FROM deadline_alerts AS alerts
   CROSS JOIN get_deadline(deadline_id, deadline_kind) AS deadlines
   LEFT JOIN LATERAL (

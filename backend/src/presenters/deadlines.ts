@@ -30,6 +30,7 @@ export const presentDeadline = (deadline: DeadlineRow): Deadline => ({
 
 export const presentUserDeadline = (row: UserDeadlineRow): Deadline => {
   const deadline = presentDeadline(row)
+  if (row.vacantRole) deadline.vacantRole = row.vacantRole
   if (row.hasFollowUp) deadline.followUp = presentFollowUp(row, row.namesakeIds)
   return deadline
 }

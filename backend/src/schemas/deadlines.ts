@@ -27,6 +27,7 @@ export const deadlineSchema = z
     stageOrder: z.int().nullable(),
     taskKind: z.union([taskKindSchema, z.null()]),
     assignee: z.union([personSchema, z.null()]),
+    vacantRole: z.enum(roleSchema.options).optional().describe('As on the task. A card omits it.'),
     followUp: followUpSchema.optional(),
   })
   .meta({ id: 'Deadline' })

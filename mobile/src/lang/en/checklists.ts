@@ -22,7 +22,7 @@ export const checklists = {
     regionTitle: 'Working days in %{region}',
     holiday: '%{date}, %{name}',
     holidays: 'Skips %{holidays}.',
-    noHolidays: 'Skips weekends. No holiday is in the way.',
+    noHolidays: 'Skips weekends and holidays.',
     noRegion: 'Skips weekends only: this settlement has no public holidays set.',
     body: '%{skipped} Check each date against the contract.',
   },

@@ -15,6 +15,7 @@ export const toTaskDeadline = (task: Task, settlementAddress: string): Deadline 
     stageOrder: null,
     taskKind: task.kind,
     assignee: task.assignee,
+    vacantRole: task.vacantRole ?? undefined,
   }
 }
 

@@ -14,6 +14,7 @@ import { formatDeadlineTime } from '@/screens/deadlines/deadlineSections'
 import { WaitingTaskRow } from '@/screens/deadlines/WaitingTaskRow'
 import { TaskCheckbox } from '@/screens/tasks/TaskCheckbox'
 import { useSyncText } from '@/screens/tasks/useSyncText'
+import { describeVacantRole } from '@/screens/tasks/vacantRoles'
 import type { Deadline } from '@/types/api'
 import { splitAddress } from '@/utils/address'
 import { formatTimeLeft } from '@/utils/relativeTime'
@@ -38,12 +39,13 @@ export const DeadlineRow = memo(function DeadlineRow({ deadline }: DeadlineRowPr
   const address = splitAddress(deadline.settlementAddress).firstLine
   const time = urgency === 'overdue' ? undefined : formatDeadlineTime(deadline)
   const overdueText = urgency === 'overdue' && formatTimeLeft(dueAt, now)
+  const vacancyText = deadline.vacantRole && describeVacantRole(deadline.vacantRole)
   const stageText = kind === 'Stage' && translate('deadlines.stage')
 
   return (
     <ListRow
       title={title}
-      aria-label={joinLabels(title, address, stageText, time, overdueText, syncText)}
+      aria-label={joinLabels(title, address, stageText, time, overdueText, vacancyText, syncText)}
       leadingControl={
         kind === 'Task' && (
           <TaskCheckbox task={deadline} isDocumentRequest={taskKind === 'DocumentRequest'} />
@@ -73,6 +75,7 @@ export const DeadlineRow = memo(function DeadlineRow({ deadline }: DeadlineRowPr
           {overdueText}
         </Text>
       )}
+      {vacancyText && <FootNote icon="hourglass-top" text={vacancyText} />}
       {syncText && <FootNote icon="sync" text={syncText} />}
     </ListRow>
   )

@@ -1,3 +1,4 @@
+import { ROLES } from '@/screens/members/roles'
 import type { Member, Role } from '@/types/api'
 
 export const listRoleMembers = (members: readonly Member[], role: Role): Member[] =>
@@ -13,3 +14,6 @@ export const findMemberRole = (members: readonly Member[], userId: string): Role
 /** The other members in the member's role. */
 export const listColleagues = ({ members }: { members: Member[] }, member: Member): Member[] =>
   members.filter(({ userId, role }) => role === member.role && userId !== member.userId)
+
+export const listVacantRoles = (members: readonly Member[]): Role[] =>
+  ROLES.filter((role) => isRoleVacant(members, role))

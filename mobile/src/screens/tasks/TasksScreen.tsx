@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 
+import { Button } from '@/components/buttons/Button'
 import { FloatingButton } from '@/components/buttons/FloatingButton'
 import { FilterChips } from '@/components/form/FilterChips'
 import { TasksIllustration } from '@/components/illustrations/TasksIllustration'
@@ -10,6 +11,7 @@ import { EmptyState } from '@/components/states/EmptyState'
 import { QueryFallback } from '@/components/sync/QueryFallback'
 import { useNow } from '@/context/ClockContext'
 import { useUser } from '@/context/SessionContext'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { useSettlement } from '@/hooks/useSettlements'
 import { useDoneTasks, useOpenTasks } from '@/hooks/useTasks'
 import { translate } from '@/lang/i18n'
@@ -25,6 +27,7 @@ export const TasksScreen = ({ navigation, route }: SettlementTabProps<'Tasks'>):
   const { settlementId } = route.params
   const now = useNow()
   const userId = useUser().id
+  const isCompact = useIsCompactLayout()
   const [filter, setFilter] = useState<TaskFilter>('everyone')
   const settlement = useSettlement(settlementId)
   const openList = useOpenTasks(settlementId)
@@ -43,6 +46,8 @@ export const TasksScreen = ({ navigation, route }: SettlementTabProps<'Tasks'>):
           onPress: () => navigation.navigate('AddChecklist', { settlementId }),
         }
       : undefined
+  const emptyAction = filter === 'everyone' ? checklistAction : undefined
+  const listAction = openTasks.length > 0 ? checklistAction : undefined
 
   return (
     <Screen>
@@ -59,7 +64,7 @@ export const TasksScreen = ({ navigation, route }: SettlementTabProps<'Tasks'>):
               }))}
               value={filter}
               onChange={setFilter}
-              action={openTasks.length > 0 ? checklistAction : undefined}
+              action={isCompact ? undefined : listAction}
             />
             {canCreateTask === false && (
               <Notice tone="neutral" icon="lock" body={translate('tasks.readOnly')} />
@@ -72,13 +77,14 @@ export const TasksScreen = ({ navigation, route }: SettlementTabProps<'Tasks'>):
         empty={
           <QueryFallback query={list}>
             <EmptyState
-              illustration={<TasksIllustration />}
+              illustration={!(isCompact && emptyAction) && <TasksIllustration />}
               title={translate(`tasks.list.empty.${filter}.title`)}
               body={translate(`tasks.list.empty.${filter}.body`)}
-              secondaryAction={filter === 'everyone' ? checklistAction : undefined}
+              secondaryAction={emptyAction}
             />
           </QueryFallback>
         }
+        footer={isCompact && listAction && <Button {...listAction} variant="outlined" />}
         onRefresh={() => Promise.all([list.refetch(), settlement.refetch()])}
         onLoadMore={filter === 'done' ? doneList.loadMore : undefined}
         isLoadingMore={doneList.isLoadingMore}

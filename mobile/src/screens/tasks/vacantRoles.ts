@@ -1,15 +1,11 @@
 import { translate } from '@/lang/i18n'
-import { isRoleVacant } from '@/screens/members/memberLookup'
 import { ROLES } from '@/screens/members/roles'
-import type { CreateTaskBody, Member, Role } from '@/types/api'
+import type { CreateTaskBody, Role } from '@/types/api'
 
 // A form's `assigneeId` holds a member's id, or the name of a vacant role.
 
 export const findChosenRole = (assigneeId: string | null | undefined): Role | undefined =>
   ROLES.find((role) => role === assigneeId)
-
-export const listVacantRoles = (members: readonly Member[]): Role[] =>
-  ROLES.filter((role) => isRoleVacant(members, role))
 
 /** The user holds a task for a vacant role. */
 export const toAssignment = (

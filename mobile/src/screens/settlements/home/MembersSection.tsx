@@ -10,8 +10,7 @@ import { radii, spacing } from '@/config/theme'
 import { useUser } from '@/context/SessionContext'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
-import { isRoleVacant } from '@/screens/members/memberLookup'
-import { ROLES } from '@/screens/members/roles'
+import { listVacantRoles } from '@/screens/members/memberLookup'
 import { MemberCell } from '@/screens/settlements/home/MemberCell'
 import type { HomeNavigation, HomeSectionProps } from '@/screens/settlements/home/types'
 
@@ -23,7 +22,7 @@ export const MembersSection = ({ settlement }: HomeSectionProps): ReactElement =
   const { colors, tones } = useTheme()
   const { id: settlementId, status, members, permissions } = settlement
   const showsVacantRoles = permissions.canInvite && status === 'Active'
-  const vacantRoles = ROLES.filter((role) => isRoleVacant(members, role))
+  const vacantRoles = listVacantRoles(members)
 
   const vacantAvatar = (
     <View style={[styles.vacantAvatar, { borderColor: colors.outline }]}>

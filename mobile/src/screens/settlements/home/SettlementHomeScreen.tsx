@@ -43,10 +43,10 @@ export const SettlementHomeScreen = ({
         {settlement.status === 'Settled' && <SettledCard settlement={settlement} />}
         {settlement.status === 'Cancelled' && <CancelledCard settlement={settlement} />}
         <ProgressCard settlement={settlement} />
-        <NextStepSection settlement={settlement} {...nextSteps} />
         {settlement.status === 'Active' && openTasks?.length === 0 && (
           <ChecklistOffer settlementId={settlementId} />
         )}
+        <NextStepSection settlement={settlement} {...nextSteps} />
         <ApprovalPrompts settlement={settlement} isDismissible />
         {currentStage && (
           <>

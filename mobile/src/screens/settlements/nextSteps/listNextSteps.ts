@@ -5,6 +5,7 @@ import { formatQuote } from '@/screens/deadlines/formatQuote'
 import { pendingSymbols } from '@/screens/pendingItems/describePendingItem'
 import { getStageUrgency } from '@/screens/stages/getStageUrgency'
 import { findCurrentStage } from '@/screens/stages/stageOrder'
+import { describeVacantRole } from '@/screens/tasks/vacantRoles'
 import type { Document, PropertyQuery, Settlement, Stage, Task } from '@/types/api'
 import type { IconName } from '@/types/ui'
 import { formatDueStatus, formatTimeAgo } from '@/utils/relativeTime'
@@ -56,12 +57,20 @@ const getAwaitedStatus = (refKind: 'Task' | 'Document' | 'Query', time: string):
   sortTime: Date.parse(time),
 })
 
-/** The user's own tasks, and the requests for more time that they can answer. */
+/**
+ * The user's own tasks, and the requests for more time that they can answer. A task that they hold
+ * for a vacant role is a step only once its date is near.
+ */
 const listTaskSteps = ({ openTasks, userId, now }: StepSources): NextStep[] =>
   openTasks.flatMap((task): NextStep[] => {
     const { title, description, creator, assignee, extensionRequest } = task
     const step = { refKind: 'Task', refId: task.id, title } as const
 
+    if (assignee.id === userId && task.vacantRole) {
+      const status = getDueStatus(task, now)
+      const detail = describeVacantRole(task.vacantRole, 'note')
+      return status.priority === 'later' ? [] : [{ ...step, ...status, detail, ownTask: task }]
+    }
     if (assignee.id === userId) {
       const detail = description ? formatQuote(creator, description, userId) : undefined
       return [{ ...step, ...getDueStatus(task, now), detail, ownTask: task }]
