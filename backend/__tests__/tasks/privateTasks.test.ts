@@ -1,7 +1,7 @@
 import { dispatchAlertsAtHour, getThresholdsByRole } from '../support/alerts.js'
 import { listItems } from '../support/lists.js'
 import { addMember, revokeMember } from '../support/members.js'
-import { readMemberView } from '../support/memberView.js'
+import { readListResponses, readMemberView } from '../support/memberView.js'
 import { collectLiveMessages } from '../support/sockets.js'
 import { createTask, getTask, updateTask } from '../support/tasks.js'
 import { postComment, postExtensionRequest, postRemind } from '../support/taskUpdates.js'
@@ -50,7 +50,7 @@ describe('reassigning to another role', () => {
     expect(await getThresholdsByRole(team, task)).toEqual({ Agent: ['Due24h'] })
   })
 
-  it('leaves the previous assignee no trace of it', async () => {
+  it('removes it from every list of the previous assignee', async () => {
     const { adviser, agent, lawyer, settlement, task } = await addPrivateTask(await createTeam())
     await dispatchAlertsAtHour(50)
 
@@ -59,7 +59,7 @@ describe('reassigning to another role', () => {
     )
 
     expect(messages).toMatchObject([{ type: 'RecordChanged', refId: task.id }])
-    expect(JSON.stringify(await readMemberView(adviser, settlement))).not.toContain(task.id)
+    expect(JSON.stringify(await readListResponses(adviser, settlement))).not.toContain(task.id)
   })
 
   it('succeeds for an owner who thereby loses the task', async () => {

@@ -164,6 +164,7 @@ describe('an edit of a task that another member moved meanwhile', () => {
       ...task,
       title: 'Compare insurers',
       dueAt: SERVER_DUE_AT,
+      lastWorkingDayAlertAt: null,
       seenAt: null,
     })
   })
