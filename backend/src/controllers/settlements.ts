@@ -37,9 +37,7 @@ export const listSettlements = async (
   { database, userId }: UserContext,
   query: SettlementListQuery,
 ): Promise<Page<SettlementSummary>> => {
-  const rows = await database.runUserTransaction(userId, (transaction) =>
-    selectSettlementList(transaction, userId, query),
-  )
+  const rows = await selectSettlementList(database.asUser(userId), userId, query)
   return createPage(
     rows,
     query.limit,

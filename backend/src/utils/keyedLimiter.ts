@@ -17,9 +17,15 @@ export const createKeyedLimiter = (concurrency: number): KeyedLimiter => {
     queues.set(key, queue)
     queue.taskCount++
     try {
-      return await queue.limit(() => {
-        if (performance.now() > expiryTime) throw new ApiError('SERVICE_UNAVAILABLE')
-        return task()
+      // The result bypasses the queue. A dequeued node still links to the later ones, so while the
+      // queue is never empty, only a full garbage collection would free the results.
+      return await new Promise((resolve, reject) => {
+        queue
+          .limit(async () => {
+            if (performance.now() > expiryTime) throw new ApiError('SERVICE_UNAVAILABLE')
+            resolve(await task())
+          })
+          .catch(reject)
       })
     } finally {
       queue.taskCount--
