@@ -2,33 +2,23 @@ import { waitFor } from '@testing-library/react-native'
 
 import { useOpenTasks } from '@/hooks/useTasks'
 
-import { createFakeGateways } from '../../dev/createFakeGateways'
 import { buildSettlement, buildTask, buildUser, toMember } from '../../dev/server/builders'
 import { InMemoryServer } from '../../dev/server/InMemoryServer'
 import { renderDataHook } from '../support/renderDataHook'
+import { createGatewaysWithEntries } from '../support/storedEntries'
 import version1Entries from './version1Entries.json'
 
 const user = buildUser({ id: 'user-1' })
 
 /** Starts offline, on a device that holds `entries` encrypted. */
 const renderStoredEntries = async (entries: object) => {
-  const gateways = createFakeGateways()
-  const encryptionKey = await gateways.crypto.generateKey()
-  await gateways.secureStorage.setItem('keyday.encryptionKey', `user-1:${encryptionKey}`)
-  for (const [key, value] of Object.entries(entries)) {
-    await gateways.storage.setItem(
-      key,
-      await gateways.crypto.encrypt(encryptionKey, JSON.stringify(value)),
-    )
-  }
-
+  const gateways = await createGatewaysWithEntries(user.id, entries)
   const server = new InMemoryServer({
     users: [user],
     settlements: [buildSettlement({ id: 'settlement-1', members: [toMember(user, 'Buyer')] })],
     tasks: [buildTask({ id: 'task-1', settlementId: 'settlement-1' })],
   })
   server.setReachable(false)
-  gateways.connectivity.setOnline(false)
 
   return renderDataHook(() => useOpenTasks('settlement-1'), { user, gateways, server })
 }
@@ -94,4 +84,27 @@ it('replays a version 1 creation and deletion', async () => {
   await app.waitForSync()
 
   expect(app.server.records.tasks).toMatchObject([{ id: 'task-2' }])
+})
+
+it('sends nothing for a version 1 completion and its undo', async () => {
+  const { edit } = version1Entries['keyday:user:user-1:queue.v1:edit-a']
+  const buildEntry = (id: string, sequenceNumber: number, done: boolean) => ({
+    [`keyday:user:user-1:queue.v1:${id}`]: {
+      sequenceNumber,
+      edit: { ...edit, id, body: { done, expected: { done: !done } }, patch: { done } },
+    },
+  })
+  const app = await renderStoredEntries({
+    ...version1Entries,
+    ...buildEntry('edit-c', 11, true),
+    ...buildEntry('edit-d', 12, false),
+  })
+
+  await app.setOnline(true)
+  await app.waitForSync()
+
+  expect(app.server.records.appliedEdits).toMatchObject([
+    { idempotencyKey: 'edit-b' },
+    { idempotencyKey: 'edit-a' },
+  ])
 })

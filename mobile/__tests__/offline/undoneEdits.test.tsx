@@ -1,6 +1,7 @@
+import { useSettlement } from '@/hooks/useSettlements'
 import { useOpenTasks } from '@/hooks/useTasks'
 
-import { buildTask, SETTLEMENT_ID } from '../../dev/server/builders'
+import { adviser, buildTask, SETTLEMENT_ID } from '../../dev/server/builders'
 import { renderDataHook } from '../support/renderDataHook'
 
 const task = buildTask()
@@ -55,4 +56,35 @@ it('sends a completion that follows such an undo', async () => {
   await app.setDone(true)
 
   expect((await app.syncUpdates()).map(({ body }) => body.done)).toEqual([true, false, true])
+})
+
+describe('a Pending stage that is completed and reopened offline', () => {
+  /** Resolves with the status that the reopening expects, once the stage has `serverFields`. */
+  const syncReopening = async (serverFields: object) => {
+    const app = await renderDataHook(() => useSettlement(SETTLEMENT_ID))
+    await app.waitForSync()
+    await app.setOnline(false)
+    const stage = app.getResult().data!.stages.find(({ status }) => status === 'Pending')!
+    await app.makeEdits(({ updateStage }) => {
+      updateStage(stage, { status: 'Complete' })
+      updateStage({ ...stage, status: 'Complete' }, { status: 'InProgress' })
+    })
+    const { stages } = app.server.records.settlements[0]
+    Object.assign(
+      stages.find(({ id }) => id === stage.id)!,
+      serverFields,
+    )
+
+    await app.setOnline(true)
+    await app.waitForSync()
+    return app.server.listRequests('updateStage')[1].body.expected?.status
+  }
+
+  it('reopens the user’s own completion', async () => {
+    expect(await syncReopening({})).toBe('Complete')
+  })
+
+  it('conflicts with another member’s completion', async () => {
+    expect(await syncReopening({ status: 'Complete', completedBy: adviser.id })).toBe('Pending')
+  })
 })

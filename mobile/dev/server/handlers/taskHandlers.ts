@@ -16,9 +16,10 @@ import {
 
 const changeStage = (stage: Stage, changes: StageFields, userId: string): void => {
   const { status, blockedReason = null, dueDate } = changes
+  const wasComplete = stage.status === 'Complete'
   Object.assign(stage, changes)
   if (dueDate !== undefined) stage.dueAt = dueDate && new Date(`${dueDate}T17:00`).toISOString()
-  if (status) {
+  if (status && !(wasComplete && status === 'Complete')) {
     stage.blockedReason = blockedReason
     stage.completedAt = status === 'Complete' ? getTimeInHours(0) : null
     stage.completedBy = status === 'Complete' ? userId : null

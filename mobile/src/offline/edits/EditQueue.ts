@@ -3,7 +3,7 @@ import { removeDrafts } from '@/offline/edits/drafts'
 import { NotSavedList } from '@/offline/edits/NotSavedList'
 import { QueueStorage } from '@/offline/edits/QueueStorage'
 import { rebaseEdits, resolveRefusal } from '@/offline/edits/resolveRefusal'
-import type { EditListener, QueuedEdit, UpdateEdit } from '@/offline/edits/types'
+import type { EditListener, EditResult, QueuedEdit, UpdateEdit } from '@/offline/edits/types'
 import type { UserStorage } from '@/offline/UserStorage'
 import { ApiError } from '@/services/http/ApiError'
 import type { ErrorBody } from '@/types/api'
@@ -17,7 +17,7 @@ interface EditQueueOptions {
   storage: UserStorage
   isOnline: () => boolean
   /** The edit leaves the queue when this resolves. It may be called again for the same edit. */
-  sendEdit: (edit: QueuedEdit) => Promise<void>
+  sendEdit: (edit: QueuedEdit) => Promise<EditResult>
   /** Awaited before the refused edit leaves the queue. */
   onRefusal: (edit: QueuedEdit, error: ErrorBody) => Promise<void>
   /** Called the first time that an edit fails and is kept. */
@@ -62,12 +62,14 @@ export class EditQueue {
     const { edits, unreadableNames } = await this.queueStorage.load()
     this.edits.setState(edits)
     this.attemptedEditId = edits[0]?.id
+    // A version 1 queue holds both an edit and its undo.
+    this.setEdits(edits.reduce<QueuedEdit[]>((queue, edit) => this.appendEdit(queue, edit), []))
     await this.notSaved.restore(unreadableNames)
   }
 
   enqueue(edit: QueuedEdit, listener: EditListener = {}): void {
     if (this.isStopped) return
-    const edits = this.appendEdit(edit)
+    const edits = this.appendEdit(this.edits.getState(), edit)
     this.setEdits(edits)
 
     if (edits.at(-1)?.id !== edit.id) return listener.onAccepted?.({ isSaved: true })
@@ -121,8 +123,7 @@ export class EditQueue {
    * An undo and the queued edit that it undoes cancel out. If that edit may have reached the
    * server, the undo is sent in its place, and the server applies it only if it has.
    */
-  private appendEdit(edit: QueuedEdit): QueuedEdit[] {
-    const edits = this.edits.getState()
+  private appendEdit(edits: QueuedEdit[], edit: QueuedEdit): QueuedEdit[] {
     const undoneEdit = isUpdate(edit) && findUndoneEdit(edits, edit)
     if (!undoneEdit) return [...edits, edit]
 
@@ -173,8 +174,9 @@ export class EditQueue {
 
     this.attemptedEditId = edit.id
     await this.lastSave
+    let result: EditResult
     try {
-      await this.options.sendEdit(edit)
+      result = await this.options.sendEdit(edit)
     } catch (error) {
       if (!isStillFirst()) return
       const refusalBody = getRefusalBody(error)
@@ -184,7 +186,10 @@ export class EditQueue {
       if (isStillFirst()) this.handleRefusal(edit, refusalBody)
       return
     }
-    if (isStillFirst()) this.setEdits(this.edits.getState().slice(1))
+    if (isStillFirst()) {
+      const laterEdits = this.edits.getState().slice(1)
+      this.setEdits(result.isRedundant ? rebaseEdits(laterEdits, edit) : laterEdits)
+    }
     this.takeListener(edit.id).onAccepted?.({ isSaved: true })
   }
 

@@ -53,7 +53,7 @@ const hasSameEntries = (first: Record<string, unknown>, second: Record<string, u
 /** Finds the last of `edits` to the record of `edit`, if `edit` restores exactly what it changed. */
 export const findUndoneEdit = (edits: QueuedEdit[], edit: UpdateEdit): UpdateEdit | undefined => {
   const lastEdit = edits.filter(({ recordId }) => recordId === edit.recordId).at(-1)
-  // An undo has replaced the edit before it, so removing the undo would not bring that edit back.
+  // An edit with `undoneKey` stays queued, because the server may have applied the edit that it undoes.
   if (!lastEdit || !isUpdate(lastEdit) || lastEdit.body.undoneKey) return undefined
 
   return hasSameEntries(getNewValues(edit.body), lastEdit.body.expected ?? {})

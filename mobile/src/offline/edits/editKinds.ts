@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios'
 
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { updateCachedRows, upsertRows } from '@/offline/cache/rows'
-import type { QueuedEdit } from '@/offline/edits/types'
+import type { Edit as RecordEdit, EditResult, QueuedEdit } from '@/offline/edits/types'
 import { writeEditToCache } from '@/offline/edits/writeEditToCache'
 import { createQueryMessage } from '@/services/propertyQueryService'
 import { updateStage } from '@/services/stageService'
@@ -13,62 +13,70 @@ import type { RecordKind } from '@/types/api'
 
 type EditsByKind = { [Edit in QueuedEdit as Edit['kind']]: Edit }
 
-/** Makes the server's response part of the cached data. */
-type CacheWrite = (queryClient: QueryClient) => void
+interface EditResponse extends EditResult {
+  /** Makes the server's response part of the cached data. */
+  writeToCache: (queryClient: QueryClient) => void
+}
 
 interface EditKind<Edit> {
   /** The kind of the record `edit.recordId`, which decides what is refetched. */
   recordKind: RecordKind
   /** Must be harmless to repeat for the same edit. */
-  send: (http: AxiosInstance, edit: Edit) => Promise<CacheWrite>
+  send: (http: AxiosInstance, edit: Edit) => Promise<EditResponse>
 }
 
-const createMessageWrite =
-  (queryKey: QueryKey, message: { id: string }): CacheWrite =>
-  (queryClient) =>
-    updateCachedRows<typeof message>(queryClient, queryKey, (rows) => upsertRows(rows, [message]))
+const createRecordResponse = (savedEdit: RecordEdit): EditResponse => ({
+  writeToCache: (queryClient) => writeEditToCache(queryClient, savedEdit),
+})
+
+const createMessageResponse = (queryKey: QueryKey, message: { id: string }): EditResponse => ({
+  writeToCache: (queryClient) =>
+    updateCachedRows<typeof message>(queryClient, queryKey, (rows) => upsertRows(rows, [message])),
+})
 
 const editKinds: { [Kind in keyof EditsByKind]: EditKind<EditsByKind[Kind]> } = {
   createTask: {
     recordKind: 'Task',
     send: async (http, edit) => {
       const task = await createTask(http, edit.body)
-      return (queryClient) => writeEditToCache(queryClient, { ...edit, task })
+      return createRecordResponse({ ...edit, task })
     },
   },
   updateTask: {
     recordKind: 'Task',
     send: async (http, edit) => {
       const task = await updateTask(http, edit.recordId, edit.body, edit.id)
-      return (queryClient) => writeEditToCache(queryClient, { ...edit, task, patch: task })
+      return createRecordResponse({ ...edit, task, patch: task })
     },
   },
   deleteTask: {
     recordKind: 'Task',
     send: async (http, edit) => {
       await deleteTask(http, edit.recordId, edit.body)
-      return (queryClient) => writeEditToCache(queryClient, edit)
+      return createRecordResponse(edit)
     },
   },
   updateStage: {
     recordKind: 'Stage',
     send: async (http, edit) => {
       const stage = await updateStage(http, edit.recordId, edit.body, edit.id)
-      return (queryClient) => writeEditToCache(queryClient, { ...edit, patch: stage })
+      const isRedundant =
+        edit.body.status === 'Complete' && stage.completedBy !== edit.patch.completedBy
+      return { ...createRecordResponse({ ...edit, patch: stage }), isRedundant }
     },
   },
   createQueryMessage: {
     recordKind: 'Query',
     send: async (http, { id, settlementId, recordId, text }) => {
       const message = await createQueryMessage(http, recordId, { id, body: text })
-      return createMessageWrite(queryKeys.queryMessages(settlementId, recordId), message)
+      return createMessageResponse(queryKeys.queryMessages(settlementId, recordId), message)
     },
   },
   createTaskComment: {
     recordKind: 'Task',
     send: async (http, { id, settlementId, recordId, text }) => {
       const comment = await createTaskComment(http, recordId, { id, body: text })
-      return createMessageWrite(queryKeys.taskComments(settlementId, recordId), comment)
+      return createMessageResponse(queryKeys.taskComments(settlementId, recordId), comment)
     },
   },
 }
@@ -78,7 +86,7 @@ export const getRecordKind = ({ kind }: QueuedEdit): RecordKind => editKinds[kin
 export const sendEdit = <Kind extends keyof EditsByKind>(
   http: AxiosInstance,
   edit: EditsByKind[Kind] & { kind: Kind },
-): Promise<CacheWrite> => {
+): Promise<EditResponse> => {
   const editKind: EditKind<EditsByKind[Kind]> = editKinds[edit.kind as Kind]
   return editKind.send(http, edit)
 }

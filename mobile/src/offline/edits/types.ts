@@ -77,6 +77,11 @@ export interface MessageEdit extends BaseEdit {
 /** Every kind has an entry in `editKinds.ts`. */
 export type QueuedEdit = Edit | MessageEdit
 
+export interface EditResult {
+  /** Whether another member had made the same change, which a later edit must then not undo. */
+  isRedundant?: boolean
+}
+
 export interface Refusal {
   id: string
   /** Of an update, only the refused fields. A new task includes the later edits made to it. */
