@@ -57,6 +57,14 @@ describe('a task', () => {
     expect(json).not.toContain(task.dueAt)
   })
 
+  it('is removed once done if the whole list of done tasks lacks it', () => {
+    const doneKey = queryKeys.doneTasks(SETTLEMENT_ID)
+
+    expect(
+      applyResponse([taskKey, { ...task, done: true }], [doneKey, toPages([])]),
+    ).toBeUndefined()
+  })
+
   it.each(names)('moves its scheduled alerts when its %s says so', (newer) => {
     const alert = buildDeadlineAlert({ refId: task.id, dueAt: task.dueAt, threshold: 'Overdue' })
 

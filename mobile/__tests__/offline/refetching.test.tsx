@@ -1,11 +1,24 @@
 import { act } from '@testing-library/react-native'
 import { useState } from 'react'
 
+import { useScheduledAlerts } from '@/hooks/useDeadlines'
+import { useUnreadCount } from '@/hooks/useNotifications'
 import { useSettlements } from '@/hooks/useSettlements'
 import { useOpenTasks } from '@/hooks/useTasks'
 import { queryKeys } from '@/offline/cache/queryKeys'
 
-import { buildSettlement, buildTask, createId, SETTLEMENT_ID } from '../../dev/server/builders'
+import {
+  adviser,
+  buildActivityEvent,
+  buildNotification,
+  buildSettlement,
+  buildTask,
+  createId,
+  lawyer,
+  SETTLEMENT_ID,
+  toPerson,
+} from '../../dev/server/builders'
+import { buildDeadlineAlert, toScheduledAlert } from '../alerts/builders'
 import { advanceClock, setAppState } from '../support/deviceState'
 import { SERVER_ERROR } from '../support/failOperation'
 import { renderDataHook } from '../support/renderDataHook'
@@ -112,4 +125,52 @@ it('requests at launch nothing twice, and nothing of an unchanged saved settleme
     'listSettlements',
     'listTasks',
   ])
+})
+
+it('refetches the unread count when a setting changes on another device', async () => {
+  const app = await renderDataHook(useUnreadCount, { notifications: [buildNotification()] })
+  await app.waitForSync()
+  app.server.handlers.getUnreadCount = () => ({ count: 0 })
+
+  app.server.emitMessage({ type: 'AccountChanged' })
+  await advanceClock(2000)
+
+  expect(app.getResult()).toBe(0)
+})
+
+describe('truncated scheduled alerts, when a task that is not cached is completed', () => {
+  const otherTask = buildTask({
+    assignee: toPerson(adviser),
+    creator: toPerson(adviser),
+    done: true,
+  })
+  const scheduledAlerts = [{ ...toScheduledAlert([buildDeadlineAlert()]), deadlineCount: 500 }]
+
+  const countRefetches = async (records: object) => {
+    const app = await renderDataHook(useScheduledAlerts, {
+      user: lawyer,
+      scheduledAlerts,
+      ...records,
+    })
+    await app.waitForSync()
+    app.server.requests.length = 0
+
+    app.server.emitChange('Task', otherTask)
+    await advanceClock(2000)
+    return app.server.listRequests('listScheduledAlerts').length
+  }
+
+  it('are not refetched if it never involved the user', async () => {
+    expect(await countRefetches({ tasks: [otherTask] })).toBe(0)
+  })
+
+  it('are refetched if the user created it', async () => {
+    expect(await countRefetches({ tasks: [{ ...otherTask, creator: toPerson(lawyer) }] })).toBe(1)
+  })
+
+  it('are refetched if it has been reassigned', async () => {
+    const activity = [buildActivityEvent({ refId: otherTask.id, type: 'TaskReassigned' })]
+
+    expect(await countRefetches({ tasks: [otherTask], activity })).toBe(1)
+  })
 })

@@ -5,7 +5,7 @@ import type { Gateways, Unsubscribe } from '@/gateways/types'
 import { translate } from '@/lang/i18n'
 import { CachePersister } from '@/offline/cache/CachePersister'
 import { watchResponses } from '@/offline/cache/copies/updateCopies'
-import { listAffectedKeys, queryKeys } from '@/offline/cache/queryKeys'
+import { listAffectedKeys, queryKeys, USER_SETTING_KEYS } from '@/offline/cache/queryKeys'
 import { RefetchScheduler } from '@/offline/cache/RefetchScheduler'
 import { listCachedRows } from '@/offline/cache/rows'
 import { listSavedSettlementIds } from '@/offline/cache/settlementCache'
@@ -17,7 +17,7 @@ import { ConnectionManager } from '@/offline/ConnectionManager'
 import { createEditActions, type EditActions } from '@/offline/edits/createEditActions'
 import { getRecordKind, sendEdit } from '@/offline/edits/editKinds'
 import { EditQueue } from '@/offline/edits/EditQueue'
-import type { QueuedEdit } from '@/offline/edits/types'
+import type { EditResult, QueuedEdit } from '@/offline/edits/types'
 import { SettlementAccess } from '@/offline/SettlementAccess'
 import { UploadCancellations } from '@/offline/UploadCancellations'
 import { UserStorage } from '@/offline/UserStorage'
@@ -68,7 +68,7 @@ export class SyncEngine {
 
     this.storage = new UserStorage(gateways, user.id)
     this.persister = new CachePersister(queryClient, this.storage)
-    this.scheduler = new RefetchScheduler(queryClient, http)
+    this.scheduler = new RefetchScheduler(queryClient, http, user.id)
     this.queue = new EditQueue({
       storage: this.storage,
       isOnline: () => onlineManager.isOnline(),
@@ -196,9 +196,9 @@ export class SyncEngine {
     this.notices.setState(this.notices.getState().filter((candidate) => candidate !== notice))
   }
 
-  private async syncEdit(edit: QueuedEdit): Promise<void> {
+  private async syncEdit(edit: QueuedEdit): Promise<EditResult> {
     const { http, queryClient } = this.options
-    const writeToCache = await sendEdit(http, edit)
+    const { writeToCache, isRedundant } = await sendEdit(http, edit)
     this.applyChange(
       edit.settlementId,
       getRecordKind(edit),
@@ -207,6 +207,7 @@ export class SyncEngine {
     )
     // The saved cache must hold the edit before the saved queue loses it.
     await this.persister.flush()
+    return { isRedundant }
   }
 
   private reportRestoreFailure(error: unknown): void {
@@ -237,7 +238,7 @@ export class SyncEngine {
       case 'NotificationsRead':
         return this.refetchReadState(message.refId)
       case 'AccountChanged':
-        this.scheduler.schedule([queryKeys.consents(), queryKeys.scheduledAlerts()])
+        this.scheduler.schedule(USER_SETTING_KEYS)
         return this.refetchUser()
       case 'MessagesMissed':
         return this.resynchronize()

@@ -35,8 +35,9 @@ export class RefetchScheduler {
   constructor(
     private readonly queryClient: QueryClient,
     private readonly http: AxiosInstance,
+    userId: string,
   ) {
-    this.snapshots = new SnapshotQueue(queryClient, http, (keyPrefixes) =>
+    this.snapshots = new SnapshotQueue(queryClient, http, userId, (keyPrefixes) =>
       this.schedule(keyPrefixes),
     )
   }

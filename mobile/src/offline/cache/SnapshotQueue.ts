@@ -22,10 +22,11 @@ export class SnapshotQueue {
   constructor(
     private readonly queryClient: QueryClient,
     private readonly http: AxiosInstance,
+    private readonly userId: string,
     private readonly refetchLists: (keyPrefixes: QueryKey[]) => void,
   ) {}
 
-  /** Copies `record`, because its identity tells a restarted request from its replacement. */
+  /** Copies `record`, so that each request has its own entry in `requestedRecords`. */
   add(record: ChangedRecord): void {
     this.waitingRecords.set(record.refId, { ...record })
   }
@@ -71,7 +72,7 @@ export class SnapshotQueue {
     try {
       const snapshot = await fetchSnapshot(queryClient, http, record)
       if (requestedRecords.has(record))
-        this.refetchLists(saveSnapshot(queryClient, record, snapshot))
+        this.refetchLists(saveSnapshot(queryClient, this.userId, record, snapshot))
     } catch {
       // Unlike this request, a list retries on reconnecting and reports its failure.
       if (requestedRecords.has(record)) this.refetchAffectedLists([record])

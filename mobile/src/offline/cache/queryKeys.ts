@@ -100,6 +100,14 @@ export const matchQueryKey = <Entry>(
   return undefined
 }
 
+/** The queries that depend on the user's settings. Unread counts omit a kind that is switched off. */
+export const USER_SETTING_KEYS = [
+  queryKeys.consents(),
+  queryKeys.scheduledAlerts(),
+  queryKeys.unreadCount(),
+  queryKeys.settlements(),
+]
+
 /** Every event can change these queries. */
 const listFeedKeys = (settlementId: string): QueryKey[] => [
   queryKeys.activity(settlementId),

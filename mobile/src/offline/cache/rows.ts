@@ -116,14 +116,14 @@ export const updateCachedRecords = <Row extends { id: string }>(
   })
 }
 
-/** Leaves a query that is on screen, because its refetch makes the screen say that it is gone. */
+/** Skips an active query, whose refetch fails and shows the screen's unavailable state. */
 export const removeCachedRecords = <Row>(
   queryClient: QueryClient,
   keyPrefix: QueryKey,
-  isGone: (record: Row) => boolean,
+  isRemoved: (record: Row) => boolean,
 ): void => {
   for (const query of listLoadedQueries(queryClient, keyPrefix)) {
-    if (!query.isActive() && isGone(query.state.data as Row))
+    if (!query.isActive() && isRemoved(query.state.data as Row))
       queryClient.getQueryCache().remove(query)
   }
 }

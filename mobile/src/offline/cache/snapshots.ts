@@ -41,7 +41,17 @@ const saveListCounts = (queryClient: QueryClient, { involvement, counts }: ListC
     pages: list.pages.map((page, index) => (index === 0 ? { ...page, counts } : page)),
   }))
 
-/** An alert that lists only some of its deadlines can also hold an unknown task, or one due then. */
+/** Whether the task can have been a deadline of `userId` before the change. */
+const mayHaveInvolvedUser = ({ card, task, events }: RecordSnapshot, userId: string): boolean =>
+  !task ||
+  !events ||
+  [task.assigneeId, task.creator.id, card.ownerId].includes(userId) ||
+  events.some(({ type }) => type === 'TaskReassigned')
+
+/**
+ * Whether a saved alert can include the task. One whose `deadlines` are truncated can if it is sent
+ * at one of the task's alert times, or if the task is not cached and those times are unknown.
+ */
 const mayHaveAlerts = (queryClient: QueryClient, settlementId: string, taskId: string): boolean => {
   const task = findCachedTask(queryClient, settlementId, taskId)
   const alertTimes = task && listAlertTimes(task).map(({ sendAt }) => sendAt.toISOString())
@@ -68,6 +78,7 @@ export const fetchSnapshot = async (
 /** Writes `snapshot` to every cached list. Returns the keys of those that still need a refetch. */
 export const saveSnapshot = (
   queryClient: QueryClient,
+  userId: string,
   { settlementId, refKind, refId }: ChangedRecord,
   snapshot: CountedSnapshot,
 ): QueryKey[] => {
@@ -75,7 +86,8 @@ export const saveSnapshot = (
   const staleKeys: QueryKey[] = []
 
   if (refKind === 'Task') {
-    const hadAlerts = mayHaveAlerts(queryClient, settlementId, refId)
+    const hadAlerts =
+      mayHaveInvolvedUser(snapshot, userId) && mayHaveAlerts(queryClient, settlementId, refId)
     saveDeadlineChanges(queryClient, [
       { recordId: refId, settlementId, deadline, involvement, createdAt: new Date().toISOString() },
     ])

@@ -8,6 +8,7 @@ import {
   updateCachedRecords,
   updateCachedRows,
   upsertRows,
+  type PagedRows,
   type RowList,
 } from '@/offline/cache/rows'
 import { findCachedAddress } from '@/offline/cache/settlementCache'
@@ -85,6 +86,24 @@ export const saveOpenTasks = (
     ({ id, done }) => !done && !openIds.has(id),
   )
   correctDeadlineCopies(queryClient, new Map(closedDeadlines.map(({ id }) => [id, null])))
+}
+
+/** If `list` has no further page, any other done task is reopened, deleted or hidden. */
+export const saveDoneTasks = (
+  queryClient: QueryClient,
+  settlementId: string,
+  list: PagedRows<Task>,
+): void => {
+  const tasks = listRows(list)
+  saveTasks(queryClient, settlementId, tasks)
+  if (list.pages.at(-1)?.nextCursor) return
+
+  const doneIds = new Set(tasks.map(({ id }) => id))
+  removeCachedRecords<Task>(
+    queryClient,
+    queryKeys.task(settlementId),
+    ({ id, done }) => done && !doneIds.has(id),
+  )
 }
 
 export const saveTaskDeadline = (queryClient: QueryClient, deadline: Deadline): void => {

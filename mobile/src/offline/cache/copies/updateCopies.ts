@@ -5,7 +5,7 @@ import { saveDocument, saveDocuments } from '@/offline/cache/copies/documentCopi
 import { saveEvents, saveNotifications } from '@/offline/cache/copies/feedCopies'
 import { savePropertyQueries } from '@/offline/cache/copies/propertyQueryCopies'
 import { saveCards, saveDeadlines, saveSettlement } from '@/offline/cache/copies/settlementCopies'
-import { saveOpenTasks, saveTasks } from '@/offline/cache/copies/taskCopies'
+import { saveDoneTasks, saveOpenTasks, saveTasks } from '@/offline/cache/copies/taskCopies'
 import { getScopeSettlementId, matchQueryKey, type QueryTable } from '@/offline/cache/queryKeys'
 import { listRows, type PagedRows } from '@/offline/cache/rows'
 import type {
@@ -29,7 +29,7 @@ const copyWriters: QueryTable<CopyWriter> = {
   settlement: saveSettlement,
   activity: (client, list: PagedRows<ActivityEvent>, id) => saveEvents(client, id, listRows(list)),
   openTasks: (client, tasks: Task[], id) => saveOpenTasks(client, id, tasks),
-  doneTasks: (client, list: PagedRows<Task>, id) => saveTasks(client, id, listRows(list)),
+  doneTasks: (client, list: PagedRows<Task>, id) => saveDoneTasks(client, id, list),
   task: (client, task: Task, id) => saveTasks(client, id, [task]),
   documents: (client, documents: Document[], id) => saveDocuments(client, id, documents),
   document: saveDocument,
