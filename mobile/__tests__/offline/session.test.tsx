@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
-import { useDeleteAccount, useOptimisticUser, useUpdateUser } from '@/hooks/useAccount'
+import { useOptimisticUser, useUpdateUser } from '@/hooks/useAccount'
+import { useDeleteAccount } from '@/hooks/useDeleteAccount'
 import { useSignOut } from '@/hooks/useAuth'
 import { useSettlements } from '@/hooks/useSettlements'
 import { getTask } from '@/services/taskService'

@@ -9,12 +9,10 @@ import {
   type ServerMutation,
 } from '@/hooks/useServerMutation'
 import { usePasswordSubmission } from '@/hooks/useSubmission'
-import { translate } from '@/lang/i18n'
 import { transientQueryOptions } from '@/offline/cache/createQueryClient'
-import { queryKeys } from '@/offline/cache/queryKeys'
+import { queryKeys, USER_SETTING_KEYS } from '@/offline/cache/queryKeys'
 import {
   changePassword,
-  deleteAccount,
   exportUserData,
   listConsents,
   previewAccountDeletion,
@@ -23,12 +21,10 @@ import {
 import type {
   ChangePasswordBody,
   Consent,
-  DeleteAccountBody,
   DeletionPreview,
   UpdateUserBody,
   User,
 } from '@/types/api'
-import { showSuccessToast } from '@/utils/toast'
 
 const EXPORT_FILE_NAME = 'keyday-data.json'
 
@@ -43,9 +39,7 @@ export const useUpdateUser = (
 
   const saveChanges = async (body: UpdateUserBody): Promise<void> => {
     await manager.saveUser(await updateUser(manager.http, body))
-    engine.scheduler.schedule([queryKeys.consents(), queryKeys.scheduledAlerts()])
-    if (body.notifPrefs)
-      engine.scheduler.schedule([queryKeys.unreadCount(), queryKeys.settlements()])
+    engine.scheduler.schedule(USER_SETTING_KEYS)
     // Cached records of every kind repeat the name.
     if (body.displayName) engine.scheduler.scheduleAll()
   }
@@ -102,20 +96,4 @@ export const useDeletionPreview = (): QueryState<DeletionPreview> => {
       queryFn: () => previewAccountDeletion(http),
     }),
   )
-}
-
-/** On success it also erases the device's data, returns to Sign in and confirms with a toast. */
-export const useDeleteAccount = (
-  callbacks?: MutationCallbacks<DeleteAccountBody>,
-): ServerMutation<DeleteAccountBody> => {
-  const manager = useSessionManager()
-  const { storage } = useSyncEngine()
-
-  return useServerMutation(async (body) => {
-    await deleteAccount(manager.http, body)
-    await manager.signOut()
-    // The closed socket can expire the session first, and an expired session keeps its queue.
-    await storage.erase()
-    showSuccessToast(translate('sync.accountDeleted'))
-  }, callbacks)
 }

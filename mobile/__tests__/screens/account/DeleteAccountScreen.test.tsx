@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native'
 import { lawyer, SETTLEMENT_ID, toPerson } from '../../../dev/server/builders'
 import { fillField } from '../../components/fillField'
 import { pressButton } from '../../components/pressButton'
+import { actAndFlush } from '../../support/actAndFlush'
 import { getCurrentRoute, navigateTo, renderApp } from '../../support/renderApp'
 
 const confirmDeletion = async (password: string) => {
@@ -87,4 +88,42 @@ it('offers deletion only once the preview has loaded after a reconnect', async (
   await setOnline(true)
 
   expect(await screen.findByRole('button', { name: 'Continue to delete' })).toBeEnabled()
+})
+
+describe('after a deletion that got no response', () => {
+  const loseResponse = async () => {
+    const { server } = await renderApp({ route: ['DeleteAccount'] })
+    server.timeOutNext('deleteAccount')
+    await confirmDeletion('blue door garden')
+    await screen.findByRole('button', { name: 'Retry' })
+    return server
+  }
+
+  it('ends a Retry that finds no session as a success', async () => {
+    const server = await loseResponse()
+    server.records.sessions = []
+
+    await pressButton('Retry')
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen()
+  })
+
+  it('confirms the deletion when the server closes the session', async () => {
+    const server = await loseResponse()
+
+    await actAndFlush(() => server.endSessions())
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen()
+  })
+})
+
+it('does not report a deletion if the session had ended before the first attempt', async () => {
+  const { server } = await renderApp({ route: ['DeleteAccount'] })
+  await pressButton('Continue to delete')
+  await fillField('Password', 'blue door garden')
+  server.records.sessions = []
+
+  await pressButton('Delete my account')
+
+  expect(await screen.findByText('Please sign in again')).toBeOnTheScreen()
 })
