@@ -9,15 +9,17 @@ import { useConfirmDiscard } from '@/hooks/useConfirmDiscard'
  *
  * Returns a function that disables the guard. Call it before navigating away after a save.
  */
-export const useDiscardGuard = (isDirty: boolean): (() => void) => {
+export const useDiscardGuard = (isDirty: boolean, onDiscard?: () => void): (() => void) => {
   const navigation = useNavigation()
   const confirmDiscard = useConfirmDiscard()
   const isReleasedRef = useRef(false)
 
   usePreventRemove(isDirty, async ({ data: { action } }) => {
-    if (isReleasedRef.current || action.type === 'RESET' || (await confirmDiscard())) {
-      navigation.dispatch(action)
-    }
+    if (isReleasedRef.current || action.type === 'RESET') return navigation.dispatch(action)
+    if (!(await confirmDiscard())) return
+
+    onDiscard?.()
+    navigation.dispatch(action)
   })
 
   return useCallback(() => {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { SETTLEMENT_ID } from '../../../dev/server/builders'
 import { pressButton } from '../../components/pressButton'
@@ -53,4 +53,30 @@ it('disables posting offline', async () => {
   await setOnline(false)
 
   expect(await screen.findByRole('button', { name: 'Post query' })).toBeDisabled()
+})
+
+it('keeps the text after a restart', async () => {
+  const { restartApp } = await renderForm()
+  await fillForm()
+
+  await restartApp()
+
+  expect(await screen.findByDisplayValue('How old is the boiler?')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Details')).toHaveDisplayValue('The survey gives no date.')
+})
+
+it.each([
+  ['posted', ['Post query']],
+  ['discarded', ['Back', 'Discard']],
+])('removes the draft once it is %s', async (_outcome, buttonNames) => {
+  const { gateways } = await renderForm()
+  await fillForm()
+
+  for (const name of buttonNames) await pressButton(name)
+
+  await waitFor(async () =>
+    expect(await gateways.storage.getAllKeys()).not.toContainEqual(
+      expect.stringContaining('draft'),
+    ),
+  )
 })

@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/layout/FormScreen'
 import { Notice } from '@/components/Notice'
 import { OnlineButton } from '@/components/sync/OnlineButton'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useFormDraft } from '@/hooks/useFormDraft'
 import { useFormSubmit } from '@/hooks/useFormSubmit'
 import { useCreatePropertyQuery } from '@/hooks/usePropertyQueries'
 import { translate } from '@/lang/i18n'
@@ -19,10 +20,12 @@ export const NewPropertyQueryScreen = ({
 }: RootScreenProps<'NewPropertyQuery'>): ReactElement => {
   const { settlementId } = route.params
   const form = useForm({ defaultValues: { title: '', body: '' } })
-  const releaseGuard = useDiscardGuard(form.formState.isDirty)
+  const removeDraft = useFormDraft(form, settlementId, 'newQuery')
+  const releaseGuard = useDiscardGuard(form.formState.isDirty, removeDraft)
 
   const creation = useCreatePropertyQuery({
     onSuccess: ({ id }) => {
+      removeDraft()
       releaseGuard()
       navigation.replace('PropertyQueryThread', { settlementId, queryId: id })
     },
