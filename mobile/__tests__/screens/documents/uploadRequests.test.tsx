@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native'
 import { agent, buildDocument, lawyer, toPerson } from '../../../dev/server/builders'
 import type { InMemoryServer } from '../../../dev/server/InMemoryServer'
 import { pressButton } from '../../components/pressButton'
+import { advanceClock } from '../../support/deviceState'
 import { renderApp } from '../../support/renderApp'
 import { buildRequest, chooseType, getRoleSwitch } from './fixtures'
 import { fillUploadForm, renderUpload } from './renderUpload'
@@ -99,6 +100,22 @@ it('stays a new version when the update request closes behind the form', async (
   await pressButton('Send to Tom')
 
   expect(await screen.findByText('Version 2 uploaded')).toBeOnTheScreen()
+})
+
+it('does not cancel an unconfirmed upload when its reviewer asks for an update', async () => {
+  const { server } = await renderUpload({ tasks: [request] }, { requestId: request.id })
+  server.deferNextResponse('uploadDocument')
+  await pressButton('Choose file')
+  await pressButton(/^Send to/)
+  await advanceClock(100)
+  const [document] = server.records.documents
+
+  document.status = 'RequiresUpdate'
+  server.records.tasks = [{ ...request, documentId: document.id }]
+  act(() => server.emitChange('Settlement', { id: request.settlementId }))
+  await advanceClock(2000)
+
+  expect(server.listRequests('cancelUpload')).toEqual([])
 })
 
 it('opens the document of a completed request', async () => {

@@ -27,6 +27,8 @@ interface NewDocumentFormProps {
   requests: readonly Task[]
   /** The request that opened the form. It fixes the type and cannot be deselected. */
   openedRequestId?: string
+  hasStartedUpload: boolean
+  onUploadStart: () => void
 }
 
 export const NewDocumentForm = ({
@@ -34,6 +36,8 @@ export const NewDocumentForm = ({
   typeRules,
   requests,
   openedRequestId,
+  hasStartedUpload,
+  onUploadStart,
 }: NewDocumentFormProps): ReactElement => {
   const user = useUser()
   const form = useFormContext<UploadValues>()
@@ -68,6 +72,7 @@ export const NewDocumentForm = ({
   const submitForm = useFormSubmit(form, async ({ file, title }, reportFailure) => {
     if (!file || !type) return
 
+    onUploadStart()
     await upload.submit(
       { file, type, title: title.trim(), visibleRoles, requestId: request?.id },
       reportFailure,
@@ -91,7 +96,7 @@ export const NewDocumentForm = ({
       {!hasFixedRequest && (
         <DocumentTypeField helperText={getTypeHint()} disabled={disabled || request !== null} />
       )}
-      {!request && (
+      {!request && !hasStartedUpload && (
         <UpdateSuggestions settlementId={settlement.id} type={type} disabled={disabled} />
       )}
       <DocumentTitleField disabled={disabled} />

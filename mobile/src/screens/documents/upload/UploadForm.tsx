@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 
 import { useUser } from '@/context/SessionContext'
@@ -32,8 +32,11 @@ export const UploadForm = ({
   const navigation = useNavigation<RootScreenProps<'UploadDocument'>['navigation']>()
   const user = useUser()
   const openedRequest = openTasks.find(({ id }) => id === requestId)
-  const targetDocumentId =
-    documentId ?? (openedRequest && findDocumentToUpdate(openedRequest, documents)?.id)
+  // Switching forms cancels an unconfirmed upload, which can be the document that a review concerns.
+  const [hasStartedUpload, setHasStartedUpload] = useState(false)
+  const requestedDocument =
+    openedRequest && !hasStartedUpload ? findDocumentToUpdate(openedRequest, documents) : undefined
+  const targetDocumentId = documentId ?? requestedDocument?.id
   // An update request is completed only by the next version of its own document.
   const requests = openTasks
     .filter(({ kind, assigneeId }) => kind === 'DocumentRequest' && assigneeId === user.id)
@@ -74,6 +77,8 @@ export const UploadForm = ({
           requests={requests}
           typeRules={typeRules}
           openedRequestId={requestId}
+          hasStartedUpload={hasStartedUpload}
+          onUploadStart={() => setHasStartedUpload(true)}
         />
       )}
     </FormProvider>
