@@ -3,19 +3,16 @@ import { View } from 'react-native'
 
 import { Card } from '@/components/layout/Card'
 import { ScrollScreen } from '@/components/layout/ScrollScreen'
-import { Section } from '@/components/layout/Section'
-import { RowGroup } from '@/components/list/RowGroup'
 import { MessageState } from '@/components/states/MessageState'
 import { Text } from '@/components/Text'
 import { useUser } from '@/context/SessionContext'
 import { useLoadedNotifications } from '@/hooks/useNotifications'
 import { useSavedPendingItem } from '@/hooks/usePendingItems'
-import { translate } from '@/lang/i18n'
 import { CompleteListedTaskButton } from '@/screens/listedRecord/CompleteListedTaskButton'
 import { ListedDeadlineDetails } from '@/screens/listedRecord/ListedDeadlineDetails'
+import { ListedNotifications } from '@/screens/listedRecord/ListedNotifications'
 import { PartialDataNotice } from '@/screens/listedRecord/PartialDataNotice'
 import { useListedDeadlines } from '@/screens/listedRecord/useListedDeadlines'
-import { NotificationRow } from '@/screens/notifications/NotificationRow'
 import { describePendingItem } from '@/screens/pendingItems/describePendingItem'
 import { SettlementLink } from '@/screens/tasks/SettlementLink'
 
@@ -24,7 +21,7 @@ interface ListedRecordScreenProps {
   recordId: string
 }
 
-/** Offline, stands in for a record that only a list across settlements holds. */
+/** The offline fallback for a record that only a list across settlements holds. */
 export const ListedRecordScreen = ({
   settlementId,
   recordId,
@@ -57,15 +54,7 @@ export const ListedRecordScreen = ({
         {pendingItem && <Text>{describePendingItem(pendingItem)}</Text>}
       </Card>
       <PartialDataNotice />
-      {notifications.length > 0 && (
-        <Section title={translate('sync.partialData.notifications')}>
-          <RowGroup>
-            {notifications.map((notification) => (
-              <NotificationRow key={notification.id} notification={notification} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <ListedNotifications notifications={notifications} />
     </ScrollScreen>
   )
 }

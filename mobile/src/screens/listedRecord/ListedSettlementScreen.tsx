@@ -7,18 +7,21 @@ import { Section } from '@/components/layout/Section'
 import { DetailRow } from '@/components/list/DetailRow'
 import { RowGroup } from '@/components/list/RowGroup'
 import { MessageState } from '@/components/states/MessageState'
+import { useLoadedNotifications } from '@/hooks/useNotifications'
 import { useSettlements } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
 import { DeadlineRow } from '@/screens/deadlines/DeadlineRow'
+import { ListedNotifications } from '@/screens/listedRecord/ListedNotifications'
 import { PartialDataNotice } from '@/screens/listedRecord/PartialDataNotice'
 import { useListedDeadlines } from '@/screens/listedRecord/useListedDeadlines'
 import { ProgressSummary } from '@/screens/settlements/home/ProgressSummary'
+import { getSettlementDate } from '@/screens/settlements/settlementStatus'
 
 interface ListedSettlementScreenProps {
   settlementId: string
 }
 
-/** Offline, stands in for a settlement that was never opened, with what the saved lists know. */
+/** The offline fallback for a settlement that was never opened. It reads the saved lists. */
 export const ListedSettlementScreen = ({
   settlementId,
 }: ListedSettlementScreenProps): ReactElement => {
@@ -26,12 +29,14 @@ export const ListedSettlementScreen = ({
   const { data: closedCards = [] } = useSettlements('Closed')
   const deadlines = useListedDeadlines(settlementId).filter(({ kind }) => kind !== 'Settlement')
   const card = [...activeCards, ...closedCards].find(({ id }) => id === settlementId)
+  const notifications = useLoadedNotifications().filter(({ refId }) => refId === settlementId)
+  const hasData = card !== undefined || deadlines.length > 0 || notifications.length > 0
 
   return (
     <ScrollScreen>
       {card && (
         <Card>
-          <ProgressSummary settlement={card} date={card.targetDate} />
+          <ProgressSummary settlement={card} date={getSettlementDate(card)} />
           {card.status === 'Active' && card.currentStage && (
             <DetailRow
               leading={<IconTile icon="flag" tone="primary" />}
@@ -41,7 +46,8 @@ export const ListedSettlementScreen = ({
           )}
         </Card>
       )}
-      {card || deadlines.length > 0 ? <PartialDataNotice /> : <MessageState kind="offline" />}
+      {hasData ? <PartialDataNotice /> : <MessageState kind="offline" />}
+      <ListedNotifications notifications={notifications} />
       {deadlines.length > 0 && (
         <Section title={translate('sync.partialData.deadlines')}>
           <RowGroup>

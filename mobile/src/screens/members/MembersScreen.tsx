@@ -11,6 +11,7 @@ import { useSettlement } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import { OpenInvitesSection } from '@/screens/invites/OpenInvitesSection'
+import { ListedSettlementScreen } from '@/screens/listedRecord/ListedSettlementScreen'
 import { ApprovalPrompts } from '@/screens/members/ApprovalPrompts'
 import { LeaveButton } from '@/screens/members/LeaveButton'
 import { MemberRow } from '@/screens/members/MemberRow'
@@ -20,6 +21,8 @@ export const MembersScreen = ({ navigation, route }: RootScreenProps<'Members'>)
   const { settlementId } = route.params
   const query = useSettlement(settlementId)
   useMarkReadOnOpen(settlementId)
+
+  if (query.status === 'offline') return <ListedSettlementScreen settlementId={settlementId} />
 
   return (
     <QueryScreen query={query} skeleton={<RowListSkeleton />}>

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native'
+
+import { buildNotification, buildSettlement, SETTLEMENT_ID } from '../../dev/server/builders'
+import { advanceClock } from '../support/deviceState'
+import { navigateTo, renderApp } from '../support/renderApp'
+
+/** Goes offline with the lists saved, and no settlement opened. */
+const renderOffline = async (records: Parameters<typeof renderApp>[0]) => {
+  const { setOnline } = await renderApp(records)
+  await advanceClock(2000)
+  await setOnline(false)
+}
+
+it('opens Members with the notifications about them', async () => {
+  const summary = 'Priya joined as Lawyer'
+  await renderOffline({
+    notifications: [
+      buildNotification({
+        type: 'MemberJoined',
+        refKind: 'Member',
+        refId: SETTLEMENT_ID,
+        title: null,
+        summary,
+      }),
+    ],
+  })
+
+  await navigateTo('Members', { settlementId: SETTLEMENT_ID })
+
+  expect(await screen.findByText('Only part of this is saved on this phone')).toBeOnTheScreen()
+  expect(screen.getByText(summary)).toBeOnTheScreen()
+})
+
+it('shows the date on which a settled purchase settled', async () => {
+  await renderOffline({
+    settlements: [
+      buildSettlement({ status: 'Settled', targetDate: '2027-01-29', settledDate: '2027-01-04' }),
+    ],
+  })
+
+  await navigateTo('Settlement', { settlementId: SETTLEMENT_ID })
+
+  expect(await screen.findByText(/Mon 4 Jan/)).toBeOnTheScreen()
+})
