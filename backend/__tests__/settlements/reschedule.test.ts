@@ -119,6 +119,16 @@ it('moves nothing twice when the request is repeated', async () => {
   expect(getStage(body, 'TitleSearch').dueDate).toBe('2027-05-11')
 })
 
+it('says that the first reason was saved when a repeat has another', async () => {
+  const { agent, settlement } = await createTeam()
+  const fields = { expectedTargetDate: settlement.targetDate }
+  await postReschedule(agent, settlement, fields).expect(200)
+
+  const { body } = await postReschedule(agent, settlement, { ...fields, reason: 'Seller delay' })
+
+  expect(body.code).toBe('ALREADY_SAVED')
+})
+
 it('refuses a move whose preview is outdated', async () => {
   const { buyer, agent, settlement } = await createTeam()
   await postReschedule(buyer, settlement, { targetDate: '2027-10-01' }).expect(200)

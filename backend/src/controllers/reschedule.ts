@@ -101,13 +101,20 @@ const moveDeadlines = async (
   }
 }
 
-/** Another member's move to the same date is not a repeat: it may have moved other deadlines. */
-const isRepeatedMove = async (
+/**
+ * Throws unless the request repeats the last move. Another member's move to the same date is not a
+ * repeat: it may have moved other deadlines. A reason cannot change once members have been sent it.
+ */
+const assertRepeatedMove = async (
   { transaction, settlement, userId }: SettlementScope,
-  targetDate: string,
-): Promise<boolean> =>
-  targetDate === settlement.targetDate &&
-  (await findLastReschedule(transaction, settlement.id))?.actorId === userId
+  { targetDate, reason }: RescheduleBody,
+): Promise<void> => {
+  const lastMove = await findLastReschedule(transaction, settlement.id)
+  if (targetDate !== settlement.targetDate || lastMove?.actorId !== userId) {
+    throw new ApiError('EDIT_CONFLICT')
+  }
+  if (reason !== lastMove.reason) throw new ApiError('ALREADY_SAVED')
+}
 
 export const previewReschedule = (
   context: UserContext,
@@ -132,9 +139,7 @@ export const rescheduleSettlement = (
     const { targetDate, reason, expectedTargetDate } = body
     const currentDate = scope.settlement.targetDate
     const isOutdated = expectedTargetDate !== undefined && expectedTargetDate !== currentDate
-    if (isOutdated && !(await isRepeatedMove(scope, targetDate))) {
-      throw new ApiError('EDIT_CONFLICT')
-    }
+    if (isOutdated) await assertRepeatedMove(scope, body)
     if (targetDate === currentDate) return loadSettlement(scope)
 
     const dueChange = { unit: 'date', from: currentDate, to: targetDate } as const

@@ -70,9 +70,10 @@ export const selectHiddenTaskContacts = (
 export const findLastReschedule = (
   client: Queryable,
   settlementId: string,
-): Promise<{ actorId: string } | undefined> =>
+): Promise<{ actorId: string; reason: string | null } | undefined> =>
   client.queryOptionalRow(
-    `SELECT actor_id FROM activity_events WHERE ref_id = $1 AND type = 'SettlementRescheduled'
+    `SELECT actor_id, details ->> 'note' AS reason FROM activity_events
+     WHERE ref_id = $1 AND type = 'SettlementRescheduled'
      ORDER BY id DESC LIMIT 1`,
     [settlementId],
   )
