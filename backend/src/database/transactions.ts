@@ -50,9 +50,15 @@ const runTransaction = <Result>(
     // BEGIN shares a round trip with the first statement, and that statement reports its failure.
     const begin = client.query(beginSql)
     begin.catch(() => {})
+
+    // After a failure, PostgreSQL refuses each later statement with an error that hides the cause.
+    let firstError: unknown
     const queryable = createQueryable((query) => {
       batchWrites(client)
-      return client.query(query)
+      return client.query(query).catch((error: unknown) => {
+        firstError ??= error
+        throw firstError
+      })
     }, begin)
 
     const result = await callback(queryable)
