@@ -92,7 +92,7 @@ for (const isAppClosed of [false, true]) {
     await openFirstSettlement(page)
 
     await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '22')
-    await expect(page.getByRole('checkbox', { name: TASK_TITLE })).toBeVisible()
+    await expect(page.getByRole('button', { name: `Your next step, ${TASK_TITLE}` })).toBeVisible()
   })
 }
 

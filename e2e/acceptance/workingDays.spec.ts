@@ -68,5 +68,7 @@ test("the owner's toast about a lawyer's overdue tasks opens Waiting on others",
 
   await getVisibleText(page, '2 deadlines to check').click()
 
-  await expect(page.getByRole('checkbox', { name: 'Raise enquiries' })).toBeVisible()
+  await expect(
+    page.getByRole('button', { name: 'Remind Priya about Raise enquiries' }),
+  ).toBeVisible()
 })

@@ -82,6 +82,16 @@ it('leads with the current stage when that is the user’s', async () => {
   expect(await findNextStep()).toHaveAccessibleName(/Pre-approval, Your turn, It’s your turn to/)
 })
 
+it('counts a task held for a vacant role only once it is due soon', async () => {
+  const tasks = [24, 240].map((hourCount) =>
+    buildTask({ vacantRole: 'Lawyer', dueAt: getTimeInHours(hourCount) }),
+  )
+  await renderSettlementRoute('Settlement', {}, { tasks })
+
+  expect(await findNextStep()).toHaveAccessibleName(/Due in 24 hours, .*Lawyer/)
+  expect(screen.queryByRole('button', { name: /^See all/ })).not.toBeOnTheScreen()
+})
+
 it('says so when nothing needs the user', async () => {
   await renderSettlementRoute('Settlement', {}, { propertyQueries: [buildPropertyQuery()] })
 

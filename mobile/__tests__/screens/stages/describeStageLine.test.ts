@@ -37,8 +37,8 @@ it('gives the reason of a blocked stage', () => {
 })
 
 it.each([
-  ['2027-01-15', 'due Fri\u00a0Jan\u00a015', 'primary'],
-  ['2027-01-05', 'overdue since Tue\u00a0Jan\u00a05', 'danger'],
+  ['2027-01-15', 'due\u00a0Fri\u00a0Jan\u00a015', 'primary'],
+  ['2027-01-05', 'overdue\u00a0since\u00a0Tue\u00a0Jan\u00a05', 'danger'],
 ])('describes the due date %s as "%s"', (dueDate, dueText, tone) => {
   const description = describePreApproval({ dueDate, dueAt: `${dueDate}T17:00:00Z` })
 
