@@ -1,0 +1,148 @@
+import { pickContractDate, TARGET_DATE } from '../flows/checklists'
+import { selectTab } from '../flows/navigation'
+import {
+  addMember,
+  createPurchase,
+  createTask,
+  getDateInDays,
+  getVisibleText,
+  NEXT_YEAR,
+  openFirstSettlement,
+  pickDateOrTime,
+  pressButtons,
+  sendRequest,
+  test,
+} from '../support'
+import { captureUnloadedStates, captureWithText } from './captureStates'
+
+const createIrishPurchase = (targetDate = TARGET_DATE) =>
+  createPurchase({ role: 'Lawyer', holidayRegion: 'IE', targetDate })
+
+test('adding the starter', async ({ openApp }) => {
+  const page = await openApp((await createIrishPurchase()).buyer)
+  await openFirstSettlement(page)
+  await captureWithText(page, 'Set every deadline at once', 'checklist-offer-home')
+
+  await selectTab(page, 'Tasks')
+  await captureWithText(page, 'Add what needs doing', 'checklist-offer-tasks')
+
+  await pressButtons(page, 'Add checklist')
+  await captureWithText(page, 'Choose the contract date', 'checklist-no-date')
+
+  await pickContractDate(page)
+  await page.getByRole('checkbox', { name: 'Proof of address' }).click()
+  await captureWithText(page, 'Left out', 'checklist-preview')
+
+  await pressButtons(page, 'Edit Photo ID')
+  await captureWithText(page, 'Edit item', 'checklist-edit-item')
+
+  await pressButtons(page, 'Done', 'Add 24 deadlines')
+  await captureWithText(page, 'For the Buyer, once joined', 'checklist-added')
+
+  await pressButtons(page, 'Photo ID')
+  await captureWithText(page, 'You requested a document', 'checklist-vacant-request')
+
+  await pressButtons(page, 'Back')
+  await captureWithText(page, 'Proof of deposit', 'checklist-offer-task-list')
+
+  await pressButtons(page, 'New task')
+  await page.getByRole('radio', { name: 'Buyer', exact: true }).click()
+  await captureWithText(page, 'Until then it stays with you', 'checklist-vacant-form')
+
+  await pressButtons(page, 'Back', 'Discard')
+  await selectTab(page, 'Stages')
+  await pressButtons(page, 'Move')
+  await pickDateOrTime(
+    page.getByRole('button', { name: 'New settlement date' }),
+    `${NEXT_YEAR}-03-22`,
+  )
+  await captureWithText(page, 'Stays on', 'checklist-move-date')
+})
+
+test('a saved checklist of 100 items', async ({ openApp }) => {
+  const { buyer: owner, settlement } = await createIrishPurchase(getDateInDays(3))
+  await addMember(owner, settlement, 'Agent', 'Jack O’Neill')
+  await sendRequest(owner, 'POST', '/notifications/read', { all: true })
+  const { title } = await createTask(owner, settlement)
+  const items = [
+    { title: 'Gift letter', offset: 1 },
+    { title, offset: 11 },
+    { title: 'Title search', kind: 'StageDate', stageKey: 'TitleSearch', offset: 12 },
+    {
+      title: 'Check the source of funds, and of any gift, against the statements',
+      offset: 14,
+      role: 'Lawyer',
+      isPrivate: true,
+    },
+    ...Array.from({ length: 96 }, (_, index) => ({
+      title: `Item ${index + 5}`,
+      offset: index + 15,
+    })),
+  ].map((item) => ({
+    kind: 'General',
+    role: 'Buyer',
+    anchor: 'ContractDate',
+    unit: 'CalendarDays',
+    ...item,
+  }))
+  await sendRequest(owner, 'POST', '/me/checklists', { name: 'My purchase', items })
+  const page = await openApp(owner)
+  await openFirstSettlement(page, 'Tasks')
+  await pressButtons(page, 'Add checklist')
+  await pickContractDate(page, getDateInDays(-10))
+  await captureWithText(page, 'Already in this settlement', 'checklist-left-out')
+
+  await pressButtons(page, 'Checklist, ')
+  await captureWithText(page, 'Saved by you', 'checklist-picker')
+
+  const conflict = {
+    status: 409,
+    json: { code: 'EDIT_CONFLICT', message: 'Someone else changed this first.' },
+  }
+  await page.route('**/checklist', (route) => route.fulfill(conflict))
+  await pressButtons(page, 'Close', 'Add 97 deadlines')
+  await captureWithText(page, 'Not added', 'checklist-conflict')
+
+  const deleteButton = getVisibleText(page, 'Delete this checklist')
+  while (await getVisibleText(page, 'Item 100').isHidden())
+    await deleteButton.scrollIntoViewIfNeeded()
+  await deleteButton.scrollIntoViewIfNeeded()
+  await captureWithText(page, 'Item 100', 'checklist-end')
+
+  await pressButtons(page, 'Save as my checklist')
+  await captureWithText(page, 'Replaces your checklist', 'checklist-save')
+
+  await pressButtons(page, 'Close', 'Delete this checklist')
+  await captureWithText(page, 'stay in their settlements', 'checklist-delete')
+})
+
+test('a new item', async ({ openApp }) => {
+  const page = await openApp((await createPurchase({ targetDate: TARGET_DATE })).buyer)
+  await openFirstSettlement(page)
+  await pressButtons(page, 'Add checklist')
+  await pickContractDate(page)
+  await getVisibleText(page, 'Save as my checklist').scrollIntoViewIfNeeded()
+  await captureWithText(page, 'From settlement day', 'checklist-buyer')
+
+  await page.getByRole('button', { name: 'Add item' }).first().click()
+  await pressButtons(page, 'Done')
+  await captureWithText(page, 'Counted in', 'checklist-new-item')
+
+  await page.getByRole('radio', { name: 'Stage date' }).click()
+  await pressButtons(page, 'Done')
+  await captureWithText(page, 'Choose a stage', 'checklist-new-stage-date')
+})
+
+test('unloaded preview', async ({ openApp }) => {
+  const page = await openApp((await createIrishPurchase()).buyer)
+  await openFirstSettlement(page)
+  await pressButtons(page, 'Add checklist')
+
+  await captureUnloadedStates(
+    page,
+    'checklist',
+    /checklist-preview/,
+    () => pickDateOrTime(page.getByRole('button', { name: 'Contract date' }), getDateInDays(0)),
+    'The dates will show',
+  )
+})
