@@ -19,7 +19,7 @@ interface ShownToast {
 /** After this long a toast counts as read, so the next one does not repeat its notifications. */
 const TOAST_UPDATE_PERIOD_MS = 5000
 
-/** A record's screen shows each change. A settlement has several tabs, so its own do not count. */
+/** A record's screen shows each change to it, but a settlement's current tab may not. */
 const isAlreadyOnScreen = (notification: Notification): boolean =>
   notification.refKind !== 'Settlement' && !isDeletion(notification) && isRecordOpen(notification)
 

@@ -15,7 +15,10 @@ interface CountBadgeProps {
 
 const MAX_DISPLAYED_COUNT = 99
 
-const dimensions = { regular: { height: 20, fontSize: 11 }, small: { height: 16, fontSize: 10 } }
+const dimensions = {
+  regular: { height: 20, fontSize: 11, maxFontScale: MAX_COMPACT_FONT_SCALE },
+  small: { height: 16, fontSize: 10, maxFontScale: 1 },
+}
 
 export const CountBadge = ({
   count,
@@ -23,8 +26,8 @@ export const CountBadge = ({
   size = 'regular',
 }: CountBadgeProps): ReactElement | null => {
   const { colors, tones } = useTheme()
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE)
-  const { height, fontSize } = dimensions[size]
+  const { height, fontSize, maxFontScale } = dimensions[size]
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale)
   const backgroundColor = variant === 'accent' ? colors.accent : tones.primary.color
   const color = variant === 'accent' ? colors.onAccent : colors.onPrimary
 
@@ -34,7 +37,7 @@ export const CountBadge = ({
   return (
     <Badge
       size={height}
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[styles.badge, { backgroundColor, color, fontSize, lineHeight: height / fontScale }]}
     >
       {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}

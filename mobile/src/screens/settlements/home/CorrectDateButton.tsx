@@ -11,6 +11,7 @@ import { getSettlementDate } from '@/screens/settlements/settlementStatus'
 import { formatDate } from '@/utils/dateFormat'
 import { parseDate, toDateOnly } from '@/utils/dates'
 import { requireOnline } from '@/utils/requireOnline'
+import { preventLineBreaks } from '@/utils/text'
 import { showSuccessToast } from '@/utils/toast'
 
 /** Corrects the day on which a Settled purchase settled. */
@@ -19,7 +20,7 @@ export const CorrectDateButton = ({ settlement }: HomeSectionProps): ReactElemen
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const update = useUpdateSettlement(settlement.id, {
     onSuccess: (savedSettlement) => {
-      const date = formatDate(getSettlementDate(savedSettlement), now)
+      const date = preventLineBreaks(formatDate(getSettlementDate(savedSettlement), now))
       showSuccessToast(translate('stages.settledDate.saved', { date }))
     },
   })
