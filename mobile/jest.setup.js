@@ -16,11 +16,6 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }))
 
-// Times then follow each test's locale. The library's own mock has the 24-hour setting on.
-jest.mock('@/utils/clockSettings', () => ({
-  getClockSettings: () => ({ timeZone: null, uses24hourClock: null }),
-}))
-
 // Tests provoke failures on purpose, and the real logger would report each as a warning.
 jest.mock('@/utils/logger', () => {
   const logError = jest.fn()

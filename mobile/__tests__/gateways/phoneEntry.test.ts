@@ -5,6 +5,7 @@ jest.mock('@/gateways/pushGateway', () => ({ createPushGateway: jest.fn() }))
 jest.mock('@/gateways/secureStorageGateway', () => ({ createSecureStorageGateway: jest.fn() }))
 jest.mock('@react-native-async-storage/async-storage', () => ({}))
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }))
+jest.mock('@react-native-community/datetimepicker', () => ({}))
 jest.mock('expo-crypto', () => ({}))
 jest.mock('react-native-webview', () => ({}))
 jest.mock('expo-background-task', () => {

@@ -1,13 +1,16 @@
 import { getCalendars } from 'expo-localization'
 
+import { deviceGateway } from '@/gateways/deviceGateway'
+import { setClockSettingsReader } from '@/utils/clockSettings'
 import { formatDate, formatDayAndTime, formatTime } from '@/utils/dateFormat'
 import { addCalendarDays, combineDateAndTime, toDateOnly } from '@/utils/dates'
 
-jest.unmock('@/utils/clockSettings')
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-IE' }],
   getCalendars: jest.fn(),
 }))
+
+setClockSettingsReader(deviceGateway.getClockSettings)
 
 // As on Hermes, a new formatter takes the device's current zone, and `Date` does not.
 const { DateTimeFormat } = Intl

@@ -1,4 +1,4 @@
-import type { DeviceGateway } from '@/gateways/types'
+import type { ClockSettings, DeviceGateway } from '@/gateways/types'
 
 export class FakeDeviceGateway implements DeviceGateway {
   appVersion = '1.0.0'
@@ -27,6 +27,10 @@ export class FakeDeviceGateway implements DeviceGateway {
 
   getTimeZone(): string {
     return this.timeZone
+  }
+
+  getClockSettings(): ClockSettings {
+    return { timeZone: this.timeZone, uses24hourClock: null }
   }
 
   getCurrencyCode(): string {

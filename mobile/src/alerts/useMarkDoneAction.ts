@@ -1,7 +1,7 @@
 import { useSessionManager, useSyncEngine, useUser } from '@/context/SessionContext'
 import { useChangeTaskDone } from '@/hooks/useChangeTaskDone'
 import { translate } from '@/lang/i18n'
-import type { RecordReference } from '@/navigation/rootNavigation'
+import { openAlertTarget, type RecordReference } from '@/navigation/rootNavigation'
 import { findCachedTask } from '@/offline/cache/copies/taskCopies'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { findCachedRow } from '@/offline/cache/rows'
@@ -55,6 +55,8 @@ export const useMarkDoneAction = (): ((reference: RecordReference) => Promise<vo
     } else if (task.assignee?.id !== userId) {
       showFailureToast(translate('device.markDone.reassigned', { name: task.assignee?.shortName }))
     } else {
+      // Offline, the screen of a task that only My deadlines holds is empty once it is done.
+      if (!('done' in task)) openAlertTarget({ kind: 'MyDeadlines' })
       changeTaskDone(task, true)
     }
   }

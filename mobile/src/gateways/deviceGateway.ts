@@ -22,6 +22,7 @@ export const deviceGateway: DeviceGateway = {
   },
   openSettings: () => openSettings(),
   getTimeZone: () => getCalendars()[0].timeZone ?? DEFAULT_TIME_ZONE,
+  getClockSettings: () => getCalendars()[0],
   getCurrencyCode: () => getLocales()[0].currencyCode ?? DEFAULT_CURRENCY_CODE,
   getCountryCode: () => getLocales()[0].regionCode ?? undefined,
 }

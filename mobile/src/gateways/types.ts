@@ -204,6 +204,12 @@ export interface ConnectivityGateway {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe
 }
 
+/** A value is `null` if the platform does not report it. */
+export interface ClockSettings {
+  timeZone: string | null
+  uses24hourClock: boolean | null
+}
+
 export interface DeviceGateway {
   appVersion: string
   playCompletionHaptic(): Promise<void>
@@ -212,6 +218,7 @@ export interface DeviceGateway {
   openSettings(): Promise<void>
   /** Returns an IANA name, such as `Europe/Dublin`. */
   getTimeZone(): string
+  getClockSettings(): ClockSettings
   /** Returns the ISO 4217 code of the device's region. */
   getCurrencyCode(): string
   /** ISO 3166-1, such as `IE`. */
