@@ -3,6 +3,7 @@ import type { Role } from '../schemas/common.js'
 import type { Document, DocumentListQuery } from '../schemas/documents.js'
 import { getUpperBound } from './cursors.js'
 import { createExportSelect } from './exportPaging.js'
+import { getViewerIdsSql } from './recordViewers.js'
 
 export type DocumentRow = Omit<Document, 'withheldFromIds' | 'verifierIds' | 'permissions'> & {
   versionUploaderId: string
@@ -28,7 +29,7 @@ export type NewDocument = Pick<
 const SELECT_DOCUMENTS = `SELECT id, settlement_id, type, title, documents.uploader_id,
     uploader_role, visible_roles, status, documents.version, review_comment, documents.created_at,
     updated_at, file_name, size_bytes, mime_type, versions.uploader_id AS version_uploader_id,
-    is_personal, get_viewer_ids(settlement_id, 'Document', id) AS viewer_ids,
+    is_personal, ${getViewerIdsSql('documents')} AS viewer_ids,
     EXISTS (SELECT FROM document_reviews WHERE document_id = documents.id OFFSET 0) AS is_reviewed
   FROM documents
   JOIN document_versions AS versions ON (document_id, versions.version) = (id, documents.version)`

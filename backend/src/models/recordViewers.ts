@@ -2,6 +2,14 @@ import type { Queryable } from '../database/queryable.js'
 import { getOrderedLockSql } from './notifications.js'
 import type { RecordRef } from './settlements.js'
 
+/** `get_viewer_ids` for the current row of `table`, without a function call for each row. */
+export const getViewerIdsSql = (table: 'tasks' | 'documents'): string => `ARRAY(
+  SELECT user_id FROM memberships
+  WHERE settlement_id = ${table}.settlement_id AND active
+    AND can_see_record(role, is_approved, id, visible_roles, approval_cutoff)
+  ORDER BY id
+)`
+
 /** The active members who can see the record, by the rule of its row-level security policy. */
 export const selectViewerIds = async (
   client: Queryable,

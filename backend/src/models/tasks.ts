@@ -5,6 +5,7 @@ import type { TaskKind, TaskListQuery } from '../schemas/tasks.js'
 import type { ExtensionRequest } from '../schemas/taskUpdates.js'
 import { getLowerBound, getUpperBound } from './cursors.js'
 import { createExportSelect } from './exportPaging.js'
+import { getViewerIdsSql } from './recordViewers.js'
 import { LAST_COMMENT, type CommentJson } from './taskComments.js'
 
 export interface NewTask {
@@ -56,12 +57,7 @@ const TASK_COLUMNS = `id, settlement_id, title, description, kind, ${IS_PRIVATE}
   CASE WHEN kind = 'DocumentRequest'
     THEN (SELECT document_id FROM request_fulfillments WHERE task_id = tasks.id)
   END AS document_id,
-  CASE WHEN ${IS_PRIVATE} THEN ARRAY(
-    SELECT user_id FROM memberships
-    WHERE settlement_id = tasks.settlement_id AND active
-      AND can_see_record(role, is_approved, id, visible_roles, approval_cutoff)
-    ORDER BY id
-  ) END AS private_viewer_ids,
+  CASE WHEN ${IS_PRIVATE} THEN ${getViewerIdsSql('tasks')} END AS private_viewer_ids,
   ${FOLLOW_UP_COLUMNS},
   due_at, location, linked_doc_type, visible_roles, created_at, done_at IS NOT NULL AS done, done_at`
 const SELECT_TASKS = `SELECT ${TASK_COLUMNS} FROM tasks WHERE deleted_at IS NULL`
