@@ -47,7 +47,7 @@ export const members = {
     title: 'Revoke access for %{name}?',
     body: 'They lose access at once, and no code made so far lets them back in.',
     tasks:
-      'Their open tasks pass to you. A private one that you can’t see returns to whoever set it, or else is deleted.',
+      'Their open tasks pass to you. A private one that you can’t see goes to a member who can, or else is deleted.',
     requests:
       'Document requests made of them are deleted, and whoever asked is told. What they asked of others stays open.',
     handover:
@@ -83,7 +83,7 @@ export const members = {
     title: 'Leave this settlement?',
     body: 'You lose access at once, and need an invite to come back.',
     tasks:
-      'Your open tasks pass to %{name}. A private one that %{name} can’t see returns to whoever set it, or else is deleted.',
+      'Your open tasks pass to %{name}. A private one that %{name} can’t see goes to a member who can, or else is deleted.',
     requests:
       'Document requests made of you are deleted, and whoever asked is told. What you asked of others stays open.',
     handover:
