@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react'
 import { FormProvider, useController, useForm } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
 import { FilterChips } from '@/components/form/FilterChips'
 import { SelectField } from '@/components/form/SelectField'
 import { BottomSheet } from '@/components/overlays/BottomSheet'
+import { spacing } from '@/config/theme'
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard'
 import { translate } from '@/lang/i18n'
 import { DueRuleFields } from '@/screens/checklists/DueRuleFields'
@@ -66,11 +68,16 @@ export const ItemSheet = ({
       footer={<Button label={translate('checklists.item.submit')} onPress={submitForm} />}
     >
       <FormProvider {...form}>
-        <FilterChips
-          options={kinds.map((value) => ({ value, label: translate(`checklists.kinds.${value}`) }))}
-          value={kindField.value}
-          onChange={kindField.onChange}
-        />
+        <View style={styles.kinds}>
+          <FilterChips
+            options={kinds.map((value) => ({
+              value,
+              label: translate(`checklists.kinds.${value}`),
+            }))}
+            value={kindField.value}
+            onChange={kindField.onChange}
+          />
+        </View>
         {kindField.value === 'StageDate' ? (
           <>
             <SelectField
@@ -89,3 +96,8 @@ export const ItemSheet = ({
     </BottomSheet>
   )
 }
+
+const styles = StyleSheet.create({
+  // Offsets the chips' negative margin, which the sheet's scroll view would clip.
+  kinds: { paddingTop: spacing.xs },
+})
