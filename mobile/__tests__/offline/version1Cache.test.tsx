@@ -1,26 +1,31 @@
-import { hashKey } from '@tanstack/react-query'
+// version1Cache.json holds responses of the 1.0.0 server, under the query keys of the 1.0.0 app.
+import { hashKey, type QueryKey } from '@tanstack/react-query'
 import { screen } from '@testing-library/react-native'
 
-import { queryKeys } from '@/offline/cache/queryKeys'
+import { queryKeys, startsWithKey } from '@/offline/cache/queryKeys'
 
 import { InMemoryServer } from '../../dev/server/InMemoryServer'
 import { renderApp } from '../support/renderApp'
 import { createGatewaysWithEntries } from '../support/storedEntries'
 import { createTestDevice } from '../support/testDevice'
-import {
-  dataByQueryKey,
-  document,
-  entries,
-  propertyQuery,
-  settlement,
-  settlementId,
-  task,
-  user,
-} from './version1Cache'
+import { entries, user } from './version1Cache.json'
+
+const findEntry = (keyPrefix: QueryKey) =>
+  entries.find(({ queryKey }) => startsWithKey(queryKey, keyPrefix))!
+
+const settlement = findEntry(['settlement']).data
+const settlementId = settlement.id
+const task = findEntry(queryKeys.task(settlementId)).data
+const document = findEntry(queryKeys.document(settlementId)).data
+const propertyQuery = findEntry(queryKeys.propertyQuery(settlementId)).data
 
 /** The options of an offline device on which 1.0.0 saved its session and `storedEntries`. */
 const buildDeviceOptions = async (storedEntries = entries) => {
-  const gateways = await createGatewaysWithEntries(user.id, storedEntries)
+  const namedEntries = storedEntries.map((entry) => [
+    `keyday:user:${user.id}:cache.v1:${hashKey(entry.queryKey)}`,
+    entry,
+  ])
+  const gateways = await createGatewaysWithEntries(user.id, Object.fromEntries(namedEntries))
   const session = { user, accessToken: 'access-token', refreshToken: 'refresh-token' }
   await gateways.secureStorage.setItem('keyday.session', JSON.stringify(session))
   const server = new InMemoryServer()
@@ -44,20 +49,19 @@ it('restores the saved user, with a confirmed email address', async () => {
 it('restores every value of every kind of entry', async () => {
   const { queryClient } = await restoreSession()
 
-  const restoredData = [...dataByQueryKey.keys()].map((key) => queryClient.getQueryData(key))
+  const restoredData = entries.map(({ queryKey }) => queryClient.getQueryData(queryKey))
 
-  expect(restoredData).toMatchObject([...dataByQueryKey.values()])
+  expect(restoredData).toMatchObject(entries.map(({ data }) => data))
 })
 
 it('gives a task the value of its newest copy', async () => {
-  const name = `keyday:user:${user.id}:cache.v1:${hashKey(queryKeys.openTasks(settlementId))}`
-  const updatedAt = entries[name].updatedAt + 1
+  const list = findEntry(queryKeys.openTasks(settlementId))
   const data = [{ ...task, title: 'Call the insurer' }]
 
-  const { queryClient } = await restoreSession({
-    ...entries,
-    [name]: { ...entries[name], updatedAt, data },
-  })
+  const { queryClient } = await restoreSession([
+    { ...list, updatedAt: list.updatedAt + 1, data },
+    findEntry(queryKeys.task(settlementId)),
+  ])
 
   expect(queryClient.getQueryData(queryKeys.task(settlementId, task.id))).toMatchObject(data[0])
 })

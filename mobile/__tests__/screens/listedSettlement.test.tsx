@@ -40,5 +40,5 @@ it('shows the date on which a settled purchase settled', async () => {
 
   await navigateTo('Settlement', { settlementId: SETTLEMENT_ID })
 
-  expect(await screen.findByText(/Mon 4 Jan/)).toBeOnTheScreen()
+  expect(await screen.findByText(/Mon Jan 4/)).toBeOnTheScreen()
 })
