@@ -1,4 +1,6 @@
+import { PassThrough } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
+import { promisify } from 'node:util'
 
 import type { Response } from 'express'
 
@@ -12,36 +14,41 @@ import {
 import { loadAccount } from '../services/accountChecks.js'
 import { EXPORT_SECTIONS, type ExportSource } from '../services/exportSections.js'
 
-type JsonChunks = AsyncIterable<string>
+/** Resolves when the client can take more. */
+type TextWriter = (text: string) => Promise<void>
+type ExportWriter = (writeText: TextWriter) => Promise<void>
 
 /** The JSON of an object or array, without its enclosing braces or brackets. */
 const serializeMembers = (value: object): string => JSON.stringify(value).slice(1, -1)
 
-async function* serializeList(source: ExportSource, name: ExportListName): JsonChunks {
-  // Parsing drops every property that the schema does not list.
-  const serializeItems = (items: unknown[]): string =>
-    serializeMembers(EXPORT_LIST_SCHEMAS[name].parse(items))
-
+const writeList = (
+  source: ExportSource,
+  name: ExportListName,
+  writeText: TextWriter,
+): Promise<void> => {
   let separator = ''
-  for await (const json of EXPORT_SECTIONS[name](source, serializeItems)) {
-    if (json === '') continue
-    yield separator + json
+  return EXPORT_SECTIONS[name](source, async (items) => {
+    if (items.length === 0) return
+    // Parsing drops every property that the schema does not list.
+    await writeText(separator + serializeMembers(EXPORT_LIST_SCHEMAS[name].parse(items)))
     separator = ','
-  }
+  })
 }
 
-async function* serializeExport(source: ExportSource, header: object): JsonChunks {
-  yield `{${serializeMembers(header)}`
-  for (const name of Object.keys(EXPORT_SECTIONS) as ExportListName[]) {
-    yield `,"${name}":[`
-    yield* serializeList(source, name)
-    yield ']'
+const createExportWriter =
+  (source: ExportSource, header: object): ExportWriter =>
+  async (writeText) => {
+    await writeText(`{${serializeMembers(header)}`)
+    for (const name of Object.keys(EXPORT_SECTIONS) as ExportListName[]) {
+      await writeText(`,"${name}":[`)
+      await writeList(source, name, writeText)
+      await writeText(']')
+    }
+    await writeText('}')
   }
-  yield '}'
-}
 
-/** Reads the records as the result is consumed, so memory use does not grow with their number. */
-export const exportUserData = async (context: UserContext): Promise<JsonChunks> => {
+/** The result reads the records as it writes them, so memory use does not grow with their number. */
+export const exportUserData = async (context: UserContext): Promise<ExportWriter> => {
   const { database, userId } = context
   await context.rateLimiter.countAttempt({ exportsPerUser: userId })
 
@@ -53,9 +60,15 @@ export const exportUserData = async (context: UserContext): Promise<JsonChunks> 
     current: settlements.filter(({ isCurrent }) => isCurrent).map(({ id }) => id),
     former: settlements.filter(({ isCurrent }) => !isCurrent).map(({ id }) => id),
   }
-  return serializeExport({ database, userId, settlementIds }, header)
+  return createExportWriter({ database, userId, settlementIds }, header)
 }
 
 /** A failure resets the connection, so that a partial export never looks complete. */
-export const sendExport = (response: Response, chunks: JsonChunks): Promise<void> =>
-  pipeline(chunks, response.type('json'))
+export const sendExport = (response: Response, writeExport: ExportWriter): Promise<void> => {
+  const body = new PassThrough()
+  writeExport(promisify<string, void>(body.write.bind(body))).then(
+    () => body.end(),
+    (error: Error) => body.destroy(error),
+  )
+  return pipeline(body, response.type('json'))
+}

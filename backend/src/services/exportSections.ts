@@ -40,11 +40,11 @@ export interface ExportSource {
   settlementIds: Record<SettlementSet, string[]>
 }
 
-/** Yields one list of the export, a serialized page at a time. */
+/** Writes one list of the export, a page at a time. */
 type ExportSection<Item> = (
   source: ExportSource,
-  serializeItems: (items: Item[]) => string,
-) => AsyncIterable<string>
+  writeItems: (items: Item[]) => Promise<void>,
+) => Promise<void>
 
 const SETTLEMENTS_PER_BATCH = 30
 
@@ -52,19 +52,20 @@ const SETTLEMENTS_PER_BATCH = 30
 const limitByUser = createKeyedLimiter(1)
 
 /** Holds a connection only while it reads a page, so a slow download holds none. */
-const createSection = <Row extends ExportRow, Item>(
-  settlementSet: SettlementSet,
-  selectRows: ExportSelect<Row>,
-  presentRow: (row: Row, userId: string) => Item,
-): ExportSection<Item> =>
-  async function* ({ database, userId, settlementIds }, serializeItems) {
+const createSection =
+  <Row extends ExportRow, Item>(
+    settlementSet: SettlementSet,
+    selectRows: ExportSelect<Row>,
+    presentRow: (row: Row, userId: string) => Item,
+  ): ExportSection<Item> =>
+  async ({ database, userId, settlementIds }, writeItems) => {
     const client = settlementSet === 'current' ? database.asUser(userId) : database.system
 
-    // It returns text, so that an export retains no rows while it waits for its next page.
-    const readPage = async (query: ExportPageQuery): Promise<{ json: string; lastRow?: Row }> => {
+    // Returns the last row of a full page. An export retains nothing else while it waits its turn.
+    const writePage = async (query: ExportPageQuery): Promise<Row | undefined> => {
       const rows = await limitByUser(userId, () => selectRows(client, query))
-      const json = serializeItems(rows.map((row) => presentRow(row, userId)))
-      return { json, lastRow: rows[EXPORT_PAGE_SIZE - 1] }
+      await writeItems(rows.map((row) => presentRow(row, userId)))
+      return rows[EXPORT_PAGE_SIZE - 1]
     }
 
     const ids = settlementIds[settlementSet]
@@ -72,9 +73,7 @@ const createSection = <Row extends ExportRow, Item>(
       const batchIds = ids.slice(start, start + SETTLEMENTS_PER_BATCH)
       let lastRow: Row | undefined
       do {
-        const page = await readPage({ userId, settlementIds: batchIds, lastRow })
-        lastRow = page.lastRow
-        yield page.json
+        lastRow = await writePage({ userId, settlementIds: batchIds, lastRow })
       } while (lastRow)
     }
   }
@@ -82,12 +81,10 @@ const createSection = <Row extends ExportRow, Item>(
 const keepRow = <Row>(row: Row): Row => row
 
 export const EXPORT_SECTIONS: { [Name in ExportListName]: ExportSection<ExportItem<Name>> } = {
-  async *consents({ database, userId }, serializeItems) {
-    yield serializeItems(await selectConsents(database.system, userId))
-  },
-  async *checklists({ database, userId }, serializeItems) {
-    yield serializeItems(await selectSavedChecklists(database.system, userId))
-  },
+  consents: async ({ database, userId }, writeItems) =>
+    writeItems(await selectConsents(database.system, userId)),
+  checklists: async ({ database, userId }, writeItems) =>
+    writeItems(await selectSavedChecklists(database.system, userId)),
   memberships: createSection('all', selectExportMemberships, keepRow),
   settlements: createSection('all', selectCreatedSettlements, keepRow),
   documents: createSection('current', selectUserDocuments, (row) => ({ ...row, ...row.ownFile })),
