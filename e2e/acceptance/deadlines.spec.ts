@@ -101,7 +101,7 @@ test('moving a task from its notification resolves that alert', async ({ openApp
   await page.getByRole('radio', { name: 'Next week' }).click()
   await pressButtons(page, 'Save due date', 'Back')
 
-  await expect(page.getByRole('button', { name: /^24-hour reminder.*Moved$/ })).toBeVisible()
+  await expect(page.getByRole('button', { name: /, 24-hour reminder.*Moved$/ })).toBeVisible()
 })
 
 for (const timeZone of ['America/Los_Angeles', 'Australia/Sydney']) {
