@@ -114,6 +114,14 @@ describe('an undo that names the key of its completion', () => {
     expect((await sendUndo()).body.done).toBe(false)
   })
 
+  it('keeps another member’s completion if its own arrived second', async () => {
+    const { completeAsLawyer, sendCompletion, sendUndo } = await createUndoScenario()
+    await completeAsLawyer()
+    await sendCompletion()
+
+    expect((await sendUndo()).body.done).toBe(true)
+  })
+
   it('keeps another member’s completion if its own never arrived', async () => {
     const { completeAsLawyer, sendUndo } = await createUndoScenario()
     await completeAsLawyer()

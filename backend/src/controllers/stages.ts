@@ -35,7 +35,7 @@ export const updateStage = (
       fields,
       expected,
     )
-    const shouldApply = await claimRequestKeys(scope, id, { idempotencyKey, undoneKey })
+    const shouldApply = await claimRequestKeys(scope, id, { idempotencyKey, undoneKey, hasChanges })
     if (!shouldApply || !hasChanges) return currentRecord
 
     assertWritePermitted(scope, canChangeStage(scope, stage, changes))

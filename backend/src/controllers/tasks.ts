@@ -91,7 +91,7 @@ export const updateTask = (
     const currentRecord = presentTask(scope, task)
 
     const { changes, hasChanges, conflictingFields } = resolveEdit(task, fields, expected)
-    const shouldApply = await claimRequestKeys(scope, id, { idempotencyKey, undoneKey })
+    const shouldApply = await claimRequestKeys(scope, id, { idempotencyKey, undoneKey, hasChanges })
     if (!shouldApply || !hasChanges) return currentRecord
 
     assertChangesPermitted(scope, task, changes)

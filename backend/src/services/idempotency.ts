@@ -11,23 +11,32 @@ interface RequestKeys {
   idempotencyKey?: string
   /** The idempotency key of the request that this one undoes. */
   undoneKey?: string
+  /** False if the record already has the requested values. */
+  hasChanges?: boolean
 }
+
+/** Once this key is stored, the request with `idempotencyKey` cannot be undone. */
+const toUndoKey = (idempotencyKey: string): string => `${idempotencyKey}:undo`
 
 /**
  * Stores the keys in the write's transaction, so a refused or failed write leaves them unused.
- * Resolves with whether to apply the request: not a repeat, or an undo of one that never arrived.
+ * Resolves with false for a repeat, and for an undo of a request that never arrived or changed nothing.
  */
 export const claimRequestKeys = async (
   { transaction, userId, now }: RequestScope,
   recordId: string,
-  { idempotencyKey, undoneKey }: RequestKeys,
+  { idempotencyKey, undoneKey, hasChanges = true }: RequestKeys,
 ): Promise<boolean> => {
   const insertKey = (key: string): Promise<boolean> =>
     insertIdempotencyKey(transaction, { userId, recordId, key, createdAt: now })
 
   const isRepeat = idempotencyKey !== undefined && !(await insertKey(idempotencyKey))
-  const hasNothingToUndo = undoneKey !== undefined && (await insertKey(undoneKey))
-  return !isRepeat && !hasNothingToUndo
+  if (isRepeat) return false
+  if (idempotencyKey !== undefined && !hasChanges) await insertKey(toUndoKey(idempotencyKey))
+  if (undoneKey === undefined) return true
+
+  const hasUndoneRequestArrived = !(await insertKey(undoneKey))
+  return hasUndoneRequestArrived && insertKey(toUndoKey(undoneKey))
 }
 
 /** Whether `claimRequestKeys` has stored `key` for the record. */
