@@ -35,6 +35,7 @@ import { searchCards } from '@/utils/search'
 import {
   addProfessionals,
   createPropertyQuery,
+  completeFirstStages,
   createPurchase,
   createSettlement,
   expect,
@@ -178,6 +179,17 @@ test('predicts the stage edits of a lone Buyer', async () => {
     complete: changeStage('PreApproval', { status: 'Complete' }),
     reopen: changeStage('PreApproval', { status: 'InProgress' }),
     clearDate: changeStage('PreApproval', { dueDate: null }),
+  })
+})
+
+test('predicts the deadlines and alerts that the release of funds closes', async () => {
+  const purchase = await createLocalPurchase()
+  await completeFirstStages(purchase, 7)
+
+  await expectPredictions(purchase.buyer, purchase.settlement, {
+    task: addTask({}),
+    start: changeStage('StatementIssued', { status: 'InProgress', dueDate: getDateInDays(15) }),
+    release: changeStage('FundsReleased', { status: 'Complete' }),
   })
 })
 

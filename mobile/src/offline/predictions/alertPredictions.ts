@@ -1,7 +1,7 @@
 import { compareAsc } from 'date-fns/compareAsc'
 import { isAfter } from 'date-fns/isAfter'
 
-import { applyEditToDeadline, type DeadlineChange } from '@/offline/predictions/deadlinePredictions'
+import { applyEditToDeadline, isClosedBySettling, type DeadlineChange } from '@/offline/predictions/deadlinePredictions'
 import type { Deadline, ScheduledAlert, ScheduledDeadline } from '@/types/api'
 import { listAlertTimes } from '@/utils/thresholds'
 
@@ -91,7 +91,10 @@ const mergeBySendTime = (alerts: ScheduledAlert[]): ScheduledAlert[] => {
 export const applyEditsToAlerts = (
   serverAlerts: ScheduledAlert[],
   edits: DeadlineChange[],
-): ScheduledAlert[] =>
-  mergeBySendTime(edits.reduce(replaceUpcomingAlerts, serverAlerts))
+): ScheduledAlert[] => {
+  const alerts = mergeBySendTime(edits.reduce(replaceUpcomingAlerts, serverAlerts))
+
+  return filterAlertDeadlines(alerts, (deadline) => !isClosedBySettling(deadline, edits))
     .sort((first, second) => compareAsc(first.sendAt, second.sendAt))
     .slice(0, MAX_SEND_TIME_COUNT)
+}

@@ -1,8 +1,8 @@
 import { replaceEqualDeep, type InfiniteData } from '@tanstack/react-query'
 
 import { listRows } from '@/offline/cache/rows'
-import type { Edit } from '@/offline/edits/types'
-import type { Deadline, DeadlineCounts, DeadlinePage, Involvement } from '@/types/api'
+import type { Edit, StageSummary } from '@/offline/edits/types'
+import type { Deadline, DeadlineCounts, DeadlinePage, Involvement, Stage } from '@/types/api'
 import { getUrgency } from '@/utils/urgency'
 
 /** The first page of a list with several pages carries the server's counts of the whole list. */
@@ -21,7 +21,19 @@ export interface DeadlineChange extends Pick<
   'recordId' | 'settlementId' | 'createdAt' | 'deadline' | 'involvement' | 'isCreator'
 > {
   /** The fields that an update changes. `deadline` has the others as they were when it was made. */
-  patch?: { title?: string; dueAt?: string | null }
+  patch?: { title?: string; dueAt?: string | null; status?: Stage['status'] }
+  summary?: StageSummary
+}
+
+/** Once a settlement is Settled, only its tasks are deadlines. */
+export const isClosedBySettling = (
+  { kind, settlementId }: Pick<Deadline, 'kind' | 'settlementId'>,
+  edits: DeadlineChange[],
+): boolean => {
+  if (kind === 'Task') return false
+
+  const statusEdits = edits.filter((edit) => edit.settlementId === settlementId && edit.patch?.status)
+  return statusEdits.at(-1)?.summary?.status === 'Settled'
 }
 
 type SavedDeadline = Pick<Deadline, 'title' | 'dueAt' | 'dueDate' | 'lastWorkingDayAlertAt'>
@@ -38,7 +50,7 @@ export const applyEditToDeadline = (
 }
 
 /** Only the server's own rows have `followUp`. A move clears what applied to the old due time. */
-const keepFollowUp = (saved: Deadline | undefined, deadline: Deadline): Deadline => {
+const mergeFollowUp = (saved: Deadline | undefined, deadline: Deadline): Deadline => {
   const hasSameAssignee = saved?.assignee?.id === deadline.assignee?.id
   if (deadline.followUp || !saved?.followUp || !hasSameAssignee) return deadline
 
@@ -62,12 +74,12 @@ export const applyEditsToDeadlines = (
     const isInvolved = involvement ? edit.involvement === involvement : edit.involvement !== null
 
     if (deadline && (staysListed || isInvolved)) {
-      deadlinesById.set(edit.recordId, keepFollowUp(listed, deadline))
+      deadlinesById.set(edit.recordId, mergeFollowUp(listed, deadline))
     } else {
       deadlinesById.delete(edit.recordId)
     }
   }
-  return [...deadlinesById.values()].sort(compareByDueTime)
+  return [...deadlinesById.values()].filter((deadline) => !isClosedBySettling(deadline, edits)).sort(compareByDueTime)
 }
 
 export const countDeadlines = (deadlines: Deadline[], now: Date): DeadlineCounts => {
