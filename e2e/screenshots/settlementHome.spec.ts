@@ -1,4 +1,5 @@
 import {
+  addProfessionals,
   cancelPurchase,
   captureScreen,
   completeFirstStages,
@@ -97,4 +98,17 @@ test('settlement no longer available', async ({ openApp }) => {
   await openFirstSettlement(page)
   await sendRequest(buyer, 'DELETE', `/settlements/${settlement.id}/members/${lawyer.id}`)
   await captureWithText(page, 'No settlements yet', 'settlement-access-ended')
+})
+
+test('members of a settlement that was never opened', async ({ openApp }) => {
+  const purchase = await createPurchase()
+  await addProfessionals(purchase)
+  const page = await openApp(purchase.buyer)
+  await pressButtons(page, 'Notifications')
+  const notification = page.getByRole('button', { name: /joined/ }).first()
+  await expect(notification).toBeVisible()
+
+  await page.context().setOffline(true)
+  await notification.click()
+  await captureWithText(page, 'Only part of this is saved', 'members-never-loaded')
 })

@@ -82,7 +82,7 @@ const useUpload = <Upload extends VersionUpload>(
       unconfirmedRef.current = null
       return document
     } catch (error) {
-      // The refusal of a retry says nothing about the attempt before it.
+      // After a refused retry, the server may still hold the file of an earlier attempt.
       if (hasErrorKind(error, 'refusal') && !isRetry) unconfirmedRef.current = null
       throw error
     }

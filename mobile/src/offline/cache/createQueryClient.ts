@@ -26,7 +26,8 @@ export const createQueryClient = (): QueryClient => {
           showErrorToast(error, refetchFailedQueries)
       },
     }),
-    // Variables can hold a password. `gcTime: 0` would spin a timer while a mutation is pending.
+    // A settled mutation is removed at once, because its variables can hold a password. With
+    // `gcTime: 0`, a pending mutation would restart its timer continuously.
     mutationCache: new MutationCache({
       onSettled: (_data, _error, _variables, _onMutateResult, mutation) =>
         queryClient.getMutationCache().remove(mutation),

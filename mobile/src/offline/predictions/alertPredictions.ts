@@ -1,7 +1,11 @@
 import { compareAsc } from 'date-fns/compareAsc'
 import { isAfter } from 'date-fns/isAfter'
 
-import { applyEditToDeadline, isClosedBySettling, type DeadlineChange } from '@/offline/predictions/deadlinePredictions'
+import {
+  applyEditToDeadline,
+  isClosedBySettling,
+  type DeadlineChange,
+} from '@/offline/predictions/deadlinePredictions'
 import type { Deadline, ScheduledAlert, ScheduledDeadline } from '@/types/api'
 import { listAlertTimes } from '@/utils/thresholds'
 

@@ -32,7 +32,9 @@ export const isClosedBySettling = (
 ): boolean => {
   if (kind === 'Task') return false
 
-  const statusEdits = edits.filter((edit) => edit.settlementId === settlementId && edit.patch?.status)
+  const statusEdits = edits.filter(
+    (edit) => edit.settlementId === settlementId && edit.patch?.status,
+  )
   return statusEdits.at(-1)?.summary?.status === 'Settled'
 }
 
@@ -79,7 +81,9 @@ export const applyEditsToDeadlines = (
       deadlinesById.delete(edit.recordId)
     }
   }
-  return [...deadlinesById.values()].filter((deadline) => !isClosedBySettling(deadline, edits)).sort(compareByDueTime)
+  return [...deadlinesById.values()]
+    .filter((deadline) => !isClosedBySettling(deadline, edits))
+    .sort(compareByDueTime)
 }
 
 export const countDeadlines = (deadlines: Deadline[], now: Date): DeadlineCounts => {

@@ -9,8 +9,8 @@ import { translate } from '@/lang/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import type { Refusal } from '@/offline/edits/types'
 import { NotSavedCard } from '@/screens/notSaved/NotSavedCard'
+import { RefusedMessageCard } from '@/screens/notSaved/RefusedMessageCard'
 import { RefusedNewTaskCard } from '@/screens/notSaved/RefusedNewTaskCard'
-import { RefusedReplyCard } from '@/screens/notSaved/RefusedReplyCard'
 import { RefusedStageCard } from '@/screens/notSaved/RefusedStageCard'
 import { RefusedTaskCard } from '@/screens/notSaved/RefusedTaskCard'
 
@@ -30,8 +30,9 @@ export const NotSavedScreen = ({ navigation }: RootScreenProps<'NotSaved'>): Rea
         return <RefusedTaskCard key={id} {...cardProps} edit={edit} />
       case 'updateStage':
         return <RefusedStageCard key={id} {...cardProps} edit={edit} />
-      default:
-        return <RefusedReplyCard key={id} {...cardProps} edit={edit} />
+      case 'createQueryMessage':
+      case 'createTaskComment':
+        return <RefusedMessageCard key={id} {...cardProps} edit={edit} />
     }
   }
 

@@ -18,7 +18,7 @@ const wordingByKind = {
   },
 } as const
 
-export const RefusedReplyCard = ({
+export const RefusedMessageCard = ({
   refusal,
   edit: { kind, recordId, settlementId, title, text },
   onReplaced,
