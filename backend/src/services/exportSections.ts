@@ -87,7 +87,9 @@ export const EXPORT_SECTIONS: { [Name in ExportListName]: ExportSection<ExportIt
     writeItems(await selectSavedChecklists(database.system, userId)),
   memberships: createSection('all', selectExportMemberships, keepRow),
   settlements: createSection('all', selectCreatedSettlements, keepRow),
-  documents: createSection('current', selectUserDocuments, (row) => ({ ...row, ...row.ownFile })),
+  documents: createSection('current', selectUserDocuments, (row) =>
+    Object.assign(row, row.ownFile),
+  ),
   documentVersions: createSection('all', selectAuthoredVersions, keepRow),
   reviews: createSection('all', selectAuthoredReviews, keepRow),
   tasks: createSection('current', selectUserTasks, (task) => presentTaskData(task, [])),
