@@ -14,6 +14,8 @@ import {
   uploadDocument,
 } from '../support'
 
+const DOUBLE_TAP_MS = 500
+
 /**
  * Taps one point twice, the second time once `hasChanged` is true. The page's clock is paused in
  * between, so the taps are within half a second on any machine.
@@ -24,6 +26,11 @@ const doubleTap = async (control: Locator, hasChanged: () => Promise<boolean>) =
   const { x, y, width, height } = (await control.boundingBox())!
   const tapControl = () => page.mouse.click(x + width / 2, y + height / 2)
 
+  // The previous tap's expiry is a real timer, which the fake clock can neither pause nor clear.
+  await page.evaluate(
+    (delay) => new Promise((resolve) => setTimeout(resolve, delay)),
+    DOUBLE_TAP_MS,
+  )
   await page.clock.pauseAt(Date.now() + 1000)
   await tapControl()
   await expect.poll(() => page.clock.runFor(10).then(hasChanged)).toBe(true)
