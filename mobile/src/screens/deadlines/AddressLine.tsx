@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/Text'
 import { spacing, type Tone } from '@/config/theme'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 
 interface AddressLineProps {
   address: string
@@ -16,21 +17,25 @@ export const AddressLine = ({
   address,
   detail,
   tone = 'neutral',
-}: AddressLineProps): ReactElement => (
-  <View style={styles.line}>
-    <Text variant="caption" tone="neutral" numberOfLines={1} style={styles.address}>
-      {address}
-    </Text>
-    {detail ? (
-      <Text variant="caption" tone="neutral" style={styles.detail}>
-        {'· '}
-        <Text variant={tone === 'neutral' ? 'caption' : 'captionStrong'} tone={tone}>
-          {detail}
-        </Text>
+}: AddressLineProps): ReactElement => {
+  const isInline = !useIsCompactLayout()
+
+  return (
+    <View style={isInline && styles.line}>
+      <Text variant="caption" tone="neutral" numberOfLines={1} style={styles.address}>
+        {address}
       </Text>
-    ) : null}
-  </View>
-)
+      {detail ? (
+        <Text variant="caption" tone="neutral" style={isInline && styles.detail}>
+          {isInline && '· '}
+          <Text variant={tone === 'neutral' ? 'caption' : 'captionStrong'} tone={tone}>
+            {detail}
+          </Text>
+        </Text>
+      ) : null}
+    </View>
+  )
+}
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.xs },

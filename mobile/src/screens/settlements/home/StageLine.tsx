@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
   },
   text: { flex: 1 },
 })

@@ -11,7 +11,6 @@ import { translate } from '@/lang/i18n'
 import type { CardContentProps } from '@/screens/settlements/list/describeCard'
 import { settlementTones } from '@/screens/settlements/settlementStatus'
 import { splitAddress } from '@/utils/address'
-import { preventLineBreaks } from '@/utils/text'
 
 /** Three short lines, so that four cards fit on a 390 × 844 screen. */
 export const ProfessionalCardContent = ({
@@ -37,7 +36,7 @@ export const ProfessionalCardContent = ({
             <Text variant="captionStrong" tone={buyerName ? undefined : 'neutral'}>
               {buyerName ?? translate('settlements.card.noBuyer')}
             </Text>
-            {dateText && separator + preventLineBreaks(dateText)}
+            {dateText && separator + dateText}
           </Text>
           <Text variant="chip" tone={roleTones[role]}>
             {translate(`common.roles.${role}`)}

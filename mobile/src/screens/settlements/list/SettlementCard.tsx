@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native'
 import { Card } from '@/components/layout/Card'
 import { spacing } from '@/config/theme'
 import { useNow } from '@/context/ClockContext'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { translate } from '@/lang/i18n'
 import type { RootNavigation } from '@/navigation/types'
 import { BuyerCardContent } from '@/screens/settlements/list/BuyerCardContent'
@@ -24,6 +25,7 @@ export const SettlementCard = memo(({ settlement }: SettlementCardProps): ReactE
   const description = describeCard(settlement, useNow())
   const { statusChip, dateText, stageText, deadline } = description
   const isProfessional = role !== 'Buyer'
+  const needsWrapping = useIsCompactLayout()
   const Content = isProfessional ? ProfessionalCardContent : BuyerCardContent
 
   const label = joinLabels(
@@ -45,7 +47,7 @@ export const SettlementCard = memo(({ settlement }: SettlementCardProps): ReactE
       onPress={() => navigation.navigate('Settlement', { settlementId: id })}
     >
       <Content settlement={settlement} {...description} />
-      {deadline && <CardDeadline {...deadline} isCompact={isProfessional} />}
+      {deadline && <CardDeadline {...deadline} isCompact={isProfessional && !needsWrapping} />}
     </Card>
   )
 })
