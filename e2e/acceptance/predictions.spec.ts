@@ -92,8 +92,10 @@ const omitUnpredicted = (state: State): unknown => {
     .filter(({ threshold }) => threshold !== 'LastWorkingDay')
 
   return JSON.parse(
-    JSON.stringify({ ...state, alerts }, (name, value) =>
-      UNPREDICTED_FIELDS.includes(name) ? undefined : value,
+    JSON.stringify({ ...state, alerts }, (name, value) => {
+      if (name === 'seenAt') return value !== null
+      return UNPREDICTED_FIELDS.includes(name) ? undefined : value
+    }
     ),
   )
 }

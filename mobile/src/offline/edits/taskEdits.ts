@@ -71,6 +71,10 @@ const buildBaseEdit = (
   isCreator: task.creator.id === context.user.id,
 })
 
+/** An assignee who sets the due time has seen it. */
+const getSeenAt = ({ user, now }: TaskEditContext, assigneeId: string): string | null =>
+  assigneeId === user.id ? now.toISOString() : null
+
 /** Builds the task that screens show until the server's record replaces it. */
 const buildProvisionalTask = (
   context: TaskEditContext,
@@ -90,7 +94,7 @@ const buildProvisionalTask = (
   doneAt: null,
   visibleRoles: [],
   createdAt: context.now.toISOString(),
-  seenAt: null,
+  seenAt: getSeenAt(context, body.assigneeId),
   lastReminder: null,
   extensionRequest: null,
   lastComment: null,
@@ -145,8 +149,14 @@ export const buildUpdateTaskEdit = (
   if (Object.keys(changes).length === 0) return null
 
   const patch: Partial<Task> = { ...changes }
-  if (changes.dueAt) patch.lastWorkingDayAlertAt = null
-  if (changes.assigneeId) patch.assignee = getPerson(context, changes.assigneeId)
+  if (changes.assigneeId) {
+    patch.assignee = getPerson(context, changes.assigneeId)
+    patch.seenAt = null
+  }
+  if (changes.dueAt) {
+    patch.lastWorkingDayAlertAt = null
+    patch.seenAt = getSeenAt(context, changes.assigneeId ?? baseTask.assigneeId)
+  }
   if (baseTask.vacantRole && changes.assigneeId) patch.vacantRole = null
   if (baseTask.extensionRequest && (changes.dueAt || changes.assigneeId)) {
     patch.extensionRequest = null
