@@ -95,8 +95,7 @@ const omitUnpredicted = (state: State): unknown => {
     JSON.stringify({ ...state, alerts }, (name, value) => {
       if (name === 'seenAt') return value !== null
       return UNPREDICTED_FIELDS.includes(name) ? undefined : value
-    }
-    ),
+    }),
   )
 }
 
