@@ -4,6 +4,7 @@ import { dispatchAlertsAtHour } from '../support/alerts.js'
 import { getTimeInHours } from '../support/clock.js'
 import { listSubjects, parseDigestLines, sendDigestsAtMinutes } from '../support/digests.js'
 import { uploadDocument } from '../support/documents.js'
+import { markRead } from '../support/feeds.js'
 import { listMail } from '../support/mailbox.js'
 import { revokeMember } from '../support/members.js'
 import { openQuery } from '../support/propertyQueries.js'
@@ -161,4 +162,19 @@ it.each([
   expect(listLines(buyer)).toMatchObject([
     { headline: 'A task is due Mon 11 Jan, 17:00 GMT', detail },
   ])
+})
+
+it('shows the settlement date only on the line that says it moved', async () => {
+  const { buyer, lawyer, agent, settlement } = await createTeam()
+  await requestDocument(lawyer, settlement, buyer)
+  await markRead(lawyer)
+  const move = { targetDate: '2027-12-10', reason: 'Lender delay' }
+  await agent.post(`/settlements/${settlement.id}/reschedule`, move).expect(200)
+
+  await sendDigestsAtMinutes([0, 2])
+
+  const [checkLine, moveLine] = listLines(lawyer)
+  expect(moveLine?.detail).toBe('Due Fri 10 Dec, 17:00 GMT')
+  expect(checkLine?.headline).toContain('Check your private deadlines')
+  expect(checkLine?.detail).toBeUndefined()
 })

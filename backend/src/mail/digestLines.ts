@@ -71,10 +71,14 @@ const describeNotification = (row: DigestNotificationRow, now: Date): LineText |
   if (row.isUnshared) return { category: 'Update', headline: translate('mail.digest.unshared') }
 
   const isNewAssignee = type === 'TaskReassigned' && row.involvement === 'Responsible'
+  // Under "Deadlines were added", the settlement date would read as the date of those deadlines.
+  const hasDueTime = dueAt && (row.refKind !== 'Settlement' || type === 'SettlementRescheduled')
   return {
     category: row.isUrgent ? 'Urgent' : 'Update',
     headline: translate(isNewAssignee ? 'mail.digest.assigned' : `mail.events.${type}`, values),
-    detail: dueAt ? translate(`mail.digest.${dueAt <= now ? 'wasDue' : 'due'}`, values) : undefined,
+    detail: hasDueTime
+      ? translate(`mail.digest.${dueAt <= now ? 'wasDue' : 'due'}`, values)
+      : undefined,
   }
 }
 
