@@ -117,7 +117,7 @@ BEGIN
   FROM (
     SELECT DISTINCT settlement_id, kind, ref_id FROM new_events
     -- A bulk write publishes one message for all of its records.
-    WHERE NOT details ? 'isHistoryOnly' AND type <> 'ChecklistAdded'
+    WHERE NOT details ? 'isHistoryOnly' AND type NOT IN ('ChecklistAdded', 'TasksHandedOver')
   ) AS changes;
   RETURN NULL;
 END $$;

@@ -46,6 +46,7 @@ CREATE POLICY private_deadlines ON activity_events AS RESTRICTIVE FOR SELECT USI
       OFFSET 0
     )
     WHEN 'DeadlineCheckRequested' THEN subject_id = get_current_user_id()
+    WHEN 'TasksHandedOver' THEN details -> 'viewerIds' ? get_current_user_id()::text
     ELSE true
   END
 );

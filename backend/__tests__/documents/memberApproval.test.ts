@@ -235,6 +235,18 @@ describe('the prompt', () => {
     })
   })
 
+  it('is read once the Buyer approves that member', async () => {
+    const { owner, buyer, settlement, invitee } = await createUnapprovedAdviser()
+    await joinSettlement(owner, settlement, 'Lawyer', await createAccount('Nora Walsh'))
+
+    await approveMember(buyer, settlement, invitee).expect(200)
+
+    const summaries = (await listUnreadNotifications(buyer)).map(({ summary }) => summary)
+    expect(summaries.filter((summary) => summary.includes('approval'))).toEqual([
+      'Nora needs your approval to see your earlier personal documents',
+    ])
+  })
+
   it('is not sent when approval would show the member nothing', async () => {
     const { owner, buyer, settlement } = await createPassport()
 

@@ -6,6 +6,7 @@ import {
 } from '../support/alerts.js'
 import { getTimeInHours, setClock } from '../support/clock.js'
 import { postReview, postVersion, UPDATE_REQUIRED, uploadDocument } from '../support/documents.js'
+import { listUnreadNotifications } from '../support/feeds.js'
 import { createFulfilledRequest } from '../support/fulfilledRequest.js'
 import { revokeMember } from '../support/members.js'
 import { completeStages } from '../support/stages.js'
@@ -29,6 +30,17 @@ describe('RequiresUpdate', () => {
     await postReview(adviser, document, UPDATE_REQUIRED).expect(201)
 
     expect((await getTask(buyer, request)).dueAt).toContain('2027-01-21T12:00')
+  })
+
+  it('notifies the assignee of the review and the reopening, and not of a move', async () => {
+    const { buyer, adviser, document } = await createFulfilledRequest()
+
+    await postReview(adviser, document, { ...UPDATE_REQUIRED, dueAt: getTimeInHours(200) })
+
+    expect(await listUnreadNotifications(buyer)).toMatchObject([
+      { type: 'DocumentUpdateRequired' },
+      { type: 'TaskReopened' },
+    ])
   })
 
   it('starts the request’s alerts again', async () => {

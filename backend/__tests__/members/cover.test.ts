@@ -2,9 +2,10 @@ import type { Account } from '../support/accounts.js'
 import { createAccount } from '../support/accounts.js'
 import { dispatchAlertsAtHour, listAlertThresholds } from '../support/alerts.js'
 import { postReview, UPDATE_REQUIRED, uploadDocument } from '../support/documents.js'
-import { listEvents, listUnreadNotifications } from '../support/feeds.js'
+import { listEvents, listUnreadNotifications, markRead } from '../support/feeds.js'
 import { listItems } from '../support/lists.js'
 import { joinSettlement, leaveSettlement } from '../support/members.js'
+import { readMemberView } from '../support/memberView.js'
 import { createTask, getTask, requestDocument, updateTask } from '../support/tasks.js'
 import { createTeam } from '../support/team.js'
 
@@ -81,6 +82,32 @@ describe.each([
     expect(newestNotification?.summary).toContain('Nora')
   })
 
+  it('causes one task notification for a member with several tasks', async () => {
+    const team = await createTeamWithColleague()
+    const { buyer, lawyer, settlement } = team
+    await requestDocument(lawyer, settlement, buyer)
+    await createTask(lawyer, settlement, { assigneeId: buyer.id })
+    await createTask(buyer, settlement, { assigneeId: lawyer.id })
+    await markRead(buyer)
+
+    await handOver(team).expect(204)
+
+    const notifications = await listUnreadNotifications(buyer)
+    expect(notifications.filter(({ kind }) => kind !== 'Critical')).toMatchObject([
+      { type: 'TasksHandedOver' },
+    ])
+  })
+
+  it('reveals no private task to the owner', async () => {
+    const team = await createTeamWithColleague()
+    await requestDocument(team.lawyer, team.settlement, team.buyer)
+
+    await handOver(team).expect(204)
+
+    const view = await readMemberView(team.owner, team.settlement)
+    expect(JSON.stringify(view)).not.toContain('TasksHandedOver')
+  })
+
   it('leaves their done task with them', async () => {
     const team = await createTeamWithColleague()
     const { lawyer, settlement } = team
@@ -101,6 +128,19 @@ describe.each([
 
     expect(await listEvents(team.buyer, team.settlement)).toEqual(events)
   })
+})
+
+it('tells the covered member once who took over', async () => {
+  const { colleague, lawyer, settlement } = await createTeamWithColleague()
+  await createTask(lawyer, settlement)
+  await createTask(lawyer, settlement)
+  await markRead(lawyer)
+
+  await postTakeOver(colleague, settlement, lawyer).expect(204)
+
+  expect(await listUnreadNotifications(lawyer)).toMatchObject([
+    { summary: 'Nora took over open tasks from you' },
+  ])
 })
 
 it('refuses a take-over by a member in another role', async () => {

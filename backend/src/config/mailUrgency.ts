@@ -18,6 +18,7 @@ const MAIL_URGENCIES: Record<Threshold | Exclude<EventType, 'DeadlineAlert'>, Ma
   SettledDateCorrected: 'Hourly',
   ChecklistAdded: 'Hourly',
   DeadlineCheckRequested: 'Hourly',
+  TasksHandedOver: 'Hourly',
   MemberInvited: 'Hourly',
   InviteCancelled: 'Hourly',
   MemberJoined: 'Hourly',

@@ -10,6 +10,7 @@ import {
 } from '../rules/access.js'
 import { getSettlementPermissions } from '../rules/settlements.js'
 import type { Settlement } from '../schemas/settlements.js'
+import { markApprovalRequestRead } from '../services/memberApproval.js'
 import { changeOwner, endMembership } from '../services/membershipChanges.js'
 import { recordMemberEvent } from '../services/recordEvent.js'
 import { loadSettlement } from '../services/settlementChanges.js'
@@ -87,6 +88,7 @@ export const approveMember = (
       details: { role },
       notify: { kind: 'Approval', recipientIds: [userId] },
     })
+    await markApprovalRequestRead(scope, userId)
     const members = scope.members.map((member) =>
       member.userId === userId ? { ...member, isApproved: true } : member,
     )

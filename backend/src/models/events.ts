@@ -32,6 +32,8 @@ export interface EventDetails {
   vacantRole?: Role
   /** Only these roles can read a ChecklistAdded. */
   visibleRoles?: Role[]
+  /** Only these users can read a TasksHandedOver. */
+  viewerIds?: string[]
   /** A ChecklistAdded that replaced an earlier revision. */
   isCorrection?: boolean
 }
@@ -131,6 +133,18 @@ export const selectEvents = (
        AND NOT details @> '{"isRedelivery": true}'
      ORDER BY id DESC LIMIT $5`,
     [settlementId, getSequenceBound(cursor), kind, refId, limit + 1],
+  )
+
+/** The MemberApprovalRequested events about the member `userId`. */
+export const selectApprovalRequests = (
+  client: Queryable,
+  settlementId: string,
+  userId: string,
+): Promise<{ id: string }[]> =>
+  client.queryRows(
+    `SELECT id FROM activity_events
+     WHERE settlement_id = $1 AND type = 'MemberApprovalRequested' AND subject_id = $2`,
+    [settlementId, userId],
   )
 
 /** The user's own actions. */

@@ -32,6 +32,7 @@ const eventTypeSchema = z
     'SettledDateCorrected',
     'ChecklistAdded',
     'DeadlineCheckRequested',
+    'TasksHandedOver',
     'MemberInvited',
     'InviteCancelled',
     'MemberJoined',

@@ -1,4 +1,6 @@
 import { hasWithheldDocument } from '../models/documents.js'
+import { selectApprovalRequests } from '../models/events.js'
+import { saveNotificationsRead } from '../models/notifications.js'
 import { getMemberIds } from '../rules/access.js'
 import { recordMemberEvent } from './recordEvent.js'
 import type { SettlementScope } from './settlementScope.js'
@@ -18,4 +20,13 @@ export const requestBuyerApproval = async (scope: SettlementScope): Promise<void
     subjectId: userId,
     notify: { kind: 'Critical', recipientIds: getMemberIds(scope, ['Buyer']) },
   })
+}
+
+/** Marks the Buyer's prompt to approve `memberId` read, so that no email repeats it. */
+export const markApprovalRequestRead = async (
+  { transaction, settlement, userId, now }: SettlementScope,
+  memberId: string,
+): Promise<void> => {
+  const requests = await selectApprovalRequests(transaction, settlement.id, memberId)
+  await saveNotificationsRead(transaction, userId, { ids: requests.map(({ id }) => id) }, now)
 }

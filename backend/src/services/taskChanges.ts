@@ -11,6 +11,8 @@ interface ChangeOptions {
   isUnshared?: boolean
   /** The new due time is the one that the assignee asked for. */
   isExtension?: boolean
+  /** The caller sends one notification for several tasks, so the events notify nobody. */
+  isSilent?: boolean
 }
 
 const TEXT_FIELDS = ['title', 'description', 'location'] as const
@@ -46,10 +48,11 @@ export const recordTaskCreation = (scope: SettlementScope, task: TaskRow): Promi
 const listChangeEvents = (
   before: TaskRow,
   after: TaskRow,
-  options: ChangeOptions,
+  { isSilent, ...options }: ChangeOptions,
 ): RecordEventInput[] => {
   const recipientIds = [after.assigneeId, before.assigneeId, after.creatorId]
-  const notify = { kind: 'TaskUpdate', recipientIds } as const
+  const notify = isSilent ? undefined : ({ kind: 'TaskUpdate', recipientIds } as const)
+  const isReopened = before.done && !after.done
   const events: RecordEventInput[] = []
 
   const editedFields = TEXT_FIELDS.filter((field) => before[field] !== after[field])
@@ -64,13 +67,14 @@ const listChangeEvents = (
     events.push({
       type: options.isExtension ? 'ExtensionAccepted' : 'TaskMoved',
       details: { dueChange: createDueChange(before.dueAt, after.dueAt) },
-      notify,
+      // A task that is reopened with a new due time gives one notification.
+      notify: isReopened ? undefined : notify,
     })
   }
   if (before.assigneeId !== after.assigneeId) {
     events.push({ type: 'TaskReassigned', details: options, notify })
   }
-  if (before.done && !after.done) {
+  if (isReopened) {
     events.push({ type: 'TaskReopened', notify })
   }
   if (!before.done && after.done) {

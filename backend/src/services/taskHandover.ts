@@ -1,5 +1,6 @@
 import { saveTaskCreator, selectOpenMemberTasks, type TaskRow } from '../models/tasks.js'
 import { getTaskViewerIds } from '../rules/tasks.js'
+import { recordSettlementEvent } from './recordEvent.js'
 import type { SettlementScope } from './settlementScope.js'
 import { changeTask, recordTaskEvent, removeTask } from './taskChanges.js'
 
@@ -19,15 +20,43 @@ const transferTask = async (
   if (task.creatorId === memberId) await saveTaskCreator(scope.transaction, task.id, colleagueId)
 
   if (task.assigneeId === memberId) {
-    await changeTask(scope, task, { assigneeId: colleagueId }, { isCausedByDeparture })
+    await changeTask(
+      scope,
+      task,
+      { assigneeId: colleagueId },
+      { isCausedByDeparture, isSilent: true },
+    )
   } else {
     await recordTaskEvent(scope, task, {
       type: 'TaskTakenOver',
       subjectId: colleagueId,
       details: { isCausedByDeparture },
-      notify: { kind: 'TaskUpdate', recipientIds: [task.assigneeId, memberId, colleagueId] },
     })
   }
+}
+
+/** Transfers `tasks`, with one notification for each member who holds or set any of them. */
+const transferTasks = async (
+  scope: SettlementScope,
+  tasks: TaskRow[],
+  handover: Handover,
+): Promise<void> => {
+  if (tasks.length === 0) return
+  for (const task of tasks) await transferTask(scope, task, handover)
+
+  const { memberId, colleagueId, isCausedByDeparture } = handover
+  const affectedIds = tasks.flatMap((task) =>
+    getTaskViewerIds(scope, task).filter((id) => id === task.assigneeId || id === task.creatorId),
+  )
+  const viewerIds = [...new Set([colleagueId, ...affectedIds])]
+  await recordSettlementEvent(scope, {
+    type: 'TasksHandedOver',
+    subjectId: isCausedByDeparture ? colleagueId : memberId,
+    details: { isCausedByDeparture, viewerIds },
+    notify: { kind: 'TaskUpdate', recipientIds: viewerIds },
+    // An owner who revokes the member may see none of the tasks, and would export the event.
+    ...(isCausedByDeparture && { actorId: null }),
+  })
 }
 
 /** Gives the caller each open task that `memberId` holds or set, and that the caller can see. */
@@ -36,7 +65,7 @@ export const takeOverOpenTasks = async (
   memberId: string,
 ): Promise<void> => {
   const tasks = await selectOpenMemberTasks(scope.transaction, scope.settlement.id, memberId)
-  for (const task of tasks) await transferTask(scope, task, { memberId, colleagueId: scope.userId })
+  await transferTasks(scope, tasks, { memberId, colleagueId: scope.userId })
 }
 
 /**
@@ -44,11 +73,8 @@ export const takeOverOpenTasks = async (
  * if nobody can. So is a document request, which no other role can fulfil, unless it waits for a
  * vacant role.
  */
-const reassignOrDeleteTask = async (
-  scope: SettlementScope,
-  task: TaskRow,
-  viewerIds: string[],
-): Promise<void> => {
+const reassignOrDeleteTask = async (scope: SettlementScope, task: TaskRow): Promise<void> => {
+  const viewerIds = getTaskViewerIds(scope, task)
   const options = { isCausedByDeparture: true }
   const candidateIds = [scope.settlement.ownerId, task.creatorId, ...viewerIds]
   const assigneeId = candidateIds.find((id) => viewerIds.includes(id))
@@ -67,13 +93,15 @@ export const redistributeOpenTasks = async (
   colleagueId?: string,
 ): Promise<void> => {
   const tasks = await selectOpenMemberTasks(scope.transaction, scope.settlement.id, memberId)
-  for (const task of tasks) {
-    const viewerIds = getTaskViewerIds(scope, task)
+  const colleagueTasks = tasks.filter(
+    (task) => colleagueId && getTaskViewerIds(scope, task).includes(colleagueId),
+  )
+  if (colleagueId) {
+    await transferTasks(scope, colleagueTasks, { memberId, colleagueId, isCausedByDeparture: true })
+  }
 
-    if (colleagueId && viewerIds.includes(colleagueId)) {
-      await transferTask(scope, task, { memberId, colleagueId, isCausedByDeparture: true })
-    } else if (task.assigneeId === memberId) {
-      await reassignOrDeleteTask(scope, task, viewerIds)
-    }
+  for (const task of tasks) {
+    const isUnassigned = task.assigneeId === memberId && !colleagueTasks.includes(task)
+    if (isUnassigned) await reassignOrDeleteTask(scope, task)
   }
 }

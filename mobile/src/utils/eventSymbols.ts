@@ -21,6 +21,7 @@ const symbolsByType: Record<EventType, EventSymbol> = {
   SettledDateCorrected: { icon: 'edit-calendar', tone: 'primary' },
   ChecklistAdded: { icon: 'checklist', tone: 'primary' },
   DeadlineCheckRequested: { icon: 'lock-clock', tone: 'warning' },
+  TasksHandedOver: { icon: 'swap-horiz', tone: 'primary' },
   MemberInvited: { icon: 'mail', tone: 'violet' },
   InviteCancelled: { icon: 'unsubscribe', tone: 'neutral' },
   MemberJoined: { icon: 'person-add', tone: 'violet' },

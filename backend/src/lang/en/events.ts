@@ -10,6 +10,7 @@ export const events = {
   ChecklistAdded: '%{actor} added a checklist of deadlines',
   DeadlineCheckRequested:
     'Check your private deadlines: they did not move with the settlement date',
+  TasksHandedOver: '%{actor} took over open tasks from %{subject}',
   MemberInvited: '%{actor} invited someone as %{role}',
   InviteCancelled: '%{actor} cancelled the %{role} invite',
   MemberJoined: '%{actor} joined as %{role}',
@@ -65,7 +66,8 @@ export const events = {
   departure: {
     InviteCancelled: 'The %{role} invite was cancelled because %{subject} left',
     TaskReassigned: 'A departed member’s task passed to %{subject}',
-    TaskTakenOver: 'A task that a departed member set is now followed by %{subject}',
+    TaskTakenOver: 'Following up a departed member’s task passed to %{subject}',
+    TasksHandedOver: 'A departed member’s open tasks passed to %{subject}',
     TaskDeleted: 'A document request was deleted because %{subject} left',
   },
 }

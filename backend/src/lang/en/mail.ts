@@ -11,6 +11,7 @@ const events = {
   SettledDateCorrected: 'A settlement date was corrected',
   ChecklistAdded: 'Deadlines were added to a settlement',
   DeadlineCheckRequested: 'Check your private deadlines: they did not move with a settlement date',
+  TasksHandedOver: 'A member’s open tasks passed to their colleague',
   MemberInvited: 'Someone was invited to a settlement',
   InviteCancelled: 'An invite was cancelled',
   MemberJoined: 'Someone joined a settlement',
