@@ -24,7 +24,9 @@ export const ChoiceTiles = <Value,>({
 }: ChoiceTilesProps<Value>): ReactElement => {
   const theme = useTheme()
   const { fontScale } = useWindowDimensions()
-  const columnCount = Math.min(options.length, Math.ceil(MAX_COLUMN_COUNT / Math.max(1, fontScale)))
+  const maxColumnCount = Math.ceil(MAX_COLUMN_COUNT / Math.max(1, fontScale))
+  const rowCount = Math.ceil(options.length / maxColumnCount)
+  const columnCount = Math.ceil(options.length / rowCount)
   const selectedStyle = [styles.selectedTile, { borderColor: theme.tones.primary.color }]
 
   return (

@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
   },
   chip: {
     alignItems: 'center',

@@ -49,9 +49,10 @@ export const DueRow = ({ task, onRequestExtension }: DueRowProps): ReactElement 
         title={formatDateAndTime(task.dueAt, now)}
         subtitle={translate(isOpen && isNextWorkingDay ? 'workingDays.next' : 'tasks.detail.due')}
         control={hasAction && !isActionBelow && <TextButton {...action} />}
-      />
+      >
+        <DateFlags flags={flags} />
+      </DetailRow>
       {hasAction && isActionBelow && <TextButton {...action} style={styles.actionBelow} />}
-      <DateFlags flags={flags} />
       {isSheetOpen && <MoveTaskSheet task={task} onClose={() => setIsSheetOpen(false)} />}
     </>
   )

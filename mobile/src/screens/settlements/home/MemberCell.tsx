@@ -15,10 +15,12 @@ interface MemberCellProps {
   onPress?: () => void
 }
 
-const MIN_CELL_WIDTH = 64
+/** The window width that four columns need at the default text size. */
+const FOUR_COLUMN_WIDTH = 300
 
 export const MemberCell = ({ avatar, title, role, onPress }: MemberCellProps): ReactElement => {
-  const style = [styles.cell, { minWidth: MIN_CELL_WIDTH * useWindowDimensions().fontScale }]
+  const { width, fontScale } = useWindowDimensions()
+  const style = [styles.cell, width / fontScale < FOUR_COLUMN_WIDTH && styles.wideCell]
   const roleLabel = translate(`common.roles.${role}`)
 
   const content = (
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  wideCell: { width: '50%' },
   title: { maxWidth: '100%', paddingTop: spacing.xs },
 })

@@ -25,7 +25,7 @@ export const UpdateRow = ({
     {leading}
     <View style={styles.content}>
       <View style={styles.header}>
-        {heading}
+        <View style={styles.heading}>{heading}</View>
         <Text variant="caption" tone="neutral">
           {caption}
         </Text>
@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  // A long heading wraps beside a time. A longer caption moves below the heading.
+  heading: { flexGrow: 1, flexBasis: '50%' },
 })
