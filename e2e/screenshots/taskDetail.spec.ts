@@ -6,7 +6,7 @@ import {
   sendRequest,
   test,
 } from '../support'
-import { captureUnloadedStates, captureWithText } from './captureStates'
+import { captureUnloadedStates, captureWithText, SERVER_ERROR } from './captureStates'
 import { waitForToastToHide } from './documentScenarios'
 import { createBusyPurchase } from './taskScenarios'
 
@@ -28,6 +28,8 @@ test('task detail', async ({ openApp }) => {
   await captureWithText(page, 'Delete this task?', 'task-detail-delete-dialog')
 
   await pressButtons(page, 'Cancel', 'Mark as done')
+  await captureWithText(page, 'Undo', 'task-detail-undo-toast')
+
   await waitForToastToHide(page)
   await captureWithText(page, 'You completed a task', 'task-detail-done')
 
@@ -92,4 +94,18 @@ test('task form', async ({ openApp }) => {
 
   await pressButtons(page, 'Back')
   await captureWithText(page, 'Discard your changes?', 'task-form-discard-dialog')
+})
+
+test('a failed save while Undo is offered', async ({ openApp }) => {
+  const { buyer, settlement } = await createPurchase()
+  const task = await createTask(buyer, settlement)
+  const page = await openApp(buyer)
+  await openFirstSettlement(page, 'Tasks')
+  await pressButtons(page, task.title)
+  await page.route(`**/tasks/${task.id}`, (route) =>
+    route.request().method() === 'PATCH' ? route.fulfill(SERVER_ERROR) : route.continue(),
+  )
+  await pressButtons(page, 'Mark as done')
+
+  await captureWithText(page, SERVER_ERROR.json.message, 'task-detail-undo-and-error')
 })

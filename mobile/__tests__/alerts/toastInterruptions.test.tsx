@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter } from 'react-native'
 
+import { showErrorToast } from '@/utils/errorToast'
 import { showSuccessToast } from '@/utils/toast'
 
 import { buildNotification, buildTask, SETTLEMENT_ID } from '../../dev/server/builders'
@@ -50,9 +51,63 @@ describe('the result of an action', () => {
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen()
     expect(screen.queryByText('Task saved', { includeHiddenElements: true })).toBeNull()
   })
+
+  it('appears above the footer of the open task', async () => {
+    await renderOpenTask()
+    fireEvent(screen.getByText('Comment'), 'layout', { nativeEvent: { layout: { height: 80 } } })
+
+    await pressButton('Mark as done')
+
+    expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle({ bottom: 0 })
+  })
+})
+
+describe('an error while Undo is offered', () => {
+  const renderUndoAndError = async () => {
+    await renderOpenTask()
+    await pressButton('Mark as done')
+    act(() => showErrorToast(new Error('Storage is full'), jest.fn()))
+  }
+
+  it('appears with Undo', async () => {
+    await renderUndoAndError()
+
+    expect(queryButton('Retry')).toBeOnTheScreen()
+    expect(queryButton('Undo')).toBeOnTheScreen()
+  })
+
+  it('stays when Undo is pressed', async () => {
+    await renderUndoAndError()
+
+    await pressButton('Undo')
+
+    expect(queryButton('Retry')).toBeOnTheScreen()
+  })
 })
 
 describe('an incoming notification', () => {
+  it('waits until the form closes', async () => {
+    const { receiveNotifications } = await renderOpenTask()
+    await pressButton('Edit task')
+    await receiveNotifications(buildDeadlineAlert())
+    expect(queryButton('View')).toBeNull()
+
+    await pressButton('Back')
+
+    expect(await screen.findByRole('button', { name: 'View' })).toBeOnTheScreen()
+  })
+
+  it('waits until the dialog closes', async () => {
+    const { receiveNotifications } = await renderOpenTask()
+    await pressButton('Delete task')
+    await receiveNotifications(buildDeadlineAlert())
+    expect(screen.queryByText('View', { includeHiddenElements: true })).toBeNull()
+
+    await pressButton('Cancel')
+
+    expect(await screen.findByRole('button', { name: 'View' })).toBeOnTheScreen()
+  })
+
   it('does not replace Undo', async () => {
     const { receiveNotifications } = await renderOpenTask()
     await pressButton('Mark as done')

@@ -17,6 +17,7 @@ export const useChangeTaskDone = (): ((task: Task | Deadline, isDone: boolean) =
       tone: isDone ? 'success' : 'primary',
       icon: isDone ? 'check-circle' : 'replay',
       action: { label: translate('common.undo'), onPress: () => setTaskDone(task, !isDone) },
+      undoRecordId: task.id,
     })
     if (isDone) void device.playCompletionHaptic()
   }

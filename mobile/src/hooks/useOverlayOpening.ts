@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect } from 'react'
 import { Keyboard } from 'react-native'
 
 import { blockRecentTap } from '@/utils/tapGuard'
-import { hideToast } from '@/utils/toast'
+import { hideAllToasts, registerOpenForm } from '@/utils/toast'
 
 /** When a sheet or dialog mounts, closes what would cover it and blocks a double tap on it. */
 export const useOverlayOpening = (): void => {
@@ -10,6 +10,7 @@ export const useOverlayOpening = (): void => {
 
   useEffect(() => {
     Keyboard.dismiss()
-    hideToast()
+    hideAllToasts()
+    return registerOpenForm()
   }, [])
 }

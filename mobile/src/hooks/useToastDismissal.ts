@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native'
 import { useContext, useEffect } from 'react'
 
 import { useStore } from '@/hooks/useStore'
-import { currentToast, hideToast } from '@/utils/toast'
+import { hideMatchingToast, visibleToasts } from '@/utils/toast'
 
 /**
  * Hides the toast when the user opens another screen or tab, whose first control it would cover.
@@ -10,10 +10,10 @@ import { currentToast, hideToast } from '@/utils/toast'
  */
 export const useToastDismissal = (): void => {
   const navigation = useContext(NavigationContainerRefContext)
-  const toast = useStore(currentToast)
+  const latestToast = useStore(visibleToasts).at(-1)
 
   useEffect(() => {
-    if (!toast || !navigation?.isReady()) return undefined
+    if (!latestToast || !navigation?.isReady()) return undefined
 
     const listStackKeys = (): string[] =>
       navigation.getRootState()?.routes.map(({ key }) => key) ?? []
@@ -24,10 +24,12 @@ export const useToastDismissal = (): void => {
       const newRouteKey = navigation.getCurrentRoute()?.key
       const newStackKeys = listStackKeys()
       const hasScreenClosed = stackKeys.some((key) => !newStackKeys.includes(key))
-      if (newRouteKey !== routeKey && (toast.isIncoming || !hasScreenClosed)) hideToast()
+      if (newRouteKey !== routeKey) {
+        hideMatchingToast(({ isIncoming }) => isIncoming || !hasScreenClosed)
+      }
 
       routeKey = newRouteKey
       stackKeys = newStackKeys
     })
-  }, [navigation, toast])
+  }, [navigation, latestToast])
 }

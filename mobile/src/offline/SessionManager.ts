@@ -13,7 +13,7 @@ import { createHttpClient, type SessionSource } from '@/services/http/createHttp
 import type { Session, User } from '@/types/api'
 import { logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
-import { hideToast, showToast } from '@/utils/toast'
+import { hideAllToasts, showToast } from '@/utils/toast'
 
 export interface SignedInState {
   status: 'signedIn'
@@ -184,7 +184,7 @@ export class SessionManager implements SessionSource {
   private async endSession(clearStorage: (engine: SyncEngine) => Promise<void>): Promise<void> {
     const { engine, gateways } = this
     this.stopEngine()
-    hideToast()
+    hideAllToasts()
     this.state.setState({ status: 'signedOut' })
     this.queryClient.getQueryCache().clear()
     onlineManager.setOnline(true)

@@ -17,31 +17,53 @@ export interface ToastContent {
   onPress?: () => void
   /** Marks a notification, as opposed to the result of the user's own action. */
   isIncoming?: boolean
+  /** Set when `action` is Undo: the id of the record whose change it reverses. */
+  undoRecordId?: string
 }
 
 export const TOAST_TYPE = 'card'
 
-/** The height of the tabs in the focused screen's header. Toasts appear below them. */
-export const headerTabsHeight = new Store(0)
-
 const DURATION_MS = 4000
 const DURATION_WITH_ACTION_MS = 7000
 
-export const currentToast = new Store<ToastContent | undefined>(undefined)
+/** The height of the tabs in the focused screen's header. Toasts appear below them. */
+export const headerTabsHeight = new Store(0)
 
-/** Whether `toast` offers Undo or Retry. A toast that the user did not cause must not replace it. */
-export const hasProtectedAction = (toast: ToastContent | undefined): boolean =>
-  Boolean(toast?.action && !toast.isIncoming)
+/** The height of the focused screen's footer if toasts appear above it, or else 0. */
+export const anchorFooterHeight = new Store(0)
 
-/** Shows `content` in place of the current toast, and announces it to screen readers. */
-export const showToast = (content: ToastContent): void => {
+/** The number of focused forms, open sheets and open dialogs. */
+export const openFormCount = new Store(0)
+
+/** At most two: one that offers Undo, followed by the latest. */
+export const visibleToasts = new Store<ToastContent[]>([])
+
+export const currentToast = visibleToasts
+
+/** Whether one of `toasts` offers Undo or Retry. A toast that can wait must not appear meanwhile. */
+export const hasProtectedAction = (toasts: ToastContent[]): boolean =>
+  toasts.some(({ action, isIncoming }) => action && !isIncoming)
+
+/** Displays `toasts` at the host's current position, and restarts the timer that hides them. */
+export const displayToasts = (toasts: ToastContent[]): void => {
+  if (toasts.length === 0) return Toast.hide()
+
   Toast.show({
     type: TOAST_TYPE,
-    props: content,
-    onShow: () => currentToast.setState(content),
-    onHide: () => currentToast.setState(undefined),
-    visibilityTime: content.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    props: { toasts },
+    onShow: () => visibleToasts.setState(toasts),
+    onHide: () => visibleToasts.setState([]),
+    visibilityTime: toasts.some(({ action }) => action) ? DURATION_WITH_ACTION_MS : DURATION_MS,
   })
+}
+
+/**
+ * Shows `content` in place of the current toast, and announces it to screen readers. Only another
+ * Undo replaces an Undo: any other toast appears with it.
+ */
+export const showToast = (content: ToastContent): void => {
+  const undoToast = visibleToasts.getState().find(({ undoRecordId }) => undoRecordId)
+  displayToasts(undoToast && !content.undoRecordId ? [undoToast, content] : [content])
   AccessibilityInfo.announceForAccessibility(
     joinLabels(content.title, content.body, content.caption),
   )
@@ -50,9 +72,19 @@ export const showToast = (content: ToastContent): void => {
 export const showSuccessToast = (title: string, body?: string): void =>
   showToast({ title, body, tone: 'success', icon: 'check-circle' })
 
-export const hideToast = (): void => Toast.hide()
+export const hideAllToasts = (): void => Toast.hide()
 
-/** Hides the current toast only if its action calls `onPress`. */
-export const hideToastWithAction = (onPress: Action['onPress'] | undefined): void => {
-  if (onPress && onPress === currentToast.getState()?.action?.onPress) hideToast()
+export const hideMatchingToast = (isMatch: (toast: ToastContent) => boolean): void => {
+  const toasts = visibleToasts.getState()
+  if (toasts.some(isMatch)) displayToasts(toasts.filter((toast) => !isMatch(toast)))
+}
+
+/** Hides the toast whose action calls `onPress`. */
+export const hideToastWithAction = (onPress: Action['onPress'] | undefined): void =>
+  hideMatchingToast(({ action }) => action !== undefined && action.onPress === onPress)
+
+/** Counts a form, sheet or dialog in `openFormCount` until the returned function is called. */
+export const registerOpenForm = (): (() => void) => {
+  openFormCount.setState(openFormCount.getState() + 1)
+  return () => openFormCount.setState(openFormCount.getState() - 1)
 }

@@ -54,6 +54,17 @@ it('reopens the task on Undo', async () => {
   expect(server.records.tasks).toMatchObject([{ done: false }])
 })
 
+it('withdraws Undo when the completion is refused', async () => {
+  const { server } = await renderTasks({ tasks: [task] })
+  const message = 'This settlement is cancelled.'
+  server.refuseNext('updateTask', 409, { code: 'SETTLEMENT_CANCELLED', message })
+
+  await pressCheckbox(task.title)
+
+  expect(await screen.findByText(/wasn’t saved/)).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
+})
+
 it('reopens a done task from its checkbox', async () => {
   const { server } = await renderTasks({
     tasks: [{ ...task, done: true, doneAt: getTimeInHours(-30) }],

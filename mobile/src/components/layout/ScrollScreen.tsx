@@ -1,8 +1,8 @@
 import { useImperativeHandle, type ReactElement, type ReactNode, type Ref } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { ActionFooter } from '@/components/layout/ActionFooter'
 import { Screen } from '@/components/layout/Screen'
-import { ScreenFooter } from '@/components/layout/ScreenFooter'
 import { spacing } from '@/config/theme'
 import { useBottomInset } from '@/hooks/useBottomInset'
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll'
@@ -44,7 +44,7 @@ export const ScrollScreen = ({
         {hero}
         <View style={styles.content}>{children}</View>
       </ScrollView>
-      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+      {footer ? <ActionFooter>{footer}</ActionFooter> : null}
     </Screen>
   )
 }

@@ -7,34 +7,26 @@ import { IconTile } from '@/components/IconTile'
 import { getShadowStyle, getSurfaceStyle } from '@/components/styles'
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/config/theme'
-import { useStore } from '@/hooks/useStore'
 import { useTheme } from '@/hooks/useTheme'
 import { joinLabels } from '@/utils/text'
-import { headerTabsHeight, hideToast, type ToastContent } from '@/utils/toast'
+import { hideMatchingToast, type ToastContent } from '@/utils/toast'
 
-export const ToastCard = ({
-  title,
-  body,
-  caption,
-  tone,
-  icon,
-  action,
-  onPress,
-}: ToastContent): ReactElement => {
+interface ToastCardProps {
+  toast: ToastContent
+}
+
+export const ToastCard = ({ toast }: ToastCardProps): ReactElement => {
+  const { title, body, caption, tone, icon, action, onPress } = toast
   const theme = useTheme()
-  const marginTop = useStore(headerTabsHeight)
 
   // The toast is hidden first, because `callback` may show another.
   const buildPressHandler = (callback?: () => unknown) => (): void => {
-    hideToast()
+    hideMatchingToast((candidate) => candidate === toast)
     callback?.()
   }
 
   return (
-    <View
-      role="alert"
-      style={[styles.card, getSurfaceStyle(theme), getShadowStyle(theme), { marginTop }]}
-    >
+    <View role="alert" style={[styles.card, getSurfaceStyle(theme), getShadowStyle(theme)]}>
       <Touchable
         aria-label={joinLabels(title, body, caption)}
         onPress={buildPressHandler(onPress)}
@@ -69,13 +61,7 @@ export const ToastCard = ({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    marginHorizontal: spacing.md,
-    borderWidth: 1,
-    borderRadius: radii.card,
-  },
+  card: { flexDirection: 'row', borderWidth: 1, borderRadius: radii.card },
   message: {
     flex: 1,
     flexDirection: 'row',

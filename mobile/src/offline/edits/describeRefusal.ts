@@ -3,7 +3,7 @@ import { isUpdate, listChangedFields } from '@/offline/edits/changedFields'
 import type { EditListener, Refusal } from '@/offline/edits/types'
 import type { EditableField, Stage, Task } from '@/types/api'
 import { formatDate, formatDateAndTime } from '@/utils/dateFormat'
-import { showToast } from '@/utils/toast'
+import { hideMatchingToast, showToast } from '@/utils/toast'
 
 /** A blocked reason is shown as part of the status. */
 export type ShownField = Exclude<EditableField, 'blockedReason'>
@@ -95,6 +95,7 @@ export const describeRefusal = (refusal: Refusal): { title: string; body?: strin
 export const refusalToastListener: EditListener = {
   onRefused: (refusal) => {
     const caption = translate('notSaved.toastCaption', { title: refusal.edit.title })
+    hideMatchingToast(({ undoRecordId }) => undoRecordId === refusal.edit.recordId)
     showToast({ ...describeRefusal(refusal), caption, tone: 'warning', icon: 'sync-problem' })
     return true
   },

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import { DateField } from '@/components/form/DateField'
@@ -15,6 +16,7 @@ import { SavedChecklistActions } from '@/screens/checklists/SavedChecklistAction
 import { STARTER_ID, useChecklistDraft } from '@/screens/checklists/useChecklistDraft'
 import { useChecklistForm } from '@/screens/checklists/useChecklistForm'
 import type { ChecklistList, Settlement } from '@/types/api'
+import { registerOpenForm } from '@/utils/toast'
 
 interface ChecklistFormProps {
   settlement: Settlement
@@ -28,6 +30,7 @@ export const ChecklistForm = ({ settlement, checklists }: ChecklistFormProps): R
     draft,
   )
   const includedCount = rows.filter(({ isIncluded }) => isIncluded).length
+  useFocusEffect(registerOpenForm)
 
   return (
     <Screen>

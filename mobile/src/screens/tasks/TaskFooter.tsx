@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
 import { IconButton } from '@/components/buttons/IconButton'
+import { ActionFooter } from '@/components/layout/ActionFooter'
 import { ScreenFooter } from '@/components/layout/ScreenFooter'
 import { FootNote } from '@/components/FootNote'
 import { spacing } from '@/config/theme'
@@ -85,9 +86,9 @@ export const TaskFooter = ({ task, onShowUpdates }: TaskFooterProps): ReactEleme
   )
 
   return (
-    <ScreenFooter>
+    <ActionFooter>
       {task.done ? commentButton : <CompletionButtons task={task} leading={commentButton} />}
-    </ScreenFooter>
+    </ActionFooter>
   )
 }
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 
@@ -20,7 +20,7 @@ import { hasErrorCode } from '@/services/http/ApiError'
 import type { RescheduleBody, Settlement } from '@/types/api'
 import { formatDate } from '@/utils/dateFormat'
 import { addCalendarDays } from '@/utils/dates'
-import { showSuccessToast } from '@/utils/toast'
+import { registerOpenForm, showSuccessToast } from '@/utils/toast'
 
 interface RescheduleFormProps {
   settlement: Settlement
@@ -36,6 +36,7 @@ export const RescheduleForm = ({ settlement }: RescheduleFormProps): ReactElemen
   const targetDate = useWatch({ control, name: 'targetDate' })
   const hasNewDate = targetDate !== '' && targetDate !== settlement.targetDate
   const releaseGuard = useDiscardGuard(hasNewDate || refusedReason !== undefined)
+  useFocusEffect(registerOpenForm)
 
   const previewQuery = useReschedulePreview(settlement.id, hasNewDate ? targetDate : '')
   const { items = [], dayOffset = 0 } = previewQuery.data ?? {}
