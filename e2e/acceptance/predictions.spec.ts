@@ -53,7 +53,10 @@ const listItems = async <Item>(user: Account, path: string) =>
 
 const fetchState = async (user: Account, settlementId: string) => ({
   settlement: await sendRequest<Settlement>(user, 'GET', `/settlements/${settlementId}`),
-  cards: await listItems<SettlementSummary>(user, '/settlements'),
+  cards: [
+    ...(await listItems<SettlementSummary>(user, '/settlements')),
+    ...(await listItems<SettlementSummary>(user, '/settlements?status=Closed')),
+  ],
   tasks: await listItems<Task>(user, `/tasks?settlementId=${settlementId}&done=false`),
   ownDeadlines: await listItems<Deadline>(user, '/me/deadlines'),
   otherDeadlines: await listItems<Deadline>(user, '/me/deadlines?involvement=Waiting'),

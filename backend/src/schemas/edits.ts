@@ -29,5 +29,5 @@ export type FieldConflict = z.output<typeof fieldConflictSchema>
 export const undoneKeySchema = idInputSchema
   .optional()
   .describe(
-    'The Idempotency-Key of the request that this one undoes. If that request has not arrived, neither is applied.',
+    'The Idempotency-Key of the request that this one undoes. If that request has not arrived, neither is applied. If it changed nothing, this one is not applied.',
   )

@@ -26,7 +26,12 @@ export const summarizeStages = (
 }
 
 /** A release of funds that is recorded after the target date counts as made on that date. */
-const predictSettledDate = ({ settledDate, targetDate }: Settlement, editedAt: string): string => {
+const predictSettledDate = (
+  { status, settledDate, targetDate }: Pick<Settlement, 'status' | 'settledDate' | 'targetDate'>,
+  editedAt: string,
+): string | null => {
+  if (status !== 'Settled') return null
+
   const editDate = toDateOnly(editedAt)
   return settledDate ?? (targetDate < editDate ? targetDate : editDate)
 }
@@ -39,7 +44,7 @@ export const applyEditsToSettlement = (settlement: Settlement, edits: Edit[]): S
       stage.id === edit.recordId ? { ...stage, ...edit.patch } : stage,
     )
     const { progress, status } = summarizeStages(stages, result.status)
-    const settledDate = status === 'Settled' ? predictSettledDate(result, edit.createdAt) : null
+    const settledDate = predictSettledDate({ ...result, status }, edit.createdAt)
     return { ...result, stages, progress, status, settledDate }
   }, settlement)
 
@@ -66,11 +71,15 @@ export const applyEditsToCards = (
   const statusEdits = edits
     .filter((edit) => edit.kind === 'updateStage')
     .filter(({ patch }) => patch.status)
-  const summariesById = new Map(statusEdits.map((edit) => [edit.settlementId, edit.summary]))
+  const lastEditsById = new Map(statusEdits.map((edit) => [edit.settlementId, edit]))
 
-  return applyEditsToNextDeadlines(cards, edits, userDeadlines).map((card) =>
-    summariesById.has(card.id) ? { ...card, ...summariesById.get(card.id) } : card,
-  )
+  return applyEditsToNextDeadlines(cards, edits, userDeadlines).map((card) => {
+    const edit = lastEditsById.get(card.id)
+    if (!edit) return card
+
+    const editedCard = { ...card, ...edit.summary }
+    return { ...editedCard, settledDate: predictSettledDate(editedCard, edit.createdAt) }
+  })
 }
 
 const getUrgencyTime = ({ nextDeadline, targetDate }: SettlementSummary): number =>
