@@ -2,7 +2,13 @@ import { listAlerts } from '../support/alerts.js'
 import { getTimeInHours, setClock } from '../support/clock.js'
 import { listSubjects, sendDigestsAtMinutes } from '../support/digests.js'
 import { updateTask } from '../support/tasks.js'
-import { createBuyerTask, postComment, postRemind } from '../support/taskUpdates.js'
+import {
+  createBuyerTask,
+  postComment,
+  postRemind,
+  REQUESTED_DUE_AT,
+  type BuyerTask,
+} from '../support/taskUpdates.js'
 
 it('lets any member who can see the task remind its assignee', async () => {
   const { agent, buyer, task } = await createBuyerTask()
@@ -28,6 +34,34 @@ it('is emailed without waiting for the hourly limit', async () => {
     expect.any(String),
     expect.stringContaining('sent you a reminder'),
   ])
+})
+
+describe.each([
+  ['Done', () => ({ done: true })],
+  ['Moved', () => ({ dueAt: REQUESTED_DUE_AT })],
+  ['Reassigned', ({ agent }: BuyerTask) => ({ assigneeId: agent.id })],
+])('a reminder whose task is then %s', (resolution, getChanges) => {
+  const remindAndChangeTask = async () => {
+    const team = await createBuyerTask()
+    await postRemind(team.lawyer, team.task).expect(200)
+    await updateTask(team.lawyer, team.task, getChanges(team))
+    return team
+  }
+
+  it('is resolved in the inbox', async () => {
+    const { buyer } = await remindAndChangeTask()
+
+    expect(await listAlerts(buyer)).toMatchObject([{ type: 'TaskReminded', resolution }])
+  })
+
+  it('is not emailed', async () => {
+    const { buyer } = await remindAndChangeTask()
+    await buyer.patch('/me', { notifPrefs: { TaskUpdate: false } }).expect(200)
+
+    await sendDigestsAtMinutes([0, 1])
+
+    expect(listSubjects(buyer)).toEqual([])
+  })
 })
 
 it('allows the next reminder after 12 hours', async () => {

@@ -49,8 +49,7 @@ export const DIGEST_NOTIFICATIONS = `(
   SELECT user_id, event_id, pending.kind, type, threshold, pending.settlement_id,
     ref_kind, ref_id, task_kind, open_alert.due_at, open_alert.last_working_day_alert_at,
     (state = 'Deleted') IS TRUE AS is_deleted, is_emailed, is_unshared, is_moved_earlier,
-    is_emailed AND (is_moved_earlier OR has_urgent_type AND coalesce(state, 'Open') = 'Open')
-      AS is_urgent
+    is_emailed AND (is_moved_earlier OR has_urgent_type) AS is_urgent
   FROM (
     SELECT user_id, event_id, notifications.kind, type, threshold,
       events.settlement_id, events.kind AS ref_kind, events.ref_id,

@@ -24,19 +24,22 @@ export const NOTIFICATIONS_WITH_EVENTS = `notifications
   JOIN activity_events AS events
     ON (events.settlement_id, events.id) = (notifications.settlement_id, event_id)`
 
+/** A threshold's alert, or a member's reminder. */
+const IS_ALERT = `notifications.kind = 'Deadline'`
+
 /** The row that an alert notification was sent for. Moving the deadline deletes it. */
 const ALERT_ROW = `deadline_alerts
   WHERE (deadline_id, deadline_kind, recipient_id)
       = (events.ref_id, events.kind, notifications.user_id)
     AND preceding_event_id < events.id`
 
-export const ALERT_RESOLUTION = `CASE WHEN threshold IS NOT NULL
+export const ALERT_RESOLUTION = `CASE WHEN ${IS_ALERT}
   THEN nullif(coalesce((SELECT state FROM ${ALERT_ROW}), 'Moved'), 'Open')
 END`
 
 const NOTIFICATION_COLUMNS = `${EVENT_COLUMNS}, notifications.kind, read_at,
   ${ALERT_RESOLUTION} AS resolution,
-  CASE WHEN threshold IS NOT NULL THEN (SELECT involvement FROM ${ALERT_ROW}) END AS involvement,
+  CASE WHEN ${IS_ALERT} THEN (SELECT involvement FROM ${ALERT_ROW}) END AS involvement,
   (SELECT address FROM settlements WHERE id = events.settlement_id) AS settlement_address`
 
 export const selectNotifications = (
