@@ -61,7 +61,10 @@ export const saveStageDates = async (
   )
 }
 
-/** Deletes the tasks among `recordIds`, and clears the dates of the stages. */
+/**
+ * Deletes the tasks among `recordIds`, and clears the dates of the stages. A task's id can equal a
+ * stage's, so `due_rule` limits the deletion to a checklist's tasks.
+ */
 export const revertChecklistRecords = async (
   client: Queryable,
   settlementId: string,

@@ -66,7 +66,7 @@ export const selectHiddenTaskContacts = (
     [settlementId, userId],
   )
 
-/** The actor of the last move of the settlement date. */
+/** The actor and reason of the last move of the settlement date. */
 export const findLastReschedule = (
   client: Queryable,
   settlementId: string,

@@ -20,12 +20,10 @@ const notificationKindSchema = z
   .meta({ id: 'NotificationKind' })
 export type NotificationKind = z.output<typeof notificationKindSchema>
 
-const alertResolutionSchema = z
-  .enum(['Done', 'Moved', 'Deleted', 'Reassigned', 'Cancelled'])
-  .meta({
-    id: 'AlertResolution',
-    description: 'Why a deadline alert or a reminder no longer applies.',
-  })
+const alertResolutionSchema = z.enum(['Done', 'Moved', 'Deleted', 'Reassigned', 'Cancelled']).meta({
+  id: 'AlertResolution',
+  description: 'Why a deadline alert or a reminder no longer applies.',
+})
 export type AlertResolution = z.output<typeof alertResolutionSchema>
 
 export const notificationSchema = z

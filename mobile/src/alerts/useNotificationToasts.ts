@@ -44,14 +44,17 @@ export const useNotificationToasts = (): void => {
     isLive(first) ? isLive(second) && isSameBurst(first, second) : !isLive(second)
 
   const presentNotifications = useEffectEvent(() => {
-    const arrivals = takeNotifications().filter((arrival) => !isAlreadyOnScreen(arrival))
+    const newNotifications = takeNotifications().filter(
+      (notification) => !isAlreadyOnScreen(notification),
+    )
     const lastToast = lastToastRef.current
     const isLastToastRecent = Date.now() - lastToast.shownAt < TOAST_UPDATE_PERIOD_MS
-    const earlierArrivals = lastToast.notifications.filter(
-      (earlierArrival) =>
-        isLastToastRecent && arrivals.some((arrival) => isSameBatch(arrival, earlierArrival)),
+    const shownNotifications = lastToast.notifications.filter(
+      (shown) =>
+        isLastToastRecent &&
+        newNotifications.some((notification) => isSameBatch(notification, shown)),
     )
-    const notifications = [...arrivals, ...earlierArrivals]
+    const notifications = [...newNotifications, ...shownNotifications]
     const summary = summarizeNotifications(notifications, new Date(), { isTruncated })
     if (!summary) return
 

@@ -24,7 +24,7 @@ export const buildDraftRows = (
     return { index, item, preview, isIncluded }
   })
 
-/** Keeps what only this settlement leaves out, such as a past date, since the next may need it. */
+/** Omits only the items that the user unticked. A past or excluded one may suit another settlement. */
 export const listItemsToSave = ({ items, selection }: ChecklistDraft): ChecklistItem[] =>
   items.filter((_item, index) => selection[index] !== false)
 

@@ -18,7 +18,7 @@ export const ConfirmEmailScreen = ({
   const user = useUser()
   const email = getUnconfirmedEmail(user)
   const linkCode = route.params?.code
-  // Here, because the form unmounts before a cancellation's `onSuccess` would run.
+  // The screen owns this mutation, because the form unmounts before a cancellation's `onSuccess` would run.
   const cancellation = useCancelEmailChange({
     onSuccess: () => {
       navigation.goBack()
