@@ -47,7 +47,10 @@ test('edit settlement', async ({ openApp }) => {
   await captureWithText(page, 'Cancel this settlement?', 'settlement-edit-cancel-sheet')
 
   await cancelPurchase(purchase)
-  await captureWithText(page, 'You can’t edit this settlement', 'settlement-edit-read-only')
+  await expect(page.getByText('Not going ahead?')).toBeHidden()
+  await page.getByRole('textbox', { name: 'Purchase price' }).fill('390000')
+  await pressButtons(page, 'Save changes')
+  await captureWithText(page, 'cancelled', 'settlement-edit-refused')
 })
 
 test('edit settlement with a failed save', async ({ openApp }) => {

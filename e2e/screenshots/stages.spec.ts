@@ -81,7 +81,7 @@ test('stages waiting to sync', async ({ openApp }) => {
   await pressButtons(page, 'Start stage')
   await captureWithText(page, 'Will sync', 'stage-detail-waiting-to-sync')
 
-  await pressButtons(page, 'Back')
+  await pressButtons(page, 'Back$')
   await captureWithText(page, 'Will sync', 'stages-waiting-to-sync')
 })
 

@@ -8,7 +8,7 @@ import type { Action, Option, SelectionProps } from '@/types/ui'
 
 interface FilterChipsProps<Value> extends SelectionProps<Value> {
   options: readonly Option<Value>[]
-  /** A link that stays at the end of the row. */
+  /** A link at the end of the row. The row then wraps, and does not scroll. */
   action?: Action
 }
 
@@ -18,35 +18,42 @@ export const FilterChips = <Value,>({
   value,
   onChange,
   action,
-}: FilterChipsProps<Value>): ReactElement => (
-  <View style={styles.row}>
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
-      {options.map((option) => (
-        <FilterChip
-          key={String(option.value)}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </ScrollView>
-    {action && <TextButton {...action} style={styles.action} />}
-  </View>
-)
+}: FilterChipsProps<Value>): ReactElement => {
+  const chips = options.map((option) => (
+    <FilterChip
+      key={String(option.value)}
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ))
+
+  return action ? (
+    <View style={[styles.container, styles.wrappingRow]}>
+      <View role="radiogroup" style={[styles.wrappingRow, styles.group]}>
+        {chips}
+      </View>
+      <TextButton {...action} />
+    </View>
+  ) : (
+    <View style={[styles.container, styles.fullWidth]}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        {chips}
+      </ScrollView>
+    </View>
+  )
+}
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: -spacing.lg,
-    marginVertical: -spacing.xs,
-  },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  action: { maxWidth: '45%', marginLeft: spacing.sm, marginRight: spacing.lg },
+  container: { marginVertical: -spacing.xs },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  group: { flexGrow: 1, flexShrink: 1 },
+  fullWidth: { marginHorizontal: -spacing.lg },
+  scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 })

@@ -18,6 +18,8 @@ interface ToastCardProps {
 export const ToastCard = ({ toast }: ToastCardProps): ReactElement => {
   const { title, body, caption, tone, icon, action, onPress } = toast
   const theme = useTheme()
+  // On a dark background, the shadow does not separate the toast from the cards below it.
+  const borderStyle = theme.isDark && { borderColor: theme.colors.outline }
 
   // The toast is hidden first, because `callback` may show another.
   const buildPressHandler = (callback?: () => unknown) => (): void => {
@@ -26,7 +28,10 @@ export const ToastCard = ({ toast }: ToastCardProps): ReactElement => {
   }
 
   return (
-    <View role="alert" style={[styles.card, getSurfaceStyle(theme), getShadowStyle(theme)]}>
+    <View
+      role="alert"
+      style={[styles.card, getSurfaceStyle(theme), getShadowStyle(theme), borderStyle]}
+    >
       <Touchable
         aria-label={joinLabels(title, body, caption)}
         onPress={buildPressHandler(onPress)}

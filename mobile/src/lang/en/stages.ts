@@ -18,7 +18,7 @@ export const stages = {
       Cancelled: 'Was to settle %{date}',
     },
     completed: '%{role} · %{date}',
-    due: '%{role} · Due %{date}',
+    due: '%{role} · Due\u00a0%{date}',
   },
   guide: {
     title: 'About this stage',

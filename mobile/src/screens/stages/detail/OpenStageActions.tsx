@@ -5,6 +5,7 @@ import { Button } from '@/components/buttons/Button'
 import { TextButton } from '@/components/buttons/TextButton'
 import { spacing } from '@/config/theme'
 import { useEditActions } from '@/hooks/useEdits'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { translate } from '@/lang/i18n'
 import { useStageCompletion } from '@/screens/stages/detail/useStageCompletion'
 import { hasLaterCompleteStage } from '@/screens/stages/stageOrder'
@@ -24,6 +25,9 @@ export const OpenStageActions = ({
   const completeStage = useStageCompletion(settlement, stage)
   const isBlocked = stage.status === 'Blocked'
   const canReset = stage.status === 'InProgress' && !hasLaterCompleteStage(settlement.stages, stage)
+  // Without icons, both secondary actions fit on one line at 320 points.
+  const hasIcons = !useIsCompactLayout()
+  const blockIcon = isBlocked ? 'edit' : 'block'
 
   const changeStatus = (status: 'InProgress' | 'Pending'): void => {
     updateStage(stage, { status })
@@ -37,20 +41,20 @@ export const OpenStageActions = ({
       <View style={styles.secondaryActions}>
         {stage.status !== 'InProgress' && (
           <TextButton
-            icon="play-arrow"
+            icon={hasIcons ? 'play-arrow' : undefined}
             label={translate(isBlocked ? 'stages.actions.resume' : 'stages.actions.start')}
             onPress={() => changeStatus('InProgress')}
           />
         )}
         {canReset && (
           <TextButton
-            icon="undo"
+            icon={hasIcons ? 'undo' : undefined}
             label={translate('stages.actions.reset')}
             onPress={() => changeStatus('Pending')}
           />
         )}
         <TextButton
-          icon={isBlocked ? 'edit' : 'block'}
+          icon={hasIcons ? blockIcon : undefined}
           label={translate(isBlocked ? 'stages.actions.editReason' : 'stages.actions.block')}
           onPress={onBlock}
         />

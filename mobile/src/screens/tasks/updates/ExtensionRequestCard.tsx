@@ -91,6 +91,6 @@ export const ExtensionRequestCard = ({
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs, borderRadius: radii.card },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1, paddingHorizontal: spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
 })
