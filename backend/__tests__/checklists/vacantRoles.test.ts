@@ -73,6 +73,22 @@ describe('when a member joins', () => {
     expect(await getTask(owner, task)).toMatchObject({ assigneeId: owner.id, vacantRole: null })
   })
 
+  it("lets the holder's colleague take over a private task that was done at that time", async () => {
+    const { owner, settlement } = await createSingleMemberSettlement()
+    const task = await createTask(owner, settlement, { vacantRole: 'Agent', isPrivate: true })
+    await updateTask(owner, task, { done: true })
+    await addMember(owner, settlement, 'Agent')
+    const colleague = await addMember(owner, settlement, 'Lawyer')
+    await updateTask(owner, task, { done: false })
+
+    await colleague.post(`/settlements/${settlement.id}/members/${owner.id}/take-over`).expect(204)
+
+    expect(await getTask(colleague, task)).toMatchObject({
+      assigneeId: colleague.id,
+      visibleRoles: ['Buyer', 'Lawyer'],
+    })
+  })
+
   it('leaves a task that was reassigned by hand', async () => {
     const { owner, settlement } = await createSingleMemberSettlement()
     const agent = await addMember(owner, settlement, 'Agent')

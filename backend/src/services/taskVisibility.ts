@@ -4,8 +4,8 @@ import { changeRecordAccess } from './recordAccess.js'
 import type { SettlementScope } from './settlementScope.js'
 
 /**
- * Shows a private task to the role of `assigneeId` instead of its current assignee's role. If they
- * differ, the transaction must bypass row-level security.
+ * Shows a private task to the role of `assigneeId` instead of its current assignee's role. The
+ * transaction must bypass row-level security.
  */
 export const transferVisibility = async (
   scope: SettlementScope,
