@@ -65,7 +65,10 @@ export const takeOverOpenTasks = async (
   memberId: string,
 ): Promise<void> => {
   const tasks = await selectOpenMemberTasks(scope.transaction, scope.settlement.id, memberId)
-  await transferTasks(scope, tasks, { memberId, colleagueId: scope.userId })
+  // Reassigning a private task recomputes who can see it.
+  await scope.transaction.bypassRowSecurity(() =>
+    transferTasks(scope, tasks, { memberId, colleagueId: scope.userId }),
+  )
 }
 
 /**
