@@ -5,6 +5,7 @@ import {
   buildPropertyQuery,
   buildTask,
   buildTaskPermissions,
+  buyer,
   getTimeInHours,
   lawyer,
   toPerson,
@@ -80,6 +81,20 @@ it('leads with the current stage when that is the user’s', async () => {
   await renderSettlementRoute('Settlement', { role: 'Adviser', stages })
 
   expect(await findNextStep()).toHaveAccessibleName(/Pre-approval, Your turn, It’s your turn to/)
+})
+
+it('says why a professional has the stage of a vacant role', async () => {
+  const stages = { PreApproval: { involvement: 'Responsible' as const } }
+  await renderSettlementRoute('Settlement', { role: 'Lawyer', stages })
+
+  expect(await findNextStep()).toHaveAccessibleName(/Your turn, No adviser has joined, so you/)
+})
+
+it('shows the instructions of the user’s own task without quoting them', async () => {
+  const tasks = [buildTask({ description: 'Call the broker', creator: toPerson(buyer) })]
+  await renderSettlementRoute('Settlement', {}, { tasks })
+
+  expect(await findNextStep()).toHaveAccessibleName(/, Call the broker$/)
 })
 
 it('counts a task held for a vacant role only once it is due soon', async () => {

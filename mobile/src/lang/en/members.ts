@@ -102,7 +102,7 @@ export const members = {
     hiddenTypes: 'Hidden unless shared',
     access: 'What the %{role} can see',
     sharedRecords: 'Visible to every member',
-    sharedRecordsList: 'Address, price, stages, tasks and queries',
+    sharedRecordsList: 'Address, price, stages, queries, and tasks that aren’t private',
     submit: 'Create invite code',
     createdTitle: 'The code is ready',
     createdBody:

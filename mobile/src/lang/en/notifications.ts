@@ -53,10 +53,10 @@ export const notifications = {
       'On Android 14 and later, alerts can arrive a little late. To get them on time, allow “Alarms & reminders” for Keyday.',
     kindsSection: 'Tell me about',
     kinds: {
-      Deadline: { title: 'Deadlines', hint: 'Before they are due, and if overdue' },
-      TaskUpdate: { title: 'Task updates', hint: 'Assigned, moved or done' },
+      Deadline: { title: 'Deadlines', hint: 'Due soon, overdue, or a member’s reminder' },
+      TaskUpdate: { title: 'Task updates', hint: 'Changes, comments and more time' },
       DocumentRequest: { title: 'Document requests', hint: 'When a document is needed' },
-      Approval: { title: 'Approvals', hint: 'Reviews and their results' },
+      Approval: { title: 'Approvals', hint: 'Uploads, reviews and their results' },
       StageChange: { title: 'Stage changes', hint: 'Started, completed or blocked' },
       Query: { title: 'Queries', hint: 'New questions and replies' },
     },

@@ -160,6 +160,7 @@ export const settlements = {
     },
     actions: { Task: 'Answer request', Stage: 'Open stage', Document: 'Review', Query: 'Answer' },
     stageGoal: 'It’s your turn to %{goal}.',
+    vacantStage: 'No %{role} has joined, so you update this stage for now.',
     documentUpdated: 'Updated %{time}',
     emptyTitle: 'Nobody is waiting on you',
     emptyBody: 'Your next task will show here',

@@ -2,12 +2,14 @@ import type { Tone } from '@/config/theme'
 import { translate } from '@/lang/i18n'
 import { needsAnswer, needsReview } from '@/offline/predictions/pendingPredictions'
 import { formatQuote } from '@/screens/deadlines/formatQuote'
+import { getRoleNoun } from '@/screens/members/roles'
 import { pendingSymbols } from '@/screens/pendingItems/describePendingItem'
 import { getStageUrgency } from '@/screens/stages/getStageUrgency'
 import { findCurrentStage } from '@/screens/stages/stageOrder'
 import { describeVacantRole } from '@/screens/tasks/vacantRoles'
 import type { Document, PropertyQuery, Settlement, Stage, Task } from '@/types/api'
 import type { IconName } from '@/types/ui'
+import { createExcerpt } from '@/utils/excerpt'
 import { formatDueStatus, formatTimeAgo } from '@/utils/relativeTime'
 import { getUrgency, urgencyIcons, urgencyTones } from '@/utils/urgency'
 
@@ -57,13 +59,23 @@ const getAwaitedStatus = (refKind: 'Task' | 'Document' | 'Query', time: string):
   sortTime: Date.parse(time),
 })
 
+const describeInstructions = (
+  { description, creator }: Task,
+  userId: string,
+): string | undefined => {
+  if (!description) return undefined
+  return creator.id === userId
+    ? createExcerpt(description)
+    : formatQuote(creator, description, userId)
+}
+
 /**
  * The user's own tasks, and the requests for more time that they can answer. A task that they hold
  * for a vacant role is a step only once its date is near.
  */
 const listTaskSteps = ({ openTasks, userId, now }: StepSources): NextStep[] =>
   openTasks.flatMap((task): NextStep[] => {
-    const { title, description, creator, assignee, extensionRequest } = task
+    const { title, assignee, extensionRequest } = task
     const step = { refKind: 'Task', refId: task.id, title } as const
 
     if (assignee.id === userId && task.vacantRole) {
@@ -72,7 +84,7 @@ const listTaskSteps = ({ openTasks, userId, now }: StepSources): NextStep[] =>
       return status.priority === 'later' ? [] : [{ ...step, ...status, detail, ownTask: task }]
     }
     if (assignee.id === userId) {
-      const detail = description ? formatQuote(creator, description, userId) : undefined
+      const detail = describeInstructions(task, userId)
       return [{ ...step, ...getDueStatus(task, now), detail, ownTask: task }]
     }
     if (!extensionRequest || !task.permissions.canMove) return []
@@ -90,20 +102,27 @@ const isStageStep = (settlement: Settlement, stage: Stage, now: Date): boolean =
   return stage === findCurrentStage(settlement) || urgency !== 'later'
 }
 
+/** A professional is responsible for another role's stage only as the owner, while that role is vacant. */
+const describeStageStep = ({ role }: Settlement, { key, ownerRole }: Stage): string => {
+  if (role === 'Buyer') return translate(`stages.descriptions.${key}.buyerPart`)
+  if (role !== ownerRole) {
+    return translate('settlements.nextSteps.vacantStage', { role: getRoleNoun(ownerRole) })
+  }
+
+  const goal = translate(`stages.descriptions.${key}.goal`)
+  return translate('settlements.nextSteps.stageGoal', { goal })
+}
+
 const listStageSteps = ({ settlement, now }: StepSources): NextStep[] =>
   settlement.stages
     .filter((stage) => isStageStep(settlement, stage, now))
     .map((stage): NextStep => {
-      const { id, key, label, order, dueAt } = stage
-      const goal = translate(`stages.descriptions.${key}.goal`)
+      const { id, label, order, dueAt } = stage
       return {
         refKind: 'Stage',
         refId: id,
         title: label,
-        detail:
-          settlement.role === 'Buyer'
-            ? translate(`stages.descriptions.${key}.buyerPart`)
-            : translate('settlements.nextSteps.stageGoal', { goal }),
+        detail: describeStageStep(settlement, stage),
         chip: {
           label: translate('settlements.nextSteps.chips.Stage'),
           tone: 'primary',
