@@ -26,7 +26,7 @@ test('sign in', async ({ openApp }) => {
 
   await page.context().setOffline(true)
   await pressButtons(page, 'Sign in')
-  await expect(page.getByText('We couldn’t reach Keyday')).toBeVisible()
+  await expect(page.getByText('No response from Keyday')).toBeVisible()
   await captureScreen(page, 'sign-in-offline')
 })
 

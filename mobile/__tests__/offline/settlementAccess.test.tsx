@@ -82,3 +82,20 @@ it('confirms leaving, even when AccessEnded arrives before the response', async 
   expect(await screen.findByText('You left this settlement')).toBeOnTheScreen()
   expect(screen.queryByText(ACCESS_ENDED_MESSAGE)).toBeNull()
 })
+
+it('treats leaving as a success when AccessEnded arrives and the response is lost', async () => {
+  const app = await renderDataHook(() => ({
+    cards: useSettlements('Active').data,
+    leave: useLeaveSettlement(SETTLEMENT_ID),
+  }))
+  await app.waitForSync()
+  app.server.loseNextResponse('removeMember')
+
+  const isSuccess = await act(() => {
+    const result = app.getResult().leave.submit({ userId: buyer.id })
+    app.server.emitMessage({ type: 'AccessEnded', ...params })
+    return result
+  })
+
+  expect(isSuccess).toBe(true)
+})

@@ -2,7 +2,11 @@ import { useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { useHttp } from '@/context/SessionContext'
 import { toQueryState, type QueryState } from '@/hooks/queryState'
-import { useServerMutation, type ServerMutation } from '@/hooks/useServerMutation'
+import {
+  useServerMutation,
+  type MutationCallbacks,
+  type ServerMutation,
+} from '@/hooks/useServerMutation'
 import { transientQueryOptions } from '@/offline/cache/createQueryClient'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { deleteFormerUpload, listFormerUploads } from '@/services/formerUploadService'
@@ -21,7 +25,9 @@ export const useFormerUploads = (): QueryState<FormerUpload[]> => {
 }
 
 /** `submit` takes the upload's id. */
-export const useDeleteFormerUpload = (): ServerMutation<string> => {
+export const useDeleteFormerUpload = (
+  callbacks?: MutationCallbacks<string>,
+): ServerMutation<string> => {
   const http = useHttp()
   const queryClient = useQueryClient()
 
@@ -31,5 +37,5 @@ export const useDeleteFormerUpload = (): ServerMutation<string> => {
     queryClient.setQueryData<FormerUpload[]>(queryKeys.formerUploads(), (uploads) =>
       uploads?.filter((upload) => upload.id !== id),
     )
-  })
+  }, callbacks)
 }

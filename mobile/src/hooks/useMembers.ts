@@ -47,14 +47,17 @@ export const useLeaveSettlement = (settlementId: string): ServerMutation<Departu
 }
 
 /** `submit` takes the user id of the colleague whose tasks the user takes over. */
-export const useTakeOverTasks = (settlementId: string): ServerMutation<string> => {
+export const useTakeOverTasks = (
+  settlementId: string,
+  callbacks?: MutationCallbacks<string>,
+): ServerMutation<string> => {
   const http = useHttp()
   const engine = useSyncEngine()
 
   return useServerMutation(async (userId) => {
     await takeOverTasks(http, settlementId, userId)
     engine.applyChange(settlementId, 'Member')
-  })
+  }, callbacks)
 }
 
 /** `submit` takes the member's user id. */

@@ -2,13 +2,16 @@ import { useMutation, type UseMutationOptions } from '@tanstack/react-query'
 import { useEffect, useRef } from 'react'
 
 import { useRetryToast, type FailureReporter } from '@/hooks/useRetryToast'
+import { showSuccessToast } from '@/utils/toast'
 
-/** Neither callback runs once the component has unmounted. */
+/** `onSuccess` and `onError` do not run once the component has unmounted. */
 export interface MutationCallbacks<Variables, Result = void> {
   /** Also runs when the toast's Retry succeeds, so navigate here and not after `submit`. */
   onSuccess?: (result: Result, variables: Variables) => void
   /** Return `true` when the screen has shown `error` itself, which suppresses the toast. */
   onError?: (error: unknown, variables: Variables) => boolean
+  /** Shown as a toast, also after Retry and when the success unmounts the component. */
+  successMessage?: string
 }
 
 export interface ServerMutation<Variables> {
@@ -43,6 +46,7 @@ export const useServerMutation = <Variables, Result>(
   ): Promise<boolean> =>
     mutateAsync(variables).then(
       (result) => {
+        if (callbacks.successMessage) showSuccessToast(callbacks.successMessage)
         callbacksRef.current.onSuccess?.(result, variables)
         return true
       },

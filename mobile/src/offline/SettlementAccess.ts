@@ -74,6 +74,9 @@ export class SettlementAccess {
     try {
       await removeMember(this.options.http, settlementId, departure)
       this.dropSettlement(settlementId)
+    } catch (error) {
+      // If that message has dropped the settlement, only the response was lost.
+      if (getCachedSettlementIds(this.options.queryClient).has(settlementId)) throw error
     } finally {
       this.leavingIds.delete(settlementId)
     }

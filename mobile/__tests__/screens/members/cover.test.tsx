@@ -32,6 +32,18 @@ it('takes over from a colleague after confirmation', async () => {
   expect(server.listRequests('takeOverTasks')).toMatchObject([{ params: { userId: adviser.id } }])
 })
 
+it('confirms a take-over that succeeds on Retry', async () => {
+  const { server } = await renderWithColleague()
+  server.loseNextResponse('takeOverTasks')
+  await pressButton('Options for Tom Keane')
+  await pressButton(/^Take over tasks/)
+  await pressButton('Take over tasks')
+
+  await pressButton('Retry')
+
+  expect(await screen.findByText('You’ve taken over from Tom Keane')).toBeOnTheScreen()
+})
+
 it('makes the colleague the successor by default', async () => {
   const { server } = await renderWithColleague()
   await pressButton('Leave settlement')

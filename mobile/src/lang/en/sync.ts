@@ -14,7 +14,8 @@ export const sync = {
   },
   errors: {
     timeout: 'This is taking too long',
-    network: 'We couldn’t reach Keyday',
+    /** Also shown when the server saved the change and only its response was lost. */
+    network: 'No response from Keyday',
     checkConnection: 'Check your connection and try again.',
     unexpected: 'Something went wrong',
     tryAgain: 'Please try again.',

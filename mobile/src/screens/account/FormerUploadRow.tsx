@@ -10,7 +10,6 @@ import type { FormerUpload } from '@/types/api'
 import { formatDateWithYear } from '@/utils/dateFormat'
 import { createExcerpt } from '@/utils/excerpt'
 import { requireOnline } from '@/utils/requireOnline'
-import { showSuccessToast } from '@/utils/toast'
 
 interface FormerUploadRowProps {
   upload: FormerUpload
@@ -18,7 +17,9 @@ interface FormerUploadRowProps {
 
 export const FormerUploadRow = ({ upload }: FormerUploadRowProps): ReactElement => {
   const confirm = useConfirm()
-  const deletion = useDeleteFormerUpload()
+  const deletion = useDeleteFormerUpload({
+    successMessage: translate('account.formerUploads.deleted'),
+  })
   const { id, title, fileName, versionCount, uploadedAt } = upload
   const name = title ?? fileName
 
@@ -29,10 +30,7 @@ export const FormerUploadRow = ({ upload }: FormerUploadRowProps): ReactElement 
       confirmLabel: translate('common.delete'),
       isDestructive: true,
     })
-    // Success unmounts this row, after which an `onSuccess` callback would not run.
-    if (isConfirmed && (await deletion.submit(id))) {
-      showSuccessToast(translate('account.formerUploads.deleted'))
-    }
+    if (isConfirmed) await deletion.submit(id)
   }
 
   return (

@@ -12,7 +12,6 @@ import { useApproveMember } from '@/hooks/useMembers'
 import { translate } from '@/lang/i18n'
 import { getRoleNoun } from '@/screens/members/roles'
 import type { Member, Settlement } from '@/types/api'
-import { showSuccessToast } from '@/utils/toast'
 
 interface ApprovalCardProps {
   settlement: Settlement
@@ -41,7 +40,7 @@ export const ApprovalCard = ({
   const isOnline = useIsOnline()
   const { userId, displayName, shortName: name, role } = member
   const approval = useApproveMember(settlement.id, {
-    onSuccess: () => showSuccessToast(translate('members.approval.done', { name })),
+    successMessage: translate('members.approval.done', { name }),
   })
 
   return (

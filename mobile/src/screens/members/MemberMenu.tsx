@@ -10,7 +10,6 @@ import type { MemberOperation } from '@/screens/members/memberOperations'
 import type { Member, Settlement } from '@/types/api'
 import type { IconName } from '@/types/ui'
 import { requireOnline } from '@/utils/requireOnline'
-import { showSuccessToast } from '@/utils/toast'
 
 interface MemberMenuProps {
   member: Member
@@ -27,21 +26,16 @@ const ICONS: Record<MemberOperation, IconName> = {
 export const MemberMenu = ({ member, settlement, operations }: MemberMenuProps): ReactElement => {
   const confirm = useConfirm()
   const [openSheet, setOpenSheet] = useState<'actions' | 'revoke'>()
-  const mutations = {
-    takeOver: useTakeOverTasks(settlement.id),
-    transfer: useTransferOwnership(settlement.id),
-    revoke: useRevokeMember(settlement.id),
-  }
   const { userId, displayName: name } = member
-  const closeSheet = (): void => setOpenSheet(undefined)
-
-  // Success can unmount this menu, after which an `onSuccess` callback would not run.
-  const reportSuccess = async (
-    operation: MemberOperation,
-    result: Promise<boolean>,
-  ): Promise<void> => {
-    if (await result) showSuccessToast(translate(`members.${operation}.done`, { name }))
+  const getCallbacks = (operation: MemberOperation): { successMessage: string } => ({
+    successMessage: translate(`members.${operation}.done`, { name }),
+  })
+  const mutations = {
+    takeOver: useTakeOverTasks(settlement.id, getCallbacks('takeOver')),
+    transfer: useTransferOwnership(settlement.id, getCallbacks('transfer')),
+    revoke: useRevokeMember(settlement.id, getCallbacks('revoke')),
   }
+  const closeSheet = (): void => setOpenSheet(undefined)
 
   const startOperation = async (operation: MemberOperation): Promise<void> => {
     if (operation === 'revoke') return setOpenSheet('revoke')
@@ -51,7 +45,7 @@ export const MemberMenu = ({ member, settlement, operations }: MemberMenuProps):
       body: translate(`members.${operation}.body`),
       confirmLabel: translate(`members.${operation}.action`),
     })
-    if (isConfirmed) await reportSuccess(operation, mutations[operation].submit(userId))
+    if (isConfirmed) await mutations[operation].submit(userId)
   }
 
   const actions = operations.map((operation): SheetAction => ({
@@ -83,9 +77,7 @@ export const MemberMenu = ({ member, settlement, operations }: MemberMenuProps):
           member={member}
           settlement={settlement}
           isPending={mutations.revoke.isPending}
-          onConfirm={(successorId) =>
-            reportSuccess('revoke', mutations.revoke.submit({ userId, successorId }))
-          }
+          onConfirm={(successorId) => mutations.revoke.submit({ userId, successorId })}
           onClose={closeSheet}
         />
       )}

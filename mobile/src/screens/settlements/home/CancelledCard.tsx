@@ -11,11 +11,12 @@ import { useReactivateSettlement } from '@/hooks/useSettlementMutations'
 import { translate } from '@/lang/i18n'
 import { getOwnerName } from '@/screens/members/memberNames'
 import type { HomeSectionProps } from '@/screens/settlements/home/types'
-import { showSuccessToast } from '@/utils/toast'
 
 export const CancelledCard = ({ settlement }: HomeSectionProps): ReactElement => {
   const confirm = useConfirm()
-  const reactivation = useReactivateSettlement(settlement.id)
+  const reactivation = useReactivateSettlement(settlement.id, {
+    successMessage: translate('settlements.reactivation.done'),
+  })
 
   const reactivateSettlement = async (): Promise<void> => {
     const isConfirmed = await confirm({
@@ -23,11 +24,7 @@ export const CancelledCard = ({ settlement }: HomeSectionProps): ReactElement =>
       body: translate('settlements.reactivation.body'),
       confirmLabel: translate('settlements.reactivation.confirm'),
     })
-
-    // Success unmounts this card, after which an `onSuccess` callback would not run.
-    if (isConfirmed && (await reactivation.submit())) {
-      showSuccessToast(translate('settlements.reactivation.done'))
-    }
+    if (isConfirmed) await reactivation.submit()
   }
 
   return (
