@@ -31,7 +31,7 @@ We don’t use your data for advertising, analytics or profiling, and we make no
 - **Members of your settlement** see your name and role, and its details, stages, tasks, queries and activity. They can also tell whether you have opened a task of yours, and whether you have turned its alerts off. Keyday doesn’t show them your email address or your other settlements.
 - **The buyer and the roles chosen for a document** see that document and its activity. The uploader’s role is always included. Other members can’t see that it exists.
 - **The buyer controls personal documents:** proof of identity or deposit, a loan offer, and anything they upload as Other. Only the buyer can add the agent to one. A member who joins after the buyer, on someone else’s invite, sees earlier ones only once the buyer approves them.
-- **The buyer and the two roles involved** see a document request or a private task, with its comments.
+- **The buyer and the two roles involved** see a document request or a private task, with its comments. If a private task is reassigned, the new role sees its earlier comments too.
 - **Someone with an invite code** sees the address, the role offered and who invited them before they join.
 - **Our hosting and email providers,** and our staff who run the service, handle data only as needed for that work and on our instructions.
 - **Courts and authorities** receive data only where the law requires it.
@@ -39,12 +39,11 @@ If a provider handles your data outside the European Economic Area, we rely on a
 
 # Emails and alerts
 We email you a code to confirm your address, and tell your old address when you change it.
-
-We email you a reset code when you ask for one, and a summary of unread updates at most once an hour, or sooner when a deadline is urgent. While a deadline of yours is overdue, we also remind you on each working day, for up to 14 days. A summary gives only the kind of item, its due time and a link, never an address, amount, name or title. We don’t track whether you open it. You can turn summaries off from the link in each one, or in Notification settings.
+We email you a reset code when you ask for one, and a summary of unread updates at most once an hour, or sooner when a deadline is urgent or a member reminds you. While a deadline of yours is overdue, we also remind you on each working day, for up to 14 days. A summary gives only the kind of item, its due time and a link, never an address, amount, name or title. We don’t track whether you open it. You can turn summaries off from the link in each one, or in Notification settings.
 Phone alerts are created by the app on your phone, so they don’t pass through a push service. They can show a name, title and address, on your lock screen too if your phone’s settings allow it.
 
 # Your phone
-The app saves an encrypted copy of your settlements so that you can read them offline. The cookie notice lists everything it stores.
+The app saves an encrypted copy of your settlements so that you can read them offline. The cookie notice lists everything it stores. While you are signed in, it also contacts our server from time to time when it is closed, to send your changes and update your alerts. That counts as using your sign-in.
 It uses the camera only when you photograph a document, and sees only the photos that you choose from your photo library. It removes location data from both. A file you pick with Choose file is uploaded as it is. The app doesn’t use your location, contacts or microphone.
 
 # How we protect it
