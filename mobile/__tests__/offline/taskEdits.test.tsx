@@ -29,7 +29,11 @@ const renderTasks = async () => {
   const app = await renderDataHook(useTaskViews, {
     tasks: [task, laterTask],
     scheduledAlerts: [
-      { sendAt: task.dueAt, deadlines: [{ ...task, kind: 'Task', threshold: 'Overdue' }] },
+      {
+        sendAt: task.dueAt,
+        deadlineCount: 1,
+        deadlines: [{ ...task, kind: 'Task', threshold: 'Overdue' }],
+      },
     ],
   })
   await app.waitForSync()
