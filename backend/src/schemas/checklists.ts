@@ -75,7 +75,7 @@ export const previewChecklistSchema = z
   .strictObject({
     id: idInputSchema
       .optional()
-      .describe('The id that adding will use. What a revision would replace excludes no item.'),
+      .describe('The id that adding will use. Records that its revision would replace are ignored.'),
     contractDate: dateInputSchema,
     items: itemsSchema,
   })

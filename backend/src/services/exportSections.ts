@@ -78,26 +78,26 @@ const createSection =
     }
   }
 
-const keepRow = <Row>(row: Row): Row => row
+const presentUnchanged = <Row>(row: Row): Row => row
 
 export const EXPORT_SECTIONS: { [Name in ExportListName]: ExportSection<ExportItem<Name>> } = {
   consents: async ({ database, userId }, writeItems) =>
     writeItems(await selectConsents(database.system, userId)),
   checklists: async ({ database, userId }, writeItems) =>
     writeItems(await selectSavedChecklists(database.system, userId)),
-  memberships: createSection('all', selectExportMemberships, keepRow),
-  settlements: createSection('all', selectCreatedSettlements, keepRow),
+  memberships: createSection('all', selectExportMemberships, presentUnchanged),
+  settlements: createSection('all', selectCreatedSettlements, presentUnchanged),
   documents: createSection('current', selectUserDocuments, (row) =>
     Object.assign(row, row.ownFile),
   ),
-  documentVersions: createSection('all', selectAuthoredVersions, keepRow),
-  reviews: createSection('all', selectAuthoredReviews, keepRow),
+  documentVersions: createSection('all', selectAuthoredVersions, presentUnchanged),
+  reviews: createSection('all', selectAuthoredReviews, presentUnchanged),
   tasks: createSection('current', selectUserTasks, (task) => presentTaskData(task, [])),
   taskComments: createSection('all', selectUserComments, (comment) => presentComment(comment, [])),
-  extensionRequests: createSection('all', selectAuthoredExtensionRequests, keepRow),
-  queries: createSection('all', selectAuthoredQueries, keepRow),
+  extensionRequests: createSection('all', selectAuthoredExtensionRequests, presentUnchanged),
+  queries: createSection('all', selectAuthoredQueries, presentUnchanged),
   messages: createSection('all', selectUserMessages, (message) => presentMessage(message, [])),
   events: createSection('current', selectUserEvents, presentEvent),
   notifications: createSection('current', selectUserNotifications, presentNotification),
-  formerSettlementTexts: createSection('former', selectAuthoredTexts, keepRow),
+  formerSettlementTexts: createSection('former', selectAuthoredTexts, presentUnchanged),
 }
