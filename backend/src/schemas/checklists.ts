@@ -75,7 +75,9 @@ export const previewChecklistSchema = z
   .strictObject({
     id: idInputSchema
       .optional()
-      .describe('The id that adding will use. Records that its revision would replace are ignored.'),
+      .describe(
+        'The id that adding will use. Records that its revision would replace are ignored.',
+      ),
     contractDate: dateInputSchema,
     items: itemsSchema,
   })

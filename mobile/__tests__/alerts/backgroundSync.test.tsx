@@ -146,6 +146,17 @@ describe('the schedule', () => {
   })
 })
 
+it('says that alerts have stopped when it finds the session ended', async () => {
+  const { server, push, runTask } = await createClosedApp()
+  server.endSessions()
+
+  await expect(runTask()).rejects.toMatchObject({ code: 'UNAUTHENTICATED' })
+
+  expect(push.deliveredAlerts).toMatchObject([
+    { title: 'Please sign in again', body: 'This phone gets no deadline alerts until you do.' },
+  ])
+})
+
 describe('a new notification', () => {
   it('is presented by one run only', async () => {
     const { server, push, runTask } = await createClosedApp()

@@ -11,6 +11,7 @@ import { logOut, refreshSession } from '@/services/authService'
 import { ApiError, hasErrorCode } from '@/services/http/ApiError'
 import { createHttpClient, type SessionSource } from '@/services/http/createHttpClient'
 import type { Session, User } from '@/types/api'
+import { isInBackground } from '@/utils/appState'
 import { logRejection } from '@/utils/logger'
 import { Store } from '@/utils/Store'
 import { hideAllToasts, showToast } from '@/utils/toast'
@@ -172,13 +173,30 @@ export class SessionManager implements SessionSource {
   /** Keeps the edit queue, which `UserStorage` erases if a different user signs in next. */
   private async expireSession(): Promise<void> {
     const hasEdits = Boolean(this.engine?.queue.edits.getState().length)
+    const hadDeviceAlerts = this.getSession()?.user.pushOptIn
     await this.endSession((engine) => engine.persister.clear())
+    if (hadDeviceAlerts && isInBackground()) await this.presentSessionExpiredAlert()
     showToast({
       title: translate('sync.sessionExpired.title'),
       body: translate(hasEdits ? 'sync.sessionExpired.bodyWithEdits' : 'sync.sessionExpired.body'),
       tone: 'warning',
       icon: 'lock',
     })
+  }
+
+  /** Without it, a closed app would lose its scheduled alerts unnoticed. */
+  private async presentSessionExpiredAlert(): Promise<void> {
+    await this.gateways.push
+      .schedule({
+        id: 'sessionExpired',
+        sendAt: null,
+        title: translate('sync.sessionExpired.title'),
+        body: translate('sync.sessionExpired.alertBody'),
+        target: { kind: 'MyDeadlines' },
+        isSilent: true,
+        canMarkDone: false,
+      })
+      .catch(logRejection('Presenting the session expiry failed'))
   }
 
   private async endSession(clearStorage: (engine: SyncEngine) => Promise<void>): Promise<void> {

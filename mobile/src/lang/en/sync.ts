@@ -45,6 +45,7 @@ export const sync = {
     title: 'Please sign in again',
     body: 'Your session has ended.',
     bodyWithEdits: 'Your changes are saved on this phone and will sync when you do.',
+    alertBody: 'This phone gets no deadline alerts until you do.',
   },
   signOut: {
     title: 'Sign out and lose your changes?',
