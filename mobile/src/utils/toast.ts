@@ -38,8 +38,6 @@ export const openFormCount = new Store(0)
 /** At most two: one that offers Undo, followed by the latest. */
 export const visibleToasts = new Store<ToastContent[]>([])
 
-export const currentToast = visibleToasts
-
 /** Whether one of `toasts` offers Undo or Retry. A toast that can wait must not appear meanwhile. */
 export const hasProtectedAction = (toasts: ToastContent[]): boolean =>
   toasts.some(({ action, isIncoming }) => action && !isIncoming)
