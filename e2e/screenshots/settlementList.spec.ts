@@ -1,18 +1,26 @@
 import { TEST_LOGINS } from '../../backend/dev/testLogins'
 import {
+  addMember,
   captureScreen,
   createPurchase,
+  createSettlement,
   createTask,
   expect,
+  getDateInDays,
   getSettlementCards,
   registerAccount,
   signIn,
   test,
 } from '../support'
+import { VIEWPORTS } from '../support/deviceProfile'
 import { captureLoading, captureWithText, SERVER_ERROR } from './captureStates'
+import { markAllRead } from './documentScenarios'
 import { LONG_ADDRESS } from './settlementScenarios'
 
 const LIST_URL = /\/settlements\?/
+
+/** The status bar and home indicator of a 390 × 844 iPhone, in points. */
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 }
 
 test('settlements', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.lawyer)
@@ -25,6 +33,32 @@ test('settlements', async ({ openApp }) => {
 
   await page.getByRole('searchbox').fill('Harbour')
   await captureWithText(page, 'No matching settlement', 'settlements-no-results')
+})
+
+test('four cards of a professional within the safe area', async ({ openApp }) => {
+  const lawyer = await registerAccount('Priya Nair')
+  const buyerNames = ['Erin Byrne', 'Daniel Okafor', 'Mei Chen', 'Sofia Rossi']
+  for (const [index, buyerName] of buyerNames.entries()) {
+    const settlement = await createSettlement(lawyer, {
+      role: 'Lawyer',
+      address: `${index + 6} Mill Lane, Naas, Co. Kildare`,
+      targetDate: getDateInDays(30 + index),
+    })
+    await addMember(lawyer, settlement, 'Buyer', buyerName)
+    await createTask(lawyer, settlement, { title: 'Order the planning search' })
+  }
+  await markAllRead(lawyer)
+  const page = await openApp()
+  const session = await page.context().newCDPSession(page)
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS })
+  await signIn(page, lawyer)
+  await expect(getSettlementCards(page)).toHaveCount(4)
+  await captureScreen(page, 'settlements-safe-area')
+
+  const cardBottom = await getSettlementCards(page)
+    .last()
+    .evaluate((card) => card.getBoundingClientRect().bottom)
+  expect(cardBottom).toBeLessThanOrEqual(VIEWPORTS.regular.height - SAFE_AREA_INSETS.bottom)
 })
 
 test('settlements with a long address', async ({ openApp }) => {

@@ -14,7 +14,7 @@ import {
   test,
   uploadDocument,
 } from '../support'
-import { captureWithText } from './captureStates'
+import { captureLoading, captureWithText, SERVER_ERROR } from './captureStates'
 import { markAllRead } from './documentScenarios'
 import { createPurchaseInProgress, LONG_ADDRESS } from './settlementScenarios'
 
@@ -84,6 +84,20 @@ test('what needs a lawyer', async ({ openApp }) => {
   await expect(page.getByText('Reminded', { exact: true })).toBeVisible()
   await pressButtons(page, 'Remind both')
   await captureWithText(page, '1 reminded, 1 was reminded recently', 'needs-reminded')
+})
+
+test('documents and queries that fail to load', async ({ openApp }) => {
+  const page = await openApp((await createPurchaseInProgress()).lawyer)
+  await page.route(/pending-items/, (route) => route.fulfill(SERVER_ERROR))
+  await page.getByRole('tab', { name: /^My deadlines/ }).click()
+  await captureWithText(page, 'Documents to review', 'needs-links-error')
+
+  await pressButtons(page, 'Documents to review')
+  await captureWithText(page, 'We couldn’t load this', 'needs-documents-error')
+
+  await page.route(/pending-items/, () => {})
+  await pressButtons(page, 'Back', 'Queries to answer')
+  await captureLoading(page, 'needs-queries')
 })
 
 test('the next step of each role', async ({ openApp }) => {

@@ -32,7 +32,12 @@ export const SearchField = ({ label, value, onChange }: SearchFieldProps): React
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, getSurfaceStyle(theme), { color: theme.colors.text }]}
+        style={[
+          styles.input,
+          value !== '' && styles.inputWithClearButton,
+          getSurfaceStyle(theme),
+          { color: theme.colors.text },
+        ]}
       />
       <View style={styles.searchIcon}>
         <Icon name="search" color={neutral.color} size={22} />
@@ -55,13 +60,14 @@ const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: {
     minHeight: sizes.touchTarget,
-    paddingHorizontal: sizes.touchTarget,
+    paddingLeft: sizes.touchTarget,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderRadius: radii.control,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
   },
+  inputWithClearButton: { paddingRight: sizes.touchTarget },
   searchIcon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 })

@@ -53,5 +53,6 @@ export const SettlementCard = memo(({ settlement }: SettlementCardProps): ReactE
 })
 
 const styles = StyleSheet.create({
-  compact: { gap: spacing.xs, paddingVertical: spacing.md },
+  // On a 390 × 844 phone, the fourth card's text ends above the floating button.
+  compact: { gap: spacing.xs, paddingVertical: 10 },
 })
