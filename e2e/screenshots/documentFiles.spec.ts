@@ -33,7 +33,10 @@ const DAMAGED_JPEG = {
 test('several pages for a request', async ({ openApp }) => {
   const { buyer, settlement } = await createPurchase()
   const { lawyer } = await addProfessionals({ buyer, settlement })
-  await requestDocument(lawyer, settlement, buyer)
+  await requestDocument(lawyer, settlement, buyer, {
+    title: 'Bank statement',
+    description: 'The last three months, every page',
+  })
   await markAllRead(buyer)
   const page = await openApp(buyer)
   await openFirstSettlement(page, 'Documents')

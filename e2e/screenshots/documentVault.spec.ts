@@ -42,7 +42,7 @@ test('vault with long titles and many requests', async ({ openApp }) => {
   const page = await openApp(adviser)
   await openFirstSettlement(page, 'Documents')
   await waitForToastToHide(page)
-  await captureWithText(page, '1 more request', 'vault-long')
+  await captureWithText(page, '2 more requests', 'vault-long')
 
   await getDocumentRow(page, 'Boundary survey').click()
   await captureWithText(page, 'uploaded version 1', 'document-long')

@@ -2,6 +2,7 @@ import {
   addMember,
   createInvite,
   createPurchase,
+  createUnapprovedLawyer,
   expect,
   openFirstSettlement,
   pressButtons,
@@ -9,6 +10,7 @@ import {
   test,
 } from '../support'
 import { captureUnloadedStates, captureWithText, SERVER_ERROR } from './captureStates'
+import { markAllRead } from './documentScenarios'
 import {
   createPurchaseInProgress,
   LONG_ADDRESS,
@@ -56,9 +58,8 @@ test('members before they load', async ({ openApp }) => {
   await pressButtons(page, 'Notifications')
   await expect(page.getByRole('alert')).toBeHidden()
 
-  await captureUnloadedStates(page, 'members', SETTLEMENT_URL, () =>
-    page.getByRole('button', { name: 'joined' }).click(),
-  )
+  const openMembers = () => page.getByRole('button', { name: 'joined' }).click()
+  await captureUnloadedStates(page, 'members', SETTLEMENT_URL, openMembers, 'Only part of this')
 })
 
 test('invite before the document types load', async ({ openApp }) => {
@@ -134,4 +135,27 @@ test('cover by a colleague', async ({ openApp }) => {
 
   await pressButtons(page, 'Cancel', 'Leave settlement')
   await captureWithText(page, 'Who takes over?', 'members-leave-successor')
+})
+
+test('a member who awaits approval', async ({ openApp }) => {
+  const { buyer } = await createUnapprovedLawyer()
+  await markAllRead(buyer)
+  const page = await openApp(buyer)
+  await openFirstSettlement(page)
+  await pressButtons(page, 'See members')
+  await captureWithText(page, 'Is Priya Nair your lawyer?', 'members-approval')
+
+  await page.context().setOffline(true)
+  await captureWithText(page, 'You can approve when', 'members-approval-offline')
+})
+
+test('invite by a professional', async ({ openApp }) => {
+  const { buyer: agent, settlement } = await createPurchase({ role: 'Agent' })
+  await addMember(agent, settlement, 'Buyer', 'Aoife Ryan')
+  await markAllRead(agent)
+  const page = await openApp(agent)
+  await openFirstSettlement(page)
+  await pressButtons(page, 'Manage', 'Invite')
+  await page.getByText('Buying together?').scrollIntoViewIfNeeded()
+  await captureWithText(page, 'once the buyer approves', 'invite-approval-note')
 })

@@ -1,4 +1,5 @@
 import {
+  chooseDocumentType,
   chooseUploadFile,
   createPdf,
   createUnapprovedLawyer,
@@ -66,6 +67,16 @@ test('upload for a request', async ({ openApp }) => {
   await page.context().setOffline(true)
   await page.getByText('Encrypted when sent').scrollIntoViewIfNeeded()
   await captureWithText(page, 'You can upload when', 'upload-offline')
+})
+
+test('upload with a ticked request', async ({ openApp }) => {
+  const page = await openApp((await createVault()).buyer)
+  await openFirstSettlement(page, 'Documents')
+  await page.getByRole('button', { name: 'Upload', exact: true }).click()
+  await chooseUploadFile(page, createPdf(MEGABYTE))
+  await chooseDocumentType(page, 'Other')
+  await page.getByRole('checkbox', { name: /payslip/ }).click()
+  await captureWithText(page, 'Set by the request', 'upload-type-locked')
 })
 
 test('update request', async ({ openApp }) => {
