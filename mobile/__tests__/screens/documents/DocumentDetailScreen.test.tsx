@@ -88,9 +88,7 @@ it('says who can edit instead of offering actions that the user lacks', async ()
   }
   await renderDocument(buildDocument({ permissions }))
 
-  expect(
-    await screen.findByText('Only the person who uploaded it can rename or delete it'),
-  ).toBeOnTheScreen()
+  expect(await screen.findByText('Only its uploader can rename or delete it')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /^(Upload|Edit|Delete)/ })).not.toBeOnTheScreen()
 })
 

@@ -9,6 +9,7 @@ import { adviser, agent, buyer, lawyer, toMember } from '../../../dev/server/bui
 const context = {
   verifierRoles: ['Adviser', 'Lawyer'],
   members: [toMember(lawyer, 'Lawyer')],
+  userRole: 'Agent',
 } as const
 
 it('gives no reason while a verifier can see the document', () => {
@@ -52,6 +53,13 @@ describe('a verifier whom the Buyer has not approved', () => {
     expect(describeMissingVerifier(withheldContext)).toBe(
       'Priya Nair can verify it once the Buyer approves them.',
     )
+  })
+
+  it.each([
+    ['row', describeRoleMembers('Lawyer', { ...withheldContext, userRole: 'Buyer' })],
+    ['notice', describeMissingVerifier({ ...withheldContext, userRole: 'Buyer' })],
+  ])('has a %s that tells the Buyer where to approve them', (_name, text) => {
+    expect(text).toContain('you approve them in Members')
   })
 })
 

@@ -39,6 +39,17 @@ it('names the inviter and counts the withheld documents', async () => {
   ).toBeOnTheScreen()
 })
 
+it('says that nobody is waiting only after the approval', async () => {
+  await renderPrompt()
+  await screen.findByText(QUESTION)
+  await screen.findByText('No open tasks')
+  expect(screen.queryByText('Nobody is waiting on you')).not.toBeOnTheScreen()
+
+  await pressButton('Yes, share them')
+
+  expect(await screen.findByText('Nobody is waiting on you')).toBeOnTheScreen()
+})
+
 it.each(['Settlement', 'Members'] as const)('approves the member from %s', async (routeName) => {
   const { server } = await renderPrompt(routeName)
 

@@ -61,7 +61,7 @@ export const account = {
       one: 'Also delete my personal document',
       other: 'Also delete my %{count} personal documents',
     },
-    removeDocumentsHint: 'ID, proof of deposit, loan offers and the like that you uploaded',
+    removeDocumentsHint: 'Your uploads such as ID, proof of deposit or a loan offer',
     documentsTitle: { one: '1 personal document', other: '%{count} personal documents' },
     documentsBody: 'Every version that you uploaded, also in settlements that you’ve left.',
     title: 'Delete account',

@@ -65,6 +65,7 @@ export const documents = {
     viewers: '%{names}',
     verifiers: { one: '%{names} verifies it', other: '%{names} verify it' },
     withheld: 'Hidden from %{names} until the Buyer approves',
+    withheldByUser: 'Hidden from %{names} until you approve them in Members',
     agentTitle: 'Share with the Agent?',
     agentBody:
       'This is a personal document, and an estate agent usually acts for the seller. They will be able to open and download every version.',
@@ -72,6 +73,7 @@ export const documents = {
     noVerifier: 'No one can verify this yet',
     verifierExcluded: 'Only the %{roles} can verify it, and it isn’t shared with them.',
     verifierWithheld: '%{names} can verify it once the Buyer approves them.',
+    verifierWithheldByUser: '%{names} can verify it once you approve them in Members.',
     verifierMissing: 'Only the %{roles} can verify it, and none has joined this settlement.',
   },
   upload: {
@@ -83,7 +85,7 @@ export const documents = {
     submitUnshared: 'Upload without sharing',
     submitVersion: 'Upload version %{version}',
     addFile: 'Add your document',
-    limits: 'PDF, JPEG or PNG, up to %{limit} MB',
+    limits: 'PDF, JPEG or PNG, up to %{limit}\u00a0MB',
     chooseFile: 'Choose file',
     takePhoto: 'Take photo',
     removeFile: 'Remove file',
@@ -137,7 +139,7 @@ export const documents = {
     edit: 'Edit title and visibility',
     changeVisibility: 'Change who can see it',
     delete: 'Delete document',
-    uploaderOnly: 'Only the person who uploaded it can rename or delete it',
+    uploaderOnly: 'Only its uploader can rename or delete it',
     deleteTitle: 'Delete this document?',
     deleteBody:
       '“%{title}” and all its versions will be deleted for everyone. You can’t undo this.',

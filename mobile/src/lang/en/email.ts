@@ -13,7 +13,7 @@ export const email = {
   confirm: {
     title: 'Confirm email',
     heading: 'Check your email',
-    intro: 'Open the link in our email to %{email} on this phone, or enter its code below.',
+    intro: 'We’ve emailed %{email}. Open the link on this phone, or enter the code below.',
     code: 'Confirmation code',
     codeHint: '%{length} digits. Look in your spam folder too.',
     codeInvalid: 'Enter the %{length} digits from the email',

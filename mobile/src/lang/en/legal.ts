@@ -6,7 +6,7 @@ export const legal = {
   title: 'Legal hub',
   hint: 'Terms, privacy, cookies',
   version: 'Version of %{date}',
-  revisedVersion: 'Version %{revision} of %{date}',
+  revisedVersion: 'Version %{revision} (%{date})',
   summaryTitle: 'In short',
   sectionHeading: '%{sectionNumber}. %{heading}',
   operatorSection: 'Who runs Keyday',

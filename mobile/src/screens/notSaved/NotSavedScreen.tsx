@@ -54,7 +54,7 @@ export const NotSavedScreen = ({ navigation }: RootScreenProps<'NotSaved'>): Rea
 
   return (
     <ScrollScreen>
-      <Text tone="neutral">{translate('notSaved.intro')}</Text>
+      {refusals.length > 0 && <Text tone="neutral">{translate('notSaved.intro')}</Text>}
       {refusals.map(renderCard)}
       {unreadableCount > 0 && (
         <NotSavedCard

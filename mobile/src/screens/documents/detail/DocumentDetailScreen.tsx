@@ -66,7 +66,7 @@ export const DocumentDetailScreen = ({
         </DocumentSummary>
         <ReviewCommentNotice document={document} />
         {settlement && !isReadOnly && (
-          <VerifierNotice document={document} members={settlement.members} />
+          <VerifierNotice document={document} settlement={settlement} />
         )}
         <StatusHistory document={document} refetch={documentQuery.refetch} />
         {!isReadOnly && (

@@ -4,16 +4,19 @@ import { Notice } from '@/components/Notice'
 import { useDocumentTypeRule } from '@/hooks/useDocuments'
 import { translate } from '@/lang/i18n'
 import { NoVerifierNotice } from '@/screens/documents/visibility/NoVerifierNotice'
-import type { Document, Member } from '@/types/api'
+import type { Document, Settlement } from '@/types/api'
 import { joinList } from '@/utils/text'
 
 interface VerifierNoticeProps {
   document: Document
-  members: readonly Member[]
+  settlement: Settlement
 }
 
 /** While a document is under review, tells a user who cannot review it who can, or why no one can. */
-export const VerifierNotice = ({ document, members }: VerifierNoticeProps): ReactElement | null => {
+export const VerifierNotice = ({
+  document,
+  settlement: { members, role },
+}: VerifierNoticeProps): ReactElement | null => {
   const { type, status, permissions, verifierIds, visibleRoles } = document
   const typeRule = useDocumentTypeRule(type)
   if (status !== 'UnderReview' || permissions.canReview) return null
@@ -25,6 +28,7 @@ export const VerifierNotice = ({ document, members }: VerifierNoticeProps): Reac
         verifierRoles={typeRule.verifierRoles}
         visibleRoles={visibleRoles}
         members={members}
+        userRole={role}
         withheldFromIds={document.withheldFromIds}
       />
     ) : null

@@ -6,6 +6,7 @@ import { Section } from '@/components/layout/Section'
 import { ListRow } from '@/components/list/ListRow'
 import { RowGroup } from '@/components/list/RowGroup'
 import { SwitchRow } from '@/components/list/SwitchRow'
+import { useCaptionSeparator } from '@/hooks/useCaptionSeparator'
 import { useTheme } from '@/hooks/useTheme'
 import { translate } from '@/lang/i18n'
 import { describeRoleMembers } from '@/screens/documents/visibility/describeVisibility'
@@ -35,7 +36,8 @@ export const VisibilityField = ({
   disabled,
 }: VisibilityFieldProps): ReactElement => {
   const { tones } = useTheme()
-  const context = { verifierRoles, visibleRoles, members, withheldFromIds }
+  const separator = useCaptionSeparator()
+  const context = { verifierRoles, visibleRoles, members, userRole, withheldFromIds }
   const roles = [...new Set(requester ? [requester.role, ...ROLES] : ROLES)].filter(
     (role) => role !== 'Buyer' || userRole !== 'Buyer',
   )
@@ -67,7 +69,7 @@ export const VisibilityField = ({
       <ListRow
         key={role}
         title={title}
-        subtitle={`${subtitle} · ${lockReason}`}
+        subtitle={subtitle + separator + lockReason}
         leading={avatar}
         trailing={
           <Icon

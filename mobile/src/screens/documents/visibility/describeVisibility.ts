@@ -8,6 +8,7 @@ export interface VerifierContext {
   verifierRoles: readonly Role[]
   visibleRoles: readonly Role[]
   members: readonly Member[]
+  userRole: Role
   /** The members who need the Buyer's approval to see the document. */
   withheldFromIds?: readonly string[]
 }
@@ -24,7 +25,7 @@ const listNames = (members: readonly Member[]): string[] =>
 /** Names the members of `role`, and says if they verify the document or await approval. */
 export const describeRoleMembers = (
   role: Role,
-  { verifierRoles, visibleRoles, members, withheldFromIds = [] }: VerifierContext,
+  { verifierRoles, visibleRoles, members, userRole, withheldFromIds = [] }: VerifierContext,
 ): string => {
   const roleMembers = listRoleMembers(members, role)
   if (roleMembers.length === 0) return translate('documents.visibility.noMember')
@@ -34,7 +35,10 @@ export const describeRoleMembers = (
   const isVerifier = verifierRoles.includes(role) && visibleRoles.includes(role)
   const groups = [
     { key: isVerifier ? 'verifiers' : 'viewers', names: listNames(otherMembers) },
-    { key: 'withheld', names: listNames(withheldMembers) },
+    {
+      key: userRole === 'Buyer' ? 'withheldByUser' : 'withheld',
+      names: listNames(withheldMembers),
+    },
   ] as const
 
   return groups
@@ -50,6 +54,7 @@ export const describeMissingVerifier = ({
   verifierRoles,
   visibleRoles,
   members,
+  userRole,
   withheldFromIds = [],
 }: VerifierContext): string | undefined => {
   const includedRoles = verifierRoles.filter((role) => visibleRoles.includes(role))
@@ -58,7 +63,8 @@ export const describeMissingVerifier = ({
 
   if (candidates.length > 0) {
     const names = joinList(listNames(candidates), 'or')
-    return translate('documents.visibility.verifierWithheld', { names })
+    const key = userRole === 'Buyer' ? 'verifierWithheldByUser' : 'verifierWithheld'
+    return translate(`documents.visibility.${key}`, { names })
   }
   return includedRoles.length === 0
     ? translate('documents.visibility.verifierExcluded', {

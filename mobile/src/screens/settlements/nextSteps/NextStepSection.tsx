@@ -16,12 +16,14 @@ export const NextStepSection = ({
   settlement: { id: settlementId, status },
   steps,
   isComplete,
+  isApprovalPending,
 }: HomeSectionProps & NextStepsState): ReactElement | null => {
   const navigation = useNavigation<HomeNavigation>()
   // The sheet keeps its task, and what was typed, if a more urgent step arrives meanwhile.
   const [sheetTask, setSheetTask] = useState<Task>()
   const [step] = steps
-  if (!step && !(isComplete && status === 'Active')) return null
+  const hasEmptyState = isComplete && !isApprovalPending && status === 'Active'
+  if (!step && !hasEmptyState) return null
 
   const seeAllAction = {
     label: translate('settlements.nextSteps.seeAll', { count: steps.length }),

@@ -12,6 +12,8 @@ export interface NextStepsState {
   steps: NextStep[]
   /** False if a list is not loaded, so that there may be other steps. */
   isComplete: boolean
+  /** Whether a member needs the user's approval to see a document. */
+  isApprovalPending: boolean
 }
 
 export const useNextSteps = (settlementId: string, settlement?: Settlement): NextStepsState => {
@@ -23,7 +25,9 @@ export const useNextSteps = (settlementId: string, settlement?: Settlement): Nex
   const queries = usePropertyQueries(settlementId, { resolved: false })
 
   const statuses = [tasks.status, documents.status, queries.status]
-  if (!settlement || statuses.includes('loading')) return { steps: [], isComplete: false }
+  if (!settlement || statuses.includes('loading')) {
+    return { steps: [], isComplete: false, isApprovalPending: false }
+  }
 
   return {
     steps: listNextSteps({
@@ -35,5 +39,8 @@ export const useNextSteps = (settlementId: string, settlement?: Settlement): Nex
       now,
     }),
     isComplete: statuses.every((status) => status === 'ready') && !queries.hasMore,
+    isApprovalPending:
+      settlement.role === 'Buyer' &&
+      (documents.data ?? []).some(({ withheldFromIds }) => withheldFromIds.length > 0),
   }
 }
