@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { Icon } from '@/components/Icon'
+import { LineIcon } from '@/components/LineIcon'
 import { Text } from '@/components/Text'
-import { spacing, typography, type Tone } from '@/config/theme'
+import { spacing, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 import type { IconName } from '@/types/ui'
 
@@ -14,6 +14,8 @@ interface FootNoteProps {
   isCentered?: boolean
 }
 
+const ICON_SIZE = 15
+
 export const FootNote = ({
   icon,
   text,
@@ -21,13 +23,11 @@ export const FootNote = ({
   isCentered = false,
 }: FootNoteProps): ReactElement => {
   const { tones } = useTheme()
-  const { fontScale } = useWindowDimensions()
+  const iconSize = ICON_SIZE * useWindowDimensions().fontScale
 
   return (
     <View style={[styles.note, isCentered && styles.centered]}>
-      <View style={[styles.icon, { height: typography.caption.lineHeight * fontScale }]}>
-        <Icon name={icon} color={tones[tone].color} size={15} />
-      </View>
+      <LineIcon name={icon} color={tones[tone].color} size={iconSize} textVariant="caption" />
       <Text variant="caption" tone={tone} style={styles.text}>
         {text}
       </Text>
@@ -36,8 +36,7 @@ export const FootNote = ({
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', gap: spacing.xs },
-  centered: { justifyContent: 'center', paddingVertical: spacing.xs },
-  icon: { justifyContent: 'center' },
+  note: { flexDirection: 'row', gap: spacing.sm },
+  centered: { justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
   text: { flexShrink: 1 },
 })

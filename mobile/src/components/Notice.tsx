@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { TextButton } from '@/components/buttons/TextButton'
 import { Touchable } from '@/components/buttons/Touchable'
 import { Icon } from '@/components/Icon'
+import { LineIcon } from '@/components/LineIcon'
 import { Text } from '@/components/Text'
 import { radii, spacing, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
@@ -38,7 +39,14 @@ export const Notice = ({
   const content = (
     <>
       <View style={styles.message}>
-        {icon && <Icon name={icon} color={color} size={21} />}
+        {icon && (
+          <LineIcon
+            name={icon}
+            color={color}
+            size={21}
+            textVariant={title ? 'bodyStrong' : 'caption'}
+          />
+        )}
         <View style={styles.text}>
           {title ? (
             <Text variant="bodyStrong" tone={tone} numberOfLines={titleLineCount}>

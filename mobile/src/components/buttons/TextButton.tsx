@@ -11,6 +11,7 @@ import type { Action } from '@/types/ui'
 interface TextButtonProps extends Action {
   tone?: Tone
   'aria-label'?: string
+  maxFontSizeMultiplier?: number
   style?: StyleProp<ViewStyle>
 }
 
@@ -18,6 +19,7 @@ export const TextButton = ({
   label,
   icon,
   tone = 'primary',
+  maxFontSizeMultiplier,
   style,
   'aria-label': ariaLabel = label,
   ...touchableProps
@@ -27,7 +29,12 @@ export const TextButton = ({
   return (
     <Touchable {...touchableProps} aria-label={ariaLabel} style={[styles.button, style]}>
       {icon && <Icon name={icon} color={tones[tone].color} size={20} />}
-      <Text variant="bodyStrong" tone={tone} style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        tone={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -3,11 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { spacing } from '@/config/theme'
 
-const MIN_COLUMN_WIDTH = 140
+interface ColumnsProps extends PropsWithChildren {
+  /** The width that the widest child needs at the default font scale. */
+  minColumnWidth?: number
+}
 
 /** Gives each child an equal width, and stacks them on a narrow screen or with large text. */
-export const Columns = ({ children }: PropsWithChildren): ReactElement => {
-  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale
+export const Columns = ({ minColumnWidth = 140, children }: ColumnsProps): ReactElement => {
+  const flexBasis = minColumnWidth * useWindowDimensions().fontScale
 
   return (
     <View style={styles.columns}>

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { paddingTop: spacing.md },
 })

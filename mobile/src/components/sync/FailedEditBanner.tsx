@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 
-import { TextButton } from '@/components/buttons/TextButton'
 import { ProblemBanner } from '@/components/sync/ProblemBanner'
 import { useConfirm } from '@/context/ConfirmContext'
 import { useSyncEngine } from '@/context/SessionContext'
@@ -27,20 +26,22 @@ export const FailedEditBanner = ({ edit, canDiscard }: FailedEditBannerProps): R
     if (isConfirmed) engine.discardEdit(edit)
   }
 
+  const discardAction = {
+    label: translate('sync.failedEdit.discard'),
+    tone: 'danger',
+    onPress: confirmDiscard,
+  } as const
+  const retryAction = {
+    label: translate('common.retry'),
+    'aria-label': translate('sync.failedEdit.retryLabel'),
+    onPress: () => engine.retryEdits(),
+  }
+
   return (
-    <ProblemBanner tone="danger" message={translate('sync.failedEdit.message', { title })}>
-      {canDiscard && (
-        <TextButton
-          label={translate('sync.failedEdit.discard')}
-          tone="danger"
-          onPress={confirmDiscard}
-        />
-      )}
-      <TextButton
-        label={translate('common.retry')}
-        aria-label={translate('sync.failedEdit.retryLabel')}
-        onPress={() => engine.retryEdits()}
-      />
-    </ProblemBanner>
+    <ProblemBanner
+      tone="danger"
+      message={translate('sync.failedEdit.message', { title })}
+      actions={canDiscard ? [discardAction, retryAction] : [retryAction]}
+    />
   )
 }

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { TextButton } from '@/components/buttons/TextButton'
 import { Icon } from '@/components/Icon'
 import { bannerRow } from '@/components/styles'
 import { Text } from '@/components/Text'
@@ -10,11 +11,10 @@ import { useTheme } from '@/hooks/useTheme'
 interface ProblemBannerProps {
   tone: Tone
   message: string
-  /** Text buttons. */
-  children: ReactNode
+  actions: readonly ComponentProps<typeof TextButton>[]
 }
 
-export const ProblemBanner = ({ tone, message, children }: ProblemBannerProps): ReactElement => {
+export const ProblemBanner = ({ tone, message, actions }: ProblemBannerProps): ReactElement => {
   const { color, tint } = useTheme().tones[tone]
 
   return (
@@ -29,7 +29,9 @@ export const ProblemBanner = ({ tone, message, children }: ProblemBannerProps): 
       >
         {message}
       </Text>
-      {children}
+      {actions.map((action) => (
+        <TextButton key={action.label} {...action} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} />
+      ))}
     </View>
   )
 }

@@ -115,7 +115,8 @@ export const members = {
   openInvites: {
     title: { one: 'Open invite', other: 'Open invites' },
     recipient: 'For the %{role}',
-    expiry: 'Works once · Expires %{date}',
+    singleUse: 'Works once',
+    expiry: 'Expires %{date}',
     codeLabel: 'Invite code %{characters}',
     copy: 'Copy',
     copyLabel: 'Copy the %{role}’s code',

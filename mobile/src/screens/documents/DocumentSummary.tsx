@@ -35,35 +35,29 @@ export const DocumentSummary = ({
 }: DocumentSummaryProps): ReactElement => {
   const { title, type, status, fileName, visibleRoles } = document
   const isLongTitle = title.length > MAX_LARGE_TITLE_LENGTH
+  const hasTypeIcon = !preview && !isLongTitle
 
   return (
     <Card>
       {preview}
-      {isLongTitle && (
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-      )}
-      <View style={styles.row}>
-        {!preview && <IconTile icon={documentTypeIcons[type]} size={56} />}
-        <View style={styles.lines}>
-          <View style={styles.heading}>
-            {!isLongTitle && (
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-            )}
+      <View style={styles.lines}>
+        <View style={styles.row}>
+          {hasTypeIcon && <IconTile icon={documentTypeIcons[type]} size={56} />}
+          <View style={[styles.heading, !hasTypeIcon && styles.inlineHeading]}>
+            <Text role="heading" variant={isLongTitle ? 'heading' : 'title'} style={styles.title}>
+              {title}
+            </Text>
             <View>
               <DocumentStatusChip status={status} />
             </View>
           </View>
-          <Text variant="caption" tone="neutral">
-            {`${translate(`documents.types.${type}`)} · ${describeFile(document)}`}
-          </Text>
-          {settlement && <SettlementLink settlement={settlement} />}
         </View>
+        <Text variant="caption" tone="neutral">
+          {`${translate(`documents.types.${type}`)} · ${describeFile(document)}`}
+        </Text>
+        {settlement && <SettlementLink settlement={settlement} />}
       </View>
-      <View style={styles.notes}>
+      <View style={styles.lines}>
         <FootNote icon="attach-file" text={fileName} />
         <FootNote icon="lock" text={describeVisibleRoles(visibleRoles)} />
       </View>
@@ -73,15 +67,15 @@ export const DocumentSummary = ({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  lines: { flex: 1, gap: spacing.xs },
-  heading: {
+  lines: { gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
+  heading: { flex: 1, gap: spacing.xs },
+  inlineHeading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
+    columnGap: spacing.md,
   },
   title: { flexShrink: 1 },
-  notes: { gap: spacing.xs },
 })

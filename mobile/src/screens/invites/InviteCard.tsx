@@ -8,6 +8,7 @@ import { DetailRow } from '@/components/list/DetailRow'
 import { roleTones } from '@/config/theme'
 import { useNow } from '@/context/ClockContext'
 import { useGateways } from '@/context/GatewaysContext'
+import { useCaptionSeparator } from '@/hooks/useCaptionSeparator'
 import { translate } from '@/lang/i18n'
 import { InviteCode } from '@/screens/invites/InviteCode'
 import { getRoleNoun } from '@/screens/members/roles'
@@ -24,6 +25,7 @@ interface InviteCardProps {
 
 export const InviteCard = ({ invite, address, headerControl }: InviteCardProps): ReactElement => {
   const { device } = useGateways()
+  const separator = useCaptionSeparator()
   const { code, url } = invite
   const role = getRoleNoun(invite.role)
   const date = formatDate(invite.expiresAt, useNow())
@@ -43,11 +45,14 @@ export const InviteCard = ({ invite, address, headerControl }: InviteCardProps):
       <DetailRow
         leading={<IconTile icon="person-add" tone={roleTones[invite.role]} />}
         title={translate('members.openInvites.recipient', { role })}
-        subtitle={translate('members.openInvites.expiry', { date })}
+        subtitle={[
+          translate('members.openInvites.singleUse'),
+          translate('members.openInvites.expiry', { date }),
+        ].join(separator)}
         control={headerControl}
       />
       <InviteCode code={code} />
-      <Columns>
+      <Columns minColumnWidth={104}>
         <Button
           variant="outlined"
           icon="content-copy"

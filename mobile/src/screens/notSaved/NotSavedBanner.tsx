@@ -1,7 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import { TextButton } from '@/components/buttons/TextButton'
 import { ProblemBanner } from '@/components/sync/ProblemBanner'
 import { useNotSaved } from '@/hooks/useNotSaved'
 import { translate } from '@/lang/i18n'
@@ -15,13 +14,17 @@ export const NotSavedBanner = (): ReactElement | null => {
 
   if (count === 0 || route.name === 'NotSaved') return null
 
+  const reviewAction = {
+    label: translate('notSaved.review'),
+    'aria-label': translate('notSaved.reviewLabel'),
+    onPress: () => navigation.navigate('NotSaved', undefined, { pop: true }),
+  }
+
   return (
-    <ProblemBanner tone="warning" message={translate('notSaved.banner', { count })}>
-      <TextButton
-        label={translate('notSaved.review')}
-        aria-label={translate('notSaved.reviewLabel')}
-        onPress={() => navigation.navigate('NotSaved', undefined, { pop: true })}
-      />
-    </ProblemBanner>
+    <ProblemBanner
+      tone="warning"
+      message={translate('notSaved.banner', { count })}
+      actions={[reviewAction]}
+    />
   )
 }

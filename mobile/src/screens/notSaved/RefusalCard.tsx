@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { useNow } from '@/context/ClockContext'
+import { useCaptionSeparator } from '@/hooks/useCaptionSeparator'
 import { useNotSavedList } from '@/hooks/useNotSaved'
 import { useSettlement } from '@/hooks/useSettlements'
 import { translate, type TranslationKey } from '@/lang/i18n'
@@ -53,6 +54,7 @@ export const RefusalCard = ({
   ...cardProps
 }: RefusalCardProps): ReactElement => {
   const now = useNow()
+  const separator = useCaptionSeparator()
   const list = useNotSavedList()
   const { settlementId, settlementAddress, createdAt } = refusal.edit
   const address = useSettlement(settlementId).data?.address ?? settlementAddress
@@ -62,7 +64,7 @@ export const RefusalCard = ({
     <NotSavedCard
       {...cardProps}
       title={title}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={subtitleParts.filter(Boolean).join(separator)}
       onDiscard={() => list.remove([refusal.id])}
     >
       {savedValue ? (

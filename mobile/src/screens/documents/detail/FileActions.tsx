@@ -61,7 +61,7 @@ export const FileActions = ({ document }: FileActionsProps): ReactElement => {
 
   return (
     <>
-      <Columns>
+      <Columns minColumnWidth={104}>
         {renderButton(translate('files.viewer.open'), systemView, openFile)}
         {renderButton(translate('documents.detail.download'), download, () =>
           download.submit(document),

@@ -30,10 +30,11 @@ export const ImagePreview = ({ document }: ImagePreviewProps): ReactElement => {
           onPress={openViewer}
           style={styles.button}
         >
-          <DocumentImage file={fileQuery.data} title={document.title} />
-          <View style={[styles.badge, { backgroundColor: colors.surface }]}>
-            <Icon name="zoom-out-map" color={tones.neutral.color} />
-          </View>
+          <DocumentImage file={fileQuery.data} title={document.title}>
+            <View style={[styles.badge, { backgroundColor: colors.surface }]}>
+              <Icon name="zoom-out-map" color={tones.neutral.color} />
+            </View>
+          </DocumentImage>
         </Touchable>
       ) : (
         <FileFallback query={fileQuery} />

@@ -46,7 +46,7 @@ export const PageSheet = ({
   }
 
   const footer = (
-    <Columns>
+    <Columns minColumnWidth={120}>
       <Button
         variant="dangerOutlined"
         icon="delete"

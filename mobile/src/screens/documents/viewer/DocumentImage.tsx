@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { Image, StyleSheet } from 'react-native'
 
 import type { LocalFile } from '@/gateways/types'
@@ -9,6 +9,8 @@ import { logRejection } from '@/utils/logger'
 interface DocumentImageProps {
   file: LocalFile
   title: string
+  /** Rendered over the image, and omitted if `file` cannot be decoded. */
+  children?: ReactNode
 }
 
 /**
@@ -17,7 +19,11 @@ interface DocumentImageProps {
  */
 const MAX_FULL_DECODE_PIXEL_COUNT = 16_000_000
 
-export const DocumentImage = ({ file: { uri }, title }: DocumentImageProps): ReactElement => {
+export const DocumentImage = ({
+  file: { uri },
+  title,
+  children,
+}: DocumentImageProps): ReactElement => {
   const [failedUri, setFailedUri] = useState<string>()
   const [fullDecodeUri, setFullDecodeUri] = useState<string>()
 
@@ -40,16 +46,19 @@ export const DocumentImage = ({ file: { uri }, title }: DocumentImageProps): Rea
   }
 
   return (
-    <Image
-      source={{ uri }}
-      accessible
-      role="img"
-      aria-label={translate('files.viewer.image', { title })}
-      resizeMode="contain"
-      resizeMethod={uri === fullDecodeUri ? 'none' : 'resize'}
-      style={styles.image}
-      onError={() => setFailedUri(uri)}
-    />
+    <>
+      <Image
+        source={{ uri }}
+        accessible
+        role="img"
+        aria-label={translate('files.viewer.image', { title })}
+        resizeMode="contain"
+        resizeMethod={uri === fullDecodeUri ? 'none' : 'resize'}
+        style={styles.image}
+        onError={() => setFailedUri(uri)}
+      />
+      {children}
+    </>
   )
 }
 

@@ -23,7 +23,9 @@ export const FileMessage = ({ icon, title, body, onRetry }: FileMessageProps): R
   return (
     <View style={styles.message}>
       <Icon name={icon} color={tones.neutral.color} size={36} />
-      <Text style={styles.text}>{title}</Text>
+      <Text variant="bodyStrong" style={styles.text}>
+        {title}
+      </Text>
       {body ? (
         <Text variant="caption" tone="neutral" style={styles.text}>
           {body}
