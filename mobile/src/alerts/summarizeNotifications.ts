@@ -5,6 +5,7 @@ import type { Notification, NotificationKind, Threshold } from '@/types/api'
 import { splitAddress } from '@/utils/address'
 import { describeNotification } from '@/utils/describeNotification'
 import type { EventSymbol } from '@/utils/eventSymbols'
+import { getEventTab } from '@/utils/getEventTab'
 
 /** The content of one toast or one device alert. */
 export interface AlertSummary extends EventSymbol {
@@ -68,7 +69,7 @@ export const summarizeNotifications = (
   const [mostUrgent] = items
   if (!mostUrgent) return undefined
 
-  const { settlementId, settlementAddress, refKind, refId, title } = mostUrgent
+  const { settlementId, settlementAddress, refKind, refId, title, type } = mostUrgent
   const { headline, details, symbol } = describeNotification(mostUrgent, now)
   if (items.length === 1) {
     const isItemDeleted = isDeletion(mostUrgent)
@@ -80,7 +81,7 @@ export const summarizeNotifications = (
       isItemDeleted,
       target: isItemDeleted
         ? { kind: 'Notifications' }
-        : { kind: 'Record', settlementId, refKind, refId },
+        : { kind: 'Record', settlementId, refKind, refId, tab: getEventTab(type) },
     }
   }
 

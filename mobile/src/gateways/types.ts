@@ -16,6 +16,7 @@ export type AlertTarget =
       settlementId: string
       refKind: 'Stage' | 'Task' | 'Document' | 'Query' | 'Member' | 'Settlement'
       refId: string
+      tab?: 'Tasks'
     }
   | { kind: 'MyDeadlines'; involvement?: Involvement }
   | { kind: 'Notifications' }

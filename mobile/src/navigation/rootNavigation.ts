@@ -8,6 +8,8 @@ export interface RecordReference {
   settlementId: string
   refKind: RecordKind
   refId: string
+  /** For a Settlement, the tab to open in place of Home. */
+  tab?: 'Tasks'
 }
 
 type RootRoute = {
@@ -20,7 +22,7 @@ export const navigationRef = createNavigationContainerRef<RootStackParamList>()
 const hasIdParam = (route: { params?: object }, id: string): boolean =>
   Object.values(route.params ?? {}).includes(id)
 
-const getRecordRoute = ({ settlementId, refKind, refId }: RecordReference): RootRoute => {
+const getRecordRoute = ({ settlementId, refKind, refId, tab }: RecordReference): RootRoute => {
   switch (refKind) {
     case 'Task':
       return { name: 'TaskDetail', params: { settlementId, taskId: refId } }
@@ -33,7 +35,7 @@ const getRecordRoute = ({ settlementId, refKind, refId }: RecordReference): Root
     case 'Member':
       return { name: 'Members', params: { settlementId } }
     case 'Settlement':
-      return { name: 'Settlement', params: { settlementId, screen: 'SettlementHome' } }
+      return { name: 'Settlement', params: { settlementId, screen: tab ?? 'SettlementHome' } }
   }
 }
 

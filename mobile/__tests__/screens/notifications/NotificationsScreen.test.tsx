@@ -26,6 +26,18 @@ it('opens the item of a notification', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'TaskDetail', params: { taskId: task.id } })
 })
 
+it.each([
+  ['DeadlineCheckRequested', 'Tasks'],
+  ['SettlementRescheduled', 'SettlementHome'],
+] as const)('opens a %s notification on the tab %s', async (type, tabName) => {
+  const reference = { refKind: 'Settlement', refId: task.settlementId } as const
+  await renderNotifications([buildNotification({ ...reference, type, summary: type, readAt })])
+
+  await pressButton(new RegExp(type))
+
+  expect(getCurrentRoute()?.name).toBe(tabName)
+})
+
 it.each(['Unread', 'Deadlines'])('leaves a read task update out of %s', async (filter) => {
   await renderNotifications()
   await screen.findByText(readUpdate.summary)

@@ -10,6 +10,7 @@ import { formatTime } from '@/utils/dateFormat'
 import { listEventDetails } from '@/utils/describeEvent'
 import { getEventSymbol } from '@/utils/eventSymbols'
 import { createExcerpt } from '@/utils/excerpt'
+import { getEventTab } from '@/utils/getEventTab'
 import { joinLabels } from '@/utils/text'
 
 interface ActivityRowProps {
@@ -35,7 +36,11 @@ export const ActivityRow = memo(function ActivityRow({ event }: ActivityRowProps
           {time}
         </Text>
       }
-      onPress={isDeletion ? undefined : () => openRecord({ settlementId, refKind: kind, refId })}
+      onPress={
+        isDeletion
+          ? undefined
+          : () => openRecord({ settlementId, refKind: kind, refId, tab: getEventTab(type) })
+      }
     />
   )
 })

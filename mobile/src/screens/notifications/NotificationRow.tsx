@@ -16,6 +16,7 @@ import type { Notification } from '@/types/api'
 import { splitAddress } from '@/utils/address'
 import { formatTime } from '@/utils/dateFormat'
 import { describeNotification } from '@/utils/describeNotification'
+import { getEventTab } from '@/utils/getEventTab'
 import { joinLabels } from '@/utils/text'
 
 interface NotificationRowProps {
@@ -68,7 +69,7 @@ export const NotificationRow = memo(function NotificationRow({
           </View>
         )
       }
-      onPress={() => openRecord(notification)}
+      onPress={() => openRecord({ ...notification, tab: getEventTab(notification.type) })}
     >
       {itemTitle && (
         <Text
