@@ -20,9 +20,13 @@ const previewMove = async (
   (await member.get(`/settlements/${id}/reschedule-preview`).query({ targetDate }).expect(200)).body
     .items
 
-const moveAllDeadlines = async (member: Account, settlement: { id: string }) => {
-  const deadlineIds = (await previewMove(member, settlement)).map(({ id }) => id)
-  const body = { targetDate: NEW_DATE, reason: 'Lender delay', deadlineIds }
+const moveAllDeadlines = async (
+  member: Account,
+  settlement: { id: string },
+  targetDate = NEW_DATE,
+) => {
+  const deadlineIds = (await previewMove(member, settlement, targetDate)).map(({ id }) => id)
+  const body = { targetDate, reason: 'Lender delay', deadlineIds }
   await member.post(`/settlements/${settlement.id}/reschedule`, body).expect(200)
 }
 
@@ -37,6 +41,20 @@ it.each([
 
   expect(await previewMove(owner, settlement, '2027-04-16')).toMatchObject([
     { dueRule: RULE, dueDate: '2027-03-11', newDueAt: '2027-04-09T16:00:00.000Z' },
+  ])
+})
+
+it('records no move for a task whose recounted date is the same', async () => {
+  const { owner, settlement } = await createSingleMemberSettlement()
+  await addChecklist(owner, settlement, [buildItem({ ...RULE, offset: 5 })])
+  const nextSaturday = '2027-03-06'
+
+  await moveAllDeadlines(owner, settlement, nextSaturday)
+
+  expect((await listEvents(owner, settlement)).map(({ type }) => type)).toEqual([
+    'SettlementRescheduled',
+    'ChecklistAdded',
+    'SettlementCreated',
   ])
 })
 

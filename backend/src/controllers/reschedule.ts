@@ -96,6 +96,9 @@ const moveDeadlines = async (
         message: 'must keep every moved deadline in the years 2000 to 2099',
       })
     }
+    // Counting working days can give the same date for two settlement dates.
+    if (isEqual(deadline.newDueAt, deadline.dueAt)) continue
+
     await saveShiftedDeadline(scope.transaction, deadline)
     await recordEvent(scope, createMoveEvent(deadline))
   }

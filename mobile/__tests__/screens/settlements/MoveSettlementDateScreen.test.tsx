@@ -100,6 +100,15 @@ it.each([
   },
 )
 
+it('says that a deadline stays if its recounted date is the same', async () => {
+  const dueRule = { anchor: 'SettlementDate', offset: 5, unit: 'WorkingDays' } as const
+  const { dueAt: newDueAt, dueDate: newDueDate } = stageItem
+
+  await renderWithNewDate(NEXT_SATURDAY, [{ ...stageItem, dueRule, newDueAt, newDueDate }])
+
+  expect(await screen.findByText('Stays on Fri Jan 13, 2090')).toBeOnTheScreen()
+})
+
 it('shows no new date on an unticked row', async () => {
   await renderWithNewDate()
 

@@ -9,11 +9,12 @@ export interface DeadlineSelection {
 }
 
 /**
- * A checklist's deadline starts selected if it is counted from the settlement date. Of the others,
- * only stages do, because a third party fixes some task dates, such as the expiry of a loan offer.
+ * A checklist's deadline starts selected if recounting it from the new settlement date changes it.
+ * Of the others, only stages do, because a third party fixes some task dates, such as the expiry of
+ * a loan offer.
  */
-const isSelectedByDefault = ({ kind, dueRule }: RescheduleItem): boolean =>
-  dueRule ? dueRule.anchor === 'SettlementDate' : kind === 'Stage'
+const isSelectedByDefault = ({ kind, dueRule, dueAt, newDueAt }: RescheduleItem): boolean =>
+  dueRule ? dueRule.anchor === 'SettlementDate' && newDueAt !== dueAt : kind === 'Stage'
 
 /** Tracks which deadlines move with the settlement date. */
 export const useDeadlineSelection = (): DeadlineSelection => {
