@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native'
 
-import { buildNotification, buildSettlement, SETTLEMENT_ID } from '../../dev/server/builders'
+import {
+  buildNotification,
+  buildSettlement,
+  buildTask,
+  SETTLEMENT_ID,
+} from '../../dev/server/builders'
 import { advanceClock } from '../support/deviceState'
 import { navigateTo, renderApp } from '../support/renderApp'
 
@@ -29,6 +34,14 @@ it('opens Members with the notifications about them', async () => {
 
   expect(await screen.findByText('Only part of this is saved on this phone')).toBeOnTheScreen()
   expect(screen.getByText(summary)).toBeOnTheScreen()
+})
+
+it('lists a deadline under its day', async () => {
+  await renderOffline({ tasks: [buildTask({ dueAt: '2027-01-20T12:00:00.000Z' })] })
+
+  await navigateTo('Settlement', { settlementId: SETTLEMENT_ID })
+
+  expect(await screen.findByRole('heading', { name: 'Wed Jan 20' })).toBeOnTheScreen()
 })
 
 it('shows the date on which a settled purchase settled', async () => {

@@ -5,7 +5,7 @@ import { TextButton } from '@/components/buttons/TextButton'
 import { Icon } from '@/components/Icon'
 import { bannerRow } from '@/components/styles'
 import { Text } from '@/components/Text'
-import { MAX_COMPACT_FONT_SCALE, type Tone } from '@/config/theme'
+import { MAX_COMPACT_FONT_SCALE, spacing, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 
 interface ProblemBannerProps {
@@ -30,12 +30,18 @@ export const ProblemBanner = ({ tone, message, actions }: ProblemBannerProps): R
         {message}
       </Text>
       {actions.map((action) => (
-        <TextButton key={action.label} {...action} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} />
+        <TextButton
+          key={action.label}
+          {...action}
+          style={styles.action}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        />
       ))}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.sm },
+  action: { marginLeft: spacing.xs },
 })

@@ -68,7 +68,7 @@ export const members = {
     action: 'Take over tasks',
     help: 'Covers for them on this settlement',
     title: 'Take over from %{name}?',
-    body: 'The open tasks and document requests that they hold or set, and that you can see, become yours, with their alerts. They stay a member.',
+    body: 'You get their open tasks and document requests, with the alerts, including those they set for others. They stay a member, and keep any that you can’t see.',
     done: 'You’ve taken over from %{name}',
   },
   transfer: {

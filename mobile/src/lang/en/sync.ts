@@ -26,10 +26,9 @@ export const sync = {
   },
   partialData: {
     title: 'Only part of this is saved on this phone',
-    body: 'The rest will load as soon as you’re back online.',
+    body: 'The rest will load when you’re back online.',
     currentStage: 'Current stage',
     assignee: 'Responsible',
-    deadlines: 'Deadlines',
     notifications: 'Notifications',
     earlierMessages: 'Any earlier messages will load when you’re back online.',
   },

@@ -3,14 +3,12 @@ import type { ReactElement } from 'react'
 import { IconTile } from '@/components/IconTile'
 import { Card } from '@/components/layout/Card'
 import { ScrollScreen } from '@/components/layout/ScrollScreen'
-import { Section } from '@/components/layout/Section'
 import { DetailRow } from '@/components/list/DetailRow'
-import { RowGroup } from '@/components/list/RowGroup'
 import { MessageState } from '@/components/states/MessageState'
 import { useLoadedNotifications } from '@/hooks/useNotifications'
 import { useSettlements } from '@/hooks/useSettlements'
 import { translate } from '@/lang/i18n'
-import { DeadlineRow } from '@/screens/deadlines/DeadlineRow'
+import { ListedDeadlines } from '@/screens/listedRecord/ListedDeadlines'
 import { ListedNotifications } from '@/screens/listedRecord/ListedNotifications'
 import { PartialDataNotice } from '@/screens/listedRecord/PartialDataNotice'
 import { useListedDeadlines } from '@/screens/listedRecord/useListedDeadlines'
@@ -47,16 +45,8 @@ export const ListedSettlementScreen = ({
         </Card>
       )}
       {hasData ? <PartialDataNotice /> : <MessageState kind="offline" />}
+      <ListedDeadlines deadlines={deadlines} />
       <ListedNotifications notifications={notifications} />
-      {deadlines.length > 0 && (
-        <Section title={translate('sync.partialData.deadlines')}>
-          <RowGroup>
-            {deadlines.map((deadline) => (
-              <DeadlineRow key={deadline.id} deadline={deadline} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
     </ScrollScreen>
   )
 }
