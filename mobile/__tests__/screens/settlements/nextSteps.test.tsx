@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, userEvent } from '@testing-library/react-native'
 
 import {
   buildDocument,
@@ -50,6 +50,19 @@ it('lets the assignee ask for more time', async () => {
   await pressButton('Need more time')
 
   expect(await screen.findByRole('button', { name: 'Ask for more time' })).toBeOnTheScreen()
+})
+
+it('asks for a later date when the task has just moved past the requested one', async () => {
+  const { server } = await renderSettlementRoute('Settlement', {}, { tasks: [overdueRequest] })
+  const fieldErrors = [{ field: 'dueAt', message: 'must be later' }]
+  server.refuseNext('requestExtension', 400, { code: 'INVALID_INPUT', message: '', fieldErrors })
+  await pressButton('Need more time')
+  await userEvent.press(await screen.findByRole('radio', { name: 'Next week' }))
+  await userEvent.paste(screen.getByLabelText('Reason'), 'Away')
+
+  await pressButton('Ask for more time')
+
+  expect(await screen.findByText('Choose a later date than the current one')).toBeOnTheScreen()
 })
 
 it('puts a query to answer before a task that is not due soon', async () => {

@@ -12,6 +12,7 @@ import { useRequestExtension } from '@/hooks/useTaskUpdates'
 import { translate } from '@/lang/i18n'
 import { DueFields } from '@/screens/tasks/DueFields'
 import { resolveDueAt, toDueValues } from '@/screens/tasks/dueValues'
+import { ApiError } from '@/services/http/ApiError'
 import type { Task } from '@/types/api'
 import { formatDateAndTime } from '@/utils/dateFormat'
 import { toTimeOnly } from '@/utils/dates'
@@ -25,6 +26,10 @@ interface ExtensionRequestSheetProps {
   onSent?: () => void
   onClose: () => void
 }
+
+/** The server refuses `dueAt` when another member has just moved the task past it. */
+const isDueAtRefused = (error: unknown): boolean =>
+  error instanceof ApiError && error.body?.fieldErrors?.[0]?.field === 'dueAt'
 
 export const ExtensionRequestSheet = ({
   task: { id, settlementId, dueAt, extensionRequest },
@@ -53,6 +58,11 @@ export const ExtensionRequestSheet = ({
       )
       onClose()
       onSent?.()
+    },
+    onError: (error) => {
+      if (!isDueAtRefused(error)) return false
+      form.setError('date', { message: translate('taskUpdates.extension.notLater') })
+      return true
     },
   })
   const submitForm = useFormSubmit(form, ({ reason, ...dueValues }, reportFailure) =>
