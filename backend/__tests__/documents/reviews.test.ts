@@ -19,6 +19,28 @@ it('verifies a document without a comment', async () => {
   expect((await getDocument(buyer, document)).status).toBe('Verified')
 })
 
+it('keeps a review that the next reviewer had not seen', async () => {
+  const { buyer, adviser, settlement } = await createTeam()
+  const document = await uploadDocument(buyer, settlement)
+  await postReview(adviser, document, UPDATE_REQUIRED).expect(201)
+  const review = { status: 'Verified', expectedStatus: 'UnderReview' }
+
+  await postReview(adviser, document, review).expect(409)
+
+  expect((await getDocument(buyer, document)).status).toBe('RequiresUpdate')
+})
+
+it('accepts a repeated review whose expectedStatus it changed itself', async () => {
+  const { buyer, adviser, settlement } = await createTeam()
+  const document = await uploadDocument(buyer, settlement)
+  const review = { status: 'Verified', expectedStatus: 'UnderReview' }
+  await postReview(adviser, document, review).expect(201)
+
+  const response = await postReview(adviser, document, review).expect(201)
+
+  expect(response.body.reviews).toHaveLength(1)
+})
+
 it.each([undefined, null, '', ' \n '])(
   'refuses RequiresUpdate with comment %j',
   async (comment) => {

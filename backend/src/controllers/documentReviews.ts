@@ -27,6 +27,9 @@ export const reviewDocument = (
     if (version !== document.version) {
       throw new ApiError('DOCUMENT_VERSION_OUTDATED', { values: { version: document.version } })
     }
+    if (body.expectedStatus && ![body.expectedStatus, status].includes(document.status)) {
+      throw new ApiError('EDIT_CONFLICT')
+    }
     const isRepeated = status === document.status && comment === document.reviewComment
     if (isRepeated) {
       // A retry after a lost response may carry a corrected due time.

@@ -151,6 +151,9 @@ export const reviewDocumentSchema = z
   .object({
     version: z.int32().min(1),
     status: reviewStatusSchema,
+    expectedStatus: documentStatusSchema
+      .optional()
+      .describe('The status that the reviewer saw. Reversing a review made since is a conflict.'),
     comment: createTextSchema(MAX_NOTE_LENGTH, 0).nullish(),
     dueAt: timestampInputSchema
       .optional()

@@ -31,7 +31,11 @@ it('verifies the version on screen', async () => {
   await pressButton('Verify')
 
   expect(await screen.findByText('You verified version 1')).toBeOnTheScreen()
-  expect(server.listRequests('reviewDocument')[0].body).toEqual({ version: 1, status: 'Verified' })
+  expect(server.listRequests('reviewDocument')[0].body).toEqual({
+    version: 1,
+    status: 'Verified',
+    expectedStatus: 'UnderReview',
+  })
 })
 
 it('blocks Requires Update without a comment', async () => {
@@ -57,6 +61,7 @@ it('sends the comment with 17:00 on the chosen due date', async () => {
   expect(server.listRequests('reviewDocument')[0].body).toEqual({
     version: 1,
     status: 'RequiresUpdate',
+    expectedStatus: 'UnderReview',
     comment: 'Page 2 is missing.',
     dueAt: combineDateAndTime(dueDate, '17:00').toISOString(),
   })

@@ -22,7 +22,7 @@ import { showSuccessToast } from '@/utils/toast'
 interface ReviewActionsProps {
   document: DocumentView
   isFetchingOnMount: boolean
-  /** Called when the server refuses a review because a newer version exists. */
+  /** Called when the server refuses a review because a newer version or review exists. */
   onOutdated: () => unknown
 }
 
@@ -48,7 +48,10 @@ export const ReviewActions = ({
       form.reset()
     },
     onError: (error) => {
-      if (hasErrorCode(error, 'DOCUMENT_VERSION_OUTDATED')) {
+      if (
+        hasErrorCode(error, 'DOCUMENT_VERSION_OUTDATED') ||
+        hasErrorCode(error, 'EDIT_CONFLICT')
+      ) {
         setIsSheetVisible(false)
         onOutdated()
       }
@@ -61,6 +64,7 @@ export const ReviewActions = ({
       {
         version,
         status: 'RequiresUpdate',
+        expectedStatus: document.status,
         comment: comment.trim(),
         dueAt: getDueAt(dueDate).toISOString(),
       },
@@ -99,7 +103,9 @@ export const ReviewActions = ({
               label={translate('documents.review.verify')}
               isLoading={review.isPending && !isSheetVisible}
               disabled={!isOnline}
-              onPress={() => review.submit({ version, status: 'Verified' })}
+              onPress={() =>
+                review.submit({ version, status: 'Verified', expectedStatus: document.status })
+              }
             />
           )}
         </Columns>
