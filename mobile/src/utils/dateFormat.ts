@@ -54,6 +54,10 @@ export const formatShortDate = (value: DateInput, now: Date): string =>
 export const formatDateWithYear = (value: DateInput): string =>
   applyFormat('shortDateWithYear', value)
 
+/** "Wed 20 Jan", or "20 Jan 2028" outside the year of `now`: both fit a half-width field. */
+export const formatNarrowDate = (value: DateInput, now: Date): string =>
+  isCurrentYear(value, now) ? formatDate(value, now) : formatDateWithYear(value)
+
 /** "Yesterday", "Today", "Tomorrow" or "Wed 20 Jan". */
 export const formatDayTitle = (value: DateInput, now: Date): string => {
   const key = adjacentDayKeys.get(countDaysUntil(value, now))

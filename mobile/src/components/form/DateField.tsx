@@ -5,7 +5,7 @@ import { useController, type FieldPath, type FieldValues } from 'react-hook-form
 import { DateTimeInput } from '@/components/form/DateTimeInput'
 import type { FieldProps } from '@/components/form/types'
 import { useNow } from '@/context/ClockContext'
-import { formatDate } from '@/utils/dateFormat'
+import { formatDate, formatNarrowDate } from '@/utils/dateFormat'
 import { parseDate, toDateOnly } from '@/utils/dates'
 
 interface DateFieldProps<
@@ -15,6 +15,8 @@ interface DateFieldProps<
   minimumDate?: Date
   /** The day at which the picker opens while the field is empty. Defaults to today. */
   initialDate?: string
+  /** Set for a field in `Columns`, which has no room for both a weekday and a year. */
+  isNarrow?: boolean
 }
 
 /** The field's value is `YYYY-MM-DD`, or an empty string until a date is chosen. */
@@ -23,6 +25,7 @@ export const DateField = <Values extends FieldValues, Name extends FieldPath<Val
   name,
   rules,
   initialDate,
+  isNarrow = false,
   ...inputProps
 }: DateFieldProps<Values, Name>): ReactElement => {
   const now = useNow()
@@ -30,13 +33,14 @@ export const DateField = <Values extends FieldValues, Name extends FieldPath<Val
   const defaultDate = toDateOnly(
     max([parseDate(initialDate ?? now), inputProps.minimumDate ?? now]),
   )
+  const formatValue = isNarrow ? formatNarrowDate : formatDate
 
   return (
     <DateTimeInput
       {...inputProps}
       mode="date"
       value={parseDate(field.value || defaultDate)}
-      valueText={field.value ? formatDate(field.value, now) : ''}
+      valueText={field.value ? formatValue(field.value, now) : ''}
       error={fieldState.error?.message}
       onConfirm={(date) => field.onChange(toDateOnly(date))}
     />

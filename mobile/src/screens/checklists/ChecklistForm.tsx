@@ -53,6 +53,7 @@ export const ChecklistForm = ({ settlement, checklists }: ChecklistFormProps): R
               <DateField
                 control={form.control}
                 name="contractDate"
+                isNarrow
                 label={translate('checklists.contractDate')}
                 rules={{ required: translate('checklists.contractDateRequired') }}
               />

@@ -32,7 +32,7 @@ export const PendingItemRow = ({ item }: PendingItemRowProps): ReactElement => {
       hasChevron
       onPress={() => openRecord({ settlementId, refKind: kind, refId: id })}
     >
-      <AddressLine address={address} detail={duration} />
+      <AddressLine address={address} detail={waitedText} />
       <Text variant="caption" tone="neutral" numberOfLines={2}>
         {description}
       </Text>

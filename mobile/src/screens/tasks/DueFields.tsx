@@ -56,6 +56,7 @@ export const DueFields = ({
         <DateField
           control={control}
           name="date"
+          isNarrow
           label={translate('tasks.form.date')}
           minimumDate={startDate}
           rules={{
