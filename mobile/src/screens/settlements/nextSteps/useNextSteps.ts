@@ -29,6 +29,8 @@ export const useNextSteps = (settlementId: string, settlement?: Settlement): Nex
     return { steps: [], isComplete: false, isApprovalPending: false }
   }
 
+  const withheldFromIds = new Set(documents.data?.flatMap((document) => document.withheldFromIds))
+
   return {
     steps: listNextSteps({
       settlement,
@@ -41,6 +43,6 @@ export const useNextSteps = (settlementId: string, settlement?: Settlement): Nex
     isComplete: statuses.every((status) => status === 'ready') && !queries.hasMore,
     isApprovalPending:
       settlement.role === 'Buyer' &&
-      (documents.data ?? []).some(({ withheldFromIds }) => withheldFromIds.length > 0),
+      settlement.members.some((member) => !member.isApproved && withheldFromIds.has(member.userId)),
   }
 }
