@@ -79,7 +79,7 @@ test('moving the settlement date moves only the ticked deadlines', async ({ open
   await expect(page.getByRole('heading', { name: /^Settles .* 30 Apr/ })).toBeVisible()
   await expect(page.getByRole('button', { name: /^Title search/ })).toContainText('20 Mar')
   await expect(page.getByRole('button', { name: /^Contract signing/ })).toContainText('12 Mar')
-  await page.getByRole('tab', { name: 'Home' }).click()
+  await page.getByRole('tab', { name: 'Tasks' }).click()
   await expect(page.getByRole('button', { name: /^Arrange home insurance/ })).toContainText(
     `3 Apr ${NEXT_YEAR}, 17:00`,
   )

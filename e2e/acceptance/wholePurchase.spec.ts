@@ -109,7 +109,7 @@ test('takes a purchase from registration to the release of funds', async ({ open
     await selectTab(buyer, 'Home')
     await revokeMember(buyer, 'Priya Nair')
     await inviteMember(buyer, 'Lawyer', secondLawyer)
-    await pressButtons(buyer, 'Order the planning search', 'Reassign')
+    await pressButtons(buyer, 'Your next step, Order the planning search', 'Reassign')
     await buyer.getByRole('radio', { name: /^Sam/ }).click()
     await pressButtons(buyer, 'Back')
 

@@ -142,6 +142,7 @@ it('opens Members', async () => {
 it('shows the key day heading on the day that the funds are released', async () => {
   await renderSettlementRoute('Settlement', {
     status: 'Settled',
+    settledDate: '2027-01-08',
     stages: { FundsReleased: { status: 'Complete', completedAt: getTimeInHours(0) } },
   })
 
