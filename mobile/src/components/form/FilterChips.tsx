@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { IconButton } from '@/components/buttons/IconButton'
 import { TextButton } from '@/components/buttons/TextButton'
 import { FilterChip } from '@/components/form/FilterChip'
 import { spacing } from '@/config/theme'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import type { Action, Option, SelectionProps } from '@/types/ui'
 
 interface FilterChipsProps<Value> extends SelectionProps<Value> {
   options: readonly Option<Value>[]
-  /** A link at the end of the row. The row then wraps, and does not scroll. */
+  /** A link at the end of the row, which then wraps. A compact layout shows only its icon, if any. */
   action?: Action
 }
 
@@ -19,6 +21,7 @@ export const FilterChips = <Value,>({
   onChange,
   action,
 }: FilterChipsProps<Value>): ReactElement => {
+  const isCompact = useIsCompactLayout()
   const chips = options.map((option) => (
     <FilterChip
       key={String(option.value)}
@@ -33,7 +36,11 @@ export const FilterChips = <Value,>({
       <View role="radiogroup" style={[styles.wrappingRow, styles.group]}>
         {chips}
       </View>
-      <TextButton {...action} />
+      {isCompact && action.icon ? (
+        <IconButton {...action} icon={action.icon} tone="primary" />
+      ) : (
+        <TextButton {...action} icon={undefined} />
+      )}
     </View>
   ) : (
     <View style={[styles.container, styles.fullWidth]}>

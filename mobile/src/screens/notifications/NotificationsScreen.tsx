@@ -69,7 +69,11 @@ export const NotificationsScreen = ({
             }))}
             value={filter}
             onChange={setFilter}
-            action={{ label: translate('notifications.openSettings'), onPress: openSettings }}
+            action={{
+              label: translate('notifications.openSettings'),
+              icon: 'settings',
+              onPress: openSettings,
+            }}
           />
         }
         empty={

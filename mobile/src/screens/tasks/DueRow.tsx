@@ -49,9 +49,8 @@ export const DueRow = ({ task, onRequestExtension }: DueRowProps): ReactElement 
         title={formatDateAndTime(task.dueAt, now)}
         subtitle={translate(isOpen && isNextWorkingDay ? 'workingDays.next' : 'tasks.detail.due')}
         control={hasAction && !isActionBelow && <TextButton {...action} />}
-      >
-        <DateFlags flags={flags} />
-      </DetailRow>
+        note={<DateFlags flags={flags} />}
+      />
       {hasAction && isActionBelow && <TextButton {...action} style={styles.actionBelow} />}
       {isSheetOpen && <MoveTaskSheet task={task} onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -93,10 +93,6 @@ export const CreateSettlementScreen = ({
         <TargetDateNotice date={chosenDate} holidayRegion={holidayRegion} />
         <PriceFields />
       </FormProvider>
-      <HolidayRegionField
-        value={holidayRegion}
-        onChange={(code) => form.setValue('holidayRegion', code, { shouldDirty: true })}
-      />
       <Controller
         control={form.control}
         name="role"
@@ -108,6 +104,10 @@ export const CreateSettlementScreen = ({
             onChange={onChange}
           />
         )}
+      />
+      <HolidayRegionField
+        value={holidayRegion}
+        onChange={(code) => form.setValue('holidayRegion', code, { shouldDirty: true })}
       />
       <FootNote icon="group" text={translate('settlements.create.ownerNote')} isCentered />
     </FormScreen>

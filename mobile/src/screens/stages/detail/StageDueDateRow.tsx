@@ -75,9 +75,8 @@ export const StageDueDateRow = ({ settlement, stage }: StageProps): ReactElement
             />
           )
         }
-      >
-        <DateFlags flags={flags} />
-      </DetailRow>
+        note={<DateFlags flags={flags} />}
+      />
       <ActionSheet
         isVisible={overlay === 'menu'}
         title={translate('stages.dueDate.label')}
