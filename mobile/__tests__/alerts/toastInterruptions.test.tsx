@@ -108,6 +108,15 @@ describe('an incoming notification', () => {
     expect(await screen.findByRole('button', { name: 'View' })).toBeOnTheScreen()
   })
 
+  it('does not replace the result of an action', async () => {
+    const { receiveNotifications } = await renderLiveApp()
+    act(() => showSuccessToast('Task created'))
+
+    await receiveNotifications(buildDeadlineAlert())
+
+    expect(queryButton('Task created')).toBeOnTheScreen()
+  })
+
   it('does not replace Undo', async () => {
     const { receiveNotifications } = await renderOpenTask()
     await pressButton('Mark as done')

@@ -9,7 +9,7 @@ import { useStore } from '@/hooks/useStore'
 import { translate } from '@/lang/i18n'
 import { isRecordOpen, openAlertTarget } from '@/navigation/rootNavigation'
 import type { Notification } from '@/types/api'
-import { hasProtectedAction, openFormCount, showToast, visibleToasts } from '@/utils/toast'
+import { openFormCount, showToast, visibleToasts } from '@/utils/toast'
 
 interface ShownToast {
   shownAt: number
@@ -28,7 +28,7 @@ const isSameBurst = (first: Notification, second: Notification): boolean =>
 
 /**
  * Shows new notifications as one toast. It waits while the app is in the background, the user is
- * typing, or a form, sheet, dialog, Undo or Retry is on screen. When a batch spans several
+ * typing, or a form, sheet, dialog or an action's result is on screen. When a batch spans several
  * responses, the toast is updated.
  */
 export const useNotificationToasts = (): void => {
@@ -36,8 +36,8 @@ export const useNotificationToasts = (): void => {
   const isForeground = useStore(useSyncEngine().connection.isForeground)
   const isKeyboardVisible = useIsKeyboardVisible()
   const isFormOpen = useStore(openFormCount) > 0
-  const isActionOffered = hasProtectedAction(useStore(visibleToasts))
-  const canShowToast = isForeground && !isKeyboardVisible && !isFormOpen && !isActionOffered
+  const isResultVisible = useStore(visibleToasts).some(({ isIncoming }) => !isIncoming)
+  const canShowToast = isForeground && !isKeyboardVisible && !isFormOpen && !isResultVisible
   const isLive = useLiveFilter()
   const lastToastRef = useRef<ShownToast>({ shownAt: 0, notifications: [] })
 

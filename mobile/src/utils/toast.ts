@@ -38,9 +38,8 @@ export const openFormCount = new Store(0)
 /** At most two: one that offers Undo, followed by the latest. */
 export const visibleToasts = new Store<ToastContent[]>([])
 
-/** Whether one of `toasts` offers Undo or Retry. A toast that can wait must not appear meanwhile. */
-export const hasProtectedAction = (toasts: ToastContent[]): boolean =>
-  toasts.some(({ action, isIncoming }) => action && !isIncoming)
+export const isUndoOrRetryOffered = (): boolean =>
+  visibleToasts.getState().some(({ action, isIncoming }) => action && !isIncoming)
 
 /** Displays `toasts` at the host's current position, and restarts the timer that hides them. */
 export const displayToasts = (toasts: ToastContent[]): void => {

@@ -3,7 +3,7 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query'
 import { shareRowsById } from '@/offline/cache/rows'
 import { hasErrorKind } from '@/services/http/ApiError'
 import { showErrorToast } from '@/utils/errorToast'
-import { hasProtectedAction, visibleToasts } from '@/utils/toast'
+import { isUndoOrRetryOffered } from '@/utils/toast'
 
 /** Live messages invalidate what changes, so this only bounds the effect of a lost message. */
 const STALE_TIME_MS = 60_000
@@ -21,7 +21,7 @@ export const createQueryClient = (): QueryClient => {
   const queryClient: QueryClient = new QueryClient({
     queryCache: new QueryCache({
       onError: (error, query) => {
-        if (hasProtectedAction(visibleToasts.getState())) return
+        if (isUndoOrRetryOffered()) return
         if (hasErrorKind(error, 'timeout') && query.isActive())
           showErrorToast(error, refetchFailedQueries)
       },
