@@ -84,6 +84,19 @@ it.each([
   expect(screen.queryByText(/such as K7M4XP/)).not.toBeOnTheScreen()
 })
 
+it.each([
+  ['INVITE_EXPIRED', true],
+  ['BUYER_EXISTS', false],
+] as const)('suggests a new code only if one would help: %s', async (code, isSuggested) => {
+  const { server } = await renderJoin()
+  server.refuseNext('previewInvite', 409, { code, message: 'Refused' })
+
+  await submitCode()
+
+  await screen.findByRole('alert', { name: 'Refused' })
+  expect(screen.queryByText(/can send a new one/) !== null).toBe(isSuggested)
+})
+
 it('returns to the field when the code is used after its preview', async () => {
   const { server } = await renderJoin()
   await submitCode()

@@ -13,6 +13,7 @@ import type { RootScreenProps } from '@/navigation/types'
 import { FormIntro } from '@/components/form/FormIntro'
 import { InvitePreviewCard } from '@/screens/invites/InvitePreviewCard'
 import { parseInviteCode } from '@/screens/invites/parseInviteCode'
+import { hasErrorCode } from '@/services/http/ApiError'
 import type { InvitePreview } from '@/types/api'
 import { createFieldErrorHandler } from '@/utils/fieldErrors'
 import { requireOnline } from '@/utils/requireOnline'
@@ -32,6 +33,16 @@ const FIELDS_BY_ERROR_CODE = {
   RATE_LIMITED: 'code',
 } as const
 
+/** Refusals that another code for the same settlement and role would also get. */
+const MEMBERSHIP_ERROR_CODES = [
+  'ALREADY_MEMBER',
+  'BUYER_EXISTS',
+  'BUYER_CHANGE_FORBIDDEN',
+  'MEMBER_LIMIT_REACHED',
+  'SETTLEMENT_LIMIT_REACHED',
+  'SETTLEMENT_CANCELLED',
+] as const
+
 const validateCode = (text: string): string | true => {
   if (text.trim() === '') return translate('members.join.codeRequired')
 
@@ -47,7 +58,14 @@ export const JoinSettlementScreen = ({
   const code = parseInviteCode(useWatch({ control: form.control, name: 'code' }))
   const [lastPreview, setLastPreview] = useState<InvitePreview>()
   const preview = lastPreview?.code === code ? lastPreview : undefined
-  const showFieldError = createFieldErrorHandler(form, FIELDS_BY_ERROR_CODE)
+  const [isMembershipRefused, setIsMembershipRefused] = useState(false)
+
+  const showFieldError = (error: unknown): boolean => {
+    setIsMembershipRefused(
+      MEMBERSHIP_ERROR_CODES.some((errorCode) => hasErrorCode(error, errorCode)),
+    )
+    return createFieldErrorHandler(form, FIELDS_BY_ERROR_CODE)(error)
+  }
 
   const lookup = usePreviewInvite({
     onSuccess: (invitePreview) => {
@@ -107,9 +125,10 @@ export const JoinSettlementScreen = ({
         onSubmitEditing={requireOnline(lookUpCode)}
         autoFocus={!linkCode}
       />
-      {preview ? (
+      {preview && (
         <InvitePreviewCard preview={preview} isJoining={join.isPending} onJoin={joinWithCode} />
-      ) : (
+      )}
+      {!preview && !isMembershipRefused && (
         <FootNote icon="info-outline" text={translate('members.join.newCodeHelp')} />
       )}
     </FormScreen>
