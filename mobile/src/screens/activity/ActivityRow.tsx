@@ -4,6 +4,7 @@ import { IconTile } from '@/components/IconTile'
 import { ListRow } from '@/components/list/ListRow'
 import { Text } from '@/components/Text'
 import { useNow } from '@/context/ClockContext'
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout'
 import { openRecord } from '@/navigation/rootNavigation'
 import type { ActivityEvent } from '@/types/api'
 import { formatTime } from '@/utils/dateFormat'
@@ -21,6 +22,7 @@ interface ActivityRowProps {
 export const ActivityRow = memo(function ActivityRow({ event }: ActivityRowProps): ReactElement {
   const { summary, title, type, kind, refId, settlementId, createdAt } = event
   const details = [title && createExcerpt(title), ...listEventDetails(event, useNow())]
+  const isCompact = useIsCompactLayout()
   const time = formatTime(createdAt)
   const isDeletion = type === 'TaskDeleted' || type === 'DocumentDeleted'
 
@@ -28,13 +30,15 @@ export const ActivityRow = memo(function ActivityRow({ event }: ActivityRowProps
     <ListRow
       title={summary}
       titleLineCount={4}
-      subtitle={details}
+      subtitle={[...details, isCompact && time]}
       aria-label={joinLabels(summary, details, time)}
       leading={<IconTile {...getEventSymbol(event)} />}
       trailing={
-        <Text variant="caption" tone="neutral">
-          {time}
-        </Text>
+        !isCompact && (
+          <Text variant="caption" tone="neutral">
+            {time}
+          </Text>
+        )
       }
       onPress={
         isDeletion

@@ -6,6 +6,7 @@ import { IconTile } from '@/components/IconTile'
 import { Card } from '@/components/layout/Card'
 import { Text } from '@/components/Text'
 import { spacing } from '@/config/theme'
+import { useCaptionSeparator } from '@/hooks/useCaptionSeparator'
 import { translate } from '@/lang/i18n'
 import { DocumentStatusChip } from '@/screens/documents/DocumentStatusChip'
 import { documentTypeIcons } from '@/screens/documents/documentTypes'
@@ -33,6 +34,7 @@ export const DocumentSummary = ({
   preview,
   children,
 }: DocumentSummaryProps): ReactElement => {
+  const separator = useCaptionSeparator()
   const { title, type, status, fileName, visibleRoles } = document
   const isLongTitle = title.length > MAX_LARGE_TITLE_LENGTH
   const hasTypeIcon = !preview && !isLongTitle
@@ -53,7 +55,7 @@ export const DocumentSummary = ({
           </View>
         </View>
         <Text variant="caption" tone="neutral">
-          {`${translate(`documents.types.${type}`)} · ${describeFile(document)}`}
+          {translate(`documents.types.${type}`) + separator + describeFile(document)}
         </Text>
         {settlement && <SettlementLink settlement={settlement} />}
       </View>
