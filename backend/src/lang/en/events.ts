@@ -8,8 +8,7 @@ export const events = {
   SettlementSettled: 'The purchase is settled',
   SettledDateCorrected: '%{actor} corrected the settlement date',
   ChecklistAdded: '%{actor} added a checklist of deadlines',
-  DeadlineCheckRequested:
-    'Check your private deadlines: they did not move with the settlement date',
+  DeadlineCheckRequested: 'Date moved: check your private deadlines',
   TasksHandedOver: '%{actor} took over open tasks from %{subject}',
   MemberInvited: '%{actor} invited someone as %{role}',
   InviteCancelled: '%{actor} cancelled the %{role} invite',

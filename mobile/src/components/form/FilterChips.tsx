@@ -59,7 +59,12 @@ export const FilterChips = <Value,>({
 
 const styles = StyleSheet.create({
   container: { marginVertical: -spacing.xs },
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   group: { flexGrow: 1, flexShrink: 1 },
   fullWidth: { marginHorizontal: -spacing.lg },
   scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },

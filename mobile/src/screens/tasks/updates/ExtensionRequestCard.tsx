@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/buttons/Button'
+import { Columns } from '@/components/layout/Columns'
 import { Notice } from '@/components/Notice'
 import { OfflineNote } from '@/components/sync/OfflineNote'
 import { radii, spacing } from '@/config/theme'
@@ -64,7 +65,7 @@ export const ExtensionRequestCard = ({
       />
       {permissions.canMove && (
         <View style={styles.footer}>
-          <View style={styles.buttons}>
+          <Columns>
             <Button
               variant="outlined"
               style={styles.button}
@@ -80,7 +81,7 @@ export const ExtensionRequestCard = ({
               isLoading={acceptance.isPending}
               onPress={() => acceptance.submit(extensionRequest.dueAt)}
             />
-          </View>
+          </Columns>
           <OfflineNote text={translate('taskUpdates.extension.answerOffline')} />
         </View>
       )}
@@ -91,6 +92,5 @@ export const ExtensionRequestCard = ({
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs, borderRadius: radii.card },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { paddingHorizontal: spacing.xs },
 })
