@@ -5,6 +5,7 @@ import {
   createPurchase,
   createTask,
   getDateInDays,
+  getTimestampInHours,
   getVisibleText,
   NEXT_YEAR,
   openFirstSettlement,
@@ -14,6 +15,7 @@ import {
   test,
 } from '../support'
 import { captureUnloadedStates, captureWithText } from './captureStates'
+import { markAllRead, waitForToastToHide } from './documentScenarios'
 
 const createIrishPurchase = (targetDate = TARGET_DATE) =>
   createPurchase({ role: 'Lawyer', holidayRegion: 'IE', targetDate })
@@ -114,6 +116,66 @@ test('a saved checklist of 100 items', async ({ openApp }) => {
 
   await pressButtons(page, 'Close', 'Delete this checklist')
   await captureWithText(page, 'stay in their settlements', 'checklist-delete')
+})
+
+test('deadlines of a vacant role', async ({ openApp }) => {
+  const { buyer: lawyer, settlement } = await createIrishPurchase()
+  await createTask(lawyer, settlement, {
+    title: 'Proof of deposit',
+    kind: 'DocumentRequest',
+    linkedDocType: 'DepositProof',
+    vacantRole: 'Buyer',
+    dueAt: getTimestampInHours(20),
+  })
+  const page = await openApp(lawyer)
+  await openFirstSettlement(page)
+  await waitForToastToHide(page)
+  await captureWithText(page, 'Until then it stays with you', 'vacant-role-next-step')
+
+  await selectTab(page, 'Documents')
+  await captureWithText(page, 'Proof of deposit', 'vacant-role-vault')
+
+  await pressButtons(page, 'Back')
+  await page.getByRole('tab', { name: /^My deadlines/ }).click()
+  await pressButtons(page, 'Not now')
+  await captureWithText(page, 'once joined', 'vacant-role-deadlines')
+})
+
+test('results of adding', async ({ openApp }) => {
+  const { buyer: lawyer, settlement } = await createIrishPurchase()
+  const buyer = await addMember(lawyer, settlement, 'Buyer', 'Daniel Okafor')
+  const agent = await addMember(lawyer, settlement, 'Agent', 'Jack O’Neill')
+  await markAllRead(lawyer)
+  const page = await openApp(lawyer)
+  await openFirstSettlement(page, 'Tasks')
+  await pressButtons(page, 'Add checklist')
+  await pickContractDate(page)
+  const addButton = page.getByRole('button', { name: /^Add \d+ deadlines/ })
+  const refusal = { status: 409, json: { code: 'ALREADY_SAVED', message: 'Already saved.' } }
+  await page.route('**/checklist', (route) => route.fulfill(refusal), { times: 1 })
+  await addButton.click()
+  await captureWithText(page, 'Your first attempt was added', 'checklist-already-saved')
+
+  await page.route('**/checklist', async (route) => {
+    await createTask(lawyer, settlement, { title: 'Survey report', assigneeId: buyer.id })
+    await route.continue()
+  })
+  await addButton.click()
+  await captureWithText(page, 'was left out', 'checklist-left-out-toast')
+
+  const buyerPage = await openApp(buyer)
+  await pressButtons(buyerPage, 'Notifications')
+  await captureWithText(buyerPage, 'added a checklist', 'checklist-inbox')
+
+  await sendRequest(agent, 'POST', `/settlements/${settlement.id}/reschedule`, {
+    targetDate: `${NEXT_YEAR}-03-22`,
+    reason: 'Lender delay',
+    deadlineIds: [],
+  })
+  await captureWithText(page, 'View', 'checklist-private-toast')
+
+  await pressButtons(page, 'Notifications')
+  await captureWithText(page, 'check your private deadlines', 'checklist-private-inbox')
 })
 
 test('a new item', async ({ openApp }) => {

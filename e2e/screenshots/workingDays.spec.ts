@@ -11,8 +11,10 @@ import {
   sendRequest,
   test,
   updateStages,
+  uploadDocument,
 } from '../support'
 import { captureWithText } from './captureStates'
+import { markAllRead } from './documentScenarios'
 
 const SAINT_PATRICKS_DAY = `${NEXT_YEAR}-03-17`
 
@@ -57,6 +59,10 @@ test('flagged task dates', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Tom', exact: true }).click()
   await getVisibleText(page, 'turned deadline alerts off').scrollIntoViewIfNeeded()
   await captureWithText(page, 'turned deadline alerts off', 'working-days-alerts-off')
+
+  await page.context().setOffline(true)
+  await getVisibleText(page, 'once this has synced').scrollIntoViewIfNeeded()
+  await captureWithText(page, 'once this has synced', 'working-days-reminders-offline')
 })
 
 test('flagged stage date', async ({ openApp }) => {
@@ -68,6 +74,30 @@ test('flagged stage date', async ({ openApp }) => {
 
   await page.getByRole('tab', { name: 'Stages' }).click()
   await captureWithText(page, 'Release of funds', 'working-days-stages')
+
+  await pressButtons(page, 'Pre-approval')
+  await captureWithText(page, 'History', 'working-days-stage-detail')
+
+  await pressButtons(page, 'Back', 'Move')
+  await pickDateOrTime(
+    page.getByRole('button', { name: 'New settlement date' }),
+    SAINT_PATRICKS_DAY,
+  )
+  await captureWithText(page, 'Ticked deadlines', 'working-days-move-date')
+})
+
+test('flagged date of an update request', async ({ openApp }) => {
+  const { buyer, settlement } = await createIrishPurchase()
+  const adviser = await addMember(buyer, settlement, 'Adviser', 'Tom Keane')
+  await uploadDocument(buyer, settlement)
+  await markAllRead(adviser)
+  const page = await openApp(adviser)
+  await openFirstSettlement(page, 'Documents')
+  await pressButtons(page, 'Savings statement')
+  await getVisibleText(page, 'uploaded version 1').waitFor()
+  await pressButtons(page, 'Requires Update')
+  await pickDateOrTime(page.getByRole('button', { name: 'Needed by' }), SAINT_PATRICKS_DAY)
+  await captureWithText(page, 'Holiday: St. Patrick’s Day', 'working-days-update-request')
 })
 
 test('a Monday task on the Friday before', async ({ openApp }) => {
