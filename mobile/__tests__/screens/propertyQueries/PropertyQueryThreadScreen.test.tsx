@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { DeviceEventEmitter } from 'react-native'
 
 import type { PropertyQuery } from '@/types/api'
 
@@ -33,6 +34,18 @@ const renderFailedReply = async () => {
   await screen.findByText('Not sent')
   return app
 }
+
+it('drops the header’s secondary lines while the keyboard is open', async () => {
+  await renderThread({ permissions: { canReply: true, canResolve: false } })
+  const settlementLink = await screen.findByRole('link', { name: /14 Harbour View/ })
+
+  act(() =>
+    DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 500, height: 300 } }),
+  )
+
+  expect(settlementLink).not.toBeOnTheScreen()
+  expect(screen.queryByText(/can resolve this/)).not.toBeOnTheScreen()
+})
 
 it('shows another member’s reply live, with their role', async () => {
   const { server, propertyQuery } = await renderThread()

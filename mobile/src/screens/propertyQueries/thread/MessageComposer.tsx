@@ -32,6 +32,7 @@ export const MessageComposer = ({
 }: MessageComposerProps): ReactElement => {
   const { colors, tones } = useTheme()
   const { fontScale } = useWindowDimensions()
+  const singleLineHeight = sizes.touchTarget + typography.body.lineHeight * (fontScale - 1)
   const body = text.trim()
   const characterCount = countCharacters(body)
   const isTooLong = characterCount > characterLimits.note
@@ -59,7 +60,7 @@ export const MessageComposer = ({
               backgroundColor: colors.background,
               borderColor: isTooLong ? tones.danger.color : colors.border,
             },
-            text === '' && { height: sizes.touchTarget * fontScale },
+            text === '' && { height: singleLineHeight },
           ]}
         />
         <IconButton

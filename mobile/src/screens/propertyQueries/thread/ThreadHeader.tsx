@@ -7,6 +7,7 @@ import { getSurfaceStyle } from '@/components/styles'
 import { Text } from '@/components/Text'
 import { spacing } from '@/config/theme'
 import { useGateways } from '@/context/GatewaysContext'
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useSetPropertyQueryResolved } from '@/hooks/usePropertyQueries'
 import { useTheme } from '@/hooks/useTheme'
@@ -21,12 +22,14 @@ interface ThreadHeaderProps {
   settlement: Settlement | undefined
 }
 
-/** A tap shows the whole title, which is otherwise truncated to leave room for the messages. */
+/** Truncated to leave room for the messages, more so above the keyboard. A tap expands the title. */
 export const ThreadHeader = ({ propertyQuery, settlement }: ThreadHeaderProps): ReactElement => {
   const theme = useTheme()
   const { device } = useGateways()
   const isOnline = useIsOnline()
   const [isExpanded, setIsExpanded] = useState(false)
+  const isKeyboardVisible = useIsKeyboardVisible()
+  const titleLineCount = isKeyboardVisible ? 1 : 2
   const { id, title, resolved, permissions } = propertyQuery
   const status = resolved ? 'resolved' : 'open'
   const statusText = translate(`propertyQueries.statuses.${status}`)
@@ -55,7 +58,7 @@ export const ThreadHeader = ({ propertyQuery, settlement }: ThreadHeaderProps): 
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.lines}
         >
-          <Text variant="heading" numberOfLines={isExpanded ? undefined : 2}>
+          <Text variant="heading" numberOfLines={isExpanded ? undefined : titleLineCount}>
             {title}
           </Text>
           <Text variant="caption" tone="neutral">
@@ -64,13 +67,13 @@ export const ThreadHeader = ({ propertyQuery, settlement }: ThreadHeaderProps): 
             </Text>
             {` · ${visibilityText}`}
           </Text>
-          {resolverHint ? (
+          {resolverHint && !isKeyboardVisible ? (
             <Text variant="caption" tone="neutral">
               {resolverHint}
             </Text>
           ) : null}
         </Touchable>
-        {settlement && <SettlementLink settlement={settlement} />}
+        {settlement && !isKeyboardVisible && <SettlementLink settlement={settlement} />}
       </View>
       {permissions.canResolve && (
         <TextButton
