@@ -45,10 +45,10 @@ const applyOnce = ({ appliedEdits }: Records, request: ServerRequest, write: () 
 export const taskHandlers = {
   listTasks: ({ query }, context) => {
     const tasks = listSettlementRows(context, context.records.tasks, query.settlementId)
-    return paginateRows(
-      sortByDueTime(tasks.filter(({ done }) => matchesFilter(done, query.done))),
-      query,
-    )
+    const listedTasks = tasks
+      .filter(({ done }) => matchesFilter(done, query.done))
+      .map(({ reminders, ...task }) => task)
+    return paginateRows(sortByDueTime(listedTasks), query)
   },
   getTask: ({ params }, context) => getSettlementRow(context, context.records.tasks, params.id),
   createTask: (request, context) => {
