@@ -7,6 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({}))
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }))
 jest.mock('@react-native-community/datetimepicker', () => ({}))
 jest.mock('expo-crypto', () => ({}))
+jest.mock('expo-intent-launcher', () => ({}))
 jest.mock('react-native-webview', () => ({}))
 jest.mock('expo-background-task', () => {
   throw new Error("Cannot find native module 'ExpoBackgroundTask'")
