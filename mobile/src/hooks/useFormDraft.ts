@@ -2,20 +2,25 @@ import { useEffect } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 
 import { useSyncEngine } from '@/context/SessionContext'
+import type { Attempt, AttemptStore } from '@/hooks/useSubmission'
 import { getDraftName } from '@/offline/edits/drafts'
 import { logRejection } from '@/utils/logger'
 
-/**
- * Stores the form's values at each change, and restores them when it mounts. Returns a function
- * that removes the draft.
- */
+interface FormDraft {
+  /** For `useSubmission`, so that a restored draft resubmits under the same id. */
+  attemptStore: AttemptStore
+  removeDraft: () => void
+}
+
+/** Stores the form's values at each change, and restores them when it mounts. */
 export const useFormDraft = <Values extends FieldValues>(
   { reset, subscribe }: UseFormReturn<Values>,
   settlementId: string,
   formName: string,
-): (() => void) => {
+): FormDraft => {
   const { storage } = useSyncEngine()
   const name = getDraftName(settlementId, formName)
+  const attemptName = `${name}:attempt`
 
   useEffect(() => {
     let hasInput = false
@@ -33,5 +38,13 @@ export const useFormDraft = <Values extends FieldValues>(
     })
   }, [storage, name, reset, subscribe])
 
-  return () => void storage.remove([name]).catch(logRejection('Removing a draft failed'))
+  return {
+    attemptStore: {
+      read: async () => (await storage.read<Attempt>(attemptName))?.value,
+      write: (attempt) =>
+        storage.write(attemptName, attempt).catch(logRejection('Saving a draft failed')),
+    },
+    removeDraft: () =>
+      void storage.remove([name, attemptName]).catch(logRejection('Removing a draft failed')),
+  }
 }

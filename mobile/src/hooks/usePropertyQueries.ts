@@ -13,7 +13,7 @@ import {
   type MutationCallbacks,
   type ServerMutation,
 } from '@/hooks/useServerMutation'
-import { useSubmission } from '@/hooks/useSubmission'
+import { useSubmission, type AttemptStore } from '@/hooks/useSubmission'
 import { queryKeys } from '@/offline/cache/queryKeys'
 import { findCachedRow, listUniqueRows } from '@/offline/cache/rows'
 import { savedQueries } from '@/offline/cache/savedQueries'
@@ -91,9 +91,10 @@ const usePropertyQueryMutation = <Variables>(
 }
 
 export const useCreatePropertyQuery = (
+  attemptStore: AttemptStore,
   callbacks?: MutationCallbacks<CreatePropertyQueryBody, PropertyQuery>,
 ): ServerMutation<CreatePropertyQueryBody> => {
-  const sendSubmission = useSubmission()
+  const sendSubmission = useSubmission(attemptStore)
   return usePropertyQueryMutation(
     (http, body) =>
       sendSubmission(body, (submission) => createPropertyQuery(http, { ...body, ...submission })),

@@ -10,6 +10,16 @@ export interface Submission {
   revision: number
 }
 
+export interface Attempt extends Submission {
+  valuesHash: string
+}
+
+/** Keeps the last attempt across a restart, for a form whose draft is restored. */
+export interface AttemptStore {
+  read(): Promise<Attempt | undefined>
+  write(attempt: Attempt): Promise<unknown>
+}
+
 type SendSubmission = <Result>(
   values: unknown,
   sendRequest: (submission: Submission) => Promise<Result>,
@@ -20,12 +30,13 @@ type SendSubmission = <Result>(
  * and a `revision` that rises when `values` change. After a lost response the server can then keep
  * one record, with the latest values.
  */
-export const useSubmission = (): SendSubmission => {
+export const useSubmission = (attemptStore?: AttemptStore): SendSubmission => {
   const { crypto } = useGateways()
-  const attemptRef = useRef<Submission & { valuesHash: string }>(undefined)
+  const attemptRef = useRef<Attempt>(undefined)
 
   return async (values, sendRequest) => {
     const valuesHash = hashKey([values])
+    attemptRef.current ??= await attemptStore?.read()
     const lastAttempt = attemptRef.current ?? { id: crypto.createId(), revision: 1, valuesHash }
     const submission = {
       id: lastAttempt.id,
@@ -33,6 +44,7 @@ export const useSubmission = (): SendSubmission => {
     }
 
     attemptRef.current = { ...submission, valuesHash }
+    await attemptStore?.write(attemptRef.current)
     const result = await sendRequest(submission)
     attemptRef.current = undefined
     return result

@@ -80,3 +80,18 @@ it.each([
     ),
   )
 })
+
+it('posts one query when its draft is posted again after a lost response and a restart', async () => {
+  const { server, restartApp } = await renderForm()
+  await fillForm()
+  server.loseNextResponse('createPropertyQuery')
+  await pressButton('Post query')
+  await screen.findByRole('button', { name: 'Retry' })
+  await restartApp()
+  await screen.findByDisplayValue('How old is the boiler?')
+
+  await pressButton('Post query')
+
+  await screen.findByText('Resolve')
+  expect(server.records.propertyQueries).toHaveLength(1)
+})

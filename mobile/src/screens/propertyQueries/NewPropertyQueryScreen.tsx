@@ -20,10 +20,10 @@ export const NewPropertyQueryScreen = ({
 }: RootScreenProps<'NewPropertyQuery'>): ReactElement => {
   const { settlementId } = route.params
   const form = useForm({ defaultValues: { title: '', body: '' } })
-  const removeDraft = useFormDraft(form, settlementId, 'newQuery')
+  const { attemptStore, removeDraft } = useFormDraft(form, settlementId, 'newQuery')
   const releaseGuard = useDiscardGuard(form.formState.isDirty, removeDraft)
 
-  const creation = useCreatePropertyQuery({
+  const creation = useCreatePropertyQuery(attemptStore, {
     onSuccess: ({ id }) => {
       removeDraft()
       releaseGuard()
