@@ -57,6 +57,21 @@ describe('a task', () => {
     expect(json).not.toContain(task.dueAt)
   })
 
+  it.each(names)('moves in its %s when a scheduled alert says so', (older) => {
+    const deadlines = [{ ...toTaskDeadline(movedTask, ''), threshold: 'Overdue' }]
+    const alerts = [{ sendAt: movedTask.dueAt, deadlineCount: 1, deadlines }]
+    const queryClient = createQueryClient()
+    watchResponses(queryClient)
+    queryClient.setQueryData(...responses.list(task))
+    queryClient.setQueryData(...responses[older](task))
+
+    queryClient.setQueryData(queryKeys.scheduledAlerts(), alerts)
+
+    const json = JSON.stringify(queryClient.getQueryData(responses[older](task)[0]))
+    expect(json).toContain(movedTask.dueAt)
+    expect(json).not.toContain(task.dueAt)
+  })
+
   it('is removed once done if the whole list of done tasks lacks it', () => {
     const doneKey = queryKeys.doneTasks(SETTLEMENT_ID)
 

@@ -15,7 +15,7 @@ import { findCachedAddress } from '@/offline/cache/settlementCache'
 import type { TaskView } from '@/offline/cache/types'
 import { toTaskDeadline } from '@/offline/predictions/toDeadline'
 import { mergeTask } from '@/offline/predictions/taskPredictions'
-import type { Deadline, FollowUp, Task } from '@/types/api'
+import type { Deadline, FollowUp, ScheduledAlert, Task } from '@/types/api'
 
 export const findCachedTask = (
   queryClient: QueryClient,
@@ -115,6 +115,21 @@ export const saveTaskDeadline = (queryClient: QueryClient, deadline: Deadline): 
   const followUpFields = followUp && getFollowUpFields(followUp)
   const newTask = { ...task, ...fields, ...followUpFields, done: false, doneAt: null }
   if (replaceEqualDeep(task, newTask) !== task) saveTasks(queryClient, settlementId, [newTask])
+}
+
+/** Gives each cached task the title and due time that `alerts` have for it. */
+export const saveAlertedTasks = (queryClient: QueryClient, alerts: ScheduledAlert[]): void => {
+  for (const { sendAt, deadlines } of alerts) {
+    for (const { id, kind, settlementId, title, dueAt, threshold } of deadlines) {
+      const task = kind === 'Task' && findCachedTask(queryClient, settlementId, id)
+      if (!task || (task.title === title && task.dueAt === dueAt)) continue
+
+      // The alerts are in time order, and LastWorkingDay is the earliest threshold.
+      const lastWorkingDayAlertAt = threshold === 'LastWorkingDay' ? sendAt : null
+      const dueFields = task.dueAt !== dueAt && { dueAt, lastWorkingDayAlertAt }
+      saveTasks(queryClient, settlementId, [{ ...task, title, ...dueFields }])
+    }
+  }
 }
 
 export const removeTask = (

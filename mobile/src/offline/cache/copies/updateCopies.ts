@@ -5,7 +5,12 @@ import { saveDocument, saveDocuments } from '@/offline/cache/copies/documentCopi
 import { saveEvents, saveNotifications } from '@/offline/cache/copies/feedCopies'
 import { savePropertyQueries } from '@/offline/cache/copies/propertyQueryCopies'
 import { saveCards, saveDeadlines, saveSettlement } from '@/offline/cache/copies/settlementCopies'
-import { saveDoneTasks, saveOpenTasks, saveTasks } from '@/offline/cache/copies/taskCopies'
+import {
+  saveAlertedTasks,
+  saveDoneTasks,
+  saveOpenTasks,
+  saveTasks,
+} from '@/offline/cache/copies/taskCopies'
 import { getScopeSettlementId, matchQueryKey, type QueryTable } from '@/offline/cache/queryKeys'
 import { listRows, type PagedRows } from '@/offline/cache/rows'
 import type {
@@ -24,6 +29,7 @@ type CopyWriter = (queryClient: QueryClient, data: never, settlementId: string) 
 const copyWriters: QueryTable<CopyWriter> = {
   settlements: (client, list: PagedRows<SettlementSummary>) => saveCards(client, listRows(list)),
   deadlines: (client, list: PagedRows<Deadline>) => saveDeadlines(client, listRows(list)),
+  scheduledAlerts: saveAlertedTasks,
   notifications: (client, list: PagedRows<Notification>) =>
     saveNotifications(client, listRows(list)),
   settlement: saveSettlement,
