@@ -92,7 +92,7 @@ test('takes a purchase from registration to the release of funds', async ({ open
     await blockCurrentStage(firstLawyer, 'Title search', 'The boundary map is missing')
 
     await selectTab(buyer, 'Home')
-    await expect(buyer.getByRole('button', { name: /^Title search is blocked/ })).toContainText(
+    await expect(buyer.getByRole('button', { name: /^Title search is blocked:/ })).toContainText(
       'The boundary map is missing',
     )
   })

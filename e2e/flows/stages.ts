@@ -23,7 +23,7 @@ export const setStageDueDate = async (page: Page, label: string, date: string): 
 /** Waits until Settlement home shows `label` as the current stage, and opens it from there. */
 export const openCurrentStage = async (page: Page, label: string): Promise<void> => {
   await selectTab(page, 'Home')
-  await pressButtons(page, `(Now: ${label}|${label} is blocked)`)
+  await pressButtons(page, `(Now: ${label}|${label} is blocked:)`)
 }
 
 export const completeCurrentStage = async (page: Page, label: string): Promise<void> => {
